@@ -1,0 +1,53 @@
+"""The driver table: what each kind of news is called and which assets it moves."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from functools import cache
+from typing import Any
+
+from app.scoring.resources import read_table
+
+UNKNOWN_DRIVER_LABEL = "market news"
+
+
+@dataclass(frozen=True, slots=True)
+class Driver:
+    """A row of `drivers.toml`. `effects` maps an asset key to its signed relevance."""
+
+    key: str
+    label: str
+    rising: str
+    falling: str
+    effects: dict[str, float]
+
+
+@cache
+def get_drivers() -> Mapping[str, Driver]:
+    table = read_table("drivers.toml")
+    rows: dict[str, dict[str, Any]] = {
+        f"{region_key}_{topic}": _fill_template(template, region)
+        for region_key, region in table["regions"].items()
+        for topic, template in table["templates"].items()
+    }
+    for key, row in table["drivers"].items():
+        template_row = rows.get(key, {"effects": {}})
+        rows[key] = (
+            template_row | row | {"effects": template_row["effects"] | row.get("effects", {})}
+        )
+    return {key: Driver(key=key, **row) for key, row in rows.items()}
+
+
+def get_driver_label(driver: str) -> str:
+    """Return a noun phrase that fits mid-sentence, also for a key from an older scorer version."""
+    row = get_drivers().get(driver)
+    return UNKNOWN_DRIVER_LABEL if row is None else row.label
+
+
+def _fill_template(template: dict[str, Any], region: dict[str, Any]) -> dict[str, Any]:
+    texts = {name: template[name].format(**region) for name in ("label", "rising", "falling")}
+    effects = {
+        region[slot]: round(relevance * region.get(f"{slot}_share", 1.0), 2)
+        for slot, relevance in template["effects"].items()
+        if slot in region
+    }
+    return {**texts, "effects": effects}
