@@ -1,0 +1,47 @@
+from http import HTTPStatus
+
+from anyio import to_thread
+from fastapi import APIRouter, UploadFile
+
+from app.accounts.dependencies import ViewerDep
+from app.board.service import pin_markets
+from app.core.dependencies import NowDep, ServicesDep, SessionDep
+from app.markets.dependencies import require_market
+from app.watchlists.schemas import WatchlistPinRequest, WatchlistPinResponse, WatchlistResponse
+from app.watchlists.service import build_watchlist
+from app.watchlists.storage import delete_upload, load_upload, save_upload
+
+router = APIRouter(prefix="/watchlist", tags=["watchlist"])
+
+
+@router.post("")
+async def upload_watchlist(
+    file: UploadFile, viewer: ViewerDep, services: ServicesDep, now: NowDep
+) -> WatchlistResponse:
+    """Replace the last upload with `file` (256 KB at most). Pins nothing."""
+    content = await file.read()
+    # Resolving thousands of symbols would block the event loop.
+    watchlist = await to_thread.run_sync(build_watchlist, file.filename or "", content, now)
+    await save_upload(services.settings, viewer.user_id, watchlist)
+    return WatchlistResponse(watchlist=watchlist)
+
+
+@router.get("")
+async def get_watchlist(viewer: ViewerDep, services: ServicesDep) -> WatchlistResponse:
+    """The last upload, or null."""
+    return WatchlistResponse(watchlist=await load_upload(services.settings, viewer.user_id))
+
+
+@router.delete("", status_code=HTTPStatus.NO_CONTENT)
+def delete_watchlist(viewer: ViewerDep, services: ServicesDep) -> None:
+    """Idempotent. Leaves the board as it is."""
+    delete_upload(services.settings, viewer.user_id)
+
+
+@router.post("/pins")
+def pin_watchlist_markets(
+    request: WatchlistPinRequest, viewer: ViewerDep, services: ServicesDep, session: SessionDep
+) -> WatchlistPinResponse:
+    """Pin `symbols` in order, in one transaction, until the board is full."""
+    symbols = [require_market(symbol).symbol for symbol in request.symbols]
+    return WatchlistPinResponse(unpinned_symbols=pin_markets(services, session, viewer, symbols))
