@@ -1,0 +1,34 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from app.accounts.plans import Plan
+from app.accounts.sessions import SessionViewer, authenticate_token, build_unauthorized_error
+from app.core.dependencies import ServicesDep, SessionDep
+from app.core.errors import ForbiddenError
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+def authenticate_request(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    services: ServicesDep,
+    session: SessionDep,
+) -> SessionViewer:
+    if credentials is None:
+        raise build_unauthorized_error("The Authorization header must carry a bearer token.")
+    now = services.clock.now()
+    return authenticate_token(session, services.settings, credentials.credentials, now)
+
+
+ViewerDep = Annotated[SessionViewer, Depends(authenticate_request)]
+
+
+async def require_pro(viewer: ViewerDep) -> SessionViewer:
+    if viewer.plan != Plan.PRO:
+        raise ForbiddenError("pro_required", "This route requires the pro plan.")
+    return viewer
+
+
+ProViewerDep = Annotated[SessionViewer, Depends(require_pro)]

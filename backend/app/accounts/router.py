@@ -1,0 +1,25 @@
+from fastapi import APIRouter
+
+from app.accounts.dependencies import ViewerDep
+from app.accounts.schemas import Me, MeUpdate
+from app.accounts.service import load_user, present_user
+from app.core.dependencies import NowDep, ServicesDep, SessionDep
+from app.realtime.topics import publish_account_change
+
+router = APIRouter(tags=["account"])
+
+
+@router.get("/me")
+def get_me(viewer: ViewerDep, session: SessionDep, now: NowDep) -> Me:
+    return present_user(load_user(session, viewer.user_id), now)
+
+
+@router.patch("/me")
+def update_me(
+    update: MeUpdate, viewer: ViewerDep, services: ServicesDep, session: SessionDep, now: NowDep
+) -> Me:
+    user = load_user(session, viewer.user_id, for_update=True)
+    user.sqlmodel_update(update.model_dump(exclude_none=True, by_alias=False))
+    session.commit()
+    publish_account_change(services.events, user.id)
+    return present_user(user, now)

@@ -1,0 +1,29 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Session
+
+from app.accounts.models import User
+from app.accounts.plans import get_current_plan
+from app.accounts.schemas import Me
+from app.accounts.sessions import build_unauthorized_error
+
+
+def load_user(session: Session, user_id: UUID, *, for_update: bool = False) -> User:
+    """`for_update` locks the account until commit, which serialises changes to what it owns."""
+    user = session.get(User, user_id, with_for_update={"key_share": True} if for_update else None)
+    if user is None:
+        raise build_unauthorized_error("The account was deleted.")
+    return user
+
+
+def present_user(user: User, now: datetime) -> Me:
+    return Me(
+        id=user.id,
+        plan=get_current_plan(user.plan, user.plan_expires_at, now),
+        plan_expires_at=user.plan_expires_at,
+        trial_ends_at=user.trial_ends_at,
+        time_zone=user.time_zone,
+        tour_seen=user.tour_seen,
+        created_at=user.created_at,
+    )

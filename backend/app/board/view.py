@@ -1,0 +1,99 @@
+"""Builds a user's board from rows that all users of a plan share."""
+
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlmodel import Session, col
+
+from app.accounts.plans import Plan
+from app.accounts.sessions import Viewer
+from app.board.models import BoardEntry
+from app.board.rules import list_weigh_in_symbols
+from app.board.schemas import ActiveBoardRow, Board, FrozenBoardRow
+from app.market_state.models import MarketState
+from app.markets.catalog import get_catalog
+from app.markets.pause import find_pause
+from app.reads.snapshot import load_snapshots
+from app.reads.visibility import present_market_row
+
+
+class EntryRow(NamedTuple):
+    market_id: str
+    weigh_in_rank: int | None
+    alerts_on: bool
+    revision: UUID
+
+
+class CachedRow(NamedTuple):
+    revision: UUID
+    second: datetime
+    row: ActiveBoardRow
+
+
+_ENTRIES_QUERY = (
+    select(
+        col(BoardEntry.market_id),
+        col(BoardEntry.weigh_in_rank),
+        col(BoardEntry.alerts_on),
+        col(MarketState.revision),
+    )
+    .join_from(BoardEntry, MarketState, col(MarketState.market_id) == BoardEntry.market_id)
+    .where(col(BoardEntry.user_id) == bindparam("user_id"))
+    .order_by(col(BoardEntry.position))
+)
+
+# At most one row per market and plan. A row is reused while the market's revision and the
+# clock's second are both unchanged, so it never hides a commit and lags the clock by under 1 s.
+_cached_rows: dict[tuple[str, Plan], CachedRow] = {}
+
+
+def build_board(session: Session, viewer: Viewer, now: datetime) -> Board:
+    rows = session.connection().execute(_ENTRIES_QUERY, {"user_id": viewer.user_id})
+    entries = [EntryRow(*row) for row in rows.all()]
+    limits = viewer.limits
+    return Board(
+        board_limit=limits.board_limit,
+        weigh_in_limit=limits.weigh_in_limit,
+        weigh_in_symbols=list_weigh_in_symbols(entries, limits),
+        entries=[
+            *_build_active_rows(session, entries[: limits.board_limit], viewer.plan, now),
+            *(_build_frozen_row(entry, now) for entry in entries[limits.board_limit :]),
+        ],
+    )
+
+
+def _build_active_rows(
+    session: Session, entries: list[EntryRow], plan: Plan, now: datetime
+) -> list[ActiveBoardRow]:
+    second = now.replace(microsecond=0)
+    rows = {
+        entry.market_id: cached.row
+        for entry in entries
+        if (cached := _cached_rows.get((entry.market_id, plan)))
+        and (cached.revision, cached.second) == (entry.revision, second)
+    }
+    missing_market_ids = [entry.market_id for entry in entries if entry.market_id not in rows]
+    for market_id, snapshot in load_snapshots(session, missing_market_ids, now).items():
+        row = ActiveBoardRow(**dict(present_market_row(snapshot, plan)), alerts_on=True)
+        _cached_rows[market_id, plan] = CachedRow(snapshot.state.revision, second, row)
+        rows[market_id] = row
+    return [
+        rows[entry.market_id]
+        if entry.alerts_on
+        else rows[entry.market_id].model_copy(update={"alerts_on": False})
+        for entry in entries
+    ]
+
+
+def _build_frozen_row(entry: EntryRow, now: datetime) -> FrozenBoardRow:
+    market = get_catalog()[entry.market_id]
+    return FrozenBoardRow(
+        symbol=market.symbol,
+        name=market.name,
+        asset_class=market.asset_class,
+        desk=market.desk,
+        is_paused=find_pause(market.desk, now) is not None,
+        alerts_on=entry.alerts_on,
+    )

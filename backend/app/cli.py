@@ -1,0 +1,15 @@
+"""The command line entry point: `python -m app.cli --help`."""
+
+import typer
+
+from app import operations
+from app.markets import commands as markets_commands
+from app.scoring import commands as scoring_commands
+
+cli = typer.Typer(help="Heft: market news, weighed.", no_args_is_help=True, add_completion=False)
+cli.add_typer(scoring_commands.commands)
+cli.add_typer(markets_commands.commands)
+cli.add_typer(operations.commands)
+
+if __name__ == "__main__":
+    cli()

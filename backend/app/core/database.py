@@ -1,0 +1,68 @@
+"""Engine creation, migrations and temporary databases."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from uuid import uuid4
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, Connection, Engine, NullPool, create_engine, make_url, text
+
+from app.settings import DatabaseSettings
+
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: DatabaseSettings) -> Engine:
+    return create_engine(
+        parse_database_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        # A restarted database or a dropped connection must not fail the next request.
+        pool_pre_ping=True,
+        # JIT compilation takes longer than any query that Heft runs.
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": "-c timezone=UTC -c jit=off",
+        },
+    )
+
+
+def create_alembic_config(connection: Connection) -> Config:
+    config = Config(attributes={"connection": connection})
+    config.set_main_option("script_location", str(MIGRATIONS_DIRECTORY))
+    return config
+
+
+def run_migrations(engine: Engine) -> None:
+    with engine.begin() as connection:
+        command.upgrade(create_alembic_config(connection), "head")
+
+
+@contextmanager
+def connect_to_server(database_url: str) -> Iterator[Connection]:
+    """Connect in autocommit mode to the maintenance database of `database_url`'s server."""
+    url = parse_database_url(database_url).set(database="postgres")
+    engine = create_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    with engine.connect() as connection:
+        yield connection
+
+
+@contextmanager
+def create_temporary_database(database_url: str) -> Iterator[str]:
+    """Yield the URL of a new, empty database on `database_url`'s server, then drop it."""
+    name = f"heft_temporary_{uuid4().hex}"
+    with connect_to_server(database_url) as connection:
+        connection.execute(text(f"CREATE DATABASE {name}"))
+        # The data is discarded at the end, so commits need not wait for the disk.
+        connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+    try:
+        yield make_url(database_url).set(database=name).render_as_string(hide_password=False)
+    finally:
+        with connect_to_server(database_url) as connection:
+            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))

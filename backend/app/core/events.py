@@ -1,0 +1,56 @@
+"""Publishes socket events to every API process through one Redis channel."""
+
+from collections.abc import Sequence
+from typing import NamedTuple, Protocol
+
+import structlog
+from redis import Redis, RedisError
+
+logger = structlog.get_logger()
+
+
+class Message(NamedTuple):
+    """`payload` is the JSON text that each socket subscribed to `topic` receives."""
+
+    topic: str
+    payload: str
+
+
+class EventPublisher(Protocol):
+    def publish(self, messages: Sequence[Message]) -> None:
+        """Send `messages`. Call it after the commit that they describe."""
+
+
+def get_event_channel(namespace: str) -> str:
+    return f"{namespace}:events"
+
+
+def encode_messages(messages: Sequence[Message]) -> str:
+    """Write one `topic payload` line per message; compact JSON holds no line feed."""
+    return "\n".join(f"{message.topic} {message.payload}" for message in messages)
+
+
+def decode_messages(text: str) -> list[Message]:
+    return [Message(*line.split(" ", 1)) for line in text.split("\n")]
+
+
+class RedisEventPublisher:
+    def __init__(self, redis: Redis, namespace: str) -> None:
+        self._redis = redis
+        self._channel = get_event_channel(namespace)
+
+    def publish(self, messages: Sequence[Message]) -> None:
+        if not messages:
+            return
+        try:
+            self._redis.publish(self._channel, encode_messages(messages))
+        except RedisError as error:
+            # The data is committed, and clients refetch when the event stream resumes.
+            logger.warning("publish_failed", message_count=len(messages), error=str(error))
+
+
+class NullEventPublisher:
+    """Discards events, for runs that have no sockets."""
+
+    def publish(self, messages: Sequence[Message]) -> None:
+        pass

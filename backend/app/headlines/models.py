@@ -1,0 +1,48 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field, SQLModel
+from uuid_utils.compat import uuid7
+
+from app.scoring.types import Direction
+
+
+class Headline(SQLModel, table=True):
+    """One story. Its title never changes, because scores and graded reads refer to it."""
+
+    id: UUID = Field(default_factory=uuid7, primary_key=True)
+    title: str
+    source: str
+    url: str
+    published_at: datetime = Field(index=True)
+    fetched_at: datetime
+    # Distinct publishers that carried the story, the first included.
+    source_count: int = 1
+    corrected_by_id: UUID | None = None
+
+
+class HeadlineScore(SQLModel, table=True):
+    """How one headline weighs on one market. Direction, strength and relevance never change."""
+
+    __tablename__ = "headline_score"
+    __table_args__ = (Index("ix_headline_score_window", "market_id", "published_at"),)
+
+    headline_id: UUID = Field(foreign_key="headline.id", primary_key=True)
+    market_id: str = Field(foreign_key="market.id", primary_key=True)
+    # A copy of the headline's time, so that a market's window is one index range.
+    published_at: datetime
+    # The score counts from `scored_at` until `corrected_at`, so past windows can be rebuilt.
+    scored_at: datetime
+    corrected_at: datetime | None = None
+    direction: Direction
+    strength: int
+    relevance: float
+    driver: str | None = None
+    explanation: str
+    # [start, end] character offsets in the title.
+    phrases: list[list[int]] = Field(sa_type=JSONB)
+    scorer_version: str
+    # Set by the first evaluation that weighs the score, under the market's lock.
+    is_evaluated: bool = False

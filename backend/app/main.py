@@ -1,0 +1,79 @@
+"""Builds and runs the API."""
+
+import asyncio
+from typing import Any
+
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from app.core.error_handlers import register_error_handlers
+from app.core.errors import ErrorResponse
+from app.core.middleware import SERVER_TIME_HEADER, ServerTimeMiddleware
+from app.realtime.schemas import SocketProtocol
+from app.routers import ROUTERS
+from app.services import Services
+
+MAX_BODY_BYTES = 1024 * 1024
+MAX_SOCKET_MESSAGE_BYTES = 8 * 1024
+SHUTDOWN_TIMEOUT_SECONDS = 5
+
+
+class HeftApi(FastAPI):
+    def openapi(self) -> dict[str, Any]:
+        """Add the socket's messages, which no HTTP route refers to."""
+        document = super().openapi()
+        protocol = SocketProtocol.model_json_schema(
+            ref_template="#/components/schemas/{model}", mode="serialization"
+        )
+        schemas = document["components"]["schemas"]
+        for name, schema in {**protocol.pop("$defs"), SocketProtocol.__name__: protocol}.items():
+            schemas.setdefault(name, schema)
+        return document
+
+
+def create_api() -> FastAPI:
+    """Build the routes alone, which is enough to generate the OpenAPI file."""
+    app = HeftApi(
+        title="Heft",
+        summary="Market news, weighed. Information only, not trading advice.",
+        version="1.0.0",
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(services: Services) -> FastAPI:
+    app = create_api()
+    app.state.services = services
+    app.state.session_semaphore = asyncio.Semaphore(services.settings.database_pool_size)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(ServerTimeMiddleware, clock=services.clock)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=services.settings.web_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=[SERVER_TIME_HEADER],
+    )
+    return app
+
+
+def run_api(app: FastAPI, host: str, port: int) -> None:
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        log_config=None,
+        # Query strings hold sign-in codes, which must stay out of logs.
+        access_log=False,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Compression would cost each socket a buffer and each event one deflate per socket.
+        ws_per_message_deflate=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )

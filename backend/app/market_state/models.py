@@ -1,0 +1,45 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import Index
+from sqlmodel import Field, SQLModel
+from uuid_utils.compat import uuid7
+
+from app.market_state.weights import Lean
+
+
+class MarketState(SQLModel, table=True):
+    """One row per market. Locking it serialises that market's evaluations."""
+
+    __tablename__ = "market_state"
+
+    market_id: str = Field(foreign_key="market.id", primary_key=True)
+    lean: Lean = Lean.QUIET
+    net_weight: int = 0
+    strength: int = 0
+    total_weight: float = 0
+    headline_count: int = 0
+    # The last non-zero net since the market was last quiet; a sign change compares with it.
+    last_nonzero_net: int = 0
+    # When the weights last changed; None until the market's first headline.
+    updated_at: datetime | None = None
+    # Replaced whenever the state, a read or the price changes; caches compare it.
+    revision: UUID = Field(default_factory=uuid4)
+    # The paused, closed, delayed and stale flags that sockets were last told.
+    announced_status: str | None = None
+
+
+class StateChange(SQLModel, table=True):
+    """The state after each change, for the day chart and the four-hour comparison."""
+
+    __tablename__ = "state_change"
+    __table_args__ = (Index("ix_state_change_history", "market_id", "changed_at", "id"),)
+
+    id: UUID = Field(default_factory=uuid7, primary_key=True)
+    market_id: str = Field(foreign_key="market.id")
+    changed_at: datetime
+    lean: Lean
+    net_weight: int
+    strength: int
+    # The heaviest new headline behind the change; None when older news left the window.
+    headline_id: UUID | None = None

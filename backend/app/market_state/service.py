@@ -1,0 +1,115 @@
+"""Locks market states and updates them from their windows."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import uuid4
+
+from sqlalchemy import tuple_, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, select
+
+from app.headlines.models import HeadlineScore
+from app.market_state.models import MarketState, StateChange
+from app.market_state.weights import Balance, Lean, calculate_balance
+from app.market_state.window import WeighedHeadline, load_windows
+from app.markets.catalog import get_catalog
+
+
+@dataclass(frozen=True)
+class Evaluation:
+    """A market whose weights changed, with what the strong read rule needs from before."""
+
+    market_id: str
+    previous_net: int
+    previous_nonzero_net: int
+    balance: Balance
+    # Both heaviest first. `new_headlines` are those that no earlier evaluation weighed.
+    window: list[WeighedHeadline]
+    new_headlines: list[WeighedHeadline]
+
+
+def create_missing_states(session: Session) -> None:
+    rows = [MarketState(market_id=symbol).model_dump() for symbol in get_catalog()]
+    session.connection().execute(insert(MarketState).on_conflict_do_nothing(), rows)
+
+
+def lock_states(session: Session, market_ids: Collection[str]) -> Sequence[MarketState]:
+    """Lock the markets until commit. The fixed order prevents deadlocks."""
+    return session.exec(
+        select(MarketState)
+        .where(col(MarketState.market_id).in_(market_ids))
+        .order_by(MarketState.market_id)
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    ).all()
+
+
+def update_states(
+    session: Session, locked_states: Sequence[MarketState], now: datetime
+) -> list[Evaluation]:
+    """Weigh each market's window at `now`, and return the markets whose weights changed."""
+    windows = load_windows(session, [state.market_id for state in locked_states], now)
+    evaluations = []
+    for state in locked_states:
+        window = windows[state.market_id]
+        evaluation = Evaluation(
+            market_id=state.market_id,
+            previous_net=state.net_weight,
+            previous_nonzero_net=state.last_nonzero_net,
+            balance=calculate_balance(window),
+            window=window,
+            new_headlines=[headline for headline in window if not headline.is_evaluated],
+        )
+        if evaluation.new_headlines or evaluation.balance.headline_count != state.headline_count:
+            evaluations.append(evaluation)
+            _record_state_change(session, state, evaluation, now)
+            _apply_balance(state, evaluation.balance, now)
+    _mark_scores_evaluated(session, evaluations)
+    return evaluations
+
+
+def _record_state_change(
+    session: Session, state: MarketState, evaluation: Evaluation, now: datetime
+) -> None:
+    balance = evaluation.balance
+    current_values = (balance.lean, balance.net_weight, balance.strength)
+    if current_values == (state.lean, state.net_weight, state.strength):
+        return
+    new_headlines = evaluation.new_headlines
+    session.add(
+        StateChange(
+            market_id=state.market_id,
+            changed_at=now,
+            lean=balance.lean,
+            net_weight=balance.net_weight,
+            strength=balance.strength,
+            headline_id=new_headlines[0].headline_id if new_headlines else None,
+        )
+    )
+
+
+def _apply_balance(state: MarketState, balance: Balance, now: datetime) -> None:
+    state.lean = balance.lean
+    state.net_weight = balance.net_weight
+    state.strength = balance.strength
+    state.total_weight = float(balance.total_weight)
+    state.headline_count = balance.headline_count
+    if balance.net_weight or balance.lean == Lean.QUIET:
+        state.last_nonzero_net = balance.net_weight
+    state.updated_at = now
+    state.revision = uuid4()
+
+
+def _mark_scores_evaluated(session: Session, evaluations: list[Evaluation]) -> None:
+    keys = [
+        (headline.headline_id, evaluation.market_id)
+        for evaluation in evaluations
+        for headline in evaluation.new_headlines
+    ]
+    if keys:
+        session.connection().execute(
+            update(HeadlineScore)
+            .where(tuple_(col(HeadlineScore.headline_id), col(HeadlineScore.market_id)).in_(keys))
+            .values(is_evaluated=True)
+        )

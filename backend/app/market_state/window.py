@@ -1,0 +1,91 @@
+"""Loads the headlines that weigh on a market at a given time."""
+
+from collections.abc import Collection
+from datetime import datetime, timedelta
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import bindparam, or_, select
+from sqlmodel import Session, col
+
+from app.headlines.models import Headline, HeadlineScore
+from app.market_state.models import MarketState
+from app.market_state.weights import calculate_weight
+from app.markets.catalog import CatalogMarket
+from app.markets.pause import find_pause
+from app.scoring.types import Direction
+
+WINDOW_DURATION = timedelta(hours=24)
+
+
+class WeighedHeadline(NamedTuple):
+    weight: Decimal
+    headline_id: UUID
+    title: str
+    source: str
+    source_count: int
+    published_at: datetime
+    direction: Direction
+    strength: int
+    relevance: float
+    driver: str | None
+    is_evaluated: bool
+
+
+_WINDOW_QUERY = (
+    select(
+        col(HeadlineScore.market_id),
+        col(HeadlineScore.headline_id),
+        col(Headline.title),
+        col(Headline.source),
+        col(Headline.source_count),
+        col(HeadlineScore.published_at),
+        col(HeadlineScore.direction),
+        col(HeadlineScore.strength),
+        col(HeadlineScore.relevance),
+        col(HeadlineScore.driver),
+        col(HeadlineScore.is_evaluated),
+    )
+    .join_from(HeadlineScore, Headline)
+    .where(
+        col(HeadlineScore.market_id).in_(bindparam("market_ids", expanding=True)),
+        col(HeadlineScore.published_at) > bindparam("start"),
+        col(HeadlineScore.published_at) <= bindparam("end"),
+        col(HeadlineScore.scored_at) <= bindparam("end"),
+        or_(
+            col(HeadlineScore.corrected_at).is_(None),
+            col(HeadlineScore.corrected_at) > bindparam("end"),
+        ),
+    )
+)
+
+
+def load_windows(
+    session: Session, market_ids: Collection[str], end: datetime
+) -> dict[str, list[WeighedHeadline]]:
+    """Return each market's headlines of the 24 hours up to `end`, heaviest first."""
+    windows: dict[str, list[WeighedHeadline]] = {market_id: [] for market_id in market_ids}
+    parameters = {"market_ids": list(market_ids), "start": end - WINDOW_DURATION, "end": end}
+    for row in session.connection().execute(_WINDOW_QUERY, parameters):
+        weight = calculate_weight(row.strength, row.relevance)
+        windows[row.market_id].append(WeighedHeadline(weight, *row[1:]))
+    for window in windows.values():
+        window.sort(key=lambda headline: (headline.weight, headline.headline_id), reverse=True)
+    return windows
+
+
+def get_desk_time(market: CatalogMarket, now: datetime) -> datetime:
+    """Return `now`, or the pause's start while the market's desk is paused."""
+    pause = find_pause(market.desk, now)
+    return pause.starts_at if pause else now
+
+
+def load_current_window(
+    session: Session, market: CatalogMarket, now: datetime
+) -> list[WeighedHeadline]:
+    """Return the window at `now`; during a pause, the one behind the state that the Board keeps."""
+    end = now
+    if pause := find_pause(market.desk, now):
+        end = session.get_one(MarketState, market.symbol).updated_at or pause.starts_at
+    return load_windows(session, [market.symbol], end)[market.symbol]

@@ -1,0 +1,25 @@
+"""Imports every table, so that `metadata` describes the whole schema."""
+
+from sqlmodel import SQLModel
+
+from app.accounts import models as accounts_models
+from app.board import models as board_models
+from app.headlines import models as headlines_models
+from app.ingest import models as ingest_models
+from app.market_state import models as market_state_models
+from app.markets import models as markets_models
+from app.prices import models as prices_models
+from app.reads import models as reads_models
+
+MODEL_MODULES = [
+    accounts_models,
+    board_models,
+    headlines_models,
+    ingest_models,
+    market_state_models,
+    markets_models,
+    prices_models,
+    reads_models,
+]
+
+metadata = SQLModel.metadata

@@ -1,0 +1,63 @@
+"""Commands that run and maintain a deployment."""
+
+import json
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from app.core.database import create_database_engine
+from app.core.logging import configure_logging
+from app.core.task_queue import ALL_QUEUES
+from app.main import create_api, create_app, run_api
+from app.schema_setup import prepare_database
+from app.services import Services, create_services
+from app.settings import DatabaseSettings, Settings
+from app.worker import run_beat, run_worker
+
+OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+
+commands = typer.Typer()
+
+
+def start_production_services() -> Services:
+    settings = Settings()
+    configure_logging(settings.log_level)
+    return create_services(settings)
+
+
+@commands.command("migrate")
+def migrate_database() -> None:
+    """Apply the migrations and the market catalog to DATABASE_URL."""
+    prepare_database(create_database_engine(DatabaseSettings()))
+
+
+@commands.command("api")
+def start_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Run one API process on Uvicorn."""
+    run_api(create_app(start_production_services()), host, port)
+
+
+@commands.command("worker")
+def start_worker(
+    queues: Annotated[
+        list[str], typer.Option("--queue", help="A queue to consume; repeat for several.")
+    ] = ALL_QUEUES,
+    concurrency: Annotated[int, typer.Option(min=1, help="Tasks that run at once.")] = 8,
+) -> None:
+    """Run a Celery worker."""
+    if unknown_queues := sorted(set(queues) - set(ALL_QUEUES)):
+        raise typer.BadParameter(f"unknown queues {unknown_queues}; expected some of {ALL_QUEUES}")
+    run_worker(start_production_services(), queues, concurrency)
+
+
+@commands.command("beat")
+def start_beat() -> None:
+    """Run Celery beat, which enqueues the periodic tasks."""
+    run_beat(start_production_services())
+
+
+@commands.command("openapi")
+def write_openapi_file() -> None:
+    """Write openapi.json, from which the app's API client is generated."""
+    OPENAPI_PATH.write_text(json.dumps(create_api().openapi(), indent=2) + "\n")

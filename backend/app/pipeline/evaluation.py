@@ -1,0 +1,46 @@
+"""One transaction from scores to states and reads."""
+
+from collections.abc import Collection
+from dataclasses import dataclass, field
+from uuid import uuid4
+
+from sqlmodel import Session
+
+from app.core.clock import Clock
+from app.market_state.service import lock_states, update_states
+from app.markets.catalog import get_catalog
+from app.markets.pause import find_pause
+from app.reads.models import Read
+from app.reads.posting import fill_missing_prices, post_reads, supersede_corrected_stories
+
+
+@dataclass(frozen=True)
+class EvaluationResult:
+    changed_market_ids: list[str] = field(default_factory=list)
+    reads: list[Read] = field(default_factory=list)
+
+
+def run_evaluation(session: Session, market_ids: Collection[str], clock: Clock) -> EvaluationResult:
+    """Update the states of the markets that are not paused, post their reads, and commit."""
+    locked_states = lock_states(session, market_ids)
+    # Read after the lock is held, so that no read is stamped earlier than the one before it.
+    now = clock.now()
+    catalog = get_catalog()
+    running_states = [
+        state for state in locked_states if not find_pause(catalog[state.market_id].desk, now)
+    ]
+    evaluations = update_states(session, running_states, now)
+    changed_market_ids = [evaluation.market_id for evaluation in evaluations]
+    reads = post_reads(session, evaluations, now)
+    if changed_market_ids:
+        supersede_corrected_stories(session, changed_market_ids, now)
+    session.commit()
+    return EvaluationResult(changed_market_ids, reads)
+
+
+def apply_stored_prices(session: Session, market_ids: Collection[str]) -> None:
+    """Price the reads that were waiting for history, invalidate cached rows, and commit."""
+    for state in lock_states(session, market_ids):
+        state.revision = uuid4()
+    fill_missing_prices(session, market_ids)
+    session.commit()

@@ -1,0 +1,73 @@
+"""The tasks of each desk's queue."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from datetime import timedelta
+
+from app.core.tasks import TaskFunction, schedule_per_desk
+from app.markets.catalog import get_catalog, list_desk_symbols
+from app.markets.types import Desk
+from app.pipeline.announcements import (
+    build_read_messages,
+    build_row_messages,
+    claim_status_messages,
+    claim_unlock_messages,
+)
+from app.pipeline.evaluation import apply_stored_prices, run_evaluation
+from app.reads.snapshot import load_snapshots
+from app.realtime.schemas import PriceEvent, StateEvent
+from app.services import Services
+
+
+def enqueue_by_desk(services: Services, task: TaskFunction, market_ids: Iterable[str]) -> None:
+    """Enqueue `task(services, market_ids)` once for each desk, with that desk's markets."""
+    market_ids_by_desk: dict[Desk, list[str]] = defaultdict(list)
+    for market_id in sorted(set(market_ids)):
+        market_ids_by_desk[get_catalog()[market_id].desk].append(market_id)
+    for desk, desk_market_ids in market_ids_by_desk.items():
+        services.task_queue.enqueue(task.__name__, desk_market_ids, queue=desk.value)
+
+
+def evaluate_markets(services: Services, market_ids: list[str]) -> None:
+    """Run after new scores are committed."""
+    with services.open_session() as session:
+        result = run_evaluation(session, market_ids, services.clock)
+        snapshots = load_snapshots(session, result.changed_market_ids, services.clock.now())
+    services.events.publish(
+        [
+            *build_row_messages(StateEvent, snapshots.values()),
+            *build_read_messages(result.reads, snapshots),
+        ]
+    )
+
+
+def apply_prices(services: Services, market_ids: list[str]) -> None:
+    """Run after new quotes are committed."""
+    with services.open_session() as session:
+        apply_stored_prices(session, market_ids)
+        snapshots = load_snapshots(session, market_ids, services.clock.now())
+    services.events.publish(build_row_messages(PriceEvent, snapshots.values()))
+
+
+def sweep_desk(services: Services, desk_name: str) -> None:
+    """Let old news leave the window, and do the work of any task that a crash lost."""
+    market_ids = list_desk_symbols(Desk(desk_name))
+    with services.open_session() as session:
+        apply_stored_prices(session, market_ids)
+    evaluate_markets(services, market_ids)
+
+
+def announce_timed_changes(services: Services, desk_name: str) -> None:
+    """Tell sockets of unlocked reads, pause boundaries, opens, closes and delays."""
+    for claim_messages in (claim_unlock_messages, claim_status_messages):
+        with services.open_session() as session:
+            messages = claim_messages(session, Desk(desk_name), services.clock.now())
+            session.commit()
+        services.events.publish(messages)
+
+
+QUEUED_TASKS: list[TaskFunction] = [evaluate_markets, apply_prices]
+SCHEDULES = [
+    *schedule_per_desk(sweep_desk, timedelta(minutes=1)),
+    *schedule_per_desk(announce_timed_changes, timedelta(seconds=5)),
+]

@@ -1,0 +1,164 @@
+"""Posts and supersedes reads. The caller holds the markets' locks and commits."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+
+from sqlmodel import Session, col, select
+
+from app.headlines.models import Headline
+from app.market_state.service import Evaluation
+from app.market_state.window import WeighedHeadline
+from app.markets.catalog import get_catalog
+from app.markets.hours import is_market_open
+from app.prices.moves import calculate_mean_daily_moves
+from app.prices.staleness import find_usable_quotes
+from app.reads.models import Read, ReadEvidence, ReadKind, TriggerType
+from app.reads.queries import load_latest_reads
+from app.reads.rules import (
+    DEFAULT_DAILY_MOVE_PCT,
+    READ_LIFETIME,
+    STORY_MIN_WEIGHT,
+    calculate_target_move_pct,
+    find_strong_read_direction,
+)
+from app.scoring.types import Direction
+
+
+@dataclass(frozen=True)
+class ReadDraft:
+    evaluation: Evaluation
+    kind: ReadKind
+    headline: WeighedHeadline
+    strength: int
+    trigger_type: TriggerType = TriggerType.HEADLINE
+
+
+def post_reads(session: Session, evaluations: Sequence[Evaluation], now: datetime) -> list[Read]:
+    """Post the story reads and strong reads that `evaluations` call for, oldest first."""
+    drafts = [draft for evaluation in evaluations for draft in _draft_reads(evaluation)]
+    if not drafts:
+        return []
+    market_ids = sorted({draft.evaluation.market_id for draft in drafts})
+    usable_quotes = find_usable_quotes(session, [(market_id, now) for market_id in market_ids])
+    quotes = dict(zip(market_ids, usable_quotes, strict=True))
+    daily_moves = calculate_mean_daily_moves(session, market_ids, now)
+
+    reads = []
+    strong_reads = []
+    for draft in drafts:
+        read = _build_read(draft, daily_moves, now)
+        if quote := quotes[read.market_id]:
+            read.price_at_read, read.price_quoted_at = quote.price, quote.quoted_at
+        reads.append(read)
+        if read.kind == ReadKind.STRONG:
+            strong_reads.append((read, draft.evaluation.window))
+
+    _supersede_strong_reads(session, [read for read, _ in strong_reads])
+    session.add_all(reads)
+    session.flush()
+    session.add_all(
+        ReadEvidence(read_id=read.id, headline_ids=[headline.headline_id for headline in window])
+        for read, window in strong_reads
+    )
+    return reads
+
+
+def _draft_reads(evaluation: Evaluation) -> list[ReadDraft]:
+    drafts = [
+        ReadDraft(evaluation, ReadKind.STORY, headline, headline.strength)
+        for headline in sorted(evaluation.new_headlines, key=lambda new: new.published_at)
+        if headline.direction != Direction.NEUTRAL and headline.weight >= STORY_MIN_WEIGHT
+    ]
+    direction = find_strong_read_direction(
+        evaluation.previous_net, evaluation.previous_nonzero_net, evaluation.balance.net_weight
+    )
+    if direction is None:
+        return drafts
+    supporting = [headline for headline in evaluation.window if headline.direction == direction]
+    new_supporting = [headline for headline in supporting if not headline.is_evaluated]
+    strong_draft = ReadDraft(
+        evaluation,
+        ReadKind.STRONG,
+        (new_supporting or supporting)[0],
+        evaluation.balance.strength,
+        TriggerType.HEADLINE if new_supporting else TriggerType.EXPIRY,
+    )
+    return [*drafts, strong_draft]
+
+
+def _build_read(draft: ReadDraft, daily_moves: dict[str, Decimal], now: datetime) -> Read:
+    market = get_catalog()[draft.evaluation.market_id]
+    daily_move_pct = daily_moves.get(market.symbol, DEFAULT_DAILY_MOVE_PCT[market.asset_class])
+    return Read(
+        market_id=market.symbol,
+        desk=market.desk,
+        kind=draft.kind,
+        direction=draft.headline.direction,
+        strength=draft.strength,
+        net_weight=draft.evaluation.balance.net_weight,
+        total_weight=float(draft.evaluation.balance.total_weight),
+        trigger_type=draft.trigger_type,
+        headline_id=draft.headline.headline_id,
+        title=draft.headline.title,
+        target_move_pct=calculate_target_move_pct(daily_move_pct, draft.strength),
+        posted_at=now,
+        was_market_closed=not is_market_open(market, now),
+        is_unlock_pending=draft.kind == ReadKind.STRONG,
+    )
+
+
+def _supersede_strong_reads(session: Session, new_reads: list[Read]) -> None:
+    if not new_reads:
+        return
+    market_ids = [read.market_id for read in new_reads]
+    previous_reads = load_latest_reads(session, market_ids, ReadKind.STRONG)
+    for read in new_reads:
+        if previous := previous_reads.get(read.market_id):
+            previous.superseded_at = read.posted_at
+            previous.superseded_by_id = read.id
+            read.is_repeat = (
+                previous.direction == read.direction
+                and read.posted_at - previous.posted_at <= READ_LIFETIME
+            )
+
+
+def supersede_corrected_stories(
+    session: Session, market_ids: Collection[str], now: datetime
+) -> None:
+    """Supersede each recent story whose headline was corrected, by the correction's story."""
+    corrected_stories = session.exec(
+        select(Read, Headline.corrected_by_id)
+        .join(Headline)
+        .where(
+            col(Read.market_id).in_(market_ids),
+            Read.kind == ReadKind.STORY,
+            Read.posted_at > now - READ_LIFETIME,
+            col(Read.superseded_at).is_(None),
+            col(Headline.corrected_by_id).is_not(None),
+        )
+    ).all()
+    for story, correction_id in corrected_stories:
+        story.superseded_at = now
+        story.superseded_by_id = session.exec(
+            select(Read.id).where(
+                Read.headline_id == correction_id,
+                Read.market_id == story.market_id,
+                Read.kind == ReadKind.STORY,
+            )
+        ).first()
+
+
+def fill_missing_prices(session: Session, market_ids: Collection[str]) -> None:
+    """Price the reads that posted on a stale price, where history now covers their time."""
+    lookups = session.exec(
+        select(Read.id, Read.market_id, Read.posted_at).where(
+            col(Read.market_id).in_(market_ids), col(Read.price_at_read).is_(None)
+        )
+    ).all()
+    quotes = find_usable_quotes(session, [(market_id, time) for _, market_id, time in lookups])
+    for (read_id, _, _), quote in zip(lookups, quotes, strict=True):
+        if quote:
+            read = session.get_one(Read, read_id)
+            read.price_at_read, read.price_quoted_at = quote.price, quote.quoted_at

@@ -1,0 +1,76 @@
+"""Loads what is needed to show a set of markets and their reads, in a fixed number of queries."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlmodel import Session, col, select
+
+from app.ingest.health import find_delayed_markets
+from app.market_state.models import MarketState
+from app.market_state.window import get_desk_time
+from app.markets.catalog import CatalogMarket, get_catalog
+from app.prices.models import StockSplit
+from app.prices.moves import load_splits
+from app.prices.quotes import Quote, load_latest_quotes
+from app.reads.models import Read, ReadKind
+from app.reads.queries import load_latest_reads, load_strong_reads_since
+from app.reads.rules import READ_LIFETIME
+
+
+@dataclass(frozen=True)
+class MarketSnapshot:
+    """A market at `now`. It holds locked reads: only `app.reads.visibility` may show them."""
+
+    now: datetime
+    market: CatalogMarket
+    state: MarketState
+    quote: Quote | None
+    splits: list[StockSplit]
+    is_news_delayed: bool
+    # Reads posted before this time no longer drive "since read" or No-Chase.
+    read_cutoff: datetime
+    # Both since `read_cutoff`; strong reads are newest first.
+    strong_reads: list[Read]
+    latest_story: Read | None
+
+
+def load_snapshots(
+    session: Session, market_ids: Collection[str], now: datetime
+) -> dict[str, MarketSnapshot]:
+    if not market_ids:
+        return {}
+    catalog = get_catalog()
+    cutoffs = {
+        market_id: get_desk_time(catalog[market_id], now) - READ_LIFETIME
+        for market_id in market_ids
+    }
+    states = session.exec(
+        select(MarketState).where(col(MarketState.market_id).in_(market_ids))
+    ).all()
+    quotes = load_latest_quotes(session, market_ids, now)
+    splits = load_splits(session, market_ids)
+    delayed_market_ids = find_delayed_markets(session, now)
+    stories = {
+        market_id: story
+        for market_id, story in load_latest_reads(session, market_ids, ReadKind.STORY).items()
+        if story.posted_at >= cutoffs[market_id]
+    }
+    strong_reads: dict[str, list[Read]] = {market_id: [] for market_id in market_ids}
+    for read in load_strong_reads_since(session, market_ids, min(cutoffs.values())):
+        if read.posted_at >= cutoffs[read.market_id]:
+            strong_reads[read.market_id].append(read)
+    return {
+        state.market_id: MarketSnapshot(
+            now=now,
+            market=catalog[state.market_id],
+            state=state,
+            quote=quotes.get(state.market_id),
+            splits=splits[state.market_id],
+            is_news_delayed=state.market_id in delayed_market_ids,
+            read_cutoff=cutoffs[state.market_id],
+            strong_reads=strong_reads[state.market_id],
+            latest_story=stories.get(state.market_id),
+        )
+        for state in states
+    }

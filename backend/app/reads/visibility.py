@@ -1,0 +1,133 @@
+"""Builds every outgoing read and everything derived from one, so withholding is decided here."""
+
+from datetime import datetime
+from decimal import Decimal
+from itertools import takewhile
+from math import floor
+
+from app.accounts.plans import PLAN_LIMITS, Plan
+from app.market_state.weights import Lean, is_thin_news
+from app.markets.hours import find_next_open
+from app.markets.pause import find_pause
+from app.prices.moves import calculate_move_pct, calculate_split_ratio
+from app.prices.staleness import is_quote_stale
+from app.reads.models import Read, ReadKind
+from app.reads.rules import ChaseStatus, calculate_used_pct, find_chase_status
+from app.reads.schemas import AnyRead, LockedRead, MarketRow, VisibleRead
+from app.reads.snapshot import MarketSnapshot
+
+CHANGE_PCT_DIGITS = 4
+
+
+def get_visibility_cutoff(plan: Plan, now: datetime) -> datetime:
+    """Return the latest posting time of a strong read that `plan` may see at `now`."""
+    return now - PLAN_LIMITS[plan].strong_read_delay
+
+
+def is_read_visible(read: Read, plan: Plan, now: datetime) -> bool:
+    return read.kind == ReadKind.STORY or read.posted_at <= get_visibility_cutoff(plan, now)
+
+
+def is_visibly_superseded(read: Read, plan: Plan, now: datetime) -> bool:
+    """A strong read stays unstruck while the read that superseded it is locked."""
+    if read.superseded_at is None:
+        return False
+    return read.kind == ReadKind.STORY or read.superseded_at <= get_visibility_cutoff(plan, now)
+
+
+def present_read(read: Read, snapshot: MarketSnapshot, plan: Plan) -> AnyRead:
+    if not is_read_visible(read, plan, snapshot.now):
+        unlocks_at = read.posted_at + PLAN_LIMITS[plan].strong_read_delay
+        return LockedRead(id=read.id, symbol=read.market_id, unlocks_at=unlocks_at)
+    is_superseded = is_visibly_superseded(read, plan, snapshot.now)
+    used_pct = _calculate_used_pct(read, snapshot)
+    return VisibleRead(
+        id=read.id,
+        symbol=read.market_id,
+        kind=read.kind,
+        direction=read.direction,
+        strength=read.strength,
+        net_weight=read.net_weight,
+        is_thin=is_thin_news(read.total_weight),
+        is_repeat=read.is_repeat,
+        trigger_type=read.trigger_type,
+        headline_id=read.headline_id,
+        title=read.title,
+        posted_at=read.posted_at,
+        price_at_read=None if read.price_at_read is None else float(read.price_at_read),
+        target_move_pct=float(read.target_move_pct),
+        change_pct=_present_change_pct(read, snapshot),
+        # Rounded down, so that the figure reaches 75 and 100 together with the badge.
+        implied_move_used_pct=None if used_pct is None else floor(used_pct),
+        chase_status=_find_chase_status(read, snapshot),
+        superseded_at=read.superseded_at if is_superseded else None,
+        superseded_by_id=read.superseded_by_id if is_superseded else None,
+    )
+
+
+def present_market_row(snapshot: MarketSnapshot, plan: Plan) -> MarketRow:
+    market, state, quote, now = snapshot.market, snapshot.state, snapshot.quote, snapshot.now
+    visible_reads = (read for read in snapshot.strong_reads if is_read_visible(read, plan, now))
+    read = next(visible_reads, snapshot.latest_story)
+    pause = find_pause(market.desk, now)
+    opens_at = find_next_open(market, now)
+    return MarketRow(
+        symbol=market.symbol,
+        name=market.name,
+        asset_class=market.asset_class,
+        desk=market.desk,
+        is_paused=pause is not None,
+        lean=state.lean,
+        net_weight=state.net_weight,
+        strength=state.strength,
+        headline_count=state.headline_count,
+        is_thin=state.lean != Lean.QUIET and is_thin_news(state.total_weight),
+        is_news_delayed=snapshot.is_news_delayed and pause is None,
+        is_market_closed=opens_at is not None,
+        opens_at=opens_at,
+        resumes_at=pause.ends_at if pause else None,
+        price=float(quote.price) if quote else None,
+        price_precision=market.price_precision,
+        price_quoted_at=quote.quoted_at if quote else None,
+        is_price_stale=quote is not None and is_quote_stale(quote, now),
+        change_pct=_present_change_pct(read, snapshot) if read else None,
+        chase_status=_find_chase_status(read, snapshot) if read else None,
+    )
+
+
+def _calculate_change_pct(read: Read, snapshot: MarketSnapshot) -> Decimal | None:
+    quote = snapshot.quote
+    if read.posted_at < snapshot.read_cutoff or quote is None:
+        return None
+    if read.price_at_read is None or read.price_quoted_at is None:
+        return None
+    split_ratio = calculate_split_ratio(snapshot.splits, read.price_quoted_at, quote.quoted_at)
+    return calculate_move_pct(read.price_at_read, quote.price, split_ratio)
+
+
+def _present_change_pct(read: Read, snapshot: MarketSnapshot) -> float | None:
+    change_pct = _calculate_change_pct(read, snapshot)
+    return None if change_pct is None else round(float(change_pct), CHANGE_PCT_DIGITS)
+
+
+def _calculate_used_pct(read: Read, snapshot: MarketSnapshot) -> Decimal | None:
+    change_pct = _calculate_change_pct(read, snapshot)
+    if change_pct is None:
+        return None
+    return calculate_used_pct(read.direction, change_pct, read.target_move_pct)
+
+
+def _find_chase_status(read: Read, snapshot: MarketSnapshot) -> ChaseStatus | None:
+    """Return the strongest status among `read` and the earlier strong reads that it repeats."""
+    if snapshot.quote is None or is_quote_stale(snapshot.quote, snapshot.now):
+        return None
+    reads = [read]
+    if read.is_repeat:
+        earlier_reads = (
+            other
+            for other in snapshot.strong_reads
+            if (other.posted_at, other.id) < (read.posted_at, read.id)
+        )
+        reads += takewhile(lambda other: other.direction == read.direction, earlier_reads)
+    used_pcts = [pct for each in reads if (pct := _calculate_used_pct(each, snapshot)) is not None]
+    return find_chase_status(max(used_pcts)) if used_pcts else None

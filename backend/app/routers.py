@@ -1,0 +1,19 @@
+"""Every router of the API."""
+
+from fastapi import APIRouter
+
+from app.accounts.router import router as accounts_router
+from app.board.router import router as board_router
+from app.health.router import router as health_router
+from app.markets.router import router as markets_router
+from app.watchlists.router import router as watchlists_router
+from app.weigh_in.router import router as weigh_in_router
+
+ROUTERS: list[APIRouter] = [
+    accounts_router,
+    board_router,
+    health_router,
+    markets_router,
+    watchlists_router,
+    weigh_in_router,
+]

@@ -1,0 +1,55 @@
+"""Builds the Celery application that workers and beat run."""
+
+from celery import Celery
+
+from app.core.task_queue import TaskArgument, create_celery
+from app.core.tasks import TaskFunction
+from app.services import Services
+from app.task_registry import SCHEDULES, TASKS_BY_NAME
+
+# A periodic task that waited this long is dropped, so that a stopped queue builds no backlog.
+MIN_SCHEDULE_EXPIRY_SECONDS = 60
+
+
+def register_task(celery: Celery, services: Services, task: TaskFunction) -> None:
+    @celery.task(name=task.__name__, shared=False)
+    def run_task(*arguments: TaskArgument) -> None:
+        task(services, *arguments)
+
+
+def create_worker(services: Services) -> Celery:
+    celery = create_celery(services.settings)
+    for task in TASKS_BY_NAME.values():
+        register_task(celery, services, task)
+    celery.conf.beat_schedule = {
+        f"{schedule.task.__name__}:{schedule.queue}": {
+            "task": schedule.task.__name__,
+            "schedule": schedule.interval,
+            "args": schedule.arguments,
+            "options": {
+                "queue": schedule.queue,
+                "expires": max(schedule.interval.total_seconds(), MIN_SCHEDULE_EXPIRY_SECONDS),
+            },
+        }
+        for schedule in SCHEDULES
+    }
+    return celery
+
+
+def run_worker(services: Services, queues: list[str], concurrency: int) -> None:
+    # Threads share one scorer and one connection pool, and tasks mostly wait on the network.
+    create_worker(services).Worker(
+        queues=queues,
+        pool="threads",
+        concurrency=concurrency,
+        prefetch_multiplier=0,
+        without_gossip=True,
+        without_mingle=True,
+        without_heartbeat=True,
+        quiet=True,
+    ).start()
+
+
+def run_beat(services: Services) -> None:
+    # Every periodic task works out from PostgreSQL what is due, so beat keeps no state on disk.
+    create_worker(services).Beat(scheduler="celery.beat:Scheduler", quiet=True).run()

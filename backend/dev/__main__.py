@@ -1,0 +1,78 @@
+"""The dev entry point: `python -m dev --help`."""
+
+import signal
+import sys
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import typer
+from structlog.dev import ConsoleRenderer
+
+from app.core.database import create_temporary_database
+from app.core.logging import configure_logging
+from app.core.task_queue import ALL_QUEUES
+from app.main import run_api
+from app.schema_setup import prepare_database
+from app.services import Services
+from app.task_registry import use_inline_tasks
+from app.worker import run_beat, run_worker
+from dev.api import create_dev_app
+from dev.processes import require_prerequisites, run_dev_command
+from dev.services import create_dev_clock, create_dev_services
+from dev.settings import DevSettings, build_isolated_settings
+
+cli = typer.Typer(help="Heft's server with stand-ins.", no_args_is_help=True, add_completion=False)
+
+
+def start_services(settings: DevSettings) -> Services:
+    configure_logging(settings.log_level, ConsoleRenderer(colors=False))
+    # Exiting through SystemExit lets `with` blocks stop child processes and drop databases.
+    signal.signal(signal.SIGTERM, lambda _signal, _frame: sys.exit())
+    return create_dev_services(settings)
+
+
+@cli.command("serve")
+def serve_all() -> None:
+    """Migrate, then run the API, a worker and beat until interrupted."""
+    settings = DevSettings()
+    services = start_services(settings)
+    require_prerequisites(services)
+    prepare_database(services.engine)
+    create_dev_clock(settings).release_time()
+    with run_dev_command("worker"), run_dev_command("beat"):
+        # All interfaces, so that a phone on the same network can connect.
+        run_api(create_dev_app(services), "0.0.0.0", settings.port)
+
+
+@cli.command("api")
+def start_api() -> None:
+    """Run the API alone, on the loopback interface."""
+    settings = DevSettings()
+    run_api(create_dev_app(start_services(settings)), "127.0.0.1", settings.port)
+
+
+@cli.command("worker")
+def start_worker(queue: list[str] = ALL_QUEUES, concurrency: int = 8) -> None:
+    """Run a Celery worker."""
+    run_worker(start_services(DevSettings()), queue, concurrency)
+
+
+@cli.command("beat")
+def start_beat() -> None:
+    """Run Celery beat."""
+    run_beat(start_services(DevSettings()))
+
+
+@cli.command("test-server")
+def serve_for_tests(port: int = 8000) -> None:
+    """Run the API on a temporary database, with tasks inline and no beat."""
+    with (
+        create_temporary_database(DevSettings().database_url) as database_url,
+        TemporaryDirectory() as directory,
+    ):
+        services = start_services(build_isolated_settings(database_url, Path(directory), port))
+        prepare_database(services.engine)
+        run_api(create_dev_app(use_inline_tasks(services)), "127.0.0.1", port)
+
+
+cli()

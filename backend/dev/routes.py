@@ -1,0 +1,101 @@
+"""Routes for end-to-end tests and manual checks. Each returns once its effects are committed."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from fastapi import APIRouter
+from pydantic import AwareDatetime, Field
+
+from app.accounts.dependencies import ViewerDep
+from app.accounts.plans import Plan
+from app.core.dependencies import ServicesDep
+from app.core.schemas import ApiModel
+from app.markets.dependencies import require_market
+from app.scoring.types import Direction
+from app.task_registry import run_scheduled_tasks, use_inline_tasks
+from dev import scenario
+from dev.database import clear_database
+from dev.services import DevSettingsDep, create_dev_clock
+
+router = APIRouter(prefix="/dev", tags=["dev"])
+
+
+class DevStatus(ApiModel):
+    is_sample_data: bool
+
+
+class TimeRequest(ApiModel):
+    now: AwareDatetime
+
+
+class PlanRequest(ApiModel):
+    plan: Plan = Plan.FREE
+
+
+class CreatedUser(ApiModel):
+    user_id: UUID
+    token: str
+
+
+class HeadlineRequest(ApiModel):
+    symbol: str
+    title: str
+    direction: Direction
+    strength: int = Field(ge=0, le=100)
+    relevance: float = Field(ge=0, le=1)
+
+
+class CreatedHeadline(ApiModel):
+    headline_id: UUID
+
+
+class PriceRequest(ApiModel):
+    symbol: str
+    price: Decimal = Field(gt=0)
+
+
+@router.get("/status")
+def get_dev_status(settings: DevSettingsDep) -> DevStatus:
+    return DevStatus(is_sample_data=not settings.use_live_sources)
+
+
+@router.post("/reset")
+def reset_database(request: TimeRequest, services: ServicesDep, settings: DevSettingsDep) -> None:
+    """Empty the database except the catalog, and fix the clock, which stops the sample sources."""
+    create_dev_clock(settings).fix_time(request.now)
+    clear_database(services.engine)
+
+
+@router.put("/clock")
+def move_clock(request: TimeRequest, services: ServicesDep, settings: DevSettingsDep) -> None:
+    create_dev_clock(settings).fix_time(request.now)
+    run_scheduled_tasks(use_inline_tasks(services))
+
+
+@router.post("/users")
+def create_user(request: PlanRequest, services: ServicesDep) -> CreatedUser:
+    user_id, token = scenario.create_user(services, request.plan)
+    return CreatedUser(user_id=user_id, token=token)
+
+
+@router.put("/plan")
+def set_plan(request: PlanRequest, viewer: ViewerDep, services: ServicesDep) -> None:
+    scenario.set_plan(services, viewer.user_id, request.plan)
+
+
+@router.post("/headlines")
+def add_headline(request: HeadlineRequest, services: ServicesDep) -> CreatedHeadline:
+    headline_id = scenario.add_headline(
+        use_inline_tasks(services),
+        require_market(request.symbol).symbol,
+        request.title,
+        request.direction,
+        request.strength,
+        request.relevance,
+    )
+    return CreatedHeadline(headline_id=headline_id)
+
+
+@router.post("/prices")
+def add_price(request: PriceRequest, services: ServicesDep) -> None:
+    scenario.add_price(services, require_market(request.symbol).symbol, request.price)

@@ -1,0 +1,89 @@
+"""Arranges users, news and prices for the /dev routes and the tests."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from app.accounts.models import User
+from app.accounts.plans import Plan
+from app.accounts.service import load_user
+from app.accounts.sessions import issue_session_token
+from app.headlines.models import Headline
+from app.headlines.storage import store_scored_headlines
+from app.pipeline.tasks import apply_prices, evaluate_markets
+from app.prices.quotes import Quote, store_quotes
+from app.realtime.topics import publish_account_change
+from app.scoring.scorer import score_headline
+from app.scoring.types import Direction, MarketScore
+from app.services import Services
+
+QUOTE_INTERVAL_SECONDS = 60
+
+
+def create_user(services: Services, plan: Plan) -> tuple[UUID, str]:
+    """Return the new user's id and bearer token."""
+    now = services.clock.now()
+    user = User(plan=plan, created_at=now)
+    with services.open_session() as session:
+        session.add(user)
+        session.flush()
+        token = issue_session_token(session, services.settings, user.id, now)
+        session.commit()
+    return user.id, token
+
+
+def set_plan(services: Services, user_id: UUID, plan: Plan) -> None:
+    with services.open_session() as session:
+        user = load_user(session, user_id, for_update=True)
+        user.plan = plan
+        user.plan_expires_at = None
+        session.commit()
+    publish_account_change(services.events, user_id)
+
+
+def add_headline(
+    services: Services,
+    symbol: str,
+    title: str,
+    direction: Direction,
+    strength: int,
+    relevance: float,
+) -> UUID:
+    """Store a headline with the given score and evaluate its market."""
+    now = services.clock.now()
+    # Where the scorer agrees with the given direction, its evidence completes the score.
+    evidence = next(
+        (
+            score
+            for score in score_headline(title)
+            if (score.symbol, score.direction) == (symbol, direction)
+        ),
+        None,
+    )
+    score = MarketScore(
+        symbol=symbol,
+        direction=direction,
+        strength=strength,
+        relevance=relevance,
+        driver=evidence.driver if evidence else None,
+        explanation=evidence.explanation if evidence else "This sample's score was set directly.",
+        phrases=evidence.phrases if evidence else (),
+    )
+    headline = Headline(
+        title=title,
+        source="Sample Wire",
+        url="https://news.example/sample",
+        published_at=now,
+        fetched_at=now,
+    )
+    with services.open_session() as session:
+        store_scored_headlines(session, [(headline, [score])])
+        session.commit()
+    evaluate_markets(services, [symbol])
+    return headline.id
+
+
+def add_price(services: Services, symbol: str, price: Decimal) -> None:
+    with services.open_session() as session:
+        store_quotes(session, [Quote(symbol, services.clock.now(), price, QUOTE_INTERVAL_SECONDS)])
+        session.commit()
+    apply_prices(services, [symbol])

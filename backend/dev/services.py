@@ -1,0 +1,31 @@
+"""The production services with the stand-ins passed in."""
+
+from dataclasses import replace
+from typing import Annotated
+
+from fastapi import Depends
+
+from app.core.dependencies import ServicesDep
+from app.services import Services, create_services
+from dev.clock import DevClock
+from dev.settings import DevSettings
+
+
+def create_dev_clock(settings: DevSettings) -> DevClock:
+    settings.state_directory.mkdir(parents=True, exist_ok=True)
+    return DevClock(settings.state_directory / "clock")
+
+
+def create_dev_services(settings: DevSettings) -> Services:
+    return replace(
+        create_services(settings),
+        clock=create_dev_clock(settings),
+    )
+
+
+async def get_dev_settings(services: ServicesDep) -> DevSettings:
+    assert isinstance(services.settings, DevSettings)
+    return services.settings
+
+
+DevSettingsDep = Annotated[DevSettings, Depends(get_dev_settings)]

@@ -1,0 +1,37 @@
+from pathlib import Path
+
+from pydantic import Field, SecretStr
+
+from app.settings import Settings
+
+
+class DevSettings(Settings):
+    """Defaults that work on a developer's machine. Environment variables override them."""
+
+    database_url: str = "postgresql://localhost/heft_dev"
+    redis_url: str = "redis://localhost:6379"
+    redis_namespace: str = "heft-dev"
+    session_secret: SecretStr = SecretStr("development-only-secret-0123456789abcdef")
+    web_origins: list[str] = Field(default_factory=lambda: ["*"])
+    # Holds what the stand-ins share between processes, such as the fixed time.
+    state_directory: Path = Path("var/dev")
+    port: int = 8000
+    # Read the example source list instead of the sample sources.
+    use_live_sources: bool = False
+
+    @property
+    def local_url(self) -> str:
+        return f"http://127.0.0.1:{self.port}"
+
+
+def build_isolated_settings(database_url: str, directory: Path, port: int = 0) -> DevSettings:
+    """Return settings that share no Redis key or file with another server on this machine."""
+    return DevSettings(
+        database_url=database_url,
+        database_pool_size=5,
+        redis_namespace=f"heft-test-{database_url.rsplit('_', 1)[-1][:32]}",
+        state_directory=directory,
+        upload_directory=directory / "uploads",
+        port=port,
+        log_level="WARNING",
+    )

@@ -1,0 +1,245 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+import sqlmodel.sql.sqltypes
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "account",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plan", sa.Enum("FREE", "PRO", name="plan"), nullable=False),
+        sa.Column("plan_expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("trial_ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("time_zone", sa.Enum("ET", "LOCAL", name="timezonechoice"), nullable=False),
+        sa.Column("tour_seen", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "headline",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("source", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("published_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("fetched_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("source_count", sa.Integer(), nullable=False),
+        sa.Column("corrected_by_id", sa.Uuid(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_headline_published_at"), "headline", ["published_at"], unique=False)
+    op.create_table(
+        "market",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "asset_class",
+            sa.Enum("FX", "METALS", "ENERGY", "CRYPTO", "INDICES", "STOCKS", name="assetclass"),
+            nullable=False,
+        ),
+        sa.Column("desk", sa.Enum("MACRO", "STOCKS", "INDICES", name="desk"), nullable=False),
+        sa.Column("aliases", sa.ARRAY(sa.String()), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "source_health",
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("desks", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("last_success_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("delayed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("name"),
+    )
+    op.create_table(
+        "board_entry",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("weigh_in_rank", sa.Integer(), nullable=True),
+        sa.Column("alerts_on", sa.Boolean(), nullable=False),
+        sa.Column("added_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["market_id"],
+            ["market.id"],
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "market_id"),
+    )
+    op.create_index(op.f("ix_board_entry_market_id"), "board_entry", ["market_id"], unique=False)
+    op.create_table(
+        "headline_score",
+        sa.Column("headline_id", sa.Uuid(), nullable=False),
+        sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("published_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("scored_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("corrected_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "direction", sa.Enum("BULL", "BEAR", "NEUTRAL", name="direction"), nullable=False
+        ),
+        sa.Column("strength", sa.Integer(), nullable=False),
+        sa.Column("relevance", sa.Float(), nullable=False),
+        sa.Column("driver", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("explanation", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("phrases", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("scorer_version", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("is_evaluated", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["headline_id"],
+            ["headline.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["market_id"],
+            ["market.id"],
+        ),
+        sa.PrimaryKeyConstraint("headline_id", "market_id"),
+    )
+    op.create_index(
+        "ix_headline_score_window", "headline_score", ["market_id", "published_at"], unique=False
+    )
+    op.create_table(
+        "market_state",
+        sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "lean", sa.Enum("BULLISH", "BEARISH", "MIXED", "QUIET", name="lean"), nullable=False
+        ),
+        sa.Column("net_weight", sa.Integer(), nullable=False),
+        sa.Column("strength", sa.Integer(), nullable=False),
+        sa.Column("total_weight", sa.Float(), nullable=False),
+        sa.Column("headline_count", sa.Integer(), nullable=False),
+        sa.Column("last_nonzero_net", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("revision", sa.Uuid(), nullable=False),
+        sa.Column("announced_status", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["market_id"],
+            ["market.id"],
+        ),
+        sa.PrimaryKeyConstraint("market_id"),
+    )
+    op.create_table(
+        "price_quote",
+        sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("quoted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("price", sa.Numeric(), nullable=False),
+        sa.Column("interval_seconds", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["market_id"],
+            ["market.id"],
+        ),
+        sa.PrimaryKeyConstraint("market_id", "quoted_at"),
+    )
+    op.create_table(
+        "read",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("desk", sa.Enum("MACRO", "STOCKS", "INDICES", name="desk"), nullable=False),
+        sa.Column("kind", sa.Enum("STORY", "STRONG", name="readkind"), nullable=False),
+        sa.Column(
+            "direction", sa.Enum("BULL", "BEAR", "NEUTRAL", name="direction"), nullable=False
+        ),
+        sa.Column("strength", sa.Integer(), nullable=False),
+        sa.Column("net_weight", sa.Integer(), nullable=False),
+        sa.Column("total_weight", sa.Float(), nullable=False),
+        sa.Column(
+            "trigger_type", sa.Enum("HEADLINE", "EXPIRY", name="triggertype"), nullable=False
+        ),
+        sa.Column("headline_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("price_at_read", sa.Numeric(), nullable=True),
+        sa.Column("price_quoted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("target_move_pct", sa.Numeric(), nullable=False),
+        sa.Column("posted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("is_repeat", sa.Boolean(), nullable=False),
+        sa.Column("was_market_closed", sa.Boolean(), nullable=False),
+        sa.Column("is_unlock_pending", sa.Boolean(), nullable=False),
+        sa.Column("superseded_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("superseded_by_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["headline_id"],
+            ["headline.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["market_id"],
+            ["market.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_read_market", "read", ["market_id", "kind", "posted_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_read_unlock_pending",
+        "read",
+        ["desk"],
+        unique=False,
+        postgresql_where=sa.text("is_unlock_pending"),
+    )
+    op.create_index(
+        "ix_read_unpriced",
+        "read",
+        ["market_id"],
+        unique=False,
+        postgresql_where=sa.text("price_at_read IS NULL"),
+    )
+    op.create_index(
+        "ux_read_story",
+        "read",
+        ["headline_id", "market_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'STORY'"),
+    )
+    op.create_table(
+        "state_change",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("changed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "lean", sa.Enum("BULLISH", "BEARISH", "MIXED", "QUIET", name="lean"), nullable=False
+        ),
+        sa.Column("net_weight", sa.Integer(), nullable=False),
+        sa.Column("strength", sa.Integer(), nullable=False),
+        sa.Column("headline_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["market_id"],
+            ["market.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_state_change_history", "state_change", ["market_id", "changed_at", "id"], unique=False
+    )
+    op.create_table(
+        "stock_split",
+        sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("effective_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("ratio", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["market_id"],
+            ["market.id"],
+        ),
+        sa.PrimaryKeyConstraint("market_id", "effective_at"),
+    )
+    op.create_table(
+        "user_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_user_session_user_id"), "user_session", ["user_id"], unique=False)
+    op.create_table(
+        "read_evidence",
+        sa.Column("read_id", sa.Uuid(), nullable=False),
+        sa.Column("headline_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["read_id"],
+            ["read.id"],
+        ),
+        sa.PrimaryKeyConstraint("read_id"),
+    )
