@@ -2,6 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from sqlalchemy import BigInteger, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
 from app.accounts.plans import Plan
@@ -10,6 +11,12 @@ from app.accounts.plans import Plan
 class TimeZoneChoice(StrEnum):
     ET = "ET"
     LOCAL = "local"
+
+
+class Provider(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
+    TELEGRAM = "telegram"
 
 
 class User(SQLModel, table=True):
@@ -35,4 +42,22 @@ class UserSession(SQLModel, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE", index=True)
-    expires_at: datetime
+    expires_at: datetime = Field(index=True)
+
+
+class Identity(SQLModel, table=True):
+    """A provider's account that signs in to a user. An email address identifies nobody."""
+
+    __table_args__ = (UniqueConstraint("user_id", "provider"),)
+
+    provider: Provider = Field(primary_key=True)
+    # The ID token's `sub` claim.
+    subject: str = Field(primary_key=True)
+    user_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE")
+    # Only an address that the provider has verified.
+    email: str | None = None
+    # The Bot API's user id, which differs from `subject` and is also the private chat's id.
+    telegram_user_id: int | None = Field(default=None, sa_type=BigInteger, index=True)
+    # Apple requires an app to revoke this token when it deletes the account.
+    refresh_token: str | None = None
+    created_at: datetime

@@ -102,6 +102,24 @@ def upgrade() -> None:
         "ix_headline_score_window", "headline_score", ["market_id", "published_at"], unique=False
     )
     op.create_table(
+        "identity",
+        sa.Column(
+            "provider", sa.Enum("APPLE", "GOOGLE", "TELEGRAM", name="provider"), nullable=False
+        ),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("telegram_user_id", sa.BigInteger(), nullable=True),
+        sa.Column("refresh_token", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("provider", "subject"),
+        sa.UniqueConstraint("user_id", "provider"),
+    )
+    op.create_index(
+        op.f("ix_identity_telegram_user_id"), "identity", ["telegram_user_id"], unique=False
+    )
+    op.create_table(
         "market_state",
         sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column(
@@ -231,6 +249,9 @@ def upgrade() -> None:
         sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_user_session_expires_at"), "user_session", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_user_session_user_id"), "user_session", ["user_id"], unique=False)
     op.create_table(
