@@ -10,6 +10,7 @@ from app.market_state import models as market_state_models
 from app.markets import models as markets_models
 from app.prices import models as prices_models
 from app.reads import models as reads_models
+from app.record import models as record_models
 
 MODEL_MODULES = [
     accounts_models,
@@ -20,6 +21,7 @@ MODEL_MODULES = [
     markets_models,
     prices_models,
     reads_models,
+    record_models,
 ]
 
 metadata = SQLModel.metadata

@@ -5,11 +5,13 @@ from dataclasses import replace
 from app.core.task_queue import TaskArgument
 from app.core.tasks import Schedule, TaskFunction
 from app.pipeline import tasks as pipeline_tasks
+from app.record import tasks as record_tasks
 from app.services import Services
 
 # In dependency order, which `run_scheduled_tasks` follows.
 SCHEDULES: list[Schedule] = [
     *pipeline_tasks.SCHEDULES,
+    *record_tasks.SCHEDULES,
 ]
 
 # Tasks that only `TaskQueue.enqueue` starts.

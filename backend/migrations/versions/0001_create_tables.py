@@ -22,6 +22,55 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "daily_grade_total",
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("miss_count", sa.Integer(), nullable=False),
+        sa.Column("flat_count", sa.Integer(), nullable=False),
+        sa.Column("rise_count", sa.Integer(), nullable=False),
+        sa.Column("directional_move_pct_sum", sa.Float(), nullable=False),
+        sa.Column("desk", sa.Enum("MACRO", "STOCKS", "INDICES", name="desk"), nullable=False),
+        sa.Column(
+            "dimension",
+            sa.Enum(
+                "OVERALL",
+                "MARKET",
+                "STRENGTH",
+                "DIRECTION",
+                "MARKET_CLOSED",
+                "REPEAT",
+                name="dimension",
+            ),
+            nullable=False,
+        ),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("desk", "dimension", "day", "key"),
+    )
+    op.create_table(
+        "grade_total",
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("miss_count", sa.Integer(), nullable=False),
+        sa.Column("flat_count", sa.Integer(), nullable=False),
+        sa.Column("rise_count", sa.Integer(), nullable=False),
+        sa.Column("directional_move_pct_sum", sa.Float(), nullable=False),
+        sa.Column("desk", sa.Enum("MACRO", "STOCKS", "INDICES", name="desk"), nullable=False),
+        sa.Column(
+            "dimension",
+            sa.Enum(
+                "OVERALL",
+                "MARKET",
+                "STRENGTH",
+                "DIRECTION",
+                "MARKET_CLOSED",
+                "REPEAT",
+                name="dimension",
+            ),
+            nullable=False,
+        ),
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("desk", "dimension", "key"),
+    )
+    op.create_table(
         "headline",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -254,6 +303,46 @@ def upgrade() -> None:
         op.f("ix_user_session_expires_at"), "user_session", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_user_session_user_id"), "user_session", ["user_id"], unique=False)
+    op.create_table(
+        "grade",
+        sa.Column("read_id", sa.Uuid(), nullable=False),
+        sa.Column("desk", sa.Enum("MACRO", "STOCKS", "INDICES", name="desk"), nullable=False),
+        sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("posted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("price_at_24h", sa.Numeric(), nullable=False),
+        sa.Column("price_quoted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("split_ratio", sa.Numeric(), nullable=False),
+        sa.Column("move_pct", sa.Numeric(), nullable=False),
+        sa.Column("result", sa.Enum("HIT", "MISS", "FLAT", name="graderesult"), nullable=False),
+        sa.Column("was_market_closed_at_24h", sa.Boolean(), nullable=False),
+        sa.Column("price_path", sa.ARRAY(sa.Float()), server_default="{}", nullable=False),
+        sa.Column("graded_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["market_id"],
+            ["market.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["read_id"],
+            ["read.id"],
+        ),
+        sa.PrimaryKeyConstraint("read_id"),
+    )
+    op.create_index("ix_grade_desk", "grade", ["desk", "posted_at", "read_id"], unique=False)
+    op.create_index("ix_grade_market", "grade", ["market_id", "posted_at", "read_id"], unique=False)
+    op.create_index(
+        "ix_grade_result", "grade", ["desk", "result", "posted_at", "read_id"], unique=False
+    )
+    op.create_table(
+        "pending_grade",
+        sa.Column("read_id", sa.Uuid(), nullable=False),
+        sa.Column("desk", sa.Enum("MACRO", "STOCKS", "INDICES", name="desk"), nullable=False),
+        sa.Column("posted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["read_id"], ["read.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("read_id"),
+    )
+    op.create_index(
+        "ix_pending_grade_desk", "pending_grade", ["desk", "posted_at", "read_id"], unique=False
+    )
     op.create_table(
         "read_evidence",
         sa.Column("read_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,105 @@
+"""Grades each strong read once, against its market's price 24 hours after posting."""
+
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlmodel import Session, col, select, tuple_
+
+from app.markets.catalog import get_catalog
+from app.markets.hours import is_market_open
+from app.markets.types import Desk
+from app.prices.models import StockSplit
+from app.prices.moves import calculate_move_pct, calculate_split_ratio, load_splits
+from app.prices.quotes import Quote
+from app.prices.staleness import find_usable_quotes
+from app.reads.models import Read
+from app.reads.rules import READ_LIFETIME
+from app.record.models import Grade, PendingGrade
+from app.record.rules import PRICE_PATH_STEP, find_grade_result
+
+BATCH_SIZE = 200
+PRICE_PATH_STEP_COUNT = READ_LIFETIME // PRICE_PATH_STEP
+
+
+def grade_due_reads(session: Session, desk: Desk, now: datetime) -> int:
+    """Grade the desk's due reads that have both prices, commit, and return how many."""
+    graded_count = 0
+    last_read = None
+    while reads := _lock_due_reads(session, desk, now, last_read):
+        grades = _build_grades(session, reads, now)
+        session.add_all(grades)
+        session.commit()
+        graded_count += len(grades)
+        last_read = reads[-1]
+    session.commit()
+    return graded_count
+
+
+def _lock_due_reads(
+    session: Session, desk: Desk, now: datetime, last_read: Read | None
+) -> Sequence[Read]:
+    """Return the batch after `last_read`. A concurrent grader waits, then skips graded rows."""
+    sort_key = (col(PendingGrade.posted_at), col(PendingGrade.read_id))
+    query = (
+        select(Read)
+        .join(PendingGrade)
+        .where(
+            PendingGrade.desk == desk,
+            PendingGrade.posted_at <= now - READ_LIFETIME,
+            col(Read.price_at_read).is_not(None),
+        )
+        .order_by(*sort_key)
+        .limit(BATCH_SIZE)
+        .with_for_update(of=PendingGrade)
+    )
+    if last_read:
+        query = query.where(tuple_(*sort_key) > (last_read.posted_at, last_read.id))
+    return session.exec(query).all()
+
+
+def _build_grades(session: Session, reads: Sequence[Read], now: datetime) -> list[Grade]:
+    quotes = find_usable_quotes(
+        session, [(read.market_id, read.posted_at + READ_LIFETIME) for read in reads]
+    )
+    splits = load_splits(session, {read.market_id for read in reads})
+    return [
+        _build_grade(session, read, quote, splits[read.market_id], now)
+        for read, quote in zip(reads, quotes, strict=True)
+        if quote
+    ]
+
+
+def _build_grade(
+    session: Session, read: Read, final_quote: Quote, splits: list[StockSplit], now: datetime
+) -> Grade:
+    start_price, start_time = read.price_at_read, read.price_quoted_at
+    assert start_price is not None
+    assert start_time is not None
+    split_ratio = calculate_split_ratio(splits, start_time, final_quote.quoted_at)
+    move_pct = calculate_move_pct(start_price, final_quote.price, split_ratio)
+
+    inner_times = [
+        read.posted_at + step * PRICE_PATH_STEP for step in range(1, PRICE_PATH_STEP_COUNT)
+    ]
+    inner_quotes = find_usable_quotes(session, [(read.market_id, time) for time in inner_times])
+    later_prices = [
+        float(quote.price * calculate_split_ratio(splits, start_time, quote.quoted_at))
+        if quote
+        else None
+        for quote in [*inner_quotes, final_quote]
+    ]
+    market = get_catalog()[read.market_id]
+    return Grade(
+        read_id=read.id,
+        desk=read.desk,
+        market_id=read.market_id,
+        posted_at=read.posted_at,
+        price_at_24h=final_quote.price,
+        price_quoted_at=final_quote.quoted_at,
+        split_ratio=split_ratio,
+        move_pct=move_pct,
+        result=find_grade_result(read.direction, move_pct),
+        was_market_closed_at_24h=not is_market_open(market, read.posted_at + READ_LIFETIME),
+        price_path=[float(start_price), *later_prices],
+        graded_at=now,
+    )

@@ -1,0 +1,41 @@
+"""How a read is graded, and how sure a hit rate is."""
+
+from datetime import timedelta
+from decimal import Decimal
+from enum import StrEnum
+from math import sqrt
+from statistics import NormalDist
+
+from app.reads.rules import calculate_directional_move
+from app.scoring.types import Direction
+
+FLAT_MOVE_PCT = Decimal("0.1")
+PRICE_PATH_STEP = timedelta(minutes=30)
+# Below this many hits and misses, a hit rate is shown as "too few to judge".
+MIN_JUDGED_COUNT = 30
+Z_95 = NormalDist().inv_cdf(0.975)
+
+
+class GradeResult(StrEnum):
+    HIT = "hit"
+    MISS = "miss"
+    FLAT = "flat"
+
+
+def find_grade_result(direction: Direction, move_pct: Decimal) -> GradeResult:
+    if abs(move_pct) <= FLAT_MOVE_PCT:
+        return GradeResult.FLAT
+    is_hit = calculate_directional_move(direction, move_pct) > 0
+    return GradeResult.HIT if is_hit else GradeResult.MISS
+
+
+def calculate_wilson_interval(hit_count: int, judged_count: int) -> tuple[float, float]:
+    """Return the 95% Wilson score interval of `hit_count / judged_count`; `judged_count` > 0."""
+    miss_count = judged_count - hit_count
+    center = hit_count + Z_95**2 / 2
+    margin = Z_95 * sqrt(hit_count * miss_count / judged_count + Z_95**2 / 4)
+    denominator = judged_count + Z_95**2
+    return (
+        (center - margin) / denominator if hit_count else 0,
+        (center + margin) / denominator if miss_count else 1,
+    )
