@@ -6,6 +6,7 @@ from app.accounts.router import router as accounts_router
 from app.board.router import router as board_router
 from app.health.router import router as health_router
 from app.markets.router import router as markets_router
+from app.realtime.router import router as realtime_router
 from app.watchlists.router import router as watchlists_router
 from app.weigh_in.router import router as weigh_in_router
 
@@ -14,6 +15,7 @@ ROUTERS: list[APIRouter] = [
     board_router,
     health_router,
     markets_router,
+    realtime_router,
     watchlists_router,
     weigh_in_router,
 ]

@@ -1,0 +1,80 @@
+"""Routes published messages to the sockets of one API process."""
+
+from collections.abc import Iterable
+from datetime import datetime
+from typing import Protocol
+
+from app.core.clock import Clock
+from app.core.events import Message
+from app.realtime.limits import CloseCode, SocketCloseError, SocketLimits
+from app.realtime.schemas import AccountEvent
+
+ACCOUNT_PAYLOAD = AccountEvent().model_dump_json()
+
+
+class Subscriber(Protocol):
+    def deliver(self, message: Message, now: datetime) -> None:
+        """Queue `message` without blocking."""
+
+    def check_expiry(self, now: datetime) -> None:
+        """Authenticate again if the session or the plan may have expired by `now`."""
+
+    def request_close(self, error: SocketCloseError) -> None: ...
+
+
+class SocketHub:
+    """Every method runs on the event loop and none awaits, so no lock is needed."""
+
+    def __init__(self, clock: Clock, limits: SocketLimits) -> None:
+        self.limits = limits
+        self.is_receiving = False
+        # Lets a socket detect an `account` event that arrived before it had joined its topics.
+        self.account_event_count = 0
+        self._clock = clock
+        self._topics_by_subscriber: dict[Subscriber, frozenset[str]] = {}
+        self._subscribers_by_topic: dict[str, set[Subscriber]] = {}
+
+    def add_subscriber(self, subscriber: Subscriber) -> None:
+        if not self.is_receiving:
+            raise SocketCloseError(CloseCode.TRY_AGAIN_LATER, "The event stream is unavailable.")
+        if len(self._topics_by_subscriber) >= self.limits.max_socket_count:
+            raise SocketCloseError(CloseCode.TRY_AGAIN_LATER, "The server is at its socket limit.")
+        self._topics_by_subscriber[subscriber] = frozenset()
+
+    def remove_subscriber(self, subscriber: Subscriber) -> None:
+        if subscriber in self._topics_by_subscriber:
+            self.set_topics(subscriber, frozenset())
+            del self._topics_by_subscriber[subscriber]
+
+    def set_topics(self, subscriber: Subscriber, topics: frozenset[str]) -> None:
+        previous_topics = self._topics_by_subscriber[subscriber]
+        for topic in previous_topics - topics:
+            self._subscribers_by_topic[topic].remove(subscriber)
+            if not self._subscribers_by_topic[topic]:
+                del self._subscribers_by_topic[topic]
+        for topic in topics - previous_topics:
+            self._subscribers_by_topic.setdefault(topic, set()).add(subscriber)
+        self._topics_by_subscriber[subscriber] = topics
+
+    def count_subscribers(self, topic: str) -> int:
+        return len(self._subscribers_by_topic.get(topic, ()))
+
+    def dispatch_messages(self, messages: Iterable[Message]) -> None:
+        now = self._clock.now()
+        for message in messages:
+            if message.payload == ACCOUNT_PAYLOAD:
+                self.account_event_count += 1
+            for subscriber in self._subscribers_by_topic.get(message.topic, ()):
+                subscriber.deliver(message, now)
+
+    def check_expiries(self) -> None:
+        now = self._clock.now()
+        for subscriber in self._topics_by_subscriber:
+            subscriber.check_expiry(now)
+
+    def interrupt_stream(self) -> None:
+        """Close every socket: events may be lost, and a client refetches when it reconnects."""
+        self.is_receiving = False
+        error = SocketCloseError(CloseCode.TRY_AGAIN_LATER, "The event stream was interrupted.")
+        for subscriber in self._topics_by_subscriber:
+            subscriber.request_close(error)
