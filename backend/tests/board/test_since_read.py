@@ -1,0 +1,85 @@
+from decimal import Decimal
+
+import pytest
+
+from app.prices.models import StockSplit
+
+
+@pytest.fixture
+def user(scenario):
+    """A Pro user whose gold row has a bullish read at 2000 with a target of 1%."""
+    scenario.add_price("XAUUSD", 2000)
+    scenario.add_headline("XAUUSD", "bull", 100)
+    return scenario.create_user("pro", ["XAUUSD", "NVDA"])
+
+
+@pytest.mark.parametrize(
+    ("price", "expected"),
+    [("2014.99", None), ("2015", "stretched"), ("2019.99", "stretched"), ("2020", "no_chase")],
+)
+def test_badge_changes_at_75_and_100_percent(scenario, user, get_row, price, expected):
+    scenario.add_price("XAUUSD", price)
+    assert get_row(user, "XAUUSD")["chaseStatus"] == expected
+
+
+def test_badge_follows_the_price_back(scenario, user, get_row):
+    scenario.add_price("XAUUSD", 2030)
+    assert get_row(user, "XAUUSD")["chaseStatus"] == "no_chase"
+    scenario.add_price("XAUUSD", 2005)
+    assert get_row(user, "XAUUSD")["chaseStatus"] is None
+
+
+def test_a_stale_price_shows_no_badge(scenario, user, get_row):
+    scenario.add_price("XAUUSD", 2030)
+    scenario.advance_time(minutes=3, seconds=1)
+    row = get_row(user, "XAUUSD")
+    assert (row["isPriceStale"], row["chaseStatus"]) == (True, None)
+
+
+def test_a_read_older_than_24_hours_shows_no_change(scenario, user, get_row):
+    scenario.advance_time(hours=24, seconds=1)
+    scenario.add_price("XAUUSD", 2030)
+    row = get_row(user, "XAUUSD")
+    assert (row["changePct"], row["chaseStatus"]) == (None, None)
+
+
+def test_a_repeat_keeps_the_badge(scenario, user, get_row):
+    scenario.add_price("XAUUSD", 2030)
+    scenario.add_headline("XAUUSD", "bear", 60)
+    scenario.add_headline("XAUUSD", "bull", 100)
+    row = get_row(user, "XAUUSD")
+    assert (row["changePct"], row["chaseStatus"]) == (0, "no_chase")
+
+
+def test_a_reversal_clears_the_badge(scenario, user, get_row):
+    scenario.add_price("XAUUSD", 2030)
+    for _ in range(3):
+        scenario.add_headline("XAUUSD", "bear", 100)
+    assert get_row(user, "XAUUSD")["chaseStatus"] is None
+
+
+def test_change_keeps_the_sign_of_the_price_move(scenario, user, get_row):
+    scenario.add_price("NVDA", 100)
+    scenario.add_headline("NVDA", "bear", 60)
+    scenario.add_price("NVDA", 98)
+    assert get_row(user, "NVDA")["changePct"] == -2
+
+
+def test_a_split_is_no_price_change(scenario, session, user, get_row):
+    scenario.add_price("NVDA", 1000)
+    scenario.add_headline("NVDA", "bear", 60)
+    scenario.advance_time(hours=1)
+    session.add(StockSplit(market_id="NVDA", effective_at=scenario.now, ratio=Decimal(10)))
+    session.commit()
+    scenario.add_price("NVDA", 101)
+    assert get_row(user, "NVDA")["changePct"] == 1
+
+
+def test_free_row_uses_the_latest_story_until_exactly_60_minutes(scenario, user, get_row):
+    scenario.set_plan(user, "free")
+    scenario.add_price("XAUUSD", 2500)
+    scenario.add_headline("XAUUSD", "bull", 40)
+    scenario.advance_time(minutes=59, seconds=59)
+    assert get_row(user, "XAUUSD")["changePct"] == 0
+    scenario.advance_time(seconds=1)
+    assert get_row(user, "XAUUSD")["changePct"] == 25

@@ -1,0 +1,62 @@
+import pytest
+
+from app.accounts.plans import Plan
+from app.realtime.topics import get_market_topic
+
+
+@pytest.fixture
+def list_events(services):
+    return lambda plan, event_type: services.events.list_events(
+        get_market_topic("XAUUSD", Plan(plan)), event_type
+    )
+
+
+@pytest.mark.parametrize("plan", ["free", "pro"])
+def test_a_state_change_is_live_on_every_plan(scenario, list_events, plan):
+    scenario.add_headline("XAUUSD", "bear", 60)
+    assert [event["row"]["lean"] for event in list_events(plan, "state")] == ["bearish"]
+
+
+def test_a_story_is_live_on_the_free_plan(scenario, list_events):
+    scenario.add_headline("XAUUSD", "bear", 60)
+    assert list_events("free", "read")[0]["read"]["kind"] == "story"
+
+
+def test_a_strong_read_is_live_on_pro(scenario, list_events):
+    scenario.add_headline("XAUUSD", "bear", 20)
+    assert [event["read"]["direction"] for event in list_events("pro", "read")] == ["bear"]
+
+
+def test_a_locked_read_holds_only_its_id_market_and_unlock_time(scenario, list_events):
+    scenario.add_headline("XAUUSD", "bear", 20)
+    [event] = list_events("free", "read")
+    assert event["read"] == {
+        "isLocked": True,
+        "id": str(scenario.list_reads("XAUUSD")[0].id),
+        "symbol": "XAUUSD",
+        "unlocksAt": "2027-01-12T16:14:00Z",
+    }
+
+
+def test_a_read_unlocks_once_at_exactly_60_minutes(scenario, list_events):
+    scenario.add_headline("XAUUSD", "bear", 20)
+    event_counts = []
+    for seconds in (3599, 1, 5):
+        scenario.advance_time(seconds=seconds)
+        event_counts.append(len(list_events("free", "read")))
+    assert event_counts == [1, 2, 2]
+    assert not list_events("free", "read")[-1]["read"]["isLocked"]
+
+
+def test_a_price_event_carries_the_change_since_the_read(scenario, list_events):
+    scenario.add_price("XAUUSD", 2000)
+    scenario.add_headline("XAUUSD", "bull", 60)
+    scenario.add_price("XAUUSD", 2010)
+    assert list_events("pro", "price")[-1]["row"]["changePct"] == 0.5
+
+
+def test_an_idle_market_sends_nothing(scenario, services):
+    scenario.advance_time(minutes=1)
+    services.events.messages.clear()
+    scenario.advance_time(minutes=1)
+    assert services.events.messages == []
