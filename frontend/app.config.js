@@ -1,0 +1,4 @@
+module.exports = ({ config }) => ({
+  ...config,
+  extra: { ...config.extra, apiUrl: process.env.HEFT_API_URL ?? config.extra.apiUrl },
+});

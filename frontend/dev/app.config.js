@@ -1,0 +1,9 @@
+const { expo } = require('../app.json');
+
+// Asset paths in app.json are relative to the parent directory.
+const config = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/'));
+
+module.exports = {
+  ...config,
+  experiments: { ...config.experiments, typedRoutes: false },
+};

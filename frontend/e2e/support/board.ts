@@ -1,0 +1,3 @@
+import type { Page } from '@playwright/test';
+
+export const getBoardRow = (page: Page, symbol: string) => page.getByTestId(`board-row-${symbol}`);

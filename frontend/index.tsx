@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { createApp } from '@/create-app';
+
+registerRootComponent(
+  createApp({
+    apiUrl: Constants.expoConfig?.extra?.apiUrl,
+  }),
+);

@@ -1,0 +1,51 @@
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { colors, getTranslucentColor, type Tone } from '@/theme/tokens';
+
+import { TextButton } from './button';
+import { Card } from './card';
+import { Icon } from './icon';
+import type { IconName } from './icon-symbols';
+import { Text } from './text';
+
+export type Action = { label: string; onPress: () => void };
+
+type BannerProps = {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: Action;
+  className?: string;
+};
+
+export function Banner({ title, message, icon, tone = 'accent', action, className }: BannerProps) {
+  const borderColor =
+    tone === 'accent' || tone === 'muted' ? colors.border : getTranslucentColor(tone, 0.33);
+  return (
+    <Card className={clsx('flex-row items-center gap-3', className)} style={{ borderColor }}>
+      {icon && <Icon name={icon} tone={tone} />}
+      <View className="flex-1">
+        <Text weight="semibold">{title}</Text>
+        {message && <Text variant="secondary">{message}</Text>}
+      </View>
+      {action && <TextButton {...action} tone={tone} className="-my-3" />}
+    </Card>
+  );
+}
+
+type LockCardProps = Pick<BannerProps, 'title' | 'message' | 'className'> & { hasIcon?: boolean };
+
+/** Stands in for Pro content on the free plan and opens the paywall. */
+export function LockCard({ hasIcon = true, ...props }: LockCardProps) {
+  return (
+    <Banner
+      icon={hasIcon ? 'lock' : undefined}
+      tone="pro"
+      action={{ label: 'Upgrade', onPress: () => router.push('/paywall') }}
+      {...props}
+    />
+  );
+}

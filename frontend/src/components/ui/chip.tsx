@@ -1,0 +1,92 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View, type PressableProps } from 'react-native';
+
+import { Icon } from './icon';
+import type { IconName } from './icon-symbols';
+import { Text } from './text';
+
+type ChipProps = Omit<PressableProps, 'children'> & {
+  label: string;
+  isSelected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+};
+
+/** A 36-point pill inside a 44-point touch target. */
+export function Chip({
+  label,
+  isSelected = false,
+  icon,
+  trailingIcon,
+  role = 'button',
+  className,
+  ...props
+}: ChipProps) {
+  const tone = isSelected ? 'accent' : 'muted';
+  return (
+    <Pressable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      className={clsx('py-1 active:opacity-60', className)}
+      {...props}
+    >
+      <View
+        className={clsx(
+          'min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-3.5 py-2',
+          isSelected ? 'border-accent bg-accent/10' : 'border-border',
+        )}
+      >
+        {icon && <Icon name={icon} size={15} tone={tone} />}
+        <Text variant="compact" tone={tone} numberOfLines={1}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={15} tone={tone} />}
+      </View>
+    </Pressable>
+  );
+}
+
+type ChipRowProps<Value> = {
+  /** The group's accessible name. */
+  label: string;
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Rendered after the options, such as an "Edit" chip. */
+  children?: ReactNode;
+};
+
+/** A single-choice group that scrolls horizontally through the screen's gutters. */
+export function ChipRow<Value extends string | number | null>({
+  label,
+  options,
+  value,
+  onChange,
+  children,
+}: ChipRowProps<Value>) {
+  return (
+    <View className="-mx-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-4"
+      >
+        <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+          {options.map((option) => (
+            <Chip
+              key={option.value}
+              role="radio"
+              label={option.label}
+              icon={option.icon}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </View>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

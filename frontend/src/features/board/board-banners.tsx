@@ -1,0 +1,61 @@
+import { useIsPro } from '@/api/me';
+import { Banner, LockCard } from '@/components/ui';
+import { formatCount } from '@/lib/number-format';
+import { useTimeFormat } from '@/lib/use-time-format';
+
+import { PRO_BOARD_LIMIT } from './board-actions';
+import { listActiveEntries, type BoardView } from './board-view';
+
+type BoardProps = { board: BoardView };
+
+export function PauseBanner({ board }: BoardProps) {
+  const { formatWeekdayTime } = useTimeFormat();
+  const resumesAt = listActiveEntries(board.entries).find((entry) => entry.isPaused)?.resumesAt;
+  if (!resumesAt) return null;
+  return (
+    <Banner
+      icon="pause"
+      title="Macro desk is paused for the weekend"
+      message={`Back ${formatWeekdayTime(resumesAt)}. Showing Friday's last state.`}
+      className="mt-3"
+    />
+  );
+}
+
+export function NewsDelayBanner({ board }: BoardProps) {
+  const delayedCount = listActiveEntries(board.entries).filter(
+    (entry) => entry.isNewsDelayed && !entry.isPaused,
+  ).length;
+  if (delayedCount === 0) return null;
+  return (
+    <Banner
+      icon="clock"
+      tone="warning"
+      title={`News is delayed for ${formatCount(delayedCount, 'market')}`}
+      message="Recent headlines may be missing."
+      className="mt-3"
+    />
+  );
+}
+
+export function FrozenBanner({ board }: BoardProps) {
+  const frozenCount = board.entries.filter((entry) => entry.isFrozen).length;
+  if (frozenCount === 0) return null;
+  return (
+    <LockCard
+      title={`${formatCount(frozenCount, 'market is', 'markets are')} frozen`}
+      message={`Free keeps your first ${board.boardLimit} live. Remove others to make room.`}
+      className="mt-3"
+    />
+  );
+}
+
+export function FullBoardBanner({ board }: BoardProps) {
+  const isPro = useIsPro();
+  if (board.entries.length !== board.boardLimit) return null;
+  const bannerProps = { title: 'Your board is full', className: 'mt-3' };
+  if (isPro) return <Banner {...bannerProps} message="Remove a market to add another." />;
+  return (
+    <LockCard {...bannerProps} hasIcon={false} message={`Pro holds ${PRO_BOARD_LIMIT} markets.`} />
+  );
+}

@@ -1,0 +1,16 @@
+import { usePlanSync } from '@/api/me';
+import { useSocketConnection } from '@/api/socket';
+import { useBoardSync } from '@/features/board/use-board-sync';
+import { useQueueReplay } from '@/features/board/use-queue-replay';
+import { useCatalog } from '@/features/search/queries';
+
+/** Runs the hooks that stay active for the whole session, whichever screen is open. */
+export function SignedInEffects() {
+  usePlanSync();
+  useSocketConnection();
+  useBoardSync();
+  useQueueReplay();
+  // Saves the catalog before the first search, which may happen offline.
+  useCatalog();
+  return null;
+}

@@ -1,0 +1,52 @@
+import { tz } from '@date-fns/tz';
+import { differenceInCalendarDays, format } from 'date-fns';
+
+import type { TimeZoneChoice } from '@/api/generated';
+
+/** An ISO string, epoch milliseconds or a Date. */
+type Instant = string | number | Date;
+
+const EASTERN_TIME = tz('America/New_York');
+const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = { 0: 'Today', 1: 'Yesterday' };
+
+/** Returns formatters for `timeZone`, with relative days counted from `now`. */
+export function createTimeFormat(timeZone: TimeZoneChoice, now: Instant) {
+  const options = timeZone === 'ET' ? { in: EASTERN_TIME } : {};
+  const zoneSuffix = timeZone === 'ET' ? ' ET' : '';
+
+  const formatPattern = (instant: Instant, pattern: string) => format(instant, pattern, options);
+  const countDaysAgo = (instant: Instant) => differenceInCalendarDays(now, instant, options);
+  const formatClock = (instant: Instant) => formatPattern(instant, 'HH:mm');
+  const formatTime = (instant: Instant) => `${formatClock(instant)}${zoneSuffix}`;
+  const formatDate = (instant: Instant) => {
+    const isCurrentYear = formatPattern(instant, 'yyyy') === formatPattern(now, 'yyyy');
+    return formatPattern(instant, isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  };
+  const formatDateTime = (instant: Instant) =>
+    `${RELATIVE_DAY_NAMES[countDaysAgo(instant)] ?? formatDate(instant)} ${formatTime(instant)}`;
+
+  return {
+    timeZone,
+    /** Any date-fns pattern, in `timeZone`. */
+    formatPattern,
+    /** "08:31" */
+    formatClock,
+    /** "08:31 ET", or "08:31" in local time. */
+    formatTime,
+    /** "Tue 12 Jan", with the year when it is not the current one. */
+    formatDate,
+    /** "Today 08:31 ET", "Yesterday 08:31 ET" or "Fri 8 Jan 08:31 ET". */
+    formatDateTime,
+    /** "08:31 ET" today, otherwise as `formatDateTime`. */
+    formatRecentTime: (instant: Instant) =>
+      countDaysAgo(instant) === 0 ? formatTime(instant) : formatDateTime(instant),
+    /** "Sunday 17:00 ET" */
+    formatWeekdayTime: (instant: Instant) =>
+      `${formatPattern(instant, 'EEEE')} ${formatTime(instant)}`,
+    /** "Today · Tue 12 Jan" or "Fri 8 Jan". Unique per day, so it also groups lists. */
+    formatDayLabel: (instant: Instant) =>
+      [RELATIVE_DAY_NAMES[countDaysAgo(instant)], formatDate(instant)].filter(Boolean).join(' · '),
+  };
+}
+
+export type TimeFormat = ReturnType<typeof createTimeFormat>;

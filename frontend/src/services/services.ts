@@ -1,0 +1,14 @@
+import { createContext, use } from 'react';
+
+/** What each entry point builds and passes in. */
+export type Services = {
+  apiUrl: string;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires an enclosing ServicesContext provider.');
+  return services;
+}

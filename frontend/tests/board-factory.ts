@@ -1,0 +1,46 @@
+import { SERVER_TIME } from './api-stub';
+
+/** An active Board row, which is also a valid `MarketRow` for socket events. */
+export function createBoardRow(overrides = {}) {
+  return {
+    symbol: 'XAUUSD',
+    name: 'Gold',
+    assetClass: 'metals',
+    desk: 'macro',
+    lean: 'bullish',
+    netWeight: 52,
+    strength: 52,
+    headlineCount: 11,
+    isThin: false,
+    isPaused: false,
+    isFrozen: false,
+    isNewsDelayed: false,
+    isMarketClosed: false,
+    opensAt: null,
+    resumesAt: null,
+    price: 2684.1,
+    pricePrecision: 2,
+    priceQuotedAt: SERVER_TIME,
+    isPriceStale: false,
+    changePct: 0.42,
+    chaseStatus: null,
+    alertsOn: true,
+    ...overrides,
+  };
+}
+
+export function createStockRows(rowCount) {
+  return Array.from({ length: rowCount }, (_, index) =>
+    createBoardRow({
+      symbol: `STOCK${index}`,
+      name: `Company ${index}`,
+      assetClass: 'stocks',
+      desk: 'stocks',
+    }),
+  );
+}
+
+export function createBoard(entries = [], overrides = {}) {
+  const weighInSymbols = entries.slice(0, 1).map((entry) => entry.symbol);
+  return { boardLimit: 5, weighInLimit: 1, weighInSymbols, entries, ...overrides };
+}

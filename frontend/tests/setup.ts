@@ -1,0 +1,43 @@
+// Loaded before fake timers replace Date, which would make it return UTC.
+import '@date-fns/tz';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const createMeasurement = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: createMeasurement(844),
+    measureFirstChildLayout: createMeasurement(844),
+    measureItemLayout: createMeasurement(100),
+  };
+});
+jest.mock('expo-notifications', () => ({ getPermissionsAsync: jest.fn() }));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  loadAsync: () => new Promise(() => {}),
+}));
+
+const mockKeychain = new Map();
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockKeychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockKeychain.set(key, value),
+  deleteItemAsync: async (key) => void mockKeychain.delete(key),
+}));
+
+beforeEach(async () => {
+  onlineManager.setOnline(true);
+  mockKeychain.clear();
+  await AsyncStorage.clear();
+});
