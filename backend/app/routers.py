@@ -7,6 +7,8 @@ from app.board.router import router as board_router
 from app.health.router import router as health_router
 from app.markets.router import router as markets_router
 from app.realtime.router import router as realtime_router
+from app.record.router import router as record_router
+from app.timeline.router import router as timeline_router
 from app.watchlists.router import router as watchlists_router
 from app.weigh_in.router import router as weigh_in_router
 
@@ -16,6 +18,8 @@ ROUTERS: list[APIRouter] = [
     health_router,
     markets_router,
     realtime_router,
+    record_router,
+    timeline_router,
     watchlists_router,
     weigh_in_router,
 ]

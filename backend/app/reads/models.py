@@ -33,6 +33,14 @@ class Read(SQLModel, table=True):
             unique=True,
             postgresql_where=text("kind = 'STORY'"),
         ),
+        Index(
+            "ix_read_superseded",
+            "market_id",
+            "kind",
+            "posted_at",
+            "id",
+            postgresql_where=text("superseded_at IS NOT NULL"),
+        ),
         Index("ix_read_unpriced", "market_id", postgresql_where=text("price_at_read IS NULL")),
         Index("ix_read_unlock_pending", "desk", postgresql_where=text("is_unlock_pending")),
     )

@@ -13,6 +13,9 @@ FLAT_MOVE_PCT = Decimal("0.1")
 PRICE_PATH_STEP = timedelta(minutes=30)
 # Below this many hits and misses, a hit rate is shown as "too few to judge".
 MIN_JUDGED_COUNT = 30
+CHANCE_HIT_RATE = 0.5
+# The bands that migration 0002 groups strengths into.
+STRENGTH_BANDS = [(0, 24), (25, 49), (50, 74), (75, 100)]
 Z_95 = NormalDist().inv_cdf(0.975)
 
 
@@ -20,6 +23,15 @@ class GradeResult(StrEnum):
     HIT = "hit"
     MISS = "miss"
     FLAT = "flat"
+
+
+class Verdict(StrEnum):
+    """Where a hit rate's interval lies against a coin toss."""
+
+    TOO_FEW = "too_few"
+    ABOVE_CHANCE = "above_chance"
+    WITHIN_CHANCE = "within_chance"
+    BELOW_CHANCE = "below_chance"
 
 
 def find_grade_result(direction: Direction, move_pct: Decimal) -> GradeResult:
@@ -39,3 +51,12 @@ def calculate_wilson_interval(hit_count: int, judged_count: int) -> tuple[float,
         (center - margin) / denominator if hit_count else 0,
         (center + margin) / denominator if miss_count else 1,
     )
+
+
+def find_verdict(hit_count: int, judged_count: int) -> Verdict:
+    if judged_count < MIN_JUDGED_COUNT:
+        return Verdict.TOO_FEW
+    low, high = calculate_wilson_interval(hit_count, judged_count)
+    if low > CHANCE_HIT_RATE:
+        return Verdict.ABOVE_CHANCE
+    return Verdict.BELOW_CHANCE if high < CHANCE_HIT_RATE else Verdict.WITHIN_CHANCE

@@ -240,6 +240,13 @@ def upgrade() -> None:
         "ix_read_market", "read", ["market_id", "kind", "posted_at", "id"], unique=False
     )
     op.create_index(
+        "ix_read_superseded",
+        "read",
+        ["market_id", "kind", "posted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("superseded_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_read_unlock_pending",
         "read",
         ["desk"],

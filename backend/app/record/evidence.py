@@ -1,0 +1,110 @@
+"""Everything that a visitor needs to check one grade."""
+
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlmodel import Session, col, func, select
+
+from app.core.errors import NotFoundError
+from app.headlines.models import Headline, HeadlineScore
+from app.market_state.weights import calculate_balance, calculate_weight, is_thin_news
+from app.markets.catalog import CatalogMarket, get_catalog
+from app.markets.hours import is_market_open
+from app.markets.schemas import MarketSummary
+from app.reads.models import Read, ReadEvidence
+from app.reads.rules import READ_LIFETIME
+from app.record.graded_reads import present_graded_read
+from app.record.models import Grade
+from app.record.rules import FLAT_MOVE_PCT, PRICE_PATH_STEP
+from app.record.schemas import EvidenceHeadline, EvidencePrice, GradeEvidence, PathPoint
+from app.scoring.types import Direction
+
+MAX_HEADLINE_COUNT = 100
+
+
+class WindowEntry(NamedTuple):
+    headline: Headline
+    direction: Direction
+    weight: Decimal
+
+
+def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
+    """An ungraded read is answered like an unknown one, since it may still be withheld."""
+    grade = session.get(Grade, read_id)
+    if grade is None:
+        raise NotFoundError("grade_not_found", "No graded read has this read_id.")
+    read = session.get_one(Read, read_id)
+    market = get_catalog()[read.market_id]
+    window = _load_posting_window(session, read)
+    balance = calculate_balance(window)
+    return GradeEvidence(
+        **dict(present_graded_read(grade, read)),
+        market=MarketSummary.from_catalog(market),
+        title=read.title,
+        trigger_type=read.trigger_type,
+        net_weight=read.net_weight,
+        is_thin=is_thin_news(read.total_weight),
+        target_move_pct=float(read.target_move_pct),
+        flat_move_pct=float(FLAT_MOVE_PCT),
+        start=EvidencePrice(
+            time=read.posted_at,
+            quoted_at=read.price_quoted_at,
+            price=read.price_at_read,
+            was_market_closed=read.was_market_closed,
+        ),
+        end=EvidencePrice(
+            time=read.posted_at + READ_LIFETIME,
+            quoted_at=grade.price_quoted_at,
+            price=float(grade.price_at_24h),
+            was_market_closed=grade.was_market_closed_at_24h,
+        ),
+        split_ratio=float(grade.split_ratio),
+        price_path=_build_price_path(grade, market),
+        graded_at=grade.graded_at,
+        bull_share=balance.calculate_share(balance.bull_weight),
+        bear_share=balance.calculate_share(balance.bear_weight),
+        neutral_share=balance.calculate_share(balance.neutral_weight),
+        headline_count=len(window),
+        headlines=[
+            EvidenceHeadline(
+                id=headline.id,
+                title=headline.title,
+                source=headline.source,
+                url=headline.url,
+                published_at=headline.published_at,
+                direction=direction,
+                weight=float(weight),
+                weight_share=balance.calculate_share(weight),
+            )
+            for headline, direction, weight in window[:MAX_HEADLINE_COUNT]
+        ],
+    )
+
+
+def _load_posting_window(session: Session, read: Read) -> list[WindowEntry]:
+    """Return the headlines that weighed when `read` posted, heaviest first."""
+    headline_ids = select(func.unnest(ReadEvidence.headline_ids)).where(
+        ReadEvidence.read_id == read.id
+    )
+    rows = session.exec(
+        select(Headline, HeadlineScore)
+        .join(HeadlineScore)
+        .where(
+            HeadlineScore.market_id == read.market_id,
+            col(HeadlineScore.headline_id).in_(headline_ids),
+        )
+    )
+    window = [
+        WindowEntry(headline, score.direction, calculate_weight(score.strength, score.relevance))
+        for headline, score in rows
+    ]
+    return sorted(window, key=lambda entry: (entry.weight, entry.headline.id), reverse=True)
+
+
+def _build_price_path(grade: Grade, market: CatalogMarket) -> list[PathPoint]:
+    times = (grade.posted_at + step * PRICE_PATH_STEP for step in range(len(grade.price_path)))
+    return [
+        PathPoint(time=time, price=price, is_market_closed=not is_market_open(market, time))
+        for time, price in zip(times, grade.price_path, strict=True)
+    ]

@@ -1,0 +1,88 @@
+"""The public record. No route here needs a token."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends
+from fastapi.responses import StreamingResponse
+
+from app.core.dependencies import NowDep, ServicesDep, SessionDep
+from app.core.pagination import PAGE_SIZE, Cursor, CursorDep, encode_cursor
+from app.markets.dependencies import require_market
+from app.markets.types import Desk
+from app.record.evidence import load_evidence
+from app.record.export import stream_csv
+from app.record.graded_reads import GradeFilter, load_grades, present_graded_read
+from app.record.periods import Period, find_start_time, get_record_day
+from app.record.rules import GradeResult
+from app.record.schemas import DeskRecord, GradeEvidence, RecordOverview
+from app.record.summary import load_breakdown, load_desk_summary
+
+router = APIRouter(prefix="/record", tags=["record"])
+
+DESK_ORDER = (Desk.STOCKS, Desk.INDICES, Desk.MACRO)
+
+
+class CsvResponse(StreamingResponse):
+    media_type = "text/csv"
+
+
+async def get_grade_filter(
+    desk: Desk,
+    now: NowDep,
+    period: Period = Period.ALL,
+    result: GradeResult | None = None,
+    symbol: str | None = None,
+) -> GradeFilter:
+    market_id = require_market(symbol).symbol if symbol else None
+    return GradeFilter(desk, find_start_time(period, now), result, market_id)
+
+
+GradeFilterDep = Annotated[GradeFilter, Depends(get_grade_filter)]
+
+
+@router.get("")
+def get_record_overview(
+    session: SessionDep, now: NowDep, period: Period = Period.ALL
+) -> RecordOverview:
+    return RecordOverview(
+        desks=[load_desk_summary(session, desk, period, now) for desk in DESK_ORDER]
+    )
+
+
+@router.get("/reads/{read_id}")
+def get_grade_evidence(read_id: UUID, session: SessionDep) -> GradeEvidence:
+    return load_evidence(session, read_id)
+
+
+@router.get("/{desk}")
+def get_desk_record(
+    grade_filter: GradeFilterDep,
+    cursor: CursorDep,
+    session: SessionDep,
+    now: NowDep,
+    period: Period = Period.ALL,
+) -> DeskRecord:
+    """`result` and `symbol` narrow `items` only; the figures always cover the whole period."""
+    desk = grade_filter.desk
+    grades = load_grades(session, grade_filter, cursor, PAGE_SIZE + 1)
+    items = [present_graded_read(grade, read) for grade, read in grades[:PAGE_SIZE]]
+    has_more = len(grades) > PAGE_SIZE
+    return DeskRecord(
+        **dict(load_desk_summary(session, desk, period, now)),
+        breakdown=None if cursor else load_breakdown(session, desk, period, now),
+        items=items,
+        next_cursor=encode_cursor(Cursor(items[-1].posted_at, items[-1].id)) if has_more else None,
+    )
+
+
+@router.get("/{desk}/export", response_class=CsvResponse)
+def export_desk_record(
+    grade_filter: GradeFilterDep, services: ServicesDep, now: NowDep
+) -> CsvResponse:
+    """Every graded read that matches the filters, newest first, with times in UTC."""
+    filename = f"heft-{grade_filter.desk}-record-{get_record_day(now)}.csv"
+    return CsvResponse(
+        stream_csv(services, grade_filter),
+        headers={"Content-Disposition": f'attachment; filename="{filename}"'},
+    )

@@ -1,0 +1,35 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from app.accounts.dependencies import ViewerDep
+from app.board.service import list_active_symbols
+from app.core.dependencies import NowDep, SessionDep
+from app.core.pagination import CursorDep
+from app.markets.dependencies import require_market
+from app.reads.schemas import AnyRead
+from app.timeline.schemas import TimelineKind, TimelinePage
+from app.timeline.service import load_read, load_timeline_page
+
+router = APIRouter(tags=["timeline"])
+
+
+@router.get("/timeline")
+def get_timeline(
+    viewer: ViewerDep,
+    cursor: CursorDep,
+    session: SessionDep,
+    now: NowDep,
+    kind: TimelineKind | None = None,
+    symbol: str | None = None,
+) -> TimelinePage:
+    """The reads of `symbol`, or of the user's active board markets, newest first."""
+    market_ids = [require_market(symbol).symbol] if symbol else list_active_symbols(session, viewer)
+    return load_timeline_page(
+        session, market_ids, kind=kind, cursor=cursor, plan=viewer.plan, now=now
+    )
+
+
+@router.get("/reads/{read_id}")
+def get_read(viewer: ViewerDep, read_id: UUID, session: SessionDep, now: NowDep) -> AnyRead:
+    return load_read(session, read_id, viewer.plan, now)
