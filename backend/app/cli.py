@@ -3,6 +3,7 @@
 import typer
 
 from app import operations
+from app.billing import commands as billing_commands
 from app.markets import commands as markets_commands
 from app.scoring import commands as scoring_commands
 
@@ -10,6 +11,7 @@ cli = typer.Typer(help="Heft: market news, weighed.", no_args_is_help=True, add_
 cli.add_typer(scoring_commands.commands)
 cli.add_typer(markets_commands.commands)
 cli.add_typer(operations.commands)
+cli.add_typer(billing_commands.commands)
 
 if __name__ == "__main__":
     cli()

@@ -3,9 +3,13 @@
 from sqlmodel import SQLModel
 
 from app.accounts import models as accounts_models
+from app.analysis import models as analysis_models
+from app.auth import models as auth_models
+from app.billing import models as billing_models
 from app.board import models as board_models
 from app.headlines import models as headlines_models
 from app.ingest import models as ingest_models
+from app.mail import models as mail_models
 from app.market_state import models as market_state_models
 from app.markets import models as markets_models
 from app.prices import models as prices_models
@@ -14,9 +18,13 @@ from app.record import models as record_models
 
 MODEL_MODULES = [
     accounts_models,
+    analysis_models,
+    auth_models,
+    billing_models,
     board_models,
     headlines_models,
     ingest_models,
+    mail_models,
     market_state_models,
     markets_models,
     prices_models,

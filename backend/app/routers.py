@@ -3,6 +3,9 @@
 from fastapi import APIRouter
 
 from app.accounts.router import router as accounts_router
+from app.analysis.router import router as analysis_router
+from app.auth.router import router as auth_router
+from app.billing.router import router as billing_router
 from app.board.router import router as board_router
 from app.health.router import router as health_router
 from app.markets.router import router as markets_router
@@ -14,6 +17,9 @@ from app.weigh_in.router import router as weigh_in_router
 
 ROUTERS: list[APIRouter] = [
     accounts_router,
+    analysis_router,
+    auth_router,
+    billing_router,
     board_router,
     health_router,
     markets_router,

@@ -1,5 +1,6 @@
 """Everything that an entry point builds once and passes to routes, tasks and commands."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 import httpx
@@ -7,9 +8,13 @@ from redis import Redis
 from sqlalchemy import Engine
 from sqlmodel import Session
 
+from app.accounts.models import Provider
+from app.auth.providers import IdentityProvider, create_identity_providers
+from app.billing.verifier import PurchaseVerifier, UnavailablePurchaseVerifier
 from app.core.clock import Clock, SystemClock
 from app.core.database import create_database_engine
 from app.core.events import EventPublisher, RedisEventPublisher
+from app.core.rate_limit import RateLimiter
 from app.core.task_queue import CeleryTaskQueue, TaskQueue, create_celery
 from app.settings import Settings
 
@@ -26,6 +31,9 @@ class Services:
     http_client: httpx.Client
     events: EventPublisher
     task_queue: TaskQueue
+    rate_limiter: RateLimiter
+    identity_providers: Mapping[Provider, IdentityProvider]
+    purchase_verifier: PurchaseVerifier
 
     def open_session(self) -> Session:
         return Session(self.engine, expire_on_commit=False)
@@ -46,4 +54,7 @@ def create_services(settings: Settings) -> Services:
         http_client=httpx.Client(timeout=HTTP_TIMEOUT_SECONDS),
         events=RedisEventPublisher(redis, settings.redis_namespace),
         task_queue=CeleryTaskQueue(create_celery(settings)),
+        rate_limiter=RateLimiter(settings),
+        identity_providers=create_identity_providers(settings),
+        purchase_verifier=UnavailablePurchaseVerifier(),
     )

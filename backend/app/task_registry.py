@@ -2,16 +2,24 @@
 
 from dataclasses import replace
 
+from app.analysis import tasks as analysis_tasks
+from app.auth import tasks as auth_tasks
+from app.billing import tasks as billing_tasks
 from app.core.task_queue import TaskArgument
 from app.core.tasks import Schedule, TaskFunction
+from app.mail import tasks as mail_tasks
 from app.pipeline import tasks as pipeline_tasks
 from app.record import tasks as record_tasks
 from app.services import Services
 
 # In dependency order, which `run_scheduled_tasks` follows.
 SCHEDULES: list[Schedule] = [
+    *auth_tasks.SCHEDULES,
+    *billing_tasks.SCHEDULES,
+    *mail_tasks.SCHEDULES,
     *pipeline_tasks.SCHEDULES,
     *record_tasks.SCHEDULES,
+    *analysis_tasks.SCHEDULES,
 ]
 
 # Tasks that only `TaskQueue.enqueue` starts.

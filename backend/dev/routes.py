@@ -15,7 +15,9 @@ from app.scoring.types import Direction
 from app.task_registry import run_scheduled_tasks, use_inline_tasks
 from dev import scenario
 from dev.database import clear_database
+from dev.oidc.tokens import ProviderState
 from dev.services import DevSettingsDep, create_dev_clock
+from dev.store import DevStore
 
 router = APIRouter(prefix="/dev", tags=["dev"])
 
@@ -64,6 +66,8 @@ def reset_database(request: TimeRequest, services: ServicesDep, settings: DevSet
     """Empty the database except the catalog, and fix the clock, which stops the sample sources."""
     create_dev_clock(settings).fix_time(request.now)
     clear_database(services.engine)
+    DevStore(settings, services.clock).clear()
+    ProviderState(settings).clear()
 
 
 @router.put("/clock")

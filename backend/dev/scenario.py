@@ -5,13 +5,13 @@ from uuid import UUID
 
 from app.accounts.models import User
 from app.accounts.plans import Plan
-from app.accounts.service import load_user
 from app.accounts.sessions import issue_session_token
+from app.billing.entitlement import grant_pro, revoke_pro
+from app.billing.models import ProGrant
 from app.headlines.models import Headline
 from app.headlines.storage import store_scored_headlines
 from app.pipeline.tasks import apply_prices, evaluate_markets
 from app.prices.quotes import Quote, store_quotes
-from app.realtime.topics import publish_account_change
 from app.scoring.scorer import score_headline
 from app.scoring.types import Direction, MarketScore
 from app.services import Services
@@ -26,18 +26,18 @@ def create_user(services: Services, plan: Plan) -> tuple[UUID, str]:
     with services.open_session() as session:
         session.add(user)
         session.flush()
+        if plan == Plan.PRO:
+            session.add(ProGrant(user_id=user.id, expires_at=None))
         token = issue_session_token(session, services.settings, user.id, now)
         session.commit()
     return user.id, token
 
 
 def set_plan(services: Services, user_id: UUID, plan: Plan) -> None:
-    with services.open_session() as session:
-        user = load_user(session, user_id, for_update=True)
-        user.plan = plan
-        user.plan_expires_at = None
-        session.commit()
-    publish_account_change(services.events, user_id)
+    if plan == Plan.PRO:
+        grant_pro(services, user_id, expires_at=None)
+    else:
+        revoke_pro(services, user_id)
 
 
 def add_headline(

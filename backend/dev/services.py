@@ -8,7 +8,9 @@ from fastapi import Depends
 from app.core.dependencies import ServicesDep
 from app.services import Services, create_services
 from dev.clock import DevClock
+from dev.oidc.clients import create_dev_identity_providers
 from dev.settings import DevSettings
+from dev.store import DevStore
 
 
 def create_dev_clock(settings: DevSettings) -> DevClock:
@@ -20,6 +22,8 @@ def create_dev_services(settings: DevSettings) -> Services:
     return replace(
         create_services(settings),
         clock=create_dev_clock(settings),
+        identity_providers=create_dev_identity_providers(settings),
+        purchase_verifier=DevStore(settings, create_dev_clock(settings)),
     )
 
 

@@ -1,8 +1,18 @@
+import re
 from pathlib import Path
 
 from pydantic import Field, SecretStr
 
 from app.settings import Settings
+
+# The app in Expo Go, and the web app on a loopback or private address.
+DEV_RETURN_URI_PATTERN = re.compile(
+    r"exp://[\w.-]+(:\d+)?/--/auth"
+    r"|http://(localhost|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})"
+    r"(:\d+)?/auth"
+)
+# Above what end-to-end tests and benchmarks send from one address.
+DEV_RATE_LIMIT = "1000000/minute"
 
 
 class DevSettings(Settings):
@@ -13,6 +23,10 @@ class DevSettings(Settings):
     redis_namespace: str = "heft-dev"
     session_secret: SecretStr = SecretStr("development-only-secret-0123456789abcdef")
     web_origins: list[str] = Field(default_factory=lambda: ["*"])
+    sign_in_return_uri_pattern: re.Pattern[str] | None = DEV_RETURN_URI_PATTERN
+    sign_in_rate_limit: str = DEV_RATE_LIMIT
+    public_rate_limit: str = DEV_RATE_LIMIT
+    write_rate_limit: str = DEV_RATE_LIMIT
     # Holds what the stand-ins share between processes, such as the fixed time.
     state_directory: Path = Path("var/dev")
     port: int = 8000

@@ -1,17 +1,19 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.accounts.plans import Plan
 from app.accounts.sessions import SessionViewer, authenticate_token, build_unauthorized_error
 from app.core.dependencies import ServicesDep, SessionDep
 from app.core.errors import ForbiddenError
+from app.core.rate_limit import RateLimitScope
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
 def authenticate_request(
+    request: Request,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
     services: ServicesDep,
     session: SessionDep,
@@ -19,7 +21,10 @@ def authenticate_request(
     if credentials is None:
         raise build_unauthorized_error("The Authorization header must carry a bearer token.")
     now = services.clock.now()
-    return authenticate_token(session, services.settings, credentials.credentials, now)
+    viewer = authenticate_token(session, services.settings, credentials.credentials, now)
+    if request.method != "GET":
+        services.rate_limiter.count_request(RateLimitScope.WRITE, str(viewer.user_id))
+    return viewer
 
 
 ViewerDep = Annotated[SessionViewer, Depends(authenticate_request)]

@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
-from app.accounts.models import User
+from app.accounts.models import Identity, User
 from app.accounts.plans import get_current_plan
 from app.accounts.schemas import Me
 from app.accounts.sessions import build_unauthorized_error
@@ -15,6 +15,16 @@ def load_user(session: Session, user_id: UUID, *, for_update: bool = False) -> U
     if user is None:
         raise build_unauthorized_error("The account was deleted.")
     return user
+
+
+def list_identities(session: Session, user_id: UUID) -> list[Identity]:
+    """Return the user's identities, oldest first."""
+    statement = (
+        select(Identity)
+        .where(Identity.user_id == user_id)
+        .order_by(col(Identity.created_at), col(Identity.provider))
+    )
+    return list(session.exec(statement))
 
 
 def present_user(user: User, now: datetime) -> Me:

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlmodel import Session, col
 
 from app.accounts.models import User, UserSession
@@ -14,6 +14,8 @@ from app.core.errors import UnauthorizedError
 from app.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=90)
+# Using a session with less than this left renews it, so only an idle session expires.
+SESSION_RENEWAL_THRESHOLD = timedelta(days=60)
 TOKEN_ALGORITHM = "HS256"
 
 
@@ -60,9 +62,15 @@ def issue_session_token(session: Session, settings: Settings, user_id: UUID, now
     return jwt.encode(claims, _load_signing_key(settings), TOKEN_ALGORITHM)
 
 
+def revoke_session(session: Session, session_id: UUID) -> None:
+    """The caller commits."""
+    session.exec(delete(UserSession).where(col(UserSession.id) == session_id))
+
+
 def authenticate_token(
     session: Session, settings: Settings, token: str, now: datetime
 ) -> SessionViewer:
+    """Commits `session` when it renews the user's session."""
     try:
         claims = jwt.decode(
             token,
@@ -76,7 +84,16 @@ def authenticate_token(
     row = session.connection().execute(_SESSION_QUERY, {"session_id": session_id}).first()
     if row is None or row.expires_at <= now:
         raise build_unauthorized_error("The session has expired or was revoked.")
-    expiry_times = [time for time in (row.expires_at, row.plan_expires_at) if time and time > now]
+    expires_at = row.expires_at
+    if expires_at - now < SESSION_RENEWAL_THRESHOLD:
+        expires_at = now + SESSION_LIFETIME
+        session.exec(
+            update(UserSession)
+            .where(col(UserSession.id) == session_id)
+            .values(expires_at=expires_at)
+        )
+        session.commit()
+    expiry_times = [time for time in (expires_at, row.plan_expires_at) if time and time > now]
     return SessionViewer(
         user_id=row.id,
         plan=get_current_plan(row.plan, row.plan_expires_at, now),

@@ -8,6 +8,7 @@ from fastapi.responses import StreamingResponse
 
 from app.core.dependencies import NowDep, ServicesDep, SessionDep
 from app.core.pagination import PAGE_SIZE, Cursor, CursorDep, encode_cursor
+from app.core.rate_limit_dependencies import limit_public_requests
 from app.markets.dependencies import require_market
 from app.markets.types import Desk
 from app.record.evidence import load_evidence
@@ -18,7 +19,7 @@ from app.record.rules import GradeResult
 from app.record.schemas import DeskRecord, GradeEvidence, RecordOverview
 from app.record.summary import load_breakdown, load_desk_summary
 
-router = APIRouter(prefix="/record", tags=["record"])
+router = APIRouter(prefix="/record", tags=["record"], dependencies=[Depends(limit_public_requests)])
 
 DESK_ORDER = (Desk.STOCKS, Desk.INDICES, Desk.MACRO)
 

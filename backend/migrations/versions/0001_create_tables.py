@@ -22,6 +22,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "brief",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("ends_at"),
+    )
+    op.create_table(
         "daily_grade_total",
         sa.Column("hit_count", sa.Integer(), nullable=False),
         sa.Column("miss_count", sa.Integer(), nullable=False),
@@ -79,10 +87,18 @@ def upgrade() -> None:
         sa.Column("published_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("fetched_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("source_count", sa.Integer(), nullable=False),
+        sa.Column("other_sources", sa.ARRAY(sa.String()), server_default="{}", nullable=False),
         sa.Column("corrected_by_id", sa.Uuid(), nullable=True),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_headline_published_at"), "headline", ["published_at"], unique=False)
+    op.create_table(
+        "headline_key",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("published_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("headline_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("key", "published_at", "headline_id"),
+    )
     op.create_table(
         "market",
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -97,11 +113,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "pending_revocation",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider", sa.Enum("APPLE", "GOOGLE", "TELEGRAM", name="provider"), nullable=False
+        ),
+        sa.Column("refresh_token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "source_health",
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("desks", sa.ARRAY(sa.String()), nullable=False),
         sa.Column("last_success_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("delayed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("next_fetch_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("etag", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("last_modified", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("newest_item_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.PrimaryKeyConstraint("name"),
     )
     op.create_table(
@@ -189,16 +221,87 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("market_id"),
     )
     op.create_table(
+        "note",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("kind", sa.Enum("ANALYSIS", "BRIEF", name="notekind"), nullable=False),
+        sa.Column("brief_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("preview", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("posted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "lean", sa.Enum("BULLISH", "BEARISH", "MIXED", "QUIET", name="lean"), nullable=False
+        ),
+        sa.Column("net_weight", sa.Integer(), nullable=False),
+        sa.Column("strength", sa.Integer(), nullable=False),
+        sa.Column("previous_net_weight", sa.Integer(), nullable=False),
+        sa.Column("strength_change", sa.Integer(), nullable=False),
+        sa.Column("headline_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["brief_id"], ["brief.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["market_id"],
+            ["market.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index("ux_note_brief", "note", ["brief_id", "market_id"], unique=True)
+    op.create_index(
+        "ux_note_desk",
+        "note",
+        ["market_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'ANALYSIS'"),
+    )
+    op.create_table(
+        "outgoing_mail",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("TRIAL_STARTED", "TRIAL_ENDING", "ACCOUNT_DELETED", name="mailkind"),
+            nullable=False,
+        ),
+        sa.Column("recipient", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("variables", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("next_attempt_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mail_next_attempt_at"), "outgoing_mail", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_outgoing_mail_user_id"), "outgoing_mail", ["user_id"], unique=False)
+    op.create_table(
+        "price_gap",
+        sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("retry_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["market_id"],
+            ["market.id"],
+        ),
+        sa.PrimaryKeyConstraint("market_id"),
+    )
+    op.create_table(
         "price_quote",
         sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("quoted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("price", sa.Numeric(), nullable=False),
         sa.Column("interval_seconds", sa.Integer(), nullable=False),
+        sa.Column("confirmed_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(
             ["market_id"],
             ["market.id"],
         ),
         sa.PrimaryKeyConstraint("market_id", "quoted_at"),
+    )
+    op.create_table(
+        "pro_grant",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
     )
     op.create_table(
         "read",
@@ -298,6 +401,27 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("market_id", "effective_at"),
     )
+    op.create_table(
+        "subscription",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("is_trial", sa.Boolean(), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("revoked_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("next_check_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("reminder_due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_subscription_next_check_at"), "subscription", ["next_check_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_subscription_reminder_due_at"), "subscription", ["reminder_due_at"], unique=False
+    )
+    op.create_index(op.f("ix_subscription_user_id"), "subscription", ["user_id"], unique=False)
     op.create_table(
         "user_session",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from sqlmodel import Session
+
+from app.accounts.service import list_identities, load_user
+from app.auth.identities import delete_identities
+from app.mail.models import MailKind
+from app.mail.outbox import queue_mail
+from app.realtime.topics import publish_account_change
+from app.services import Services
+from app.watchlists.storage import delete_upload
+
+
+def delete_account(services: Services, session: Session, user_id: UUID) -> None:
+    """Delete the user; the foreign keys cascade to every row that the user owns."""
+    user = load_user(session, user_id, for_update=True)
+    queue_mail(services, session, user_id, MailKind.ACCOUNT_DELETED)
+    delete_identities(session, list_identities(session, user_id), services.clock.now())
+    session.flush()
+    session.delete(user)
+    # Before the commit, so that a crash cannot leave a file without an account to delete it from.
+    delete_upload(services.settings, user_id)
+    session.commit()
+    publish_account_change(services.events, user_id)

@@ -1,0 +1,56 @@
+from datetime import timedelta
+
+import httpx
+import structlog
+from sqlmodel import col, delete, select
+
+from app.accounts.models import UserSession
+from app.auth.models import PendingRevocation
+from app.auth.oidc import post_as_client
+from app.core.task_queue import MAINTENANCE_QUEUE
+from app.core.tasks import Schedule
+from app.services import Services
+
+logger = structlog.get_logger()
+
+MAX_REVOCATION_AGE = timedelta(days=7)
+REVOCATION_BATCH_SIZE = 100
+
+
+def revoke_refresh_tokens(services: Services) -> None:
+    oldest_time = services.clock.now() - MAX_REVOCATION_AGE
+    statement = (
+        select(PendingRevocation).limit(REVOCATION_BATCH_SIZE).with_for_update(skip_locked=True)
+    )
+    with services.open_session() as session:
+        for revocation in session.exec(statement).all():
+            if revocation.created_at > oldest_time and not _send_revocation(services, revocation):
+                break
+            session.delete(revocation)
+        session.commit()
+
+
+def delete_expired_sessions(services: Services) -> None:
+    with services.open_session() as session:
+        session.exec(delete(UserSession).where(col(UserSession.expires_at) <= services.clock.now()))
+        session.commit()
+
+
+def _send_revocation(services: Services, revocation: PendingRevocation) -> bool:
+    """Return whether the provider confirmed."""
+    provider = services.identity_providers.get(revocation.provider)
+    if provider is None or provider.revoke_url is None:
+        return False
+    form = {"token": revocation.refresh_token, "token_type_hint": "refresh_token"}
+    try:
+        post_as_client(services, provider, provider.revoke_url, form).raise_for_status()
+    except httpx.HTTPError as error:
+        logger.warning("revocation_failed", provider=provider.name, error=str(error))
+        return False
+    return True
+
+
+SCHEDULES = [
+    Schedule(revoke_refresh_tokens, timedelta(minutes=5), MAINTENANCE_QUEUE),
+    Schedule(delete_expired_sessions, timedelta(hours=1), MAINTENANCE_QUEUE),
+]

@@ -1,0 +1,76 @@
+"""Derives a user's plan from subscriptions and grants."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Session, col, delete, select, update
+
+from app.accounts.models import User
+from app.accounts.plans import Plan, get_current_plan
+from app.accounts.service import load_user
+from app.billing.models import ProGrant, Subscription
+from app.billing.rules import is_subscription_active
+from app.billing.schemas import ActiveSubscription, Entitlement
+from app.realtime.topics import publish_account_change
+from app.services import Services
+
+
+def find_active_subscription(session: Session, user_id: UUID, now: datetime) -> Subscription | None:
+    """Return the user's active subscription that ends last."""
+    subscriptions = session.exec(
+        select(Subscription)
+        .where(Subscription.user_id == user_id)
+        .order_by(col(Subscription.expires_at).desc())
+    )
+    return next((each for each in subscriptions if is_subscription_active(each, now)), None)
+
+
+def commit_plan(services: Services, session: Session, user: User) -> None:
+    """Recompute the plan of `user`, whose lock the caller holds, commit, and announce it."""
+    now = services.clock.now()
+    grant = session.get(ProGrant, user.id)
+    subscription = find_active_subscription(session, user.id, now)
+    end_times = [source.expires_at for source in (grant, subscription) if source]
+    user.plan = Plan.PRO if end_times else Plan.FREE
+    user.plan_expires_at = None if None in end_times else max(filter(None, end_times), default=None)
+    session.commit()
+    publish_account_change(services.events, user.id)
+
+
+def grant_pro(services: Services, user_id: UUID, expires_at: datetime | None) -> None:
+    """Replace the user's grant. With `expires_at` None it has no end."""
+    with services.open_session() as session:
+        user = load_user(session, user_id, for_update=True)
+        session.merge(ProGrant(user_id=user_id, expires_at=expires_at))
+        commit_plan(services, session, user)
+
+
+def revoke_pro(services: Services, user_id: UUID) -> None:
+    """End the user's grant and the current period of each subscription."""
+    with services.open_session() as session:
+        user = load_user(session, user_id, for_update=True)
+        session.exec(delete(ProGrant).where(col(ProGrant.user_id) == user_id))
+        session.exec(
+            update(Subscription)
+            .where(col(Subscription.user_id) == user_id)
+            .values(revoked_until=Subscription.expires_at)
+        )
+        commit_plan(services, session, user)
+
+
+def present_entitlement(services: Services, session: Session, user_id: UUID) -> Entitlement:
+    now = services.clock.now()
+    user = load_user(session, user_id)
+    plan = get_current_plan(user.plan, user.plan_expires_at, now)
+    subscription = find_active_subscription(session, user_id, now)
+    return Entitlement(
+        plan=plan,
+        expires_at=user.plan_expires_at if plan == Plan.PRO else None,
+        subscription=(
+            ActiveSubscription.model_validate(subscription, from_attributes=True)
+            if subscription
+            else None
+        ),
+        is_trial_available=user.trial_ends_at is None,
+        is_purchase_available=services.purchase_verifier.is_available,
+    )

@@ -1,0 +1,81 @@
+from datetime import datetime, timedelta
+
+import structlog
+from sqlmodel import Session, col, select, update
+
+from app.billing.models import Subscription
+from app.billing.purchases import apply_receipt, format_trial_end
+from app.billing.rules import MAX_CHECK_INTERVAL, is_subscription_active
+from app.billing.verifier import StoreUnavailableError
+from app.core.errors import AppError
+from app.core.task_queue import MAINTENANCE_QUEUE
+from app.core.tasks import Schedule
+from app.mail.models import MailKind
+from app.mail.outbox import queue_mail
+from app.services import Services
+
+logger = structlog.get_logger()
+
+BATCH_SIZE = 500
+
+
+def verify_due_subscriptions(services: Services) -> None:
+    """Pick up renewals, cancellations and refunds. If the store is down, periods just run out."""
+    now = services.clock.now()
+    statement = (
+        select(Subscription.id, Subscription.user_id, Subscription.receipt)
+        .where(col(Subscription.next_check_at) <= now)
+        .order_by(col(Subscription.next_check_at))
+        .limit(BATCH_SIZE)
+    )
+    with services.open_session() as session:
+        due_subscriptions = session.exec(statement).all()
+    for subscription_id, user_id, receipt in due_subscriptions:
+        with services.open_session() as session:
+            try:
+                apply_receipt(services, session, user_id, receipt)
+            except StoreUnavailableError:
+                logger.warning("store_unavailable", due_count=len(due_subscriptions))
+                return
+            except AppError as error:
+                logger.warning("verification_failed", id=subscription_id, code=error.code)
+                session.rollback()
+                _postpone_check(session, subscription_id, now + MAX_CHECK_INTERVAL)
+
+
+def queue_trial_reminders(services: Services) -> None:
+    now = services.clock.now()
+    statement = (
+        select(Subscription)
+        .where(col(Subscription.reminder_due_at) <= now)
+        .limit(BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
+    with services.open_session() as session:
+        for subscription in session.exec(statement).all():
+            subscription.reminder_due_at = None
+            if subscription.is_trial and is_subscription_active(subscription, now):
+                queue_mail(
+                    services,
+                    session,
+                    subscription.user_id,
+                    MailKind.TRIAL_ENDING,
+                    trial_end=format_trial_end(subscription.expires_at),
+                    will_renew=subscription.will_renew,
+                )
+        session.commit()
+
+
+def _postpone_check(session: Session, subscription_id: str, next_check_at: datetime) -> None:
+    session.exec(
+        update(Subscription)
+        .where(col(Subscription.id) == subscription_id)
+        .values(next_check_at=next_check_at)
+    )
+    session.commit()
+
+
+SCHEDULES = [
+    Schedule(verify_due_subscriptions, timedelta(minutes=1), MAINTENANCE_QUEUE),
+    Schedule(queue_trial_reminders, timedelta(minutes=5), MAINTENANCE_QUEUE),
+]
