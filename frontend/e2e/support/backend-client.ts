@@ -58,6 +58,11 @@ export class BackendClient {
     return this.send('POST', '/dev/prices', { symbol, price });
   }
 
+  async listPinnedSymbols(): Promise<string[]> {
+    const { entries } = await this.send('GET', '/board');
+    return entries.map((entry) => entry.symbol);
+  }
+
   async pin(...symbols: string[]) {
     for (const symbol of symbols) await this.send('PUT', `/board/${symbol}`);
   }
