@@ -7,9 +7,11 @@ from app.auth import tasks as auth_tasks
 from app.billing import tasks as billing_tasks
 from app.core.task_queue import TaskArgument
 from app.core.tasks import Schedule, TaskFunction
+from app.ingest import tasks as ingest_tasks
 from app.mail import tasks as mail_tasks
 from app.pipeline import tasks as pipeline_tasks
 from app.record import tasks as record_tasks
+from app.retention import tasks as retention_tasks
 from app.services import Services
 
 # In dependency order, which `run_scheduled_tasks` follows.
@@ -17,13 +19,16 @@ SCHEDULES: list[Schedule] = [
     *auth_tasks.SCHEDULES,
     *billing_tasks.SCHEDULES,
     *mail_tasks.SCHEDULES,
+    *ingest_tasks.SCHEDULES,
     *pipeline_tasks.SCHEDULES,
     *record_tasks.SCHEDULES,
     *analysis_tasks.SCHEDULES,
+    *retention_tasks.SCHEDULES,
 ]
 
 # Tasks that only `TaskQueue.enqueue` starts.
 QUEUED_TASKS: list[TaskFunction] = [
+    *ingest_tasks.QUEUED_TASKS,
     *pipeline_tasks.QUEUED_TASKS,
 ]
 

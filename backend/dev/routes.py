@@ -8,6 +8,7 @@ from pydantic import AwareDatetime, Field
 
 from app.accounts.dependencies import ViewerDep
 from app.accounts.plans import Plan
+from app.analysis.tasks import refresh_desk_notes
 from app.core.dependencies import ServicesDep
 from app.core.schemas import ApiModel
 from app.markets.dependencies import require_market
@@ -89,14 +90,16 @@ def set_plan(request: PlanRequest, viewer: ViewerDep, services: ServicesDep) -> 
 
 @router.post("/headlines")
 def add_headline(request: HeadlineRequest, services: ServicesDep) -> CreatedHeadline:
+    market = require_market(request.symbol)
     headline_id = scenario.add_headline(
         use_inline_tasks(services),
-        require_market(request.symbol).symbol,
+        market.symbol,
         request.title,
         request.direction,
         request.strength,
         request.relevance,
     )
+    refresh_desk_notes(services, market.desk)
     return CreatedHeadline(headline_id=headline_id)
 
 

@@ -1,0 +1,197 @@
+"""Arranges stored briefs around the markets that are on the reader's board now."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func
+from sqlmodel import Session, col, select
+
+from app.accounts.sessions import Viewer
+from app.analysis.briefs.periods import Period, find_next_boundary
+from app.analysis.briefs.schemas import (
+    BriefDetail,
+    BriefListItem,
+    BriefMover,
+    BriefPage,
+    MaturedRead,
+)
+from app.analysis.briefs.text import (
+    describe_coverage,
+    describe_grades,
+    describe_pause,
+    describe_reads,
+)
+from app.analysis.models import Brief, Note
+from app.analysis.schemas import HeadlineLink, ShiftSummary
+from app.analysis.shifts.queries import load_headline_links
+from app.analysis.wording import join_sentences
+from app.board.service import list_active_symbols
+from app.core.errors import NotFoundError
+from app.core.pagination import Cursor, encode_cursor
+from app.markets.catalog import get_catalog
+from app.markets.types import Desk
+from app.reads.models import Read, ReadKind
+from app.reads.queries import NEWEST_FIRST
+from app.reads.rules import READ_LIFETIME
+from app.reads.schemas import VisibleRead
+from app.reads.snapshot import load_snapshots
+from app.reads.visibility import present_read
+from app.record.models import Grade
+
+BRIEF_PAGE_SIZE = 18
+MOVER_COUNT = 3
+OTHER_SECTION_COUNT = 3
+UNCHANGED_TITLE = "No change on your markets"
+EMPTY_BOARD_TITLE = "Around the markets"
+
+_NET_CHANGE = col(Note.net_weight) - col(Note.previous_net_weight)
+# A change in strength alone, such as a second headline on the only side, is not a shift.
+_LARGEST_SHIFT_FIRST = (
+    _NET_CHANGE == 0,
+    func.abs(Note.strength_change).desc(),
+    func.abs(_NET_CHANGE).desc(),
+    col(Note.market_id),
+)
+
+
+def list_briefs(
+    session: Session, viewer: Viewer, cursor: Cursor | None, now: datetime
+) -> BriefPage:
+    symbols = list_active_symbols(session, viewer)
+    briefs = session.exec(
+        select(Brief)
+        .where(Brief.ends_at < cursor.time if cursor else Brief.ends_at <= now)
+        .order_by(col(Brief.ends_at).desc())
+        .limit(BRIEF_PAGE_SIZE + 1)
+    ).all()
+    page = briefs[:BRIEF_PAGE_SIZE]
+    titles: dict[UUID | None, list[str]] = defaultdict(list)
+    movers: dict[UUID | None, list[BriefMover]] = defaultdict(list)
+    for brief_id, symbol, title, net_change in session.exec(
+        select(Note.brief_id, Note.market_id, Note.preview, _NET_CHANGE)
+        .where(col(Note.brief_id).in_(brief.id for brief in page), col(Note.market_id).in_(symbols))
+        .order_by(*_LARGEST_SHIFT_FIRST)
+    ):
+        titles[brief_id].append(title)
+        if net_change and len(movers[brief_id]) < MOVER_COUNT:
+            movers[brief_id].append(BriefMover(symbol=symbol, net_change=net_change))
+    has_more = len(briefs) > len(page)
+    return BriefPage(
+        items=[
+            BriefListItem(
+                **brief.model_dump(),
+                title=_choose_title(titles[brief.id], symbols),
+                summary=_describe_period(brief, len(titles[brief.id]), symbols),
+                movers=movers[brief.id],
+            )
+            for brief in page
+        ],
+        next_cursor=encode_cursor(Cursor(page[-1].ends_at, page[-1].id)) if has_more else None,
+        next_brief_at=find_next_boundary(now),
+    )
+
+
+def build_brief_detail(
+    session: Session, viewer: Viewer, brief_id: UUID, now: datetime
+) -> BriefDetail:
+    brief = session.get(Brief, brief_id)
+    if brief is None:
+        raise NotFoundError("brief_not_found", "brief_id matches no stored brief.")
+    symbols = list_active_symbols(session, viewer)
+    notes = session.exec(
+        select(Note).where(Note.brief_id == brief.id).order_by(*_LARGEST_SHIFT_FIRST)
+    ).all()
+    own_notes = [note for note in notes if note.market_id in symbols]
+    other_notes = [
+        note
+        for note in notes
+        if note.market_id not in symbols and note.net_weight != note.previous_net_weight
+    ][:OTHER_SECTION_COUNT]
+    headlines = load_headline_links(session, (note.headline_id for note in own_notes + other_notes))
+    posted_reads, matured_reads = _load_period_reads(session, viewer, symbols, brief, now)
+
+    changed_symbols = {note.market_id for note in own_notes}
+    return BriefDetail(
+        **brief.model_dump(),
+        title=_choose_title([note.preview for note in own_notes], symbols),
+        summary=join_sentences(
+            _describe_period(brief, len(own_notes), symbols),
+            describe_reads(len(posted_reads)) if own_notes or posted_reads else None,
+            describe_grades([matured.result for matured in matured_reads]),
+        ),
+        sections=[_present_section(note, headlines.get(note.headline_id)) for note in own_notes],
+        unchanged_symbols=[symbol for symbol in symbols if symbol not in changed_symbols],
+        posted_reads=posted_reads,
+        matured_reads=matured_reads,
+        other_sections=[
+            _present_section(note, headlines.get(note.headline_id)) for note in other_notes
+        ],
+    )
+
+
+def _choose_title(section_titles: Sequence[str], symbols: Collection[str]) -> str:
+    return next(iter(section_titles), UNCHANGED_TITLE if symbols else EMPTY_BOARD_TITLE)
+
+
+def _describe_period(brief: Brief, changed_count: int, symbols: Collection[str]) -> str:
+    has_macro_market = any(get_catalog()[symbol].desk == Desk.MACRO for symbol in symbols)
+    return join_sentences(
+        describe_coverage(changed_count, len(symbols)),
+        describe_pause(Period(brief.starts_at, brief.ends_at)) if has_macro_market else None,
+    )
+
+
+def _present_section(note: Note, lead_headline: HeadlineLink | None) -> ShiftSummary:
+    return ShiftSummary(
+        symbol=note.market_id,
+        name=get_catalog()[note.market_id].name,
+        lean=note.lean,
+        previous_net_weight=note.previous_net_weight,
+        net_weight=note.net_weight,
+        net_change=note.net_weight - note.previous_net_weight,
+        reason=note.body,
+        lead_headline=lead_headline,
+    )
+
+
+def _load_period_reads(
+    session: Session, viewer: Viewer, symbols: Collection[str], brief: Brief, now: datetime
+) -> tuple[list[VisibleRead], list[MaturedRead]]:
+    """Return the strong reads that posted in the period, and those that reached 24 hours in it."""
+    posted_rows = _load_strong_reads(session, symbols, brief.starts_at, brief.ends_at)
+    matured_rows = _load_strong_reads(
+        session, symbols, brief.starts_at - READ_LIFETIME, brief.ends_at - READ_LIFETIME
+    )
+    reads = [read for read, _ in (*posted_rows, *matured_rows)]
+    snapshots = load_snapshots(session, {read.market_id for read in reads}, now)
+    presented_reads = (present_read(read, snapshots[read.market_id], viewer.plan) for read in reads)
+    visible_reads = {read.id: read for read in presented_reads if isinstance(read, VisibleRead)}
+    return (
+        [visible_reads[read.id] for read, _ in posted_rows if read.id in visible_reads],
+        [
+            MaturedRead(
+                read=visible_reads[read.id],
+                result=grade.result if grade else None,
+                move_pct=float(grade.move_pct) if grade else None,
+            )
+            for read, grade in matured_rows
+        ],
+    )
+
+
+def _load_strong_reads(
+    session: Session, symbols: Collection[str], start: datetime, end: datetime
+) -> Sequence[tuple[Read, Grade | None]]:
+    return session.exec(
+        select(Read, Grade)
+        .outerjoin(Grade)
+        .where(
+            col(Read.market_id).in_(symbols),
+            Read.kind == ReadKind.STRONG,
+            Read.posted_at > start,
+            Read.posted_at <= end,
+        )
+        .order_by(*NEWEST_FIRST)
+    ).all()

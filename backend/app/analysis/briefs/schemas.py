@@ -1,0 +1,52 @@
+from datetime import datetime
+from uuid import UUID
+
+from app.analysis.schemas import ShiftSummary
+from app.core.schemas import ApiModel
+from app.reads.schemas import VisibleRead
+from app.record.rules import GradeResult
+
+
+class BriefHeading(ApiModel):
+    id: UUID
+    starts_at: datetime
+    ends_at: datetime
+    title: str
+    summary: str
+
+
+class BriefMover(ApiModel):
+    symbol: str
+    net_change: int
+
+
+class BriefListItem(BriefHeading):
+    # The reader's largest shifts.
+    movers: list[BriefMover]
+
+
+class BriefPage(ApiModel):
+    # Newest first.
+    items: list[BriefListItem]
+    next_cursor: str | None
+    next_brief_at: datetime
+
+
+class MaturedRead(ApiModel):
+    """A strong read whose 24-hour mark fell in the period."""
+
+    read: VisibleRead
+    # Both are null while the grade is pending.
+    result: GradeResult | None
+    move_pct: float | None
+
+
+class BriefDetail(BriefHeading):
+    # The reader's markets, largest shift first, then those without a change.
+    sections: list[ShiftSummary]
+    unchanged_symbols: list[str]
+    # Both on the reader's markets, newest first.
+    posted_reads: list[VisibleRead]
+    matured_reads: list[MaturedRead]
+    # The largest shifts on markets that the reader has not pinned.
+    other_sections: list[ShiftSummary]

@@ -1,0 +1,97 @@
+"""The sentences of a brief."""
+
+from collections import Counter
+from collections.abc import Sequence
+
+from app.analysis.briefs.periods import Period
+from app.analysis.price_moves import PriceMove, describe_price_move
+from app.analysis.shifts.reasons import describe_reason
+from app.analysis.shifts.shift import ExplainedShift, Shift
+from app.analysis.wording import (
+    build_sentence,
+    format_count,
+    format_eastern_time,
+    format_number,
+    get_market_label,
+    join_phrases,
+    join_sentences,
+)
+from app.market_state.weights import Lean
+from app.markets.pause import find_pause
+from app.markets.types import Desk
+from app.record.rules import GradeResult
+
+RESULT_NOUNS: dict[GradeResult | None, tuple[str, str]] = {
+    GradeResult.HIT: ("hit", "hits"),
+    GradeResult.MISS: ("miss", "misses"),
+    GradeResult.FLAT: ("flat", "flat"),
+    None: ("not yet graded", "not yet graded"),
+}
+
+
+def compose_section_title(shift: Shift) -> str:
+    subject = f"News on {get_market_label(shift.market_id)}"
+    before, after = shift.before.lean, shift.after.lean
+    if after == Lean.QUIET:
+        return f"{subject} {'stays' if before == after else 'goes'} quiet"
+    if before != after:
+        is_reversal = {before, after} == {Lean.BULLISH, Lean.BEARISH}
+        return f"{subject} {'flips' if is_reversal else 'turns'} {after}"
+    if after == Lean.MIXED or shift.net_change == 0:
+        return f"{subject} stays {after}"
+    is_outward = abs(shift.after.net_weight) > abs(shift.before.net_weight)
+    return f"{subject} leans {'more' if is_outward else 'less'} {after}"
+
+
+def compose_section_body(shift: ExplainedShift, price_move: PriceMove | None) -> str:
+    price_sentence = build_sentence(describe_price_move(price_move)) if price_move else None
+    return join_sentences(describe_reason(shift), price_sentence)
+
+
+def describe_coverage(changed_count: int, market_count: int) -> str:
+    if market_count == 0:
+        return "Pin markets to your Board and each brief will lead with them."
+    if market_count == 1:
+        return f"The news {'changed' if changed_count else 'did not change'} on your one market."
+    if changed_count == 0:
+        return "The news did not change on any of your markets."
+    total = format_number(market_count)
+    if changed_count < market_count:
+        return f"The news changed on {format_number(changed_count)} of your {total} markets."
+    return f"The news changed on {'both' if market_count == 2 else f'all {total}'} of your markets."
+
+
+def describe_reads(read_count: int) -> str:
+    return build_sentence(f"{format_count(read_count, 'strong read')} posted")
+
+
+def describe_grades(results: Sequence[GradeResult | None]) -> str | None:
+    """`results` has one entry per read that reached 24 hours; None stands for a pending grade."""
+    if not results:
+        return None
+    if len(results) == 1:
+        (result,) = results
+        outcome = f"was graded {'flat' if result == GradeResult.FLAT else f'a {result}'}"
+        return f"One earlier read {outcome if result else 'is waiting for its grade'}."
+    counts = Counter(results)
+    outcomes = [
+        format_count(counts[result], *nouns)
+        for result, nouns in RESULT_NOUNS.items()
+        if counts[result]
+    ]
+    subject = format_count(len(results), "earlier read")
+    return build_sentence(f"{subject} reached 24 hours: {join_phrases(outcomes)}")
+
+
+def describe_pause(period: Period) -> str | None:
+    opening_pause = find_pause(Desk.MACRO, period.starts_at)
+    closing_pause = find_pause(Desk.MACRO, period.ends_at)
+    if opening_pause and closing_pause:
+        return "The macro desk was paused for the weekend."
+    if closing_pause:
+        time = format_eastern_time(closing_pause.starts_at, period.ends_at)
+        return f"The macro desk paused for the weekend at {time}."
+    if opening_pause:
+        time = format_eastern_time(opening_pause.ends_at, period.ends_at)
+        return f"The macro desk resumed at {time}."
+    return None

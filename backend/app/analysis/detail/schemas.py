@@ -1,0 +1,65 @@
+from datetime import datetime
+from enum import StrEnum
+
+from app.core.schemas import ApiModel
+from app.market_state.weights import Lean
+from app.reads.schemas import AnyRead, MarketRow, VisibleRead
+from app.weigh_in.schemas import ScaleBlock
+
+
+class FrameName(StrEnum):
+    FIFTEEN_MINUTES = "15m"
+    ONE_HOUR = "1h"
+    FOUR_HOURS = "4h"
+    ONE_DAY = "1d"
+
+
+class Frame(ApiModel):
+    name: FrameName
+    lean: Lean
+    net_weight: int
+    headline_count: int
+
+
+class DriverShare(ApiModel):
+    label: str
+    # A fraction of the market's total weight, from 0 to 1.
+    share: float
+
+
+class ConflictSide(ApiModel):
+    share: float
+    headline_count: int
+    # Both heaviest first.
+    drivers: list[DriverShare]
+    headlines: list[ScaleBlock]
+
+
+class Conflict(ApiModel):
+    bull: ConflictSide
+    bear: ConflictSide
+    neutral_share: float
+
+
+class DeskNote(ApiModel):
+    posted_at: datetime
+    # On the free plan, only the note's first sentence.
+    paragraphs: list[str]
+    is_excerpt: bool
+
+
+class MarketDetail(ApiModel):
+    market: MarketRow
+    # The latest strong read, whatever its age.
+    strong_read: AnyRead | None
+    # While `strong_read` is locked, the latest one of the last 24 hours that the plan may see.
+    earlier_strong_read: VisibleRead | None
+    # The latest story reads of the last 24 hours, newest first.
+    stories: list[VisibleRead]
+    # One frame on the free plan, all four on Pro.
+    frames: list[Frame]
+    # Null on the free plan.
+    conflict: Conflict | None
+    note: DeskNote | None
+    # The state has changed materially, and the note follows within seconds.
+    is_note_pending: bool

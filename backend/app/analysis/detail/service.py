@@ -1,0 +1,71 @@
+from collections.abc import Iterable, Sequence
+from datetime import datetime
+
+from sqlmodel import Session, col, select
+
+from app.accounts.plans import Plan
+from app.analysis.detail.breakdown import build_conflict, build_frame
+from app.analysis.detail.schemas import DeskNote, FrameName, MarketDetail
+from app.analysis.models import Note
+from app.analysis.notes.service import find_desk_note, is_note_outdated
+from app.analysis.notes.text import PARAGRAPH_SEPARATOR
+from app.market_state.window import get_desk_time, load_current_window
+from app.markets.catalog import CatalogMarket
+from app.reads.models import Read, ReadKind
+from app.reads.queries import NEWEST_FIRST, load_latest_reads
+from app.reads.schemas import LockedRead, VisibleRead
+from app.reads.snapshot import MarketSnapshot, load_snapshots
+from app.reads.visibility import present_market_row, present_read
+
+STORY_COUNT = 3
+
+
+def build_market_detail(
+    session: Session, market: CatalogMarket, plan: Plan, frame_name: FrameName, now: datetime
+) -> MarketDetail:
+    symbol = market.symbol
+    is_pro = plan == Plan.PRO
+    snapshot = load_snapshots(session, [symbol], now)[symbol]
+    window = load_current_window(session, market, now)
+    note = find_desk_note(session, symbol)
+
+    latest_read = load_latest_reads(session, [symbol], ReadKind.STRONG).get(symbol)
+    strong_read = present_read(latest_read, snapshot, plan) if latest_read else None
+    earlier_reads = snapshot.strong_reads if isinstance(strong_read, LockedRead) else []
+    frame_names = list(FrameName) if is_pro else [frame_name]
+    return MarketDetail(
+        market=present_market_row(snapshot, plan),
+        strong_read=strong_read,
+        earlier_strong_read=next(iter(_list_visible_reads(earlier_reads, snapshot, plan)), None),
+        stories=_list_visible_reads(_load_stories(session, snapshot), snapshot, plan),
+        frames=[build_frame(name, window, get_desk_time(market, now)) for name in frame_names],
+        conflict=build_conflict(window) if is_pro else None,
+        note=_present_note(note, is_excerpt=not is_pro) if note else None,
+        is_note_pending=is_note_outdated(note, snapshot.state),
+    )
+
+
+def _load_stories(session: Session, snapshot: MarketSnapshot) -> Sequence[Read]:
+    return session.exec(
+        select(Read)
+        .where(
+            Read.market_id == snapshot.market.symbol,
+            Read.kind == ReadKind.STORY,
+            Read.posted_at >= snapshot.read_cutoff,
+            col(Read.superseded_at).is_(None),
+        )
+        .order_by(*NEWEST_FIRST)
+        .limit(STORY_COUNT)
+    ).all()
+
+
+def _list_visible_reads(
+    reads: Iterable[Read], snapshot: MarketSnapshot, plan: Plan
+) -> list[VisibleRead]:
+    presented_reads = (present_read(read, snapshot, plan) for read in reads)
+    return [read for read in presented_reads if isinstance(read, VisibleRead)]
+
+
+def _present_note(note: Note, *, is_excerpt: bool) -> DeskNote:
+    paragraphs = [note.preview] if is_excerpt else note.body.split(PARAGRAPH_SEPARATOR)
+    return DeskNote(posted_at=note.posted_at, paragraphs=paragraphs, is_excerpt=is_excerpt)

@@ -1,0 +1,45 @@
+"""The chart's day, from 17:00 ET to 17:00 ET, and its session bands."""
+
+from datetime import UTC, date, datetime, time, timedelta
+from typing import NamedTuple
+from zoneinfo import ZoneInfo
+
+from app.analysis.focus.schemas import SessionBand, TradingSession
+from app.markets.pause import FX_ROLLOVER_TIME, NEW_YORK
+
+# Each session is in its own zone, because the US and the UK change clocks on different dates.
+SESSION_HOURS = {
+    TradingSession.ASIA: (ZoneInfo("Asia/Tokyo"), time(9), time(18)),
+    TradingSession.LONDON: (ZoneInfo("Europe/London"), time(8), time(17)),
+    TradingSession.NEW_YORK: (NEW_YORK, time(8), time(17)),
+}
+
+
+class TradingDay(NamedTuple):
+    starts_at: datetime
+    ends_at: datetime
+    bands: list[SessionBand]
+
+
+def find_trading_day(instant: datetime) -> TradingDay:
+    """Return the day that contains `instant`. It has 23 or 25 hours when US clocks change."""
+    local_time = instant.astimezone(NEW_YORK)
+    closing_date = local_time.date()
+    if local_time.time() >= FX_ROLLOVER_TIME:
+        closing_date += timedelta(days=1)
+    return TradingDay(
+        starts_at=_combine_in_utc(closing_date - timedelta(days=1), FX_ROLLOVER_TIME, NEW_YORK),
+        ends_at=_combine_in_utc(closing_date, FX_ROLLOVER_TIME, NEW_YORK),
+        bands=[
+            SessionBand(
+                session=session,
+                starts_at=_combine_in_utc(closing_date, opening_time, zone),
+                ends_at=_combine_in_utc(closing_date, closing_time, zone),
+            )
+            for session, (zone, opening_time, closing_time) in SESSION_HOURS.items()
+        ],
+    )
+
+
+def _combine_in_utc(day: date, local_time: time, zone: ZoneInfo) -> datetime:
+    return datetime.combine(day, local_time, zone).astimezone(UTC)
