@@ -4,6 +4,7 @@ import typer
 
 from app import operations
 from app.billing import commands as billing_commands
+from app.bot import commands as bot_commands
 from app.markets import commands as markets_commands
 from app.scoring import commands as scoring_commands
 
@@ -12,6 +13,7 @@ cli.add_typer(scoring_commands.commands)
 cli.add_typer(markets_commands.commands)
 cli.add_typer(operations.commands)
 cli.add_typer(billing_commands.commands)
+cli.add_typer(bot_commands.commands)
 
 if __name__ == "__main__":
     cli()

@@ -3,10 +3,12 @@
 from sqlmodel import SQLModel
 
 from app.accounts import models as accounts_models
+from app.alerts import models as alerts_models
 from app.analysis import models as analysis_models
 from app.auth import models as auth_models
 from app.billing import models as billing_models
 from app.board import models as board_models
+from app.bot import models as bot_models
 from app.headlines import models as headlines_models
 from app.ingest import models as ingest_models
 from app.mail import models as mail_models
@@ -18,10 +20,12 @@ from app.record import models as record_models
 
 MODEL_MODULES = [
     accounts_models,
+    alerts_models,
     analysis_models,
     auth_models,
     billing_models,
     board_models,
+    bot_models,
     headlines_models,
     ingest_models,
     mail_models,

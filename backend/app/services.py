@@ -1,6 +1,6 @@
 """Everything that an entry point builds once and passes to routes, tasks and commands."""
 
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 
 import httpx
@@ -9,6 +9,7 @@ from sqlalchemy import Engine
 from sqlmodel import Session
 
 from app.accounts.models import Provider
+from app.alerts.push import NullPushService, PushService
 from app.auth.providers import IdentityProvider, create_identity_providers
 from app.billing.verifier import PurchaseVerifier, UnavailablePurchaseVerifier
 from app.core.clock import Clock, SystemClock
@@ -16,6 +17,7 @@ from app.core.database import create_database_engine
 from app.core.events import EventPublisher, RedisEventPublisher
 from app.core.rate_limit import RateLimiter
 from app.core.task_queue import CeleryTaskQueue, TaskQueue, create_celery
+from app.ingest.sources import SourceList, load_source_list
 from app.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 1.0
@@ -31,9 +33,11 @@ class Services:
     http_client: httpx.Client
     events: EventPublisher
     task_queue: TaskQueue
+    get_sources: Callable[[], SourceList]
     rate_limiter: RateLimiter
     identity_providers: Mapping[Provider, IdentityProvider]
     purchase_verifier: PurchaseVerifier
+    push: PushService
 
     def open_session(self) -> Session:
         return Session(self.engine, expire_on_commit=False)
@@ -46,6 +50,7 @@ def create_services(settings: Settings) -> Services:
         socket_timeout=REDIS_TIMEOUT_SECONDS,
         socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
     )
+    sources = load_source_list(settings.sources_file) if settings.sources_file else SourceList()
     return Services(
         settings=settings,
         engine=create_database_engine(settings),
@@ -53,8 +58,10 @@ def create_services(settings: Settings) -> Services:
         clock=SystemClock(),
         http_client=httpx.Client(timeout=HTTP_TIMEOUT_SECONDS),
         events=RedisEventPublisher(redis, settings.redis_namespace),
+        get_sources=lambda: sources,
         task_queue=CeleryTaskQueue(create_celery(settings)),
         rate_limiter=RateLimiter(settings),
         identity_providers=create_identity_providers(settings),
         purchase_verifier=UnavailablePurchaseVerifier(),
+        push=NullPushService(),
     )

@@ -7,6 +7,7 @@ from pydantic import Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from app.auth.settings import AppleClientSettings, OAuthClientSettings
+from app.bot.settings import TelegramBotSettings
 from app.mail.settings import SmtpSettings
 
 MIN_SESSION_SECRET_LENGTH = 32
@@ -32,6 +33,8 @@ class Settings(DatabaseSettings):
     # Origins of the web app, which browsers need for cross-origin requests.
     web_origins: list[str] = Field(default_factory=list)
     upload_directory: Path = Path("var/uploads")
+    # The TOML source list; see docs/sources.md. Without it, nothing is fetched.
+    sources_file: Path | None = None
     log_level: str = "INFO"
     # The API's address from outside. Without it, sign-in uses the address of each request.
     public_url: HttpUrl | None = None
@@ -46,7 +49,11 @@ class Settings(DatabaseSettings):
     public_rate_limit: str = "6000/minute"
     # Per user.
     write_rate_limit: str = "600/minute"
+    upload_rate_limit: str = "120/minute"
+    # Per Telegram chat.
+    bot_rate_limit: str = "60/minute"
     smtp: SmtpSettings | None = None
+    telegram_bot: TelegramBotSettings | None = None
 
     @field_validator("session_secret")
     @classmethod

@@ -2,9 +2,11 @@
 
 from dataclasses import replace
 
+from app.alerts import tasks as alerts_tasks
 from app.analysis import tasks as analysis_tasks
 from app.auth import tasks as auth_tasks
 from app.billing import tasks as billing_tasks
+from app.bot import tasks as bot_tasks
 from app.core.task_queue import TaskArgument
 from app.core.tasks import Schedule, TaskFunction
 from app.ingest import tasks as ingest_tasks
@@ -21,6 +23,8 @@ SCHEDULES: list[Schedule] = [
     *mail_tasks.SCHEDULES,
     *ingest_tasks.SCHEDULES,
     *pipeline_tasks.SCHEDULES,
+    *alerts_tasks.SCHEDULES,
+    *bot_tasks.SCHEDULES,
     *record_tasks.SCHEDULES,
     *analysis_tasks.SCHEDULES,
     *retention_tasks.SCHEDULES,
@@ -30,6 +34,7 @@ SCHEDULES: list[Schedule] = [
 QUEUED_TASKS: list[TaskFunction] = [
     *ingest_tasks.QUEUED_TASKS,
     *pipeline_tasks.QUEUED_TASKS,
+    *alerts_tasks.QUEUED_TASKS,
 ]
 
 TASKS_BY_NAME = {

@@ -17,8 +17,10 @@ from app.task_registry import run_scheduled_tasks, use_inline_tasks
 from dev import scenario
 from dev.database import clear_database
 from dev.oidc.tokens import ProviderState
+from dev.push import DevPushService
 from dev.services import DevSettingsDep, create_dev_clock
 from dev.store import DevStore
+from dev.telegram.state import TelegramState
 
 router = APIRouter(prefix="/dev", tags=["dev"])
 
@@ -69,6 +71,8 @@ def reset_database(request: TimeRequest, services: ServicesDep, settings: DevSet
     clear_database(services.engine)
     DevStore(settings, services.clock).clear()
     ProviderState(settings).clear()
+    DevPushService(settings).log.clear()
+    TelegramState(settings).clear()
 
 
 @router.put("/clock")

@@ -1,8 +1,10 @@
 import re
 from pathlib import Path
+from typing import Self
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, model_validator
 
+from app.bot.settings import TelegramBotSettings
 from app.settings import Settings
 
 # The app in Expo Go, and the web app on a loopback or private address.
@@ -13,6 +15,9 @@ DEV_RETURN_URI_PATTERN = re.compile(
 )
 # Above what end-to-end tests and benchmarks send from one address.
 DEV_RATE_LIMIT = "1000000/minute"
+DEV_BOT_TOKEN = "1000001:development-only"
+DEV_BOT_USERNAME = "heft_dev_bot"
+DEV_WEBHOOK_SECRET = "development-only-webhook-secret-0123"
 
 
 class DevSettings(Settings):
@@ -32,6 +37,18 @@ class DevSettings(Settings):
     port: int = 8000
     # Read the example source list instead of the sample sources.
     use_live_sources: bool = False
+
+    @model_validator(mode="after")
+    def use_stand_in_telegram(self) -> Self:
+        url = f"{self.local_url}/dev/telegram"
+        self.telegram_bot = self.telegram_bot or TelegramBotSettings(
+            token=SecretStr(DEV_BOT_TOKEN),
+            username=DEV_BOT_USERNAME,
+            webhook_secret=SecretStr(DEV_WEBHOOK_SECRET),
+            api_url=url,
+            link_url=url,
+        )
+        return self
 
     @property
     def local_url(self) -> str:

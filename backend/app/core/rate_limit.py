@@ -23,6 +23,8 @@ class RateLimitScope(StrEnum):
     SIGN_IN = "sign_in"
     PUBLIC = "public"
     WRITE = "write"
+    BOT = "bot"
+    UPLOAD = "upload"
 
 
 class RateLimiter:
@@ -33,6 +35,8 @@ class RateLimiter:
             RateLimitScope.SIGN_IN: limits.parse(settings.sign_in_rate_limit),
             RateLimitScope.PUBLIC: limits.parse(settings.public_rate_limit),
             RateLimitScope.WRITE: limits.parse(settings.write_rate_limit),
+            RateLimitScope.BOT: limits.parse(settings.bot_rate_limit),
+            RateLimitScope.UPLOAD: limits.parse(settings.upload_rate_limit),
         }
         self._shared_limiter = FixedWindowRateLimiter(
             RedisStorage(

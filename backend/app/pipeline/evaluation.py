@@ -2,10 +2,11 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass, field
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlmodel import Session
 
+from app.alerts.outbox import add_alerts
 from app.core.clock import Clock
 from app.market_state.service import lock_states, update_states
 from app.markets.catalog import get_catalog
@@ -18,10 +19,11 @@ from app.reads.posting import fill_missing_prices, post_reads, supersede_correct
 class EvaluationResult:
     changed_market_ids: list[str] = field(default_factory=list)
     reads: list[Read] = field(default_factory=list)
+    alert_read_ids: list[UUID] = field(default_factory=list)
 
 
 def run_evaluation(session: Session, market_ids: Collection[str], clock: Clock) -> EvaluationResult:
-    """Update the states of the markets that are not paused, post their reads, and commit."""
+    """Update the states of the markets that are not paused, post reads and alerts, and commit."""
     locked_states = lock_states(session, market_ids)
     # Read after the lock is held, so that no read is stamped earlier than the one before it.
     now = clock.now()
@@ -32,10 +34,11 @@ def run_evaluation(session: Session, market_ids: Collection[str], clock: Clock) 
     evaluations = update_states(session, running_states, now)
     changed_market_ids = [evaluation.market_id for evaluation in evaluations]
     reads = post_reads(session, evaluations, now)
+    alert_read_ids = add_alerts(session, reads, now)
     if changed_market_ids:
         supersede_corrected_stories(session, changed_market_ids, now)
     session.commit()
-    return EvaluationResult(changed_market_ids, reads)
+    return EvaluationResult(changed_market_ids, reads, alert_read_ids)
 
 
 def apply_stored_prices(session: Session, market_ids: Collection[str]) -> None:

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from datetime import timedelta
 
+from app.alerts.tasks import enqueue_alerts
 from app.core.tasks import TaskFunction, schedule_per_desk
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk
@@ -39,6 +40,7 @@ def evaluate_markets(services: Services, market_ids: list[str]) -> None:
             *build_read_messages(result.reads, snapshots),
         ]
     )
+    enqueue_alerts(services, result.alert_read_ids)
 
 
 def apply_prices(services: Services, market_ids: list[str]) -> None:

@@ -137,6 +137,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("name"),
     )
     op.create_table(
+        "telegram_update",
+        sa.Column("update_id", sa.BigInteger(), nullable=False),
+        sa.Column("received_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("update_id"),
+    )
+    op.create_index(
+        op.f("ix_telegram_update_received_at"), "telegram_update", ["received_at"], unique=False
+    )
+    op.create_table(
         "board_entry",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("market_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -151,7 +160,29 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "market_id"),
     )
-    op.create_index(op.f("ix_board_entry_market_id"), "board_entry", ["market_id"], unique=False)
+    op.create_index("ix_board_entry_market", "board_entry", ["market_id", "user_id"], unique=False)
+    op.create_table(
+        "bot_message",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("chat_id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("html", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("is_alert", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("retry_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_bot_message_chat_id"), "bot_message", ["chat_id"], unique=False)
+    op.create_index("ix_bot_message_order", "bot_message", ["is_alert", "id"], unique=False)
+    op.create_index(
+        "ix_bot_message_retry",
+        "bot_message",
+        ["retry_at"],
+        unique=False,
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_bot_message_user_id"), "bot_message", ["user_id"], unique=False)
     op.create_table(
         "headline_score",
         sa.Column("headline_id", sa.Uuid(), nullable=False),
@@ -423,6 +454,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_subscription_user_id"), "subscription", ["user_id"], unique=False)
     op.create_table(
+        "telegram_chat",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.BigInteger(), nullable=False),
+        sa.Column("alerts_on", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+        sa.UniqueConstraint("chat_id"),
+    )
+    op.create_table(
+        "telegram_link_code",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+        sa.UniqueConstraint("code_hash"),
+    )
+    op.create_table(
         "user_session",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -434,6 +483,27 @@ def upgrade() -> None:
         op.f("ix_user_session_expires_at"), "user_session", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_user_session_user_id"), "user_session", ["user_id"], unique=False)
+    op.create_table(
+        "alert",
+        sa.Column("read_id", sa.Uuid(), nullable=False),
+        sa.Column("is_unlock_pass", sa.Boolean(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("last_user_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["read_id"], ["read.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("read_id"),
+    )
+    op.create_table(
+        "device_token",
+        sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.Enum("IOS", "ANDROID", name="deviceplatform"), nullable=False),
+        sa.ForeignKeyConstraint(["session_id"], ["user_session.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("token"),
+        sa.UniqueConstraint("session_id"),
+    )
+    op.create_index(op.f("ix_device_token_user_id"), "device_token", ["user_id"], unique=False)
     op.create_table(
         "grade",
         sa.Column("read_id", sa.Uuid(), nullable=False),
@@ -484,3 +554,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("read_id"),
     )
+    op.create_table(
+        "alert_receipt",
+        sa.Column("read_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["read_id"], ["alert.read_id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["account.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("read_id", "user_id"),
+    )
+    op.create_index(op.f("ix_alert_receipt_user_id"), "alert_receipt", ["user_id"], unique=False)

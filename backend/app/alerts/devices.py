@@ -1,0 +1,26 @@
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, delete
+
+from app.accounts.models import UserSession
+from app.accounts.service import load_user
+from app.accounts.sessions import SessionViewer, build_unauthorized_error
+from app.alerts.models import DeviceToken
+from app.alerts.push import DevicePlatform
+
+
+def store_device_token(
+    session: Session, viewer: SessionViewer, token: str, platform: DevicePlatform
+) -> None:
+    """Make `token` the session's only token, whichever account held it before, and commit."""
+    # The locks order this against the account's deletion, a sign-out and a parallel registration.
+    load_user(session, viewer.user_id, for_update=True)
+    if session.get(UserSession, viewer.session_id, with_for_update=True) is None:
+        raise build_unauthorized_error("The session was revoked.")
+    session.exec(delete(DeviceToken).where(col(DeviceToken.session_id) == viewer.session_id))
+    values = {"user_id": viewer.user_id, "session_id": viewer.session_id, "platform": platform}
+    session.exec(
+        insert(DeviceToken)
+        .values(token=token, **values)
+        .on_conflict_do_update(index_elements=["token"], set_=values)
+    )
+    session.commit()

@@ -1,0 +1,86 @@
+"""Links chats to accounts. The caller commits."""
+
+import secrets
+from datetime import datetime, timedelta
+from hashlib import sha256
+from uuid import UUID
+
+from sqlmodel import Session, col, delete, or_, select
+
+from app.accounts.models import Identity
+from app.accounts.service import load_user
+from app.bot.models import TelegramChat, TelegramLinkCode
+from app.bot.outbox import discard_messages
+
+LINK_CODE_LIFETIME = timedelta(minutes=10)
+# 12 of 32 characters give 60 bits. 0, 1, I and O are left out, since people may type the code.
+LINK_CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
+LINK_CODE_LENGTH = 12
+
+
+def issue_link_code(session: Session, user_id: UUID, expires_at: datetime) -> str:
+    """Return a new one-time code, which replaces the user's previous code."""
+    load_user(session, user_id, for_update=True)
+    code = "".join(secrets.choice(LINK_CODE_ALPHABET) for _ in range(LINK_CODE_LENGTH))
+    session.merge(
+        TelegramLinkCode(user_id=user_id, code_hash=_hash_code(code), expires_at=expires_at)
+    )
+    return code
+
+
+def redeem_link_code(session: Session, code: str, now: datetime) -> UUID | None:
+    """Use up `code` and return its user's id, or None if it is unknown, used or expired."""
+    return session.scalar(
+        delete(TelegramLinkCode)
+        .where(
+            col(TelegramLinkCode.code_hash) == _hash_code(code),
+            col(TelegramLinkCode.expires_at) > now,
+        )
+        .returning(col(TelegramLinkCode.user_id))
+    )
+
+
+def find_signed_in_user_id(session: Session, chat_id: int) -> UUID | None:
+    """Return the account that this Telegram user signs in to. A private chat has its user's id."""
+    return session.exec(
+        select(Identity.user_id).where(Identity.telegram_user_id == chat_id)
+    ).first()
+
+
+def find_chat(session: Session, chat_id: int) -> TelegramChat | None:
+    return session.exec(select(TelegramChat).where(TelegramChat.chat_id == chat_id)).first()
+
+
+def link_chat(session: Session, user_id: UUID, chat_id: int) -> set[UUID]:
+    """Replace both the account's link and the chat's, and return the affected users' ids."""
+    load_user(session, user_id, for_update=True)
+    previous_chats = session.exec(
+        select(TelegramChat).where(
+            or_(TelegramChat.user_id == user_id, TelegramChat.chat_id == chat_id)
+        )
+    ).all()
+    for chat in previous_chats:
+        unlink_chat(session, chat.user_id)
+    session.add(TelegramChat(user_id=user_id, chat_id=chat_id))
+    return {user_id, *(chat.user_id for chat in previous_chats)}
+
+
+def unlink_chat(session: Session, user_id: UUID) -> None:
+    """Remove the user's link, if there is one, with whatever was waiting to be sent to it."""
+    if chat := session.get(TelegramChat, user_id):
+        discard_messages(session, chat.chat_id)
+        session.exec(delete(TelegramChat).where(col(TelegramChat.user_id) == user_id))
+
+
+def stop_alerts(session: Session, chat_id: int) -> UUID | None:
+    """Turn the chat's alerts off, discard its unsent messages, and return its user's id."""
+    discard_messages(session, chat_id)
+    chat = find_chat(session, chat_id)
+    if chat is None:
+        return None
+    chat.alerts_on = False
+    return chat.user_id
+
+
+def _hash_code(code: str) -> str:
+    return sha256(code.upper().encode()).hexdigest()

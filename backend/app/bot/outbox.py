@@ -1,0 +1,73 @@
+"""Adds to and removes from the bot's outbox. The caller commits."""
+
+from datetime import datetime, timedelta
+from html import escape
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select, true
+from sqlmodel import Session, col, delete
+
+from app.alerts.wording import build_alert_text
+from app.bot.models import BotMessage, TelegramChat
+from app.reads.rules import READ_LIFETIME
+from app.reads.schemas import VisibleRead
+
+MAX_MESSAGE_LENGTH = 4096
+# Telegram stamps a message with its delivery time, so older text would mislead.
+REPLY_LIFETIME = timedelta(minutes=15)
+
+
+def count_utf16_units(text: str) -> int:
+    return len(text.encode("utf-16-le")) // 2
+
+
+def split_message(html: str) -> list[str]:
+    """Split `html` between lines into messages that fit. No tag may span lines."""
+    first_line, *other_lines = html.split("\n")
+    messages = [first_line]
+    for line in other_lines:
+        if count_utf16_units(f"{messages[-1]}\n{line}") <= MAX_MESSAGE_LENGTH:
+            messages[-1] += f"\n{line}"
+        else:
+            messages.append(line)
+    return messages
+
+
+def add_reply(
+    session: Session, chat_id: int, user_id: UUID | None, html: str, now: datetime
+) -> None:
+    session.add_all(
+        BotMessage(
+            chat_id=chat_id,
+            user_id=user_id,
+            html=part,
+            is_alert=False,
+            expires_at=now + REPLY_LIFETIME,
+        )
+        for part in split_message(html)
+    )
+
+
+def add_alert_messages(session: Session, user_ids: list[UUID], read: VisibleRead) -> None:
+    """Add the alert for each of `user_ids` who has a chat with alerts on, in one statement."""
+    if not user_ids:
+        return
+    # A message may wait long for its turn, so it always states when the read posted.
+    text = build_alert_text(read, is_late=True)
+    html = f"<b>{escape(text.title)}</b>\n{escape(text.body)}"
+    rows = select(
+        col(TelegramChat.chat_id),
+        col(TelegramChat.user_id),
+        literal(html),
+        true(),
+        literal(read.posted_at + READ_LIFETIME),
+    ).where(
+        col(TelegramChat.user_id) == any_(literal(user_ids, ARRAY(Uuid))),
+        col(TelegramChat.alerts_on),
+    )
+    columns = ["chat_id", "user_id", "html", "is_alert", "expires_at"]
+    session.exec(insert(BotMessage).from_select(columns, rows))
+
+
+def discard_messages(session: Session, chat_id: int) -> None:
+    session.exec(delete(BotMessage).where(col(BotMessage.chat_id) == chat_id))

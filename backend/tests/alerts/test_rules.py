@@ -1,0 +1,244 @@
+from datetime import timedelta
+
+import pytest
+from sqlmodel import select
+
+from app.accounts.models import User
+from app.accounts.plans import PLAN_LIMITS, Plan
+from app.alerts.models import Alert, AlertReceipt
+from app.alerts.outbox import MIN_ALERT_INTERVAL
+from app.realtime.topics import get_user_topic
+
+SIX_MARKETS = ["EURUSD", "GBPUSD", "USDJPY", "XAUUSD", "BTCUSD", "WTI"]
+
+
+def set_alerts(client, user, symbol, alerts_on):
+    response = client.patch(f"/board/{symbol}", json={"alertsOn": alerts_on}, headers=user.headers)
+    response.raise_for_status()
+
+
+def repeat_bullish_read(scenario):
+    """Take the net from +100 to +33 and back over +40."""
+    scenario.add_headline("WTI", "bear", 30)
+    scenario.add_headline("WTI", "bull", 50)
+
+
+def test_pro_user_is_alerted_at_posting(scenario, list_pushes):
+    user = scenario.create_user("pro", ["XAUUSD"])
+
+    scenario.add_headline("XAUUSD", "bull", 80, title="Gold climbs to a record")
+
+    [push] = list_pushes(user)
+    assert (push.symbol, push.read_id) == ("XAUUSD", scenario.list_reads("XAUUSD")[0].id)
+    assert push.title == "Gold: strong bullish read"
+    assert push.body == "Strength 80\nGold climbs to a record"
+
+
+def test_alerts_off_for_oil_sends_no_push(client, scenario, list_pushes):
+    user = scenario.create_user("pro", ["WTI", "XAUUSD"])
+    set_alerts(client, user, "WTI", False)
+
+    scenario.add_headline("WTI")
+    scenario.add_headline("XAUUSD")
+
+    assert [push.symbol for push in list_pushes(user)] == ["XAUUSD"]
+
+
+def test_turning_alerts_on_later_sends_no_old_alert(client, scenario, list_pushes):
+    user = scenario.create_user("pro", ["WTI"])
+    set_alerts(client, user, "WTI", False)
+    scenario.add_headline("WTI")
+
+    set_alerts(client, user, "WTI", True)
+    scenario.advance_time(minutes=60)
+
+    assert list_pushes(user) == []
+
+
+def test_unpinned_market_sends_no_push(scenario, list_pushes):
+    user = scenario.create_user("pro", ["XAUUSD"])
+
+    scenario.add_headline("WTI")
+
+    assert list_pushes(user) == []
+
+
+def test_story_read_sends_no_push(scenario, list_pushes):
+    user = scenario.create_user("pro", ["WTI"])
+    scenario.add_headline("WTI", "neutral", 100)
+
+    scenario.add_headline("WTI", "bull", 40)
+
+    assert len(scenario.list_reads("WTI", "story")) == 1
+    assert list_pushes(user) == []
+
+
+def test_free_user_is_alerted_at_unlock_and_not_before(services, scenario, list_pushes):
+    user = scenario.create_user("free", ["WTI"])
+    scenario.add_headline("WTI", title="Oil jumps")
+
+    scenario.advance_time(minutes=59, seconds=59)
+    assert list_pushes(user) == []
+    assert services.events.list_events(get_user_topic(user.id), "alert") == []
+
+    scenario.advance_time(seconds=1)
+    assert [push.body for push in list_pushes(user)] == [
+        "Strength 60 · posted Tue 10:14 ET\nOil jumps"
+    ]
+
+
+def test_free_alert_does_not_reveal_a_locked_successor(scenario, list_pushes):
+    user = scenario.create_user("free", ["WTI"])
+    scenario.add_headline("WTI", "bull", 50)
+    scenario.advance_time(minutes=30)
+    scenario.add_headline("WTI", "bear", 100)
+
+    scenario.advance_time(minutes=30)
+
+    [push] = list_pushes(user)
+    assert "superseded" not in push.body
+
+
+def test_alert_at_unlock_carries_the_chase_status(scenario, list_pushes):
+    user = scenario.create_user("free", ["WTI"])
+    scenario.add_price("WTI", 70)
+    scenario.add_headline("WTI")
+    scenario.advance_time(minutes=59)
+    scenario.add_price("WTI", 77)
+
+    scenario.advance_time(minutes=1)
+
+    assert "NO-CHASE" in list_pushes(user)[0].body
+
+
+@pytest.mark.parametrize("plans", [("free", "pro"), ("pro", "free"), ("pro", "pro")])
+def test_plan_change_before_unlock_gives_exactly_one_alert(scenario, list_pushes, plans):
+    user = scenario.create_user(plans[0], ["WTI"])
+    scenario.add_headline("WTI")
+    scenario.advance_time(minutes=30)
+
+    scenario.set_plan(user, plans[1])
+    scenario.advance_time(minutes=30)
+
+    assert len(list_pushes(user)) == 1
+
+
+def test_expired_entitlement_gets_no_live_alert(session, scenario, list_pushes):
+    user = scenario.create_user("pro", ["WTI"])
+    session.get_one(User, user.id).plan_expires_at = scenario.now
+    session.commit()
+
+    scenario.add_headline("WTI")
+
+    assert list_pushes(user) == []
+
+
+def test_frozen_entry_gets_no_alert(scenario, list_pushes):
+    user = scenario.create_user("pro", SIX_MARKETS)
+    scenario.set_plan(user, "free")
+    scenario.add_headline("BTCUSD")
+    scenario.add_headline("WTI")
+
+    scenario.advance_time(minutes=60)
+
+    assert [push.symbol for push in list_pushes(user)] == ["BTCUSD"]
+
+
+@pytest.mark.parametrize(("plan", "push_count"), [("pro", 0), ("free", 1)])
+def test_later_pin_is_alerted_only_if_the_read_was_still_locked(
+    scenario, list_pushes, plan, push_count
+):
+    scenario.add_headline("WTI")
+    scenario.advance_time(minutes=10)
+    user = scenario.create_user(plan, ["WTI"])
+
+    scenario.advance_time(minutes=50)
+
+    assert len(list_pushes(user)) == push_count
+
+
+@pytest.mark.parametrize(("minutes", "push_count"), [(59, 1), (60, 2)])
+def test_same_direction_alerts_at_most_once_an_hour(scenario, list_pushes, minutes, push_count):
+    user = scenario.create_user("pro", ["WTI"])
+    scenario.add_headline("WTI", "bull", 60)
+    scenario.advance_time(minutes=minutes)
+
+    repeat_bullish_read(scenario)
+
+    assert len(scenario.list_reads("WTI")) == 2
+    assert len(list_pushes(user)) == push_count
+
+
+def test_suppressed_read_does_not_extend_the_hour(scenario, list_pushes):
+    user = scenario.create_user("pro", ["WTI"])
+    scenario.add_headline("WTI", "bull", 60)
+    scenario.advance_time(minutes=30)
+    repeat_bullish_read(scenario)
+    scenario.advance_time(minutes=30)
+
+    repeat_bullish_read(scenario)
+
+    assert len(scenario.list_reads("WTI")) == 3
+    assert len(list_pushes(user)) == 2
+
+
+def test_outbox_row_outlives_the_alert_interval():
+    assert PLAN_LIMITS[Plan.FREE].strong_read_delay >= MIN_ALERT_INTERVAL
+
+
+def test_reversal_alerts_within_the_hour(scenario, list_pushes):
+    user = scenario.create_user("pro", ["XAUUSD"])
+    scenario.add_headline("XAUUSD", "bull", 50)
+
+    scenario.add_headline("XAUUSD", "bear", 100)
+
+    assert [push.title.split()[2] for push in list_pushes(user)] == ["bullish", "bearish"]
+
+
+@pytest.mark.parametrize(("direction", "push_count"), [("bear", 2), ("bull", 1)])
+def test_expiry_read_alerts_only_when_it_reverses(scenario, list_pushes, direction, push_count):
+    user = scenario.create_user("pro", ["WTI"])
+    scenario.add_headline("WTI", "bull", 60)
+    scenario.add_headline("WTI", "neutral", 100)
+    scenario.advance_time(hours=2)
+    scenario.add_headline("WTI", direction, 1)
+
+    scenario.advance_time(hours=22, seconds=1)
+
+    assert [read.trigger_type for read in scenario.list_reads("WTI")] == ["headline", "expiry"]
+    assert len(list_pushes(user)) == push_count
+
+
+def test_open_app_gets_the_alert_as_a_socket_event(services, scenario, list_pushes):
+    user = scenario.create_user("pro", ["WTI"])
+
+    scenario.add_headline("WTI")
+
+    [push] = list_pushes(user)
+    [event] = services.events.list_events(get_user_topic(user.id), "alert")
+    assert event == {
+        "type": "alert",
+        "readId": str(push.read_id),
+        "symbol": "WTI",
+        "title": push.title,
+        "body": push.body,
+    }
+
+
+def test_long_headline_is_shortened(scenario, list_pushes):
+    user = scenario.create_user("pro", ["WTI"])
+
+    scenario.add_headline("WTI", title="Oil jumps " * 100)
+
+    assert len(list_pushes(user)[0].body) < 250
+
+
+def test_outbox_is_empty_after_the_unlock_pass(session, scenario):
+    scenario.create_user("pro", ["WTI"])
+    scenario.add_headline("WTI")
+    assert len(session.exec(select(AlertReceipt)).all()) == 1
+
+    scenario.set_time(scenario.now + timedelta(minutes=60))
+
+    assert session.exec(select(Alert)).all() == []
+    assert session.exec(select(AlertReceipt)).all() == []
