@@ -40,9 +40,9 @@ def _compile_futures_rule(pattern: str) -> AffixRule:
 
 
 SEPARATOR = r"[ ._#/-]"
-# A currency pair, or an index code that ends in its constituent count. No share is spelled like
-# either, so these accept suffixes that are not listed here.
-UNAMBIGUOUS_CODE = r"[A-Z]{3}[/_.-]?(?:USD|JPY|CHF|CAD|GBP)|[A-Z]+\d{2,4}"
+# A currency pair, an index code that ends in its constituent count, or a CFD code. No share is
+# spelled like these, so they accept suffixes that are not listed here.
+UNAMBIGUOUS_CODE = r"[A-Z]{3}[/_.-]?(?:USD|JPY|CHF|CAD|GBP)|[A-Z]+\d{2,4}|U[SK]OIL|USTECH?"
 ACCOUNT_TYPES = (
     "pro|raw|ecn|std|stp|micro|mini|cent|cfd|sml|vip|zero|prime|elite|plus|var|fix|sb|dfb|otc"
 )
@@ -75,7 +75,7 @@ CLASSIFIED_VENUES = "|".join(
 )
 
 VENUE_RULES = (
-    _compile_rule(rf"(?:{US_EXCHANGES}): ?(.+)", US_LISTED),
+    _compile_rule(rf"(?:{US_EXCHANGES})[:_] ?(.+)", US_LISTED),
     _compile_rule(rf"(?:{FOREIGN_EXCHANGES}): ?(.+)", INDICES - US_LISTED),
     _compile_rule(rf"(?:{CRYPTO_EXCHANGES}): ?(.+)", MACRO),
     _compile_rule(rf"(?:{SHARE_BROKERS}): ?(.+)", ALL_MARKETS),
@@ -83,9 +83,9 @@ VENUE_RULES = (
     _compile_futures_rule(r"CBOE:(.+!)"),
     # In "QQQ:NASDAQ" the venue comes last, and is not the index.
     _compile_rule(rf"(?!(?:{CLASSIFIED_VENUES}):)\w+: ?(?!NAS(?:DAQ)?$)(.+)", NON_STOCKS),
-    _compile_rule(rf"(.+?)[ .:_-](?:{US_EXCHANGES})(?:-24|[/_]?USD|_EQ)?", US_LISTED),
+    _compile_rule(rf"(.+?)[ .:@_-](?:{US_EXCHANGES})(?:-24|[/_]?USD|_EQ|_\d)?", US_LISTED),
     _compile_rule(r"(.+?)USUSD", STOCKS),
-    _compile_rule(r"US[._](.+)", STOCKS),
+    _compile_rule(r"(?:US\.|S-|(?-i:s)\.)(.+)", STOCKS),
     _compile_futures_rule(rf"(.+\d)[ .:-](?:{FUTURES_EXCHANGES})"),
 )
 
@@ -101,7 +101,7 @@ VENDOR_RULES = (
     _compile_rule(r"(.+)\.(?:N|O|OQ|K|NY|NQ|EXT|RTH|24H?)", STOCKS),
     # Bloomberg: AAPL US Equity, EURUSD BGN Curncy, SPX:IND, CL1 Comdty
     _compile_rule(r"(.+) U[SNWQ](?: Equity)?", STOCKS),
-    _compile_rule(r"(.+?)(?:(?: BGN)? Curncy|:CUR|\.FOREX|\.FX|\.CC)", MACRO),
+    _compile_rule(r"(.+?)(?:(?: BGN)? Curncy|:CUR|\.FOREX|\.FX|\.CC|[:@]IDEALPRO)", MACRO),
     _compile_rule(r"(.+)(?::IND|:INDEX\w+|\.INDX|\.X)", INDICES),
     _compile_futures_rule(r"(.+?)[\dA]?(?: Comdty|:COM)"),
     _compile_futures_rule(r"(.+?)[\dA](?: Index|:IND)"),
@@ -155,7 +155,7 @@ DESCRIPTION_RULES = (
 
 BROKER_RULES = (
     _compile_rule(r"[#$_!*\[]+(.+)", ALL_EXCEPT_COLGATE),
-    _compile_rule(r"(.+?)[#+!*._\]'£$€~^-]+", ALL_EXCEPT_COLGATE),
+    _compile_rule(r"(.+?)[#@+!*._\]'£$€~^-]+", ALL_EXCEPT_COLGATE),
     _compile_rule(rf"(.+){SEPARATOR}(?:{ACCOUNT_TYPES})", ALL_EXCEPT_COLGATE),
     _compile_rule(rf"(.{{3,}})(?:{ACCOUNT_TYPES})", NON_STOCKS),
     # Other single letters after a dot are exchange codes (.L London, .T Tokyo, .F Frankfurt).
@@ -169,7 +169,11 @@ BROKER_RULES = (
     _compile_rule(rf"({UNAMBIGUOUS_CODE})[._#-](?!Y)[A-Z][A-Z\d]{{0,7}}", NON_STOCKS),
     _compile_rule(rf"({UNAMBIGUOUS_CODE})(?!Y)(?:[A-Z]|(?-i:[a-z]{{2,5}}))", NON_STOCKS),
     _compile_rule(rf"(?:[a-z]{{1,3}}[._]|(?-i:[im]))({UNAMBIGUOUS_CODE})", NON_STOCKS),
-    _compile_rule(r"([A-Z]{6})[._-]?\d{1,3}", MACRO),
+    _compile_rule(r"([A-Z]{4,6})(?:[._-]\d{1,2}|[._-]?24-?7)", MACRO),
+    # A lower-case suffix on an upper-case name, unless it is a country or a currency: GOLD.lmx
+    _compile_rule(
+        r"(?-i:([A-Z]{4,})\.(?!(?:u[sk]|a[ux]|ca|to|ns|[lno]|eur|gbp)$)[a-z]{1,4})", MACRO
+    ),
     _compile_rule(r"(.+)_x10+", INDICES),
 )
 

@@ -1,11 +1,12 @@
 from http import HTTPStatus
 
 from anyio import to_thread
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter, Depends, UploadFile
 
 from app.accounts.dependencies import ViewerDep
 from app.board.service import pin_markets
 from app.core.dependencies import NowDep, ServicesDep, SessionDep
+from app.core.rate_limit import RateLimitScope
 from app.markets.dependencies import require_market
 from app.watchlists.schemas import WatchlistPinRequest, WatchlistPinResponse, WatchlistResponse
 from app.watchlists.service import build_watchlist
@@ -14,7 +15,11 @@ from app.watchlists.storage import delete_upload, load_upload, save_upload
 router = APIRouter(prefix="/watchlist", tags=["watchlist"])
 
 
-@router.post("")
+def limit_uploads(viewer: ViewerDep, services: ServicesDep) -> None:
+    services.rate_limiter.count_request(RateLimitScope.UPLOAD, str(viewer.user_id))
+
+
+@router.post("", dependencies=[Depends(limit_uploads)])
 async def upload_watchlist(
     file: UploadFile, viewer: ViewerDep, services: ServicesDep, now: NowDep
 ) -> WatchlistResponse:

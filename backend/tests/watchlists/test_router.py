@@ -1,5 +1,7 @@
+import limits
 import pytest
 
+from app.core.rate_limit import RateLimitScope
 from app.watchlists.service import MAX_FILE_BYTES
 
 CONTENT = b"###Metals,OANDA:XAUUSD,TVC:GOLD,BINANCE:ETHUSDT,NASDAQ:AAPL"
@@ -82,6 +84,21 @@ def test_rejected_upload_keeps_the_previous_one(client, user, content, status, c
 
     assert (response.status_code, response.json()["code"]) == (status, code)
     assert get_watchlist(client, user) == expected
+
+
+def test_uploads_past_the_rate_limit_are_refused(client, services, user):
+    for _ in range(limits.parse(services.settings.upload_rate_limit).amount):
+        services.rate_limiter.count_request(RateLimitScope.UPLOAD, str(user.id))
+
+    assert upload_file(client, user).status_code == 429
+
+
+def test_deleting_the_account_removes_the_stored_file(client, settings, user):
+    upload_file(client, user)
+
+    client.delete("/me", headers=user.headers)
+
+    assert list(settings.upload_directory.iterdir()) == []
 
 
 def test_delete_removes_the_stored_file(client, settings, user):

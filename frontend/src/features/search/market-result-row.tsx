@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 
 import type { MarketSummary } from '@/api/generated';
 import { Badge, Icon, Row, Text } from '@/components/ui';
@@ -14,14 +14,25 @@ export function MarketResultRow({ market, isPinned }: MarketResultRowProps) {
   const { symbol, name, assetClass, desk } = market;
   const pinMarket = usePinMarket();
   const unpinMarket = useUnpinMarket();
-  const togglePin = isPinned ? unpinMarket : pinMarket;
+
+  function openDetail() {
+    Keyboard.dismiss();
+    router.push({ pathname: '/markets/[symbol]', params: { symbol } });
+  }
+
+  function togglePin() {
+    // The keyboard would cover the toast that offers Undo or reports a full board.
+    Keyboard.dismiss();
+    const changePin = isPinned ? unpinMarket : pinMarket;
+    changePin({ symbol, name, assetClass });
+  }
 
   return (
     <View className="flex-row">
       <Row
         aria-label={`${symbol}, ${name}, ${DESK_LABELS[desk]} desk${isPinned ? ', pinned' : ''}`}
         className="flex-1"
-        onPress={() => router.push({ pathname: '/markets/[symbol]', params: { symbol } })}
+        onPress={openDetail}
       >
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
@@ -37,7 +48,7 @@ export function MarketResultRow({ market, isPinned }: MarketResultRowProps) {
         role="button"
         aria-label={`${isPinned ? 'Remove' : 'Pin'} ${symbol}`}
         className="justify-center px-3.5 active:bg-raised"
-        onPress={() => togglePin({ symbol, name, assetClass })}
+        onPress={togglePin}
       >
         <View
           className={clsx(

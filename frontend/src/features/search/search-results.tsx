@@ -71,7 +71,7 @@ function OfflineBanner() {
       icon="offline"
       tone="warning"
       title="You're offline"
-      message="Markets you pin now are saved when you're back online."
+      message="New pins sync when you reconnect."
       className="mt-1"
     />
   );
