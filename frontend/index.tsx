@@ -4,9 +4,11 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
 import { createApp } from '@/create-app';
+import { unavailableBillingService } from '@/services/billing-service';
 
 registerRootComponent(
   createApp({
     apiUrl: Constants.expoConfig?.extra?.apiUrl,
+    billing: unavailableBillingService,
   }),
 );

@@ -6,10 +6,13 @@ import { View } from 'react-native';
 import { createApp } from '@/create-app';
 
 import { apiUrl } from './api-url';
+import { fakeBillingService } from './fake-billing-service';
 import { SampleDataMarker } from './sample-data-marker';
+import { StoreSheetHost } from './store-sheet';
 
 const App = createApp({
   apiUrl,
+  billing: fakeBillingService,
 });
 
 function DevApp() {
@@ -17,6 +20,7 @@ function DevApp() {
     <View style={{ flex: 1 }}>
       <SampleDataMarker />
       <App />
+      <StoreSheetHost />
     </View>
   );
 }

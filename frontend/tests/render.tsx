@@ -6,9 +6,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { hideToast, ToastHost } from '@/components/ui';
 import { syncServerClock } from '@/lib/server-clock';
 import { createRuntime, RuntimeProvider } from '@/runtime';
+import { unavailableBillingService } from '@/services/billing-service';
 import { restoreSession, startSession } from '@/store/session';
 
 import { createApiStub, SERVER_TIME } from './api-stub';
+import { FakeSocket } from './fake-socket';
 
 export const TEST_TOKEN = 'test-token';
 
@@ -28,6 +30,7 @@ export function createUser(overrides = {}) {
 function createServices(overrides) {
   return {
     apiUrl: 'http://api.test',
+    billing: unavailableBillingService,
     ...overrides,
   };
 }
@@ -50,6 +53,13 @@ export async function startRuntime({ routes = {}, user = {}, services = {} } = {
   return { ...runtime, api };
 }
 
+function renderRoutes(runtime, context, url) {
+  renderRouter(context, {
+    initialUrl: url,
+    wrapper: ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>,
+  });
+}
+
 /**
  * Renders `element` as the screen of `route`, opened at `url`, inside the app's providers.
  * Every other path renders nothing, so `expect(screen).toHavePathname(...)` checks navigation.
@@ -62,12 +72,18 @@ export async function renderScreen(element, { route = 'index', url = '/', ...opt
       <ToastHost />
     </GestureHandlerRootView>
   );
-  renderRouter(
+  renderRoutes(
+    runtime,
     { _layout: Layout, index: () => null, '[...path]': () => null, [route]: () => element },
-    {
-      initialUrl: url,
-      wrapper: ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>,
-    },
+    url,
   );
+  return runtime;
+}
+
+/** Renders the whole app at `url`. `overrides` replaces route files, keyed by their path. */
+export async function renderApp({ url = '/', overrides = {}, ...options } = {}) {
+  FakeSocket.install();
+  const runtime = await startRuntime(options);
+  renderRoutes(runtime, { appDir: './src/app', overrides }, url);
   return runtime;
 }

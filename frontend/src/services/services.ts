@@ -1,8 +1,11 @@
 import { createContext, use } from 'react';
 
+import type { BillingService } from './billing-service';
+
 /** What each entry point builds and passes in. */
 export type Services = {
   apiUrl: string;
+  billing: BillingService;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

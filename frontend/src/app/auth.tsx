@@ -1,0 +1,1 @@
+export { AuthReturnScreen as default } from '@/features/sign-in/auth-return-screen';

@@ -1,0 +1,40 @@
+import { addDays } from 'date-fns';
+
+import type { Entitlement } from '@/api/generated';
+import type { TimeFormat } from '@/lib/time-format';
+import type { Offer } from '@/services/billing-service';
+
+/** Returns the trial offer for an account that may still have one, else a plain offer. */
+export function selectOffer(offers: Offer[], entitlement: Entitlement): Offer | undefined {
+  if (!entitlement.isPurchaseAvailable) return undefined;
+  const trialOffer = offers.find((offer) => offer.trialDays > 0);
+  const plainOffer = offers.find((offer) => offer.trialDays === 0);
+  return (entitlement.isTrialAvailable && trialOffer) || plainOffer;
+}
+
+export function describeOffer(offer: Offer, timeFormat: TimeFormat, now: number | Date) {
+  if (offer.trialDays === 0) {
+    return {
+      actionLabel: `Subscribe for ${offer.price} a month`,
+      terms: `${offer.price} today, then every month.`,
+    };
+  }
+  const trialEnd = timeFormat.formatPattern(addDays(now, offer.trialDays), 'd MMM');
+  return {
+    actionLabel: `Start ${offer.trialDays}-day free trial`,
+    terms: `Free until ${trialEnd}, then ${offer.price} a month.`,
+  };
+}
+
+/** Says when the Pro plan of `entitlement` renews or ends. */
+export function describeProStatus(entitlement: Entitlement, { formatDate }: TimeFormat): string {
+  const { subscription, expiresAt } = entitlement;
+  if (!subscription) {
+    return expiresAt ? `Complimentary until ${formatDate(expiresAt)}.` : 'Complimentary access.';
+  }
+  const date = formatDate(subscription.expiresAt);
+  if (subscription.isTrial) {
+    return `Free trial until ${date}. ${subscription.willRenew ? 'It then renews monthly.' : "It won't renew."}`;
+  }
+  return subscription.willRenew ? `Renews on ${date}.` : `Ends on ${date}. It won't renew.`;
+}

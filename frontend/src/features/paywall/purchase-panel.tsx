@@ -1,0 +1,129 @@
+import { useNavigation } from 'expo-router';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/error-messages';
+import type { Entitlement } from '@/api/generated';
+import { Banner, Button, Skeleton, SkeletonGroup, Text, TextButton } from '@/components/ui';
+import { goBack } from '@/lib/navigation';
+import { useServerNow } from '@/lib/server-clock';
+import { useTimeFormat } from '@/lib/use-time-format';
+import type { Offer } from '@/services/billing-service';
+
+import { describeOffer, describeProStatus, selectOffer } from './plan-text';
+import { useEntitlement, useOffers, usePurchase, useRestore } from './queries';
+
+function ProStatus({ entitlement }: { entitlement: Entitlement }) {
+  const status = describeProStatus(entitlement, useTimeFormat());
+  return (
+    <View className="gap-3">
+      <Banner icon="check" tone="pro" title="You have Heft Pro" message={status} />
+      <Button variant="secondary" label="Done" onPress={goBack} />
+    </View>
+  );
+}
+
+type OfferActionProps = {
+  offer: Offer;
+  isTrialUsed: boolean;
+  isBuying: boolean;
+  isDisabled: boolean;
+  onBuy: () => void;
+};
+
+function OfferAction({ offer, isTrialUsed, isBuying, isDisabled, onBuy }: OfferActionProps) {
+  const { actionLabel, terms } = describeOffer(offer, useTimeFormat(), useServerNow());
+  return (
+    <>
+      <Button
+        variant="pro"
+        label={actionLabel}
+        isLoading={isBuying}
+        isDisabled={isDisabled}
+        onPress={onBuy}
+      />
+      <View className="mt-3">
+        <Text variant="secondary" className="text-center">
+          {isTrialUsed ? `You've had your free trial. ${terms}` : terms}
+        </Text>
+        <Text variant="secondary" className="text-center">
+          Renews until you cancel in your store account.
+        </Text>
+      </View>
+    </>
+  );
+}
+
+function OfferSkeleton() {
+  return (
+    <SkeletonGroup>
+      <View className="items-center gap-2 pb-11">
+        <Skeleton className="mb-1.5 h-[50px] w-full" />
+        <Skeleton className="h-3 w-52" />
+        <Skeleton className="h-3 w-64" />
+      </View>
+    </SkeletonGroup>
+  );
+}
+
+export function PurchasePanel() {
+  const entitlementQuery = useEntitlement();
+  const offersQuery = useOffers();
+  const navigation = useNavigation();
+  // The server can answer after the user has closed the Paywall.
+  const closePaywall = () => navigation.isFocused() && goBack();
+  const { buyOffer, isBuying } = usePurchase(closePaywall);
+  const { restorePurchase, isRestoring } = useRestore(closePaywall);
+  const { data: entitlement } = entitlementQuery;
+  const { data: offers } = offersQuery;
+
+  if (entitlement?.plan === 'pro') return <ProStatus entitlement={entitlement} />;
+  if (entitlementQuery.isPaused || offersQuery.isPaused) {
+    return (
+      <Banner
+        icon="offline"
+        tone="warning"
+        title="You're offline"
+        message="Reconnect to see the price and subscribe."
+      />
+    );
+  }
+  if (!entitlement || !offers) {
+    const failedQuery = [entitlementQuery, offersQuery].find((query) => query.isError);
+    if (!failedQuery) return <OfferSkeleton />;
+    return (
+      <Banner
+        icon="warning"
+        tone="warning"
+        title="The price didn't load"
+        message={getErrorMessage(failedQuery.error)}
+        action={{ label: 'Retry', onPress: () => failedQuery.refetch() }}
+      />
+    );
+  }
+
+  const offer = selectOffer(offers, entitlement);
+  return (
+    <>
+      {offer ? (
+        <OfferAction
+          offer={offer}
+          isTrialUsed={!entitlement.isTrialAvailable}
+          isBuying={isBuying}
+          isDisabled={isRestoring}
+          onBuy={() => buyOffer(offer.id)}
+        />
+      ) : (
+        <Banner
+          icon="info"
+          title="Buying isn't available right now"
+          message="Everything on the Free plan keeps working."
+        />
+      )}
+      <TextButton
+        label={isRestoring ? 'Restoring…' : 'Restore purchase'}
+        isDisabled={isBuying || isRestoring}
+        onPress={restorePurchase}
+      />
+    </>
+  );
+}

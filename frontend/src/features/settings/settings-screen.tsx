@@ -1,0 +1,33 @@
+import { useQueryClient } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+
+import { Screen, StackHeader, Text } from '@/components/ui';
+
+import { AccountSection } from './account-section';
+import { AlertsSection } from './alerts-section';
+import { LinkedAccountsSection } from './linked-accounts-section';
+import { PlanSection } from './plan-section';
+import { TimeZoneSection } from './time-zone-section';
+
+export function SettingsScreen() {
+  const queryClient = useQueryClient();
+  return (
+    <Screen
+      header={<StackHeader title="Settings" />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <PlanSection />
+      <AlertsSection />
+      <TimeZoneSection />
+      <LinkedAccountsSection />
+      <AccountSection />
+      <Text variant="secondary" className="mx-1 mt-5 text-center">
+        Heft gives information only, not trading advice. It weighs the news, which can be late or
+        wrong, and past reads say nothing certain about future prices.
+      </Text>
+      <Text variant="caption" className="mt-2 text-center">
+        Heft {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
+}

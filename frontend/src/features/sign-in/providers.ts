@@ -1,0 +1,9 @@
+import type { Provider } from '@/api/generated';
+
+export const PROVIDERS: Provider[] = ['apple', 'google', 'telegram'];
+
+export const PROVIDER_LABELS: Record<Provider, string> = {
+  apple: 'Apple',
+  google: 'Google',
+  telegram: 'Telegram',
+};
