@@ -1,0 +1,177 @@
+from concurrent.futures import ThreadPoolExecutor
+from datetime import UTC, datetime, timedelta
+from decimal import Decimal
+from threading import Barrier
+
+import pytest
+
+from app.markets.types import Desk
+from app.prices.models import StockSplit
+from app.prices.quotes import Quote, store_quotes
+from app.record import grading
+from app.record.grading import grade_due_reads
+from tests.support.reads import DAY, store_read
+from tests.support.scenario import START_TIME
+
+DUE_TIME = START_TIME + DAY
+
+
+def post_read(scenario, symbol="AAPL", direction="bull", price=100):
+    scenario.add_price(symbol, price)
+    scenario.add_headline(symbol, direction)
+
+
+def store_price(session, time, price, symbol="AAPL"):
+    store_quotes(session, [Quote(symbol, time, Decimal(str(price)), 60)])
+    session.commit()
+
+
+@pytest.mark.parametrize(
+    ("direction", "final_price", "expected"),
+    [
+        ("bull", "1.1012", "hit"),
+        ("bull", "1.1011", "flat"),
+        ("bull", "1.0989", "flat"),
+        ("bull", "1.0988", "miss"),
+        ("bear", "1.0988", "hit"),
+        ("bear", "1.1012", "miss"),
+    ],
+)
+def test_move_of_exactly_a_tenth_of_a_percent_is_flat(
+    scenario, session, list_grades, direction, final_price, expected
+):
+    post_read(scenario, "EURUSD", direction, "1.1000")
+    store_price(session, DUE_TIME, final_price, "EURUSD")
+
+    scenario.set_time(DUE_TIME)
+
+    assert [grade.result for grade in list_grades()] == [expected]
+
+
+def test_read_is_graded_once_and_not_before_24_hours(scenario, session):
+    post_read(scenario)
+    store_price(session, DUE_TIME - timedelta(minutes=1), 101)
+
+    assert grade_due_reads(session, Desk.STOCKS, DUE_TIME - timedelta(microseconds=1)) == 0
+    assert grade_due_reads(session, Desk.STOCKS, DUE_TIME) == 1
+    assert grade_due_reads(session, Desk.STOCKS, DUE_TIME) == 0
+
+
+def test_grader_leaves_other_desks_alone(scenario, session):
+    post_read(scenario)
+    store_price(session, DUE_TIME, 101)
+
+    assert grade_due_reads(session, Desk.INDICES, DUE_TIME) == 0
+
+
+def test_late_grade_uses_the_last_price_at_or_before_24_hours(scenario, session, list_grades):
+    post_read(scenario)
+    store_price(session, DUE_TIME - timedelta(minutes=1), 99)
+    store_price(session, DUE_TIME + timedelta(seconds=1), 150)
+
+    scenario.set_time(DUE_TIME + 6 * DAY)
+
+    [grade] = list_grades()
+    assert (grade.result, grade.price_at_24h, grade.move_pct) == ("miss", 99, -1)
+    assert grade.graded_at == DUE_TIME + 6 * DAY
+
+
+def test_read_stays_pending_until_history_fills_a_price_outage(scenario, session, list_grades):
+    post_read(scenario)
+    store_price(session, DUE_TIME - timedelta(minutes=3, seconds=1), 99)
+    scenario.set_time(DUE_TIME + DAY)
+    assert list_grades() == []
+
+    store_price(session, DUE_TIME, 102)
+    scenario.advance_time(minutes=1)
+
+    assert [grade.result for grade in list_grades()] == ["hit"]
+
+
+def test_read_without_a_posting_price_waits_for_history(scenario, session, list_grades):
+    scenario.add_headline("AAPL")
+    store_price(session, DUE_TIME, 102)
+    scenario.set_time(DUE_TIME)
+    assert list_grades() == []
+
+    store_price(session, START_TIME, 100)
+    scenario.advance_time(minutes=1)
+
+    assert [grade.move_pct for grade in list_grades()] == [2]
+
+
+def test_pending_reads_do_not_block_later_reads(session, list_grades, monkeypatch):
+    monkeypatch.setattr(grading, "BATCH_SIZE", 2)
+    for _ in range(5):
+        store_read(session, "MSFT", START_TIME - timedelta(minutes=5))
+    store_read(session, "AAPL", START_TIME)
+    store_price(session, DUE_TIME, 101)
+
+    grade_due_reads(session, Desk.STOCKS, DUE_TIME)
+
+    assert [grade.market_id for grade in list_grades()] == ["AAPL"]
+
+
+def test_superseded_reads_are_graded_and_stories_are_not(scenario, session, list_grades):
+    post_read(scenario)
+    scenario.add_headline("AAPL", "bear", 100)
+    store_price(session, DUE_TIME, 101)
+
+    scenario.set_time(DUE_TIME)
+
+    assert [grade.result for grade in list_grades()] == ["hit", "miss"]
+
+
+@pytest.mark.parametrize(("ratio", "final_price"), [("10", "10.2"), ("0.25", "408")])
+def test_split_does_not_count_as_a_move(scenario, session, list_grades, ratio, final_price):
+    post_read(scenario)
+    split_time = DUE_TIME - timedelta(hours=1)
+    session.add(StockSplit(market_id="AAPL", effective_at=split_time, ratio=Decimal(ratio)))
+    store_price(session, DUE_TIME, final_price)
+
+    scenario.set_time(DUE_TIME)
+
+    [grade] = list_grades()
+    assert (grade.result, grade.move_pct, grade.split_ratio) == ("hit", 2, Decimal(ratio))
+    assert grade.price_path[-1] == 102
+
+
+@pytest.mark.parametrize(
+    ("symbol", "close_time"),
+    [
+        ("AAPL", datetime(2027, 1, 15, 21, tzinfo=UTC)),
+        ("EURUSD", datetime(2027, 1, 15, 22, tzinfo=UTC)),
+    ],
+)
+def test_friday_read_is_graded_on_saturday_at_the_closing_price(
+    scenario, session, list_grades, symbol, close_time
+):
+    scenario.set_time(START_TIME + 3 * DAY)
+    post_read(scenario, symbol)
+    store_price(session, close_time, 98, symbol)
+
+    scenario.advance_time(hours=24)
+
+    [grade] = list_grades()
+    assert (grade.result, grade.price_quoted_at) == ("miss", close_time)
+    assert grade.was_market_closed_at_24h
+
+
+def test_concurrent_graders_grade_and_count_each_read_once(services, session, client, monkeypatch):
+    monkeypatch.setattr(grading, "BATCH_SIZE", 3)
+    for _ in range(20):
+        store_read(session, posted_at=START_TIME)
+    store_price(session, DUE_TIME, 101)
+    barrier = Barrier(3)
+
+    def run_grader(_index):
+        with services.open_session() as grader_session:
+            barrier.wait()
+            return grade_due_reads(grader_session, Desk.STOCKS, DUE_TIME)
+
+    with ThreadPoolExecutor(3) as executor:
+        graded_counts = list(executor.map(run_grader, range(3)))
+
+    record = client.get("/record/stocks").json()
+    assert sum(graded_counts) == 20
+    assert (record["hitCount"], record["pendingCount"]) == (20, 0)
