@@ -18,6 +18,7 @@ from app.task_registry import use_inline_tasks
 from app.worker import run_beat, run_worker
 from dev.api import create_dev_app
 from dev.processes import require_prerequisites, run_dev_command
+from dev.samples.history import require_matching_data, seed_history
 from dev.services import create_dev_clock, create_dev_services
 from dev.settings import DevSettings, build_isolated_settings
 
@@ -39,6 +40,10 @@ def serve_all() -> None:
     require_prerequisites(services)
     prepare_database(services.engine)
     create_dev_clock(settings).release_time()
+    require_matching_data(services, settings.is_sample_data)
+    if settings.is_sample_data:
+        typer.echo("Preparing the sample history...")
+        seed_history(services)
     with run_dev_command("worker"), run_dev_command("beat"):
         # All interfaces, so that a phone on the same network can connect.
         run_api(create_dev_app(services), "0.0.0.0", settings.port)

@@ -7,6 +7,7 @@ from app.services import Services
 from dev.oidc.routes import router as oidc_router
 from dev.push_routes import router as push_router
 from dev.routes import router as scenario_router
+from dev.samples.routes import router as samples_router
 from dev.store_routes import router as store_router
 from dev.telegram.api import router as telegram_api_router
 from dev.telegram.chat import router as telegram_chat_router
@@ -14,6 +15,7 @@ from dev.telegram.chat import router as telegram_chat_router
 DEV_ROUTERS: list[APIRouter] = [
     oidc_router,
     push_router,
+    samples_router,
     scenario_router,
     store_router,
     telegram_api_router,

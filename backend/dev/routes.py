@@ -61,7 +61,7 @@ class PriceRequest(ApiModel):
 
 @router.get("/status")
 def get_dev_status(settings: DevSettingsDep) -> DevStatus:
-    return DevStatus(is_sample_data=not settings.use_live_sources)
+    return DevStatus(is_sample_data=settings.is_sample_data)
 
 
 @router.post("/reset")

@@ -10,6 +10,7 @@ from app.services import Services, create_services
 from dev.clock import DevClock
 from dev.oidc.clients import create_dev_identity_providers
 from dev.push import DevPushService
+from dev.samples.sources import create_source_getter
 from dev.settings import DevSettings
 from dev.store import DevStore
 
@@ -23,6 +24,7 @@ def create_dev_services(settings: DevSettings) -> Services:
     return replace(
         create_services(settings),
         clock=create_dev_clock(settings),
+        get_sources=create_source_getter(settings, create_dev_clock(settings)),
         push=DevPushService(settings),
         identity_providers=create_dev_identity_providers(settings),
         purchase_verifier=DevStore(settings, create_dev_clock(settings)),

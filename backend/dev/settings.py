@@ -1,8 +1,9 @@
 import re
 from pathlib import Path
 from typing import Self
+from typing import Self
 
-from pydantic import Field, SecretStr, model_validator
+from pydantic import Field, SecretStr, model_validator, model_validator
 
 from app.bot.settings import TelegramBotSettings
 from app.settings import Settings
@@ -49,6 +50,20 @@ class DevSettings(Settings):
             link_url=url,
         )
         return self
+
+    @model_validator(mode="after")
+    def separate_real_data(self) -> Self:
+        """Keep real news out of the sample database and queues, unless the caller names them."""
+        if not self.is_sample_data:
+            if "database_url" not in self.model_fields_set:
+                self.database_url += "_live"
+            if "redis_namespace" not in self.model_fields_set:
+                self.redis_namespace += "-live"
+        return self
+
+    @property
+    def is_sample_data(self) -> bool:
+        return not self.use_live_sources and self.sources_file is None
 
     @property
     def local_url(self) -> str:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import ARRAY, Column, Index, String
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 from uuid_utils.compat import uuid7
@@ -20,7 +20,20 @@ class Headline(SQLModel, table=True):
     fetched_at: datetime
     # Distinct publishers that carried the story, the first included.
     source_count: int = 1
+    other_sources: list[str] = Field(
+        default_factory=list, sa_column=Column(ARRAY(String), nullable=False, server_default="{}")
+    )
     corrected_by_id: UUID | None = None
+
+
+class HeadlineKey(SQLModel, table=True):
+    """A hash from `app.headlines.keys`, under which later copies and corrections find a story."""
+
+    __tablename__ = "headline_key"
+
+    key: UUID = Field(primary_key=True)
+    published_at: datetime = Field(primary_key=True)
+    headline_id: UUID = Field(primary_key=True)
 
 
 class HeadlineScore(SQLModel, table=True):

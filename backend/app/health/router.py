@@ -18,6 +18,7 @@ class SourceStatus(ApiModel):
     name: str
     seconds_since_success: int | None
     is_delayed: bool
+    last_error: str | None
 
 
 class Health(ApiModel):
@@ -44,6 +45,7 @@ def list_source_statuses(session: Session, now: datetime) -> list[SourceStatus]:
                 else None
             ),
             is_delayed=source.delayed_at <= now,
+            last_error=source.last_error,
         )
         for source in session.exec(select(SourceHealth).order_by(SourceHealth.name))
     ]

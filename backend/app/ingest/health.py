@@ -1,13 +1,103 @@
-from datetime import datetime
+"""When each source is fetched next, and which desks a stalled feed delays."""
 
-from sqlmodel import Session, select
+from collections.abc import Sequence
+from datetime import datetime, timedelta
 
+from sqlalchemy import delete, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, select
+
+from app.ingest.http import FetchError
 from app.ingest.models import SourceHealth
+from app.ingest.sources import FeedSource, Source
+from app.market_state.window import WINDOW_DURATION
 from app.markets.catalog import list_desk_symbols
+from app.markets.types import Desk
+
+STALL_INTERVAL_COUNT = 3
+MIN_STALL_DURATION = timedelta(minutes=5)
+MAX_BACKOFF = timedelta(minutes=15)
+MAX_BACKOFF_EXPONENT = 10
 
 
 def find_delayed_markets(session: Session, now: datetime) -> set[str]:
-    """Return the markets that a stalled news source covers."""
-    desk_lists = session.exec(select(SourceHealth.desks).where(SourceHealth.delayed_at <= now))
-    delayed_desks = {desk for desks in desk_lists for desk in desks}
-    return {symbol for desk in delayed_desks for symbol in list_desk_symbols(desk)}
+    """Return the markets of each desk whose feeds are stalled; see `is_desk_delayed`."""
+    rows = session.exec(select(SourceHealth.desks, SourceHealth.delayed_at)).all()
+    return {
+        symbol
+        for desk in Desk
+        if is_desk_delayed([delayed_at for desks, delayed_at in rows if desk in desks], now)
+        for symbol in list_desk_symbols(desk)
+    }
+
+
+def is_desk_delayed(stall_times: Sequence[datetime], now: datetime) -> bool:
+    """Whether no feed of a desk works, or at least as many stalled in the last day as work.
+
+    `stall_times` holds each feed's `delayed_at`. A feed that stalled more than a day ago no longer
+    counts against the working ones, because the whole window has been built without it.
+    """
+    working_count = sum(time > now for time in stall_times)
+    recently_stalled_count = sum(now - WINDOW_DURATION < time <= now for time in stall_times)
+    return bool(stall_times) and recently_stalled_count >= working_count
+
+
+def register_sources(session: Session, sources: Sequence[Source], now: datetime) -> None:
+    """Make the health rows match `sources`, and commit."""
+    desks = {each.name: each.desks if isinstance(each, FeedSource) else [] for each in sources}
+    if dict(session.exec(select(SourceHealth.name, SourceHealth.desks)).all()) == desks:
+        return
+    rows = [
+        SourceHealth(name=name, desks=desks[name], delayed_at=now + MIN_STALL_DURATION).model_dump()
+        for name in sorted(desks)
+    ]
+    statement = insert(SourceHealth).values(rows)
+    session.exec(
+        statement.on_conflict_do_update(
+            index_elements=["name"], set_={"desks": statement.excluded.desks}
+        )
+    )
+    session.exec(delete(SourceHealth).where(col(SourceHealth.name).not_in(desks)))
+    session.commit()
+
+
+def list_due_sources(session: Session, now: datetime) -> Sequence[str]:
+    is_due = col(SourceHealth.next_fetch_at).is_(None) | (col(SourceHealth.next_fetch_at) <= now)
+    return session.exec(select(SourceHealth.name).where(is_due)).all()
+
+
+def claim_source(
+    session: Session, name: str, now: datetime, lease: timedelta
+) -> SourceHealth | None:
+    """Reserve a due source for `lease` and commit; return None if it is not due."""
+    health = session.get(SourceHealth, name, with_for_update=True)
+    if health is None or (health.next_fetch_at and health.next_fetch_at > now):
+        return None
+    health.next_fetch_at = now + lease
+    session.commit()
+    return health
+
+
+def save_health(session: Session, health: SourceHealth) -> None:
+    """Write the outcome of a fetch and commit. A source removed in the meantime stays removed."""
+    values = health.model_dump(exclude={"name", "desks"})
+    session.exec(update(SourceHealth).where(col(SourceHealth.name) == health.name).values(values))
+    session.commit()
+
+
+def record_success(health: SourceHealth, source: Source, started_at: datetime) -> None:
+    stall_duration = max(STALL_INTERVAL_COUNT * source.interval, MIN_STALL_DURATION)
+    health.last_success_at = started_at
+    health.delayed_at = started_at + stall_duration
+    health.next_fetch_at = started_at + source.interval
+    health.failure_count = 0
+    health.last_error = None
+
+
+def record_failure(health: SourceHealth, source: Source, error: FetchError, now: datetime) -> None:
+    backoff = min(
+        source.interval * 2 ** min(health.failure_count, MAX_BACKOFF_EXPONENT), MAX_BACKOFF
+    )
+    health.next_fetch_at = now + max(error.retry_after or backoff, source.interval)
+    health.failure_count += 1
+    health.last_error = str(error)

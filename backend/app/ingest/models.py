@@ -12,8 +12,17 @@ class SourceHealth(SQLModel, table=True):
     __tablename__ = "source_health"
 
     name: str = Field(primary_key=True)
-    # The desks that a news source covers; empty for a price source.
+    # The desks that rely on a news source; empty for a minor feed and a price source.
     desks: list[Desk] = Field(sa_column=Column(ARRAY(String), nullable=False))
     last_success_at: datetime | None = None
     # The source counts as delayed from this time on; each success moves it forward.
     delayed_at: datetime
+    # None means at once. While a fetch runs, this is the end of its lease.
+    next_fetch_at: datetime | None = None
+    # Consecutive failures, which decide the backoff.
+    failure_count: int = 0
+    # Holds no URL, header or response text, because /health is public.
+    last_error: str | None = None
+    etag: str | None = None
+    last_modified: str | None = None
+    newest_item_at: datetime | None = None

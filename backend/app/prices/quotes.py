@@ -1,6 +1,6 @@
 """Stores quotes and finds the one in force at a given time."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple
@@ -17,11 +17,13 @@ class Quote(NamedTuple):
     quoted_at: datetime
     price: Decimal
     interval_seconds: int
+    confirmed_until: datetime | None = None
 
 
 # One index probe for each (market, time) pair, however long the history is.
 _QUOTES_AT_QUERY = text("""
-    SELECT quote.market_id, quote.quoted_at, quote.price, quote.interval_seconds
+    SELECT quote.market_id, quote.quoted_at, quote.price, quote.interval_seconds,
+        quote.confirmed_until
     FROM unnest(CAST(:market_ids AS text[]), CAST(:times AS timestamptz[]))
         WITH ORDINALITY AS lookup (market_id, time, number)
     LEFT JOIN LATERAL (
@@ -31,6 +33,34 @@ _QUOTES_AT_QUERY = text("""
     ) AS quote ON true
     ORDER BY lookup.number
 """)
+_ADD_QUOTES_STATEMENT = text("""
+    INSERT INTO price_quote (market_id, quoted_at, price, interval_seconds, confirmed_until)
+    SELECT DISTINCT ON (market_id, quoted_at) * FROM unnest(
+        CAST(:market_id AS text[]), CAST(:quoted_at AS timestamptz[]), CAST(:price AS numeric[]),
+        CAST(:interval_seconds AS integer[]), CAST(:confirmed_until AS timestamptz[])
+    ) AS quote (market_id, quoted_at, price, interval_seconds, confirmed_until)
+    ON CONFLICT (market_id, quoted_at) DO UPDATE SET confirmed_until = excluded.confirmed_until
+    WHERE excluded.confirmed_until > price_quote.confirmed_until
+""")
+
+
+def build_quote_series(
+    market_id: str, prices: Mapping[datetime, Decimal], interval_seconds: int, end: datetime
+) -> list[Quote]:
+    """Return a source's `prices` oldest first, each confirmed until the next one or `end`."""
+    times = sorted(prices)
+    return [
+        Quote(market_id, time, prices[time], interval_seconds, next_time)
+        for time, next_time in zip(times, [*times[1:], end], strict=False)
+    ]
+
+
+def add_quotes(session: Session, quotes: Sequence[Quote]) -> None:
+    """Insert a source's quotes. A stored price never changes, since sources rewrite history."""
+    if quotes:
+        columns = map(list, zip(*quotes, strict=True))
+        parameters = dict(zip(Quote._fields, columns, strict=True))
+        session.connection().execute(_ADD_QUOTES_STATEMENT, parameters)
 
 
 def store_quotes(session: Session, quotes: Sequence[Quote]) -> None:

@@ -6,15 +6,29 @@ from datetime import datetime, timedelta
 from sqlmodel import Session
 
 from app.markets.catalog import get_catalog
-from app.markets.hours import is_market_open
+from app.markets.hours import find_last_close, is_market_open
 from app.prices.quotes import Quote, find_quotes_at
 
 STALE_INTERVAL_COUNT = 3
 
 
+def calculate_max_age(quote: Quote) -> timedelta:
+    return timedelta(seconds=STALE_INTERVAL_COUNT * quote.interval_seconds)
+
+
 def is_quote_stale(quote: Quote, time: datetime) -> bool:
-    max_age = timedelta(seconds=STALE_INTERVAL_COUNT * quote.interval_seconds)
-    return time - quote.quoted_at > max_age and is_market_open(get_catalog()[quote.market_id], time)
+    is_old = time - quote.quoted_at > calculate_max_age(quote)
+    return is_old and is_market_open(get_catalog()[quote.market_id], time)
+
+
+def is_close_missing(quote: Quote, time: datetime) -> bool:
+    """Whether the market is closed at `time` and an outage may hide its closing price."""
+    closed_at = find_last_close(get_catalog()[quote.market_id], time)
+    if closed_at is None or quote.confirmed_until is None:
+        return False
+    max_age = calculate_max_age(quote)
+    # A source that lags gets `max_age` after the close to deliver the closing price.
+    return quote.quoted_at < closed_at - max_age and quote.confirmed_until < closed_at + max_age
 
 
 def find_usable_quotes(
@@ -23,6 +37,8 @@ def find_usable_quotes(
     """Return the quote that prices a read or a grade at each (market id, time), or None."""
     quotes = find_quotes_at(session, lookups)
     return [
-        quote if quote and not is_quote_stale(quote, time) else None
+        quote
+        if quote and not (is_quote_stale(quote, time) or is_close_missing(quote, time))
+        else None
         for quote, (_, time) in zip(quotes, lookups, strict=True)
     ]

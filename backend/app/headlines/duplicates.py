@@ -1,0 +1,176 @@
+"""Decides whether an item is a copy of a stored story, a correction of one, or a new story."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import Session
+
+from app.headlines import keys
+from app.headlines.items import NewsItem
+from app.headlines.wording import analyze_wording, calculate_overlap, is_consistent, is_rewording
+from app.scoring.scorer import score_headline
+from app.scoring.types import Direction, MarketScore
+
+MATCH_WINDOW = timedelta(hours=24)
+# A publisher that repeats its own title under a new link after this long runs a daily column.
+REPUBLISH_WINDOW = timedelta(hours=12)
+# Word overlap that makes two titles versions of one article, with and without a shared link.
+MIN_EDIT_OVERLAP = 0.2
+MIN_CORRECTION_OVERLAP = 0.4
+
+_STORIES_QUERY = text("""
+    SELECT id, title, published_at, array_prepend(source, other_sources), corrected_by_id
+    FROM headline WHERE id = ANY(CAST(:ids AS uuid[]))
+""")
+
+
+@dataclass(eq=False)
+class Story:
+    """The fields of a headline that matching reads and changes."""
+
+    id: UUID
+    title: str
+    published_at: datetime
+    sources: list[str]
+    corrected_by_id: UUID | None = None
+
+    def has_source(self, source: str) -> bool:
+        return source.casefold() in map(str.casefold, self.sources)
+
+
+class ScoredItem(NamedTuple):
+    item: NewsItem
+    scores: list[MarketScore]
+    item_key: UUID
+    article_keys: list[UUID]
+    story_keys: list[UUID]
+    market_keys: list[UUID]
+
+
+class Match(NamedTuple):
+    story: Story
+    is_correction: bool
+
+
+def score_item(item: NewsItem, item_key: UUID) -> ScoredItem:
+    scores = score_headline(item.title)
+    return ScoredItem(
+        item=item,
+        scores=scores,
+        item_key=item_key,
+        article_keys=keys.build_article_keys(item),
+        story_keys=keys.build_story_keys(item, scores),
+        market_keys=keys.build_market_keys(scores),
+    )
+
+
+class StoryIndex:
+    """The stored stories that a batch may match, and the batch's own stories as they are added."""
+
+    def __init__(self, session: Session, batch: Sequence[ScoredItem]) -> None:
+        """`batch` is ordered by time."""
+        ranges: dict[UUID, tuple[datetime, datetime]] = {}
+        for scored in batch:
+            time = scored.item.published_at
+            market_keys = scored.market_keys if scored.item.is_correction else []
+            for key in (*scored.article_keys, *scored.story_keys, *market_keys):
+                start = ranges[key][0] if key in ranges else time - MATCH_WINDOW
+                ranges[key] = (start, time + MATCH_WINDOW)
+        ids_by_key = keys.find_candidate_ids(session, ranges)
+        stories = _load_stories(session, {each for ids in ids_by_key.values() for each in ids})
+        self._stories_by_key: dict[UUID, list[Story]] = defaultdict(list)
+        for key, headline_ids in ids_by_key.items():
+            self._stories_by_key[key] = [stories[headline_id] for headline_id in headline_ids]
+
+    def add_story(self, story: Story, story_keys: Iterable[UUID]) -> None:
+        for key in story_keys:
+            self._stories_by_key[key].append(story)
+
+    def find_match(self, scored: ScoredItem) -> Match | None:
+        return (
+            self._match_article(scored)
+            or self._match_copy(scored)
+            or self._match_labelled_correction(scored)
+        )
+
+    def _match_article(self, scored: ScoredItem) -> Match | None:
+        """Match another version of the same article, found by its link or guid."""
+        versions = [
+            story
+            for story in self._list_stories(scored.article_keys, scored.item)
+            if _calculate_title_overlap(story, scored.item) >= MIN_EDIT_OVERLAP
+        ]
+        for story in versions:
+            if _states_same_facts(story, scored):
+                return Match(story, is_correction=False)
+        current_version = next((each for each in versions if not each.corrected_by_id), None)
+        return Match(current_version, is_correction=True) if current_version else None
+
+    def _match_copy(self, scored: ScoredItem) -> Match | None:
+        item = scored.item
+        wording = analyze_wording(item.title)
+        for story in self._list_stories(scored.story_keys, item):
+            if not is_rewording(analyze_wording(story.title), wording):
+                continue
+            is_recurring = (
+                story.has_source(item.source)
+                and abs(item.published_at - story.published_at) > REPUBLISH_WINDOW
+            )
+            if not is_recurring and _states_same_facts(story, scored):
+                return Match(story, is_correction=False)
+        return None
+
+    def _match_labelled_correction(self, scored: ScoredItem) -> Match | None:
+        item = scored.item
+        if not item.is_correction:
+            return None
+        # A publisher corrects only the stories that it carried.
+        overlaps = {
+            story: _calculate_title_overlap(story, item)
+            for story in self._list_stories(scored.market_keys, item)
+            if story.has_source(item.source) and not story.corrected_by_id
+        }
+        original = max(overlaps, key=overlaps.__getitem__, default=None)
+        if original is None or overlaps[original] < MIN_CORRECTION_OVERLAP:
+            return None
+        return Match(original, is_correction=True)
+
+    def _list_stories(self, lookup_keys: Iterable[UUID], item: NewsItem) -> list[Story]:
+        """Return the stories under `lookup_keys` within MATCH_WINDOW, newest first per key."""
+        return [
+            story
+            for key in lookup_keys
+            for story in reversed(self._stories_by_key[key][-keys.MAX_HEADLINES_PER_KEY :])
+            if abs(item.published_at - story.published_at) < MATCH_WINDOW
+        ]
+
+
+def _load_stories(session: Session, headline_ids: set[UUID]) -> dict[UUID, Story]:
+    if not headline_ids:
+        return {}
+    rows = session.connection().execute(_STORIES_QUERY, {"ids": list(headline_ids)})
+    return {row.id: Story(*row) for row in rows}
+
+
+def _calculate_title_overlap(story: Story, item: NewsItem) -> float:
+    return calculate_overlap(analyze_wording(story.title), analyze_wording(item.title))
+
+
+def _states_same_facts(story: Story, scored: ScoredItem) -> bool:
+    """Whether subjects, directions and figures agree, so that one score stands for both titles."""
+    item = scored.item
+    if item.is_retraction:
+        return False
+    if not is_consistent(analyze_wording(story.title), analyze_wording(item.title)):
+        return False
+    story_scores = score_headline(story.title)
+    directions = {score.symbol: score.direction for score in story_scores}
+    return keys.list_subjects(story_scores) == keys.list_subjects(scored.scores) and not any(
+        {score.direction, directions.get(score.symbol)} == {Direction.BULL, Direction.BEAR}
+        for score in scored.scores
+    )

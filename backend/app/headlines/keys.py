@@ -1,0 +1,108 @@
+"""Hashed keys that find an item's possible duplicates with a few index probes."""
+
+from collections import defaultdict
+from collections.abc import Collection, Mapping, Sequence
+from datetime import datetime
+from hashlib import blake2b
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import Session
+
+from app.headlines.items import NewsItem
+from app.headlines.links import normalize_url
+from app.headlines.wording import analyze_wording
+from app.scoring.types import MarketScore
+
+# Bounds the comparisons per item, however much news a market has.
+MAX_HEADLINES_PER_KEY = 64
+
+_KNOWN_KEYS_QUERY = text("SELECT key FROM headline_key WHERE key = ANY(CAST(:keys AS uuid[]))")
+_CANDIDATES_QUERY = text("""
+    SELECT lookup.key, candidate.headline_id
+    FROM unnest(CAST(:keys AS uuid[]), CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[]))
+        AS lookup (key, start_time, end_time)
+    JOIN LATERAL (
+        SELECT headline_id, published_at FROM headline_key
+        WHERE key = lookup.key AND published_at BETWEEN lookup.start_time AND lookup.end_time
+        ORDER BY published_at DESC LIMIT :limit
+    ) AS candidate ON true
+    ORDER BY candidate.published_at
+""")
+_INSERT_STATEMENT = text("""
+    INSERT INTO headline_key (key, published_at, headline_id)
+    SELECT * FROM unnest(
+        CAST(:keys AS uuid[]), CAST(:times AS timestamptz[]), CAST(:headline_ids AS uuid[])
+    )
+    ON CONFLICT DO NOTHING
+""")
+
+
+def _hash_parts(*parts: object) -> UUID:
+    return UUID(bytes=blake2b(repr(parts).encode(), digest_size=16).digest())
+
+
+def build_item_key(item: NewsItem) -> UUID:
+    """Identify one version of one article, so that fetching it again changes nothing."""
+    # Where the link identifies no article, a title that recurs on another day is new.
+    day = item.published_at.date().isoformat() if item.is_url_shared else None
+    return _hash_parts("item", normalize_url(item.url), item.title, item.is_retraction, day)
+
+
+def build_article_keys(item: NewsItem) -> list[UUID]:
+    """Identify the article across edits of its title."""
+    keys = [_hash_parts("guid", item.guid)] if item.guid else []
+    if item.url and not item.is_url_shared:
+        keys.append(_hash_parts("url", normalize_url(item.url)))
+    return keys
+
+
+def list_subjects(scores: Sequence[MarketScore]) -> list[tuple[str, str]]:
+    """Return the symbol and direction of the most relevant markets."""
+    top_relevance = max((score.relevance for score in scores), default=0)
+    return sorted(
+        (score.symbol, score.direction.value)
+        for score in scores
+        if score.relevance == top_relevance
+    )
+
+
+def build_story_keys(item: NewsItem, scores: Sequence[MarketScore]) -> list[UUID]:
+    """Group titles with the same words, and titles with the same subjects and figures."""
+    wording = analyze_wording(item.title)
+    keys = [_hash_parts("wording", wording.sequence)]
+    if scores:
+        keys.append(_hash_parts("subjects", list_subjects(scores), wording.figures))
+    return keys
+
+
+def build_market_keys(scores: Sequence[MarketScore]) -> list[UUID]:
+    """Group titles by their main market, where a labelled correction looks for its original."""
+    return [_hash_parts("market", symbol) for symbol, _ in list_subjects(scores)[:1]]
+
+
+def find_known_keys(session: Session, keys: Collection[UUID]) -> set[UUID]:
+    return set(session.connection().scalars(_KNOWN_KEYS_QUERY, {"keys": list(keys)}))
+
+
+def find_candidate_ids(
+    session: Session, ranges: Mapping[UUID, tuple[datetime, datetime]]
+) -> dict[UUID, list[UUID]]:
+    """Return the newest headline ids under each key within its time range, oldest first."""
+    parameters = {
+        "keys": list(ranges),
+        "starts": [start for start, _ in ranges.values()],
+        "ends": [end for _, end in ranges.values()],
+        "limit": MAX_HEADLINES_PER_KEY,
+    }
+    headline_ids: dict[UUID, list[UUID]] = defaultdict(list)
+    for key, headline_id in session.connection().execute(_CANDIDATES_QUERY, parameters):
+        headline_ids[key].append(headline_id)
+    return headline_ids
+
+
+def store_keys(session: Session, rows: Sequence[tuple[UUID, datetime, UUID]]) -> None:
+    """Insert (key, published_at, headline_id) rows."""
+    keys, times, headline_ids = map(list, zip(*rows, strict=True))
+    parameters = {"keys": keys, "times": times, "headline_ids": headline_ids}
+    session.connection().execute(_INSERT_STATEMENT, parameters)

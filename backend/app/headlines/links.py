@@ -1,0 +1,35 @@
+"""Validates article links and reduces them to what identifies the article."""
+
+import re
+from urllib.parse import parse_qsl, urlencode, urlsplit
+
+MAX_URL_LENGTH = 2048
+TRACKING_PARAMETER_PATTERN = re.compile(
+    r"utm_.*|at_.*|mc_.*|ns_.*|guce_.*|.*clid|.*cmpid|cmp|mod|oc|ocid|ncid|ref|referrer|rss|feed"
+    r"|feedtype|feedname|siteid|source|src|\.?tsrc|__source|yptr|guccounter|taid|smid|partner|amp",
+    re.IGNORECASE,
+)
+
+
+def is_web_url(url: str) -> bool:
+    try:
+        parts = urlsplit(url)
+    except ValueError:
+        return False
+    has_host = parts.scheme in ("http", "https") and bool(parts.hostname)
+    return has_host and url.isprintable() and len(url) <= MAX_URL_LENGTH
+
+
+def normalize_url(url: str) -> str:
+    """Drop the scheme, `www.`, redundant slashes and tracking parameters."""
+    parts = urlsplit(url)
+    host = parts.netloc.lower().removeprefix("www.")
+    path = re.sub("/+", "/", parts.path).rstrip("/")
+    parameters = sorted(
+        (name, value)
+        for name, value in parse_qsl(parts.query, keep_blank_values=True)
+        if not TRACKING_PARAMETER_PATTERN.fullmatch(name)
+    )
+    # A live blog's posts differ only in the fragment; a fragment with `=` is a campaign tag.
+    fragment = "" if "=" in parts.fragment else parts.fragment
+    return f"{host}{path}?{urlencode(parameters)}#{fragment}"

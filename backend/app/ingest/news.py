@@ -1,0 +1,47 @@
+"""Polls one feed and hands its items to the pipeline."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from app.headlines.intake import store_news_items
+from app.headlines.items import NewsItem
+from app.ingest.feeds import parse_feed
+from app.ingest.http import FetchError, fetch_document
+from app.ingest.models import SourceHealth
+from app.ingest.sources import FeedSource
+from app.pipeline.tasks import enqueue_by_desk, evaluate_markets
+from app.services import Services
+
+# Items per transaction, so that a burst from one feed holds up other feeds only briefly.
+BATCH_SIZE = 200
+
+
+def ingest_items(services: Services, items: Sequence[NewsItem]) -> None:
+    """Score and store the new stories among `items`, and have their markets evaluated."""
+    ordered_items = sorted(items, key=lambda item: item.published_at)
+    market_ids: set[str] = set()
+    with services.open_session() as session:
+        for offset in range(0, len(ordered_items), BATCH_SIZE):
+            batch = ordered_items[offset : offset + BATCH_SIZE]
+            market_ids |= store_news_items(session, batch, services.clock.now()).market_ids
+    enqueue_by_desk(services, evaluate_markets, market_ids)
+
+
+def poll_feed(services: Services, feed: FeedSource, health: SourceHealth) -> None:
+    """Ingest the feed's items, and note its validators and newest item in `health`."""
+    validators = {"If-None-Match": health.etag, "If-Modified-Since": health.last_modified}
+    conditions = {name: value for name, value in validators.items() if value and value.isascii()}
+    document = fetch_document(services.http_client, feed, feed.url, conditions)
+    now = services.clock.now()
+    if document.body is not None:
+        items = parse_feed(document, feed, now)
+        ingest_items(services, items)
+        # Set only after the commit: a validator saved earlier would hide items that a crash lost.
+        health.etag = document.headers.get("ETag")
+        health.last_modified = document.headers.get("Last-Modified")
+        if items:
+            health.newest_item_at = min(max(item.published_at for item in items), now)
+    max_silence = timedelta(hours=feed.max_silence_hours)
+    if health.newest_item_at is None or now - health.newest_item_at > max_silence:
+        # The server answers, so there is no backoff, and the next item is seen at once.
+        raise FetchError(f"no item in the last {feed.max_silence_hours} hours", feed.interval)

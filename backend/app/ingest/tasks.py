@@ -1,0 +1,70 @@
+"""The tasks of the ingest queue."""
+
+from datetime import timedelta
+
+import structlog
+
+from app.core.task_queue import INGEST_QUEUE
+from app.core.tasks import Schedule, TaskFunction
+from app.ingest import health as source_health
+from app.ingest.http import FetchError
+from app.ingest.news import poll_feed
+from app.ingest.sources import FeedSource, PriceSource
+from app.prices.polling import calculate_max_poll_duration, poll_prices
+from app.services import Services
+
+logger = structlog.get_logger()
+
+# Time to store a response, on top of the time to fetch it.
+LEASE_MARGIN = timedelta(seconds=20)
+
+
+def dispatch_sources(services: Services) -> None:
+    """Enqueue one fetch for each due source. Surplus fetches fail to claim it and do nothing."""
+    sources = services.get_sources().list_sources()
+    if not sources:
+        return
+    now = services.clock.now()
+    with services.open_session() as session:
+        source_health.register_sources(session, sources, now)
+        due_names = source_health.list_due_sources(session, now)
+    for name in due_names:
+        services.task_queue.enqueue(fetch_source.__name__, name, queue=INGEST_QUEUE)
+
+
+def fetch_source(services: Services, name: str) -> None:
+    """Poll one source if it is due. If the worker dies, it is due again when the lease ends."""
+    sources = services.get_sources().list_sources()
+    source = next((each for each in sources if each.name == name), None)
+    if source is None:
+        return
+    started_at = services.clock.now()
+    with services.open_session() as session:
+        health = source_health.claim_source(session, name, started_at, _calculate_lease(source))
+    if health is None:
+        return
+    try:
+        if isinstance(source, FeedSource):
+            poll_feed(services, source, health)
+            partial_failure = None
+        else:
+            partial_failure = poll_prices(services, source)
+    except FetchError as error:
+        source_health.record_failure(health, source, error, services.clock.now())
+    else:
+        source_health.record_success(health, source, started_at)
+        health.last_error = partial_failure
+    if health.last_error:
+        logger.warning("source_failed", source=name, error=health.last_error)
+    with services.open_session() as session:
+        source_health.save_health(session, health)
+
+
+def _calculate_lease(source: FeedSource | PriceSource) -> timedelta:
+    if isinstance(source, PriceSource):
+        return calculate_max_poll_duration(source) + LEASE_MARGIN
+    return timedelta(seconds=source.timeout_seconds) + LEASE_MARGIN
+
+
+QUEUED_TASKS: list[TaskFunction] = [fetch_source]
+SCHEDULES = [Schedule(dispatch_sources, timedelta(seconds=1), INGEST_QUEUE)]

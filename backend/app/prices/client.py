@@ -1,0 +1,40 @@
+"""Requests to one price source."""
+
+import json
+import time
+from collections.abc import Sequence
+from datetime import datetime
+
+from app.ingest.http import FetchError, fetch_document
+from app.ingest.sources import PriceEndpoint, PriceSource, format_price_url
+from app.markets.catalog import get_catalog
+from app.prices.parsing import PriceDocument
+from app.services import Services
+
+
+class PriceClient:
+    def __init__(self, services: Services, source: PriceSource) -> None:
+        self.source = source
+        self._services = services
+        self._spellings = source.spellings
+        self._next_request_time = time.monotonic()
+
+    def fetch_documents(
+        self, endpoint: PriceEndpoint, market_ids: Sequence[str], start: datetime
+    ) -> list[PriceDocument]:
+        """Make one request for `market_ids` from `start` on, and return its document for each."""
+        time.sleep(max(self._next_request_time - time.monotonic(), 0))
+        self._next_request_time = time.monotonic() + self.source.request_delay_seconds
+        clock = self._services.clock
+        spellings = [self._spellings[market_id] for market_id in market_ids]
+        url = format_price_url(endpoint.url, spellings, start, clock.now())
+        body = fetch_document(self._services.http_client, self.source, url).body
+        try:
+            content = json.loads(body or b"")
+        except (ValueError, RecursionError):
+            raise FetchError("response is not JSON") from None
+        fetched_at = clock.now()
+        return [
+            PriceDocument(content, endpoint, get_catalog()[market_id], spelling, fetched_at)
+            for market_id, spelling in zip(market_ids, spellings, strict=True)
+        ]

@@ -1,0 +1,35 @@
+"""The `split` command."""
+
+from datetime import datetime
+from decimal import Decimal
+from typing import Annotated
+
+import typer
+from sqlmodel import Session
+
+from app.core.database import create_database_engine
+from app.markets.catalog import list_desk_symbols
+from app.markets.types import Desk
+from app.pipeline.evaluation import apply_stored_prices
+from app.prices.splits import build_split, store_splits
+from app.settings import DatabaseSettings
+
+commands = typer.Typer()
+
+
+@commands.command("split")
+def record_split(
+    symbol: Annotated[str, typer.Argument(help="The stock's canonical symbol.")],
+    day: Annotated[
+        datetime, typer.Argument(formats=["%Y-%m-%d"], help="The first day at the new price.")
+    ],
+    new_shares: Annotated[int, typer.Argument(min=1, help="10 for a 10-for-1 split.")],
+    old_shares: Annotated[int, typer.Argument(min=1, help="1 for a 10-for-1 split.")] = 1,
+) -> None:
+    """Record a stock split in DATABASE_URL, so that it does not count as a price move."""
+    if symbol not in list_desk_symbols(Desk.STOCKS):
+        raise typer.BadParameter(f"{symbol!r} is not a market of the stocks desk")
+    with Session(create_database_engine(DatabaseSettings())) as session:
+        store_splits(session, [build_split(symbol, day.date(), Decimal(new_shares) / old_shares)])
+        apply_stored_prices(session, [symbol])
+    typer.echo(f"Recorded a {new_shares}-for-{old_shares} split of {symbol} on {day.date()}.")

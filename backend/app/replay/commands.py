@@ -1,0 +1,84 @@
+"""The `replay` command."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager, nullcontext
+from pathlib import Path
+from typing import Annotated, NoReturn
+from zoneinfo import ZoneInfo, available_timezones
+
+import typer
+from rich.console import Console
+from rich.progress import MofNCompleteColumn, Progress
+from sqlalchemy import Engine, inspect
+from sqlalchemy.exc import ArgumentError, DBAPIError
+
+from app.core.database import create_database_engine, create_temporary_database
+from app.replay.inputs import read_headlines, read_prices
+from app.replay.service import replay_history
+from app.replay.tables import InputError, TimeFormat
+from app.schema_setup import prepare_database
+from app.settings import DatabaseSettings
+
+commands = typer.Typer()
+
+
+class ReplaySettings(DatabaseSettings):
+    database_url: str = "postgresql://localhost/postgres"
+
+
+@commands.command("replay")
+def replay_files(
+    headlines: Annotated[
+        Path, typer.Option(exists=True, dir_okay=False, help="CSV: published_at,title,source,url")
+    ],
+    prices: Annotated[
+        Path, typer.Option(exists=True, dir_okay=False, help="CSV: quoted_at,symbol,price")
+    ],
+    time_format: Annotated[
+        str | None, typer.Option(help="strptime layout of times that do not start with the year.")
+    ] = None,
+    time_zone: Annotated[str, typer.Option(help="Zone of times that state no offset.")] = "UTC",
+    keep: Annotated[
+        bool, typer.Option(help="Write to DATABASE_URL's empty database, not a temporary one.")
+    ] = False,
+) -> None:
+    """Run recorded headlines and prices through the pipeline, and print the graded result."""
+    if time_zone not in available_timezones():
+        raise typer.BadParameter(f"unknown time zone {time_zone!r}; expected an IANA name")
+    layout = TimeFormat(time_format, ZoneInfo(time_zone))
+    try:
+        items, quotes = read_headlines(headlines, layout), read_prices(prices, layout)
+        with _open_database(keep) as engine, _create_progress_bar() as progress:
+            task_id = progress.add_task("Replaying headlines", total=len(items))
+            result = replay_history(
+                engine, items, quotes, lambda count: progress.update(task_id, completed=count)
+            )
+    except InputError as error:
+        _exit_with_error(str(error))
+    except (ArgumentError, DBAPIError) as error:
+        reason = str(error).splitlines()[0]
+        _exit_with_error(f"Cannot use PostgreSQL: {reason}. Start it, or set DATABASE_URL.")
+    typer.echo(result.model_dump_json())
+
+
+@contextmanager
+def _open_database(keep: bool) -> Iterator[Engine]:
+    server_url = ReplaySettings().database_url
+    with nullcontext(server_url) if keep else create_temporary_database(server_url) as url:
+        engine = create_database_engine(ReplaySettings(database_url=url))
+        # Grades are permanent, so replayed ones must never enter a deployment's record.
+        if inspect(engine).get_table_names():
+            raise InputError("--keep needs an empty database, but DATABASE_URL's has tables.")
+        prepare_database(engine)
+        yield engine
+        engine.dispose()
+
+
+def _create_progress_bar() -> Progress:
+    columns = (*Progress.get_default_columns(), MofNCompleteColumn())
+    return Progress(*columns, console=Console(stderr=True), refresh_per_second=4)
+
+
+def _exit_with_error(message: str) -> NoReturn:
+    typer.echo(message, err=True)
+    raise typer.Exit(1)

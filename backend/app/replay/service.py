@@ -1,0 +1,67 @@
+"""Replays recorded headlines and prices into a database, and counts the outcome."""
+
+from bisect import bisect_right
+from collections.abc import Callable, Sequence
+
+from sqlalchemy import Engine, func
+from sqlmodel import Session, select
+
+from app.core.schemas import ApiModel
+from app.headlines.items import NewsItem
+from app.headlines.models import Headline
+from app.prices.quotes import Quote, add_quotes
+from app.reads.models import Read, ReadKind
+from app.record.models import Grade
+from app.record.rules import GradeResult
+from app.replay.simulation import Simulation
+
+
+class ReplayResult(ApiModel):
+    # Rows read, and the stories that remain once copies are merged.
+    headline_count: int
+    story_count: int
+    story_read_count: int
+    strong_read_count: int
+    hit_count: int
+    miss_count: int
+    flat_count: int
+    # Strong reads without a usable price at posting or 24 hours later.
+    pending_count: int
+
+
+def replay_history(
+    engine: Engine,
+    items: Sequence[NewsItem],
+    quotes: Sequence[Quote],
+    report_progress: Callable[[int], None] = lambda _item_count: None,
+) -> ReplayResult:
+    """Run `items` through the pipeline in `engine`'s migrated, empty database.
+
+    `report_progress` receives the number of items processed so far.
+    """
+    times = sorted(item.published_at for item in items)
+    # One connection for the whole run saves a pool checkout and its ping on each commit.
+    with engine.connect() as connection, Session(connection, expire_on_commit=False) as session:
+        add_quotes(session, quotes)
+        simulation = Simulation(session)
+        simulation.schedule_items(items)
+        for now in simulation.run_steps():
+            report_progress(bisect_right(times, now))
+        session.commit()
+        return _count_results(session, len(items))
+
+
+def _count_results(session: Session, headline_count: int) -> ReplayResult:
+    reads = dict(session.exec(select(Read.kind, func.count()).group_by(Read.kind)).all())
+    grades = dict(session.exec(select(Grade.result, func.count()).group_by(Grade.result)).all())
+    strong_read_count = reads.get(ReadKind.STRONG, 0)
+    return ReplayResult(
+        headline_count=headline_count,
+        story_count=session.exec(select(func.count()).select_from(Headline)).one(),
+        story_read_count=reads.get(ReadKind.STORY, 0),
+        strong_read_count=strong_read_count,
+        hit_count=grades.get(GradeResult.HIT, 0),
+        miss_count=grades.get(GradeResult.MISS, 0),
+        flat_count=grades.get(GradeResult.FLAT, 0),
+        pending_count=strong_read_count - sum(grades.values()),
+    )
