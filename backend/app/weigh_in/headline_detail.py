@@ -40,12 +40,16 @@ def build_headline_detail(
 
 
 def split_title(title: str, spans: list[list[int]]) -> list[Phrase]:
-    """Split on the server, because Python and JavaScript count the characters of emoji apart."""
-    phrases = []
+    """Split on the server, because JavaScript offsets count UTF-16 units, not characters."""
+    phrases: list[Phrase] = []
     offset = 0
     for start, end in sorted(spans):
-        phrases.append(Phrase(text=title[offset:start], is_highlighted=False))
-        phrases.append(Phrase(text=title[start:end], is_highlighted=True))
+        if phrases and title[offset:start].isspace():
+            # Neighboring words make one highlight.
+            phrases[-1].text += title[offset:end]
+        else:
+            phrases.append(Phrase(text=title[offset:start], is_highlighted=False))
+            phrases.append(Phrase(text=title[start:end], is_highlighted=True))
         offset = end
     phrases.append(Phrase(text=title[offset:], is_highlighted=False))
     return [phrase for phrase in phrases if phrase.text]

@@ -6,6 +6,7 @@ const ERROR_MESSAGES: Partial<Record<string, string>> = {
   authorization_failed: "Sign-in didn't finish.",
   billing_unavailable: "We can't confirm purchases right now. Try again shortly.",
   board_limit_reached: 'Your board is full.',
+  bot_unavailable: "The Telegram bot isn't available right now.",
   headline_not_found: "We couldn't find this headline.",
   identity_in_use: 'That account already signs in to another Heft account.',
   invalid_credential: "We couldn't confirm that sign-in.",

@@ -1,0 +1,1 @@
+export { HeadlineScreen as default } from '@/features/headline/headline-screen';

@@ -1,0 +1,1 @@
+export { HeadlineListScreen as default } from '@/features/weigh-in/headline-list-screen';

@@ -1,0 +1,1 @@
+export { WeighInScreen as default } from '@/features/weigh-in/weigh-in-screen';

@@ -1,0 +1,75 @@
+import { SERVER_TIME } from '@tests/api-stub';
+import { renderScreen } from '@tests/render';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { HeadlineScreen } from './headline-screen';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
+
+const TITLE = 'Dollar surges';
+
+function createScore(symbol, name, direction) {
+  return {
+    symbol,
+    name,
+    direction,
+    strength: 80,
+    relevance: 0.5,
+    weight: 40,
+    explanation: `Why it weighs on ${symbol}`,
+    phrases: [{ text: TITLE, isHighlighted: true }],
+  };
+}
+
+async function renderHeadline(overrides = {}) {
+  const scores = [createScore('XAUUSD', 'Gold', 'bear'), createScore('USDJPY', 'Yen', 'bull')];
+  const respond = ({ query }) => ({
+    id: 'a',
+    title: TITLE,
+    source: 'Sample Wire',
+    sourceCount: 3,
+    url: 'https://news.example/a',
+    publishedAt: SERVER_TIME,
+    correctedById: null,
+    weightShare: 0.31,
+    scores: query.symbol === 'USDJPY' ? [...scores].reverse() : scores,
+    ...overrides,
+  });
+  await renderScreen(<HeadlineScreen />, {
+    route: 'headlines/[headlineId]',
+    url: '/headlines/a?symbol=XAUUSD',
+    routes: { 'GET /headlines/a': respond },
+  });
+  await screen.findByText('Why it weighs on XAUUSD');
+}
+
+test('the byline names the source, the time and the other sources', async () => {
+  await renderHeadline();
+
+  expect(
+    screen.getByText('Sample Wire · Today 10:14 ET · also in 2 other sources'),
+  ).toBeOnTheScreen();
+});
+
+test('Open original uses the in-app browser', async () => {
+  await renderHeadline();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open original' }));
+
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://news.example/a', expect.anything());
+});
+
+test('tapping another market shows how the headline weighs there', async () => {
+  await renderHeadline();
+
+  fireEvent.press(screen.getByRole('button', { name: /USDJPY/ }));
+
+  expect(await screen.findByText('Why it weighs on USDJPY')).toBeOnTheScreen();
+});
+
+test('a corrected headline says so', async () => {
+  await renderHeadline({ correctedById: 'b', weightShare: null });
+
+  expect(screen.getByText('This headline was corrected')).toBeOnTheScreen();
+});

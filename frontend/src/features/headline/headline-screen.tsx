@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
+import { View } from 'react-native';
+
+import { getHeadlineOptions } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  Button,
+  IconButton,
+  QueryView,
+  Screen,
+  showErrorToast,
+  Skeleton,
+  StackHeader,
+} from '@/components/ui';
+import { shareLink } from '@/lib/share';
+import { colors } from '@/theme/tokens';
+
+import { HeadlineContent } from './headline-content';
+
+function openOriginal(url: string): void {
+  openBrowserAsync(url, { toolbarColor: colors.surface, controlsColor: colors.accent }).catch(
+    (error: unknown) => showErrorToast(error),
+  );
+}
+
+export function HeadlineScreen() {
+  const { headlineId, symbol } = useLocalSearchParams<{ headlineId: string; symbol?: string }>();
+  const query = useQuery(
+    getHeadlineOptions({ path: { headline_id: headlineId }, query: { symbol } }),
+  );
+  const headline = query.data;
+
+  const header = (
+    <StackHeader
+      isModal
+      title="Headline"
+      subtitle={`As weighed for ${headline?.scores[0].name ?? symbol ?? 'its market'}`}
+      action={
+        headline && (
+          <IconButton
+            icon="share"
+            tone="muted"
+            label="Share"
+            onPress={() => shareLink(headline.title, headline.url)}
+          />
+        )
+      }
+    />
+  );
+  const footer = headline && (
+    <Button
+      variant="secondary"
+      icon="external"
+      label="Open original"
+      onPress={() => openOriginal(headline.url)}
+    />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <QueryView query={query} skeleton={<HeadlineSkeleton />}>
+        {(data) => <HeadlineContent headline={data} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function HeadlineSkeleton() {
+  return (
+    <View className="mt-3 gap-3">
+      <Skeleton className="h-3 w-48" />
+      <Skeleton className="h-6" />
+      <Skeleton className="h-6 w-3/4" />
+      <Skeleton className="mt-2 h-16" />
+      <Skeleton className="mt-6 h-28" />
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/error-messages';
+import { useIsPro } from '@/api/me';
+import { Button, Icon, ListCard, ListRow, Sheet, Text } from '@/components/ui';
+import { listActiveEntries, type BoardView } from '@/features/board';
+
+import { useSelectWeighInMarkets } from './queries';
+
+export const PRO_WEIGH_IN_LIMIT = 8;
+
+type MarketPickerProps = {
+  board: BoardView;
+  onSaved: (symbols: string[]) => void;
+  onClose: () => void;
+};
+
+/** A sheet that chooses the Weigh-In markets from the board. Mount it to open it. */
+export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
+  const [symbols, setSymbols] = useState(board.weighInSymbols);
+  const selectMarkets = useSelectWeighInMarkets();
+  const isPro = useIsPro();
+  const isSingleChoice = board.weighInLimit === 1;
+  const isFull = !isSingleChoice && symbols.length >= board.weighInLimit;
+
+  const toggleSymbol = (symbol: string) => {
+    if (isSingleChoice) setSymbols([symbol]);
+    else if (symbols.includes(symbol)) setSymbols(symbols.filter((other) => other !== symbol));
+    else setSymbols([...symbols, symbol]);
+  };
+  const openPaywall = () => {
+    onClose();
+    router.push('/paywall');
+  };
+
+  const footer = (
+    <>
+      {selectMarkets.isError && (
+        <Text role="alert" tone="warning" className="text-center">
+          {getErrorMessage(selectMarkets.error)}
+        </Text>
+      )}
+      <Button
+        label="Save"
+        isDisabled={symbols.length === 0}
+        isLoading={selectMarkets.isPending}
+        onPress={() =>
+          selectMarkets.mutate({ body: { symbols } }, { onSuccess: () => onSaved(symbols) })
+        }
+      />
+      {!isPro && (
+        <Button
+          variant="secondary"
+          icon="lock"
+          label={`Weigh ${PRO_WEIGH_IN_LIMIT} with Pro`}
+          onPress={openPaywall}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      isVisible
+      title="Markets in Weigh-In"
+      subtitle={`${symbols.length} of ${board.weighInLimit} chosen from your board`}
+      footer={footer}
+      onClose={onClose}
+    >
+      <ListCard role={isSingleChoice ? 'radiogroup' : 'group'} aria-label="Board markets">
+        {listActiveEntries(board.entries).map(({ symbol, name }) => {
+          const isSelected = symbols.includes(symbol);
+          const isDisabled = isFull && !isSelected;
+          return (
+            <ListRow
+              key={symbol}
+              role={isSingleChoice ? 'radio' : 'checkbox'}
+              aria-checked={isSelected}
+              title={symbol}
+              subtitle={name}
+              tone={isDisabled ? 'muted' : undefined}
+              disabled={isDisabled}
+              trailing={<SelectionMark isSelected={isSelected} />}
+              onPress={() => toggleSymbol(symbol)}
+            />
+          );
+        })}
+      </ListCard>
+    </Sheet>
+  );
+}
+
+function SelectionMark({ isSelected }: { isSelected: boolean }) {
+  if (!isSelected) return <View className="size-6 rounded-full border-2 border-axis" />;
+  return (
+    <View className="size-6 items-center justify-center rounded-full bg-accent">
+      <Icon name="check" size={16} tone="on-accent" />
+    </View>
+  );
+}

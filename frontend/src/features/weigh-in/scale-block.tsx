@@ -1,0 +1,126 @@
+import { memo, useEffect } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import type { ScaleBlock } from '@/api/generated';
+import { LEAN_STYLES, Text } from '@/components/ui';
+import { useTimeFormat } from '@/lib/use-time-format';
+import { colors, getTranslucentColor, textStyles } from '@/theme/tokens';
+
+import { describeBlock, describeBlockSource, formatBlockShare } from './scale-text';
+
+/** Thinner blocks neither animate nor take screen-reader focus; the list holds them all. */
+const MIN_ANIMATED_HEIGHT = 8;
+const MAX_TITLE_LINE_COUNT = 4;
+/** The most fill under which light text keeps a contrast of 4.5. */
+const MAX_FILL_OPACITY = 0.45;
+const MIN_FILL_OPACITY = 0.18;
+const THIN_FILL_OPACITY = 0.32;
+const RESIZE_SPRING = { duration: 450, dampingRatio: 0.85 };
+
+type BlockProps = {
+  block: ScaleBlock;
+  height: number;
+  /** Grows from zero when it mounts. */
+  isNew: boolean;
+  isPreviewed: boolean;
+  onPress: (headlineId: string) => void;
+};
+
+/** One headline, exactly `height` tall: the gap to its neighbors is drawn inside it. */
+export const Block = memo(function Block(props: BlockProps) {
+  return props.height < MIN_ANIMATED_HEIGHT ? <ThinBlock {...props} /> : <FullBlock {...props} />;
+});
+
+function ThinBlock({ block, height, isPreviewed, onPress }: BlockProps) {
+  const fillColor = getTranslucentColor(LEAN_STYLES[block.direction].tone, THIN_FILL_OPACITY);
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      testID={`scale-block-${block.direction}`}
+      style={{ height, justifyContent: 'center' }}
+      onPress={() => onPress(block.headlineId)}
+    >
+      <View
+        style={{
+          height: height - Math.min(2, height * 0.4),
+          borderRadius: 3,
+          backgroundColor: isPreviewed ? colors.text : fillColor,
+        }}
+      />
+    </Pressable>
+  );
+}
+
+function FullBlock({ block, height, isNew, isPreviewed, onPress }: BlockProps) {
+  const animatedHeight = useSharedValue(isNew ? 0 : height);
+  const animatedStyle = useAnimatedStyle(() => ({ height: Math.max(0, animatedHeight.get()) }));
+  useEffect(() => animatedHeight.set(withSpring(height, RESIZE_SPRING)), [animatedHeight, height]);
+
+  const opacity = Math.min(MAX_FILL_OPACITY, MIN_FILL_OPACITY + block.weightShare);
+  return (
+    <Animated.View testID={`scale-block-${block.direction}`} style={animatedStyle}>
+      <Pressable
+        role="button"
+        aria-label={describeBlock(block)}
+        className="active:opacity-70"
+        style={[
+          styles.fill,
+          { backgroundColor: getTranslucentColor(LEAN_STYLES[block.direction].tone, opacity) },
+          isPreviewed && styles.previewed,
+        ]}
+        onPress={() => onPress(block.headlineId)}
+      >
+        <BlockText block={block} height={height} />
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+function BlockText({ block, height }: Pick<BlockProps, 'block' | 'height'>) {
+  const { fontScale } = useWindowDimensions();
+  const timeFormat = useTimeFormat();
+  const lineCount = Math.floor((height - 4) / (textStyles.compact.lineHeight * fontScale));
+  if (lineCount < 1) return null;
+
+  const hasSourceLine = lineCount >= 3;
+  const titleLineCount = Math.min(MAX_TITLE_LINE_COUNT, lineCount - (hasSourceLine ? 1 : 0));
+  return (
+    <>
+      <View className="flex-1">
+        <Text variant="compact" weight="medium" numberOfLines={titleLineCount} selectable={false}>
+          {block.title}
+        </Text>
+        {hasSourceLine && (
+          <Text variant="secondary" style={styles.source} numberOfLines={1} selectable={false}>
+            {describeBlockSource(block, timeFormat)}
+          </Text>
+        )}
+      </View>
+      <Text variant="compact" isTabular selectable={false}>
+        {formatBlockShare(block.weightShare)}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {
+    position: 'absolute',
+    top: 1,
+    bottom: 1,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    overflow: 'hidden',
+    paddingHorizontal: 11,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  previewed: { borderColor: colors.text },
+  source: { color: getTranslucentColor('text', 0.85) },
+});

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Scale } from '@/api/generated';
+import { Banner, Card, EmptyState, ListRow, QueryView, Skeleton, Text } from '@/components/ui';
+import { formatCount } from '@/lib/number-format';
+import { useTimeFormat } from '@/lib/use-time-format';
+
+import { useScale } from './queries';
+import { ScaleChart } from './scale-chart';
+import { calculateScaleHeight } from './scale-layout';
+import { describeOutlook } from './scale-text';
+
+/** The room that a two-line banner takes from the scale. */
+const BANNER_HEIGHT = 76;
+
+export function ScalePanel({ symbol }: { symbol: string }) {
+  return (
+    <QueryView query={useScale(symbol)} skeleton={<ScaleSkeleton />}>
+      {(scale) => <ScaleContent scale={scale} />}
+    </QueryView>
+  );
+}
+
+function ScaleContent({ scale }: { scale: Scale }) {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const timeFormat = useTimeFormat();
+  const bannerHeight = scale.isPaused || scale.isNewsDelayed ? BANNER_HEIGHT : 0;
+  const scaleHeight = calculateScaleHeight(height - insets.top - insets.bottom - bannerHeight);
+  const outlook = describeOutlook(scale, timeFormat);
+  return (
+    <>
+      {scale.resumesAt && (
+        <Banner
+          icon="pause"
+          title="Paused for the weekend"
+          message={`Back ${timeFormat.formatWeekdayTime(scale.resumesAt)}. Showing Friday's last scale.`}
+          className="my-1"
+        />
+      )}
+      {scale.isNewsDelayed && (
+        <Banner
+          icon="clock"
+          tone="warning"
+          title="News is delayed"
+          message="Recent headlines may be missing."
+          className="my-1"
+        />
+      )}
+      {scale.lean === 'quiet' ? (
+        <QuietScale scale={scale} />
+      ) : (
+        <ScaleChart scale={scale} scaleHeight={scaleHeight} />
+      )}
+      {outlook !== '' && (
+        <Text variant="secondary" className="mx-1 mt-1">
+          {outlook}
+        </Text>
+      )}
+      {scale.blocks.length > 0 && <AllHeadlinesButton scale={scale} />}
+    </>
+  );
+}
+
+function QuietScale({ scale }: { scale: Scale }) {
+  const finding =
+    scale.blocks.length === 0
+      ? `No headline has weighed on ${scale.symbol} in the last 24 hours.`
+      : `The news on ${scale.symbol} in the last 24 hours points neither way.`;
+  return (
+    <EmptyState
+      icon="scale"
+      tone="muted"
+      title={scale.isNewsDelayed ? 'Waiting for news' : 'Nothing on the scale'}
+      message={`${finding} New headlines appear here ${scale.isPaused ? 'when the desk is back' : 'as they land'}.`}
+    />
+  );
+}
+
+function AllHeadlinesButton({ scale: { symbol, blocks } }: { scale: Scale }) {
+  return (
+    <Card isPadded={false} className="mt-3">
+      <ListRow
+        title={`${blocks.length === 1 ? 'See' : 'All'} ${formatCount(blocks.length, 'headline')}`}
+        onPress={() =>
+          router.push({ pathname: '/weigh-in/[symbol]/headlines', params: { symbol } })
+        }
+      />
+    </Card>
+  );
+}
+
+export function ScaleSkeleton() {
+  return (
+    <View className="gap-0.5">
+      <Skeleton className="mx-1 my-2 h-3 w-24" />
+      <Skeleton className="h-8" />
+      <Skeleton className="h-16" />
+      <Skeleton className="h-36" />
+      <Skeleton className="my-4 h-8 w-28 self-center" />
+      <Skeleton className="h-20" />
+      <Skeleton className="h-8" />
+    </View>
+  );
+}

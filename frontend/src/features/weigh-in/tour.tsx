@@ -1,0 +1,74 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useUpdateMe } from '@/api/me';
+import { Button, Sheet, Text } from '@/components/ui';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectIsTourSeen, tourSeen } from '@/store/tour-slice';
+
+import { TourIllustration, type TourSubject } from './tour-illustration';
+
+const STEPS: { subject: TourSubject; title: string; text: string }[] = [
+  {
+    subject: 'sides',
+    title: 'Each block is a headline',
+    text: 'Bullish news from the last 24 hours stacks above the line. Bearish news hangs below it.',
+  },
+  {
+    subject: 'heaviest',
+    title: 'Taller means heavier',
+    text: "A block's height is its share of the weight: how firmly it points, times how relevant it is.",
+  },
+  {
+    subject: 'net',
+    title: 'The middle is the net',
+    text: 'Bullish share minus bearish share, from −100 to +100. It shows the news, not what price will do.',
+  },
+  {
+    subject: 'thinnest',
+    title: 'Tap to see why',
+    text: 'Tap a block to open its headline. Drag along the scale to preview the thin ones.',
+  },
+];
+
+/** Opens the tour once per account, and records that on the device and on the server. */
+export function FirstVisitTour({ isSeenOnServer }: { isSeenOnServer: boolean }) {
+  const dispatch = useAppDispatch();
+  const isSeenOnDevice = useAppSelector(selectIsTourSeen);
+  const [isOpen, setIsOpen] = useState(!isSeenOnServer && !isSeenOnDevice);
+  const { mutate: updateMe } = useUpdateMe();
+
+  useEffect(() => {
+    if (isSeenOnServer) return;
+    dispatch(tourSeen());
+    updateMe({ body: { tourSeen: true } });
+  }, [dispatch, isSeenOnServer, updateMe]);
+
+  return isOpen && <Tour onClose={() => setIsOpen(false)} />;
+}
+
+export function Tour({ onClose }: { onClose: () => void }) {
+  const [stepIndex, setStepIndex] = useState(0);
+  const { subject, title, text } = STEPS[stepIndex];
+  const isLastStep = stepIndex === STEPS.length - 1;
+  return (
+    <Sheet
+      isVisible
+      title="How the scale works"
+      subtitle={`Step ${stepIndex + 1} of ${STEPS.length}`}
+      onClose={onClose}
+      footer={
+        <Button
+          label={isLastStep ? 'Got it' : 'Next'}
+          onPress={isLastStep ? onClose : () => setStepIndex(stepIndex + 1)}
+        />
+      }
+    >
+      <TourIllustration subject={subject} />
+      <View aria-live="polite" className="mx-1 mt-4 min-h-[88px] gap-1">
+        <Text variant="heading">{title}</Text>
+        <Text tone="muted">{text}</Text>
+      </View>
+    </Sheet>
+  );
+}

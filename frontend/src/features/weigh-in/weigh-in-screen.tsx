@@ -1,0 +1,100 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { useMe } from '@/api/me';
+import { Chip, ChipRow, IconButton, QueryView, Screen, StackHeader } from '@/components/ui';
+import { useBoard, type BoardView } from '@/features/board';
+import { formatCount } from '@/lib/number-format';
+
+import { MarketPicker } from './market-picker';
+import { useRouteSymbol } from './navigation';
+import { ScalePanel, ScaleSkeleton } from './scale-panel';
+import { SelectionOffer } from './selection-offer';
+import { FirstVisitTour, Tour } from './tour';
+
+export function WeighInScreen() {
+  const symbol = useRouteSymbol();
+  const queryClient = useQueryClient();
+  const boardQuery = useBoard();
+  const { data: user } = useMe();
+  const [isTourOpen, setIsTourOpen] = useState(false);
+  const board = boardQuery.data;
+
+  const header = (
+    <StackHeader
+      title="Weigh-In"
+      subtitle={describeMarket(symbol, board)}
+      action={
+        <IconButton
+          icon="help"
+          tone="muted"
+          label="How the scale works"
+          onPress={() => setIsTourOpen(true)}
+        />
+      }
+    />
+  );
+  return (
+    <Screen header={header} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      {board ? (
+        <WeighInContent symbol={symbol} board={board} />
+      ) : (
+        <QueryView query={boardQuery} skeleton={<ScaleSkeleton />}>
+          {() => null}
+        </QueryView>
+      )}
+      {user && board?.weighInSymbols.includes(symbol) && (
+        <FirstVisitTour isSeenOnServer={user.tourSeen} />
+      )}
+      {isTourOpen && <Tour onClose={() => setIsTourOpen(false)} />}
+    </Screen>
+  );
+}
+
+function describeMarket(symbol: string, board: BoardView | undefined): string {
+  const entry = board?.entries.find((candidate) => candidate.symbol === symbol);
+  if (entry?.status !== 'active') return entry?.name ?? symbol;
+  const period = entry.isPaused ? 'Friday' : '24h';
+  return `${entry.name} · ${formatCount(entry.headlineCount, 'headline')} · ${period}`;
+}
+
+function showMarket(symbol: string): void {
+  router.setParams({ symbol });
+}
+
+function WeighInContent({ symbol, board }: { symbol: string; board: BoardView }) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { weighInSymbols } = board;
+  const openPicker = () => setIsPickerOpen(true);
+  const finishPicking = (symbols: string[]) => {
+    setIsPickerOpen(false);
+    if (!symbols.includes(symbol)) showMarket(symbols[0]);
+  };
+  return (
+    <>
+      {weighInSymbols.length > 0 && (
+        <ChipRow
+          label="Market"
+          options={weighInSymbols.map((value) => ({ value, label: value }))}
+          value={symbol}
+          onChange={showMarket}
+        >
+          <Chip label="Edit" aria-label="Edit markets" onPress={openPicker} />
+        </ChipRow>
+      )}
+      {weighInSymbols.includes(symbol) ? (
+        <ScalePanel key={symbol} symbol={symbol} />
+      ) : (
+        <SelectionOffer key={symbol} symbol={symbol} board={board} onEdit={openPicker} />
+      )}
+      {isPickerOpen && (
+        <MarketPicker
+          board={board}
+          onSaved={finishPicking}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
