@@ -7,6 +7,7 @@ import { hideToast, ToastHost } from '@/components/ui';
 import { syncServerClock } from '@/lib/server-clock';
 import { createRuntime, RuntimeProvider } from '@/runtime';
 import { unavailableBillingService } from '@/services/billing-service';
+import { unsupportedPushService } from '@/services/push-service';
 import { restoreSession, startSession } from '@/store/session';
 
 import { createApiStub, SERVER_TIME } from './api-stub';
@@ -31,6 +32,7 @@ function createServices(overrides) {
   return {
     apiUrl: 'http://api.test',
     billing: unavailableBillingService,
+    push: unsupportedPushService,
     ...overrides,
   };
 }

@@ -2,7 +2,7 @@
 import '@date-fns/tz';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -23,10 +23,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createMeasurement(100),
   };
 });
-jest.mock('expo-notifications', () => ({ getPermissionsAsync: jest.fn() }));
+// Each icon would otherwise set state after its font loads, outside `act`.
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   loadAsync: () => new Promise(() => {}),
+  useFonts: () => [true, null],
 }));
 
 const mockKeychain = new Map();
@@ -38,6 +39,7 @@ jest.mock('expo-secure-store', () => ({
 
 beforeEach(async () => {
   onlineManager.setOnline(true);
+  focusManager.setFocused(true);
   mockKeychain.clear();
   await AsyncStorage.clear();
 });

@@ -1,15 +1,17 @@
-import { Fragment, useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 
 import { getErrorMessage } from '@/api/error-messages';
 import { createObservable, useObservable } from '@/lib/observable';
+import { useKeyboardHeight } from '@/lib/use-keyboard-height';
+import { layout } from '@/theme/tokens';
 
 import type { Action } from './banner';
 import { TextButton } from './button';
 import { Text } from './text';
+import { WindowOverlay } from './window-overlay';
 
 const TOAST_DURATION_MS = 6000;
 /** Clears the tab bar and a screen's footer button. */
@@ -43,12 +45,10 @@ export function hideToast(): void {
   currentToast.set(null);
 }
 
-// iOS presents modal screens above the root view, so only a window overlay stays visible.
-const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
-
 export function ToastHost() {
   const toast = useObservable(currentToast);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) return;
@@ -59,10 +59,10 @@ export function ToastHost() {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <Overlay>
+    <WindowOverlay>
       <View
         className="absolute w-full max-w-content self-center px-4"
-        style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+        style={{ bottom: insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + layout.gutter) }}
       >
         <Animated.View entering={FadeIn.duration(150)}>
           <View
@@ -84,6 +84,6 @@ export function ToastHost() {
           </View>
         </Animated.View>
       </View>
-    </Overlay>
+    </WindowOverlay>
   );
 }

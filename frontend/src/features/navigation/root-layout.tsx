@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmDialogHost, ToastHost } from '@/components/ui';
+import { AlertBannerHost } from '@/features/alerts/alert-banner';
 import { useAppSelector, useIsSignedIn } from '@/store/hooks';
 import { selectIsSessionRestored } from '@/store/session-slice';
 import { fontAssets } from '@/theme/font-assets';
@@ -58,6 +59,7 @@ export function RootLayout() {
             <Stack.Screen name="weigh-in/[symbol]/index" />
             <Stack.Screen name="weigh-in/[symbol]/headlines" />
             <Stack.Screen name="headlines/[headlineId]" options={MODAL_OPTIONS} />
+            <Stack.Screen name="reads/[readId]" />
             <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
             <Stack.Screen name="settings" />
             <Stack.Screen name="briefs/index" />
@@ -65,6 +67,7 @@ export function RootLayout() {
           </Stack.Protected>
         </Stack>
         {isSignedIn && <SignedInEffects />}
+        {isSignedIn && <AlertBannerHost />}
         <ConfirmDialogHost />
         <ToastHost />
       </ThemeProvider>

@@ -1,5 +1,6 @@
 import { usePlanSync } from '@/api/me';
 import { useSocketConnection } from '@/api/socket';
+import { usePushSetup } from '@/features/alerts/use-push-setup';
 import { useBoardSync } from '@/features/board/use-board-sync';
 import { useQueueReplay } from '@/features/board/use-queue-replay';
 import { useCatalog } from '@/features/search/queries';
@@ -10,6 +11,7 @@ export function SignedInEffects() {
   useSocketConnection();
   useBoardSync();
   useQueueReplay();
+  usePushSetup();
   // Saves the catalog before the first search, which may happen offline.
   useCatalog();
   return null;

@@ -10,6 +10,7 @@ import {
   SkeletonRows,
   SwitchRow,
 } from '@/components/ui';
+import { NotificationsBanner } from '@/features/alerts/notifications-banner';
 import { useBoard, type BoardEntry } from '@/features/board';
 
 import { useSetAlerts } from './queries';
@@ -72,6 +73,7 @@ export function AlertsSection() {
   return (
     <>
       <SectionLabel>Strong read alerts</SectionLabel>
+      <NotificationsBanner />
       <QueryView query={boardQuery} skeleton={<SkeletonRows rowCount={3} />} bannerClassName="mb-2">
         {(board) => <AlertList entries={board.entries} />}
       </QueryView>

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
 import { Screen, StackHeader, Text } from '@/components/ui';
+import { TelegramBotSection } from '@/features/telegram/telegram-bot-section';
 
 import { AccountSection } from './account-section';
 import { AlertsSection } from './alerts-section';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
     >
       <PlanSection />
       <AlertsSection />
+      <TelegramBotSection />
       <TimeZoneSection />
       <LinkedAccountsSection />
       <AccountSection />

@@ -1,0 +1,103 @@
+import { expect, test } from './support/fixtures';
+
+const GOLD_HEADLINE = {
+  symbol: 'XAUUSD',
+  title: 'Gold climbs to a record as central banks add to their reserves',
+  direction: 'bull',
+  strength: 72,
+} as const;
+
+async function openLiveBoard(page) {
+  const socket = page.waitForEvent('websocket');
+  await page.goto('/');
+  await (
+    await socket
+  ).waitForEvent('framereceived', ({ payload }) => payload.includes('subscribed'));
+}
+
+test('check 10: with alerts off for oil, a strong oil read sends no push', async ({
+  page,
+  backend,
+  signIn,
+}) => {
+  await signIn('pro');
+  await backend.pin('WTI', 'XAUUSD');
+  await page.goto('/settings');
+  const savedResponse = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await page.getByRole('switch', { name: 'Alerts for WTI' }).click();
+  await savedResponse;
+
+  await backend.addHeadline({ symbol: 'WTI', title: 'Oil jumps', direction: 'bull', strength: 80 });
+  await backend.addHeadline(GOLD_HEADLINE);
+
+  expect((await backend.send('GET', '/markets/WTI')).strongRead.direction).toBe('bull');
+  const pushes = await backend.send('GET', '/dev/pushes');
+  expect(pushes.map((push) => push.symbol)).toEqual(['XAUUSD']);
+});
+
+test('an open app shows a Pro alert as a banner that opens the market', async ({
+  page,
+  backend,
+  signIn,
+}) => {
+  await signIn('pro');
+  await backend.pin('XAUUSD', 'EURUSD');
+  await openLiveBoard(page);
+
+  await backend.addHeadline(GOLD_HEADLINE);
+  const banner = page.getByRole('button', { name: /^Gold: strong bullish read/ });
+  await banner.click();
+
+  await expect(page).toHaveURL('/markets/XAUUSD');
+  await expect(banner).toBeHidden();
+});
+
+test('a free user gets the banner at unlock', async ({ page, backend, signIn, captureScreen }) => {
+  await signIn('free');
+  await backend.pin('XAUUSD', 'EURUSD');
+  await openLiveBoard(page);
+  await backend.addHeadline(GOLD_HEADLINE);
+  expect(await backend.send('GET', '/dev/pushes')).toEqual([]);
+
+  await backend.setClock('2027-01-12T16:14:00Z');
+
+  await expect(page.getByRole('button', { name: /posted Tue 10:14 ET/ })).toBeVisible();
+  await captureScreen('alert-banner');
+});
+
+test('Settings offers notifications, and registers the device once allowed', async ({
+  page,
+  backend,
+  signIn,
+  captureScreen,
+}) => {
+  await signIn();
+  await backend.pin('XAUUSD');
+  await page.goto('/settings');
+  await expect(page.getByRole('button', { name: 'Turn on' })).toBeVisible();
+  await captureScreen('notifications-askable');
+
+  const registration = page.waitForResponse('**/me/device-token');
+  await page.getByRole('button', { name: 'Turn on' }).click();
+
+  expect((await registration).ok()).toBe(true);
+  await expect(page.getByRole('button', { name: 'Turn on' })).toBeHidden();
+});
+
+test('denied notifications show a banner that links to the system settings', async ({
+  page,
+  backend,
+  signIn,
+  captureScreen,
+}) => {
+  await signIn();
+  await backend.pin('XAUUSD');
+  await page.evaluate(() => localStorage.setItem('heft.dev.pushPermission', 'denied'));
+  await page.goto('/settings');
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await captureScreen('notifications-denied');
+
+  await page.getByRole('button', { name: 'Open settings' }).click();
+
+  await expect(page.getByText('Notifications are off')).toBeHidden();
+});

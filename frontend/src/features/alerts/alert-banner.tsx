@@ -1,0 +1,80 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, Text, WindowOverlay } from '@/components/ui';
+import { playHaptic } from '@/lib/haptics';
+import type { ReadAlert } from '@/services/push-service';
+
+import { openAlert } from './open-alert';
+import { useAlertQueue } from './use-alert-queue';
+
+export const BANNER_DURATION_MS = 8000;
+const TOP_OFFSET = 8;
+
+type AlertBannerProps = { alert: ReadAlert; onDismiss: () => void };
+
+function AlertBanner({ alert, onDismiss }: AlertBannerProps) {
+  const handleTimeout = useEffectEvent(onDismiss);
+  const description = `${alert.title}. ${alert.body}`;
+
+  useEffect(() => {
+    playHaptic('impact');
+    AccessibilityInfo.announceForAccessibility(description);
+    const timer = setTimeout(() => handleTimeout(), BANNER_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [description]);
+
+  return (
+    <Animated.View entering={FadeIn.duration(150)}>
+      <View className="flex-row items-start overflow-hidden rounded-card border border-accent/50 bg-raised">
+        <Pressable
+          role="button"
+          aria-label={description}
+          accessibilityHint="Opens the market"
+          className="flex-1 flex-row gap-3 py-3 pl-3.5 active:opacity-70"
+          onPress={() => {
+            onDismiss();
+            openAlert(alert);
+          }}
+        >
+          <Icon name="bell" tone="accent" />
+          <View className="flex-1 gap-0.5">
+            <Text weight="semibold" numberOfLines={2}>
+              {alert.title}
+            </Text>
+            <Text variant="compact" tone="muted" numberOfLines={4}>
+              {alert.body}
+            </Text>
+          </View>
+        </Pressable>
+        <Pressable
+          role="button"
+          aria-label="Dismiss alert"
+          className="size-11 items-center justify-center active:opacity-60"
+          onPress={onDismiss}
+        >
+          <Icon name="close" size={18} tone="muted" />
+        </Pressable>
+      </View>
+    </Animated.View>
+  );
+}
+
+/** Shows the alerts that arrive while the app is open, one at a time, above every screen. */
+export function AlertBannerHost() {
+  const insets = useSafeAreaInsets();
+  const { currentAlert, dismissAlert } = useAlertQueue();
+  if (!currentAlert) return null;
+  return (
+    <WindowOverlay>
+      <View
+        className="absolute w-full max-w-content self-center px-3"
+        style={{ top: insets.top + TOP_OFFSET }}
+      >
+        <AlertBanner key={currentAlert.readId} alert={currentAlert} onDismiss={dismissAlert} />
+      </View>
+    </WindowOverlay>
+  );
+}

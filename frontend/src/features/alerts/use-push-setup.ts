@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useIsForeground } from '@/lib/use-is-foreground';
+import { useIsOnline } from '@/lib/use-is-online';
+import { useServices } from '@/services/services';
+import { selectBoardQueue } from '@/store/board-queue-slice';
+import { useAppSelector } from '@/store/hooks';
+
+import { openAlert } from './open-alert';
+import { usePushPermission } from './queries';
+import { usePermissionPrompt } from './use-permission-prompt';
+
+function usePromptAfterPin(): void {
+  const promptOnce = useEffectEvent(usePermissionPrompt());
+  const operations = useAppSelector(selectBoardQueue);
+  // A pin restored from the last run would otherwise prompt at launch.
+  const [restoredIds] = useState(() => new Set(operations.map(({ id }) => id)));
+  const hasNewPin = operations.some(({ id, type }) => type === 'pin' && !restoredIds.has(id));
+
+  useEffect(() => {
+    if (hasNewPin) void promptOnce();
+  }, [hasNewPin]);
+}
+
+/** Registers on each return to the foreground, since the system may replace the token. */
+function useTokenRegistration(): void {
+  const { push } = useServices();
+  const isGranted = usePushPermission().data === 'granted';
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (!isGranted || !isOnline || !isForeground) return;
+    push.registerToken().catch(() => {
+      // Simulators, Expo Go and builds without push credentials have no token. The socket still alerts.
+    });
+  }, [push, isGranted, isOnline, isForeground]);
+}
+
+/** Handles permission, the device token and taps on notifications for the signed-in session. */
+export function usePushSetup(): void {
+  const { push } = useServices();
+  usePromptAfterPin();
+  useTokenRegistration();
+  useEffect(() => push.addTapListener(openAlert), [push]);
+}

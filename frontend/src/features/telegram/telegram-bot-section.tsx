@@ -1,0 +1,116 @@
+import { ActivityIndicator } from 'react-native';
+
+import type { TelegramLink } from '@/api/generated';
+import {
+  confirmAction,
+  Icon,
+  ListCard,
+  ListRow,
+  QueryView,
+  SectionLabel,
+  SkeletonRows,
+} from '@/components/ui';
+import { colors } from '@/theme/tokens';
+
+import { InvitationSheet } from './invitation-sheet';
+import { openTelegram } from './open-telegram';
+import { useCreateInvitation, useTelegramLink, useUnlinkTelegram } from './queries';
+
+function UnlinkedCard({ botUsername }: { botUsername: string }) {
+  const { mutate, reset, data: invitation, isPending } = useCreateInvitation();
+  const createInvitation = () => mutate({});
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="send"
+          tone="accent"
+          title="Connect the bot"
+          subtitle="Get your alerts and manage your board in Telegram."
+          disabled={isPending}
+          trailing={isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}
+          onPress={createInvitation}
+        />
+      </ListCard>
+      {invitation && (
+        <InvitationSheet
+          invitation={invitation}
+          botUsername={botUsername}
+          onRenew={createInvitation}
+          onClose={reset}
+        />
+      )}
+    </>
+  );
+}
+
+type LinkedCardProps = { botUsername: string; chatUrl: string; isStopped: boolean };
+
+function LinkedCard({ botUsername, chatUrl, isStopped }: LinkedCardProps) {
+  const { mutate: unlink, isPending } = useUnlinkTelegram();
+
+  async function confirmUnlink() {
+    const isConfirmed = await confirmAction({
+      title: 'Disconnect the bot?',
+      message: 'Your Telegram chat will get no more alerts and lose access to your board.',
+      confirmLabel: 'Disconnect',
+      isDestructive: true,
+    });
+    if (isConfirmed) unlink({});
+  }
+
+  return (
+    <ListCard>
+      <ListRow
+        icon={isStopped ? 'bellOff' : 'send'}
+        title={`@${botUsername}`}
+        subtitle={
+          isStopped
+            ? 'Alerts are off in Telegram. Send /start to turn them back on.'
+            : 'Connected. Your alerts arrive there too.'
+        }
+        trailing={<Icon name="external" size={18} tone="muted" />}
+        onPress={() => openTelegram(chatUrl)}
+      />
+      <ListRow
+        icon="close"
+        tone="bear"
+        title="Disconnect the bot"
+        disabled={isPending}
+        trailing={null}
+        onPress={confirmUnlink}
+      />
+    </ListCard>
+  );
+}
+
+function LinkCard({ link: { status, botUsername, chatUrl } }: { link: TelegramLink }) {
+  if (!botUsername || !chatUrl) {
+    return (
+      <ListCard>
+        <ListRow icon="send" title="Not available" subtitle="The bot isn't running right now." />
+      </ListCard>
+    );
+  }
+  if (status === 'unlinked') return <UnlinkedCard botUsername={botUsername} />;
+  return (
+    <LinkedCard botUsername={botUsername} chatUrl={chatUrl} isStopped={status === 'stopped'} />
+  );
+}
+
+export function TelegramBotSection() {
+  const linkQuery = useTelegramLink();
+  return (
+    <>
+      <SectionLabel>Telegram bot</SectionLabel>
+      {/* Settings shows one "Last updated" banner for the whole screen. */}
+      <QueryView
+        query={linkQuery}
+        skeleton={<SkeletonRows rowCount={1} />}
+        bannerClassName="hidden"
+      >
+        {(link) => <LinkCard link={link} />}
+      </QueryView>
+    </>
+  );
+}
