@@ -134,5 +134,6 @@ def _verify_id_token(
             },
         ).validate(now=int(now.timestamp()), leeway=CLOCK_SKEW_SECONDS)
         return AccountClaims.model_validate(token.claims)
-    except (JoseError, ValueError) as error:
+    # joserfc raises TypeError for a header of the wrong JSON shape.
+    except (JoseError, TypeError, ValueError) as error:
         raise _build_credential_error(f"The ID token is invalid: {error}") from error
