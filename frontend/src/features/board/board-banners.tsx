@@ -1,7 +1,6 @@
 import { useIsPro } from '@/api/me';
-import { Banner, LockCard } from '@/components/ui';
+import { Banner, DeskStatusBanners, LockCard } from '@/components/ui';
 import { formatCount } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
 
 import { PRO_BOARD_LIMIT } from './board-actions';
 import { listActiveEntries, type BoardView } from './board-view';
@@ -9,17 +8,8 @@ import { listActiveEntries, type BoardView } from './board-view';
 type BoardProps = { board: BoardView };
 
 export function PauseBanner({ board }: BoardProps) {
-  const { formatWeekdayTime } = useTimeFormat();
   const resumesAt = listActiveEntries(board.entries).find((entry) => entry.isPaused)?.resumesAt;
-  if (!resumesAt) return null;
-  return (
-    <Banner
-      icon="pause"
-      title="Macro desk is paused for the weekend"
-      message={`Back ${formatWeekdayTime(resumesAt)}. Showing Friday's last state.`}
-      className="mt-3"
-    />
-  );
+  return <DeskStatusBanners resumesAt={resumesAt} />;
 }
 
 export function NewsDelayBanner({ board }: BoardProps) {

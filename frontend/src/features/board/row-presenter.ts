@@ -1,3 +1,4 @@
+import type { MarketRow } from '@/api/generated';
 import { CHASE_BADGES, LEAN_STYLES } from '@/components/ui';
 import { formatSignedPercent } from '@/lib/number-format';
 import type { Tone } from '@/theme/tokens';
@@ -7,12 +8,16 @@ import type { ActiveEntry } from './board-view';
 type RowBadge = { label: string; tone: Tone };
 
 /** Returns true when a stalled source may be why the market has no news, so it is not "Quiet". */
-export function isLeanUnknown(entry: ActiveEntry): boolean {
+export function isLeanUnknown(entry: MarketRow): boolean {
   return entry.isNewsDelayed && !entry.isPaused && entry.lean === 'quiet';
 }
 
 export function restsOnLittleNews(entry: ActiveEntry): boolean {
   return entry.isThin && entry.lean !== 'quiet';
+}
+
+export function getChangeCaption(entry: ActiveEntry): string {
+  return entry.isPriceStale && entry.changePct !== null ? 'price delayed' : 'since read';
 }
 
 export function listRowBadges(entry: ActiveEntry): RowBadge[] {
@@ -25,7 +30,7 @@ export function listRowBadges(entry: ActiveEntry): RowBadge[] {
   return badges;
 }
 
-/** Returns the row as one sentence for screen readers. */
+/** Returns the row as one phrase for screen readers. */
 export function describeRow(entry: ActiveEntry): string {
   return [
     entry.symbol,
@@ -34,7 +39,8 @@ export function describeRow(entry: ActiveEntry): string {
       ? 'News delayed'
       : `${LEAN_STYLES[entry.lean].label}, strength ${entry.strength}`,
     restsOnLittleNews(entry) && 'on little news',
-    entry.changePct !== null && `${formatSignedPercent(entry.changePct)} since read`,
+    entry.changePct !== null &&
+      `${formatSignedPercent(entry.changePct)} ${getChangeCaption(entry)}`,
     ...listRowBadges(entry).map(({ label }) => label),
   ]
     .filter(Boolean)

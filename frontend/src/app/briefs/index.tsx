@@ -1,0 +1,1 @@
+export { BriefListScreen as default } from '@/features/briefs/brief-list-screen';

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { getErrorCode } from '@/api/api-error';
+import type { FrameName } from '@/api/generated';
+import {
+  Button,
+  DeskStatusBanners,
+  EmptyState,
+  QueryView,
+  Screen,
+  Skeleton,
+  StackHeader,
+  Text,
+} from '@/components/ui';
+import { useRouteSymbol } from '@/features/weigh-in/navigation';
+import { DESK_LABELS } from '@/lib/market-labels';
+
+import { AlertsButton, BoardStatusBanner } from './board-controls';
+import { ConflictSection } from './conflict-section';
+import { FramesSection } from './frames-section';
+import { MarketSummary } from './market-summary';
+import { NoteSection } from './note-section';
+import { useMarketDetail } from './queries';
+import { StoriesSection } from './stories-section';
+import { StrongReadSection } from './strong-read-card';
+
+export function MarketDetailScreen() {
+  const routeSymbol = useRouteSymbol();
+  const [frameName, setFrameName] = useState<FrameName>('1d');
+  const query = useMarketDetail(routeSymbol, frameName);
+  const market = query.data?.market;
+
+  if (getErrorCode(query.error) === 'market_not_covered') {
+    return <NotCoveredScreen symbol={routeSymbol} />;
+  }
+  const header = (
+    <StackHeader
+      title={market?.symbol ?? routeSymbol}
+      subtitle={market && `${market.name} · ${DESK_LABELS[market.desk]} desk`}
+      action={market && <AlertsButton market={market} />}
+    />
+  );
+  const footer = market && (
+    <Button
+      label="Weigh-In"
+      icon="scale"
+      onPress={() => router.push(`/weigh-in/${market.symbol}`)}
+    />
+  );
+  return (
+    <Screen header={header} footer={footer} onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<MarketDetailSkeleton />}>
+        {(detail) => (
+          <>
+            <MarketSummary market={detail.market} />
+            <DeskStatusBanners {...detail.market} />
+            <BoardStatusBanner market={detail.market} />
+            <StrongReadSection detail={detail} />
+            <FramesSection
+              frames={detail.frames}
+              isPaused={detail.market.isPaused}
+              selectedName={frameName}
+              onSelect={setFrameName}
+            />
+            <ConflictSection conflict={detail.conflict} symbol={detail.market.symbol} />
+            <NoteSection detail={detail} />
+            <StoriesSection stories={detail.stories} symbol={detail.market.symbol} />
+            <Text variant="secondary" className="mt-4 text-center">
+              Information only, not trading advice.
+            </Text>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function NotCoveredScreen({ symbol }: { symbol: string }) {
+  return (
+    <Screen header={<StackHeader title={symbol} />}>
+      <EmptyState icon="search" title="Not covered yet" message="No Heft desk follows this market.">
+        <Button label="Search markets" onPress={() => router.replace('/search')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function MarketDetailSkeleton() {
+  return (
+    <View className="mt-2 gap-4">
+      <View className="flex-row justify-between px-1">
+        <Skeleton className="h-11 w-36" />
+        <Skeleton className="h-11 w-20" />
+      </View>
+      <Skeleton className="h-36" />
+      <Skeleton className="mt-5 h-20" />
+      <Skeleton className="mt-5 h-28" />
+    </View>
+  );
+}
