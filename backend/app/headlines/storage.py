@@ -9,6 +9,9 @@ from app.headlines.models import Headline, HeadlineScore
 from app.scoring.scorer import SCORER_VERSION
 from app.scoring.types import MarketScore
 
+_INSERT_HEADLINES_STATEMENT = insert(Headline)
+_INSERT_SCORES_STATEMENT = insert(HeadlineScore)
+
 
 def store_scored_headlines(
     session: Session, scored_headlines: Sequence[tuple[Headline, Sequence[MarketScore]]]
@@ -17,7 +20,7 @@ def store_scored_headlines(
         return
     connection = session.connection()
     connection.execute(
-        insert(Headline), [headline.model_dump() for headline, _ in scored_headlines]
+        _INSERT_HEADLINES_STATEMENT, [headline.model_dump() for headline, _ in scored_headlines]
     )
     score_rows = [
         {
@@ -37,4 +40,4 @@ def store_scored_headlines(
         for score in scores
     ]
     if score_rows:
-        connection.execute(insert(HeadlineScore), score_rows)
+        connection.execute(_INSERT_SCORES_STATEMENT, score_rows)

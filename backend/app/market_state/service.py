@@ -5,15 +5,30 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import uuid4
 
-from sqlalchemy import tuple_, update
+from sqlalchemy import any_, bindparam, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
+from uuid_utils.compat import uuid7
 
-from app.headlines.models import HeadlineScore
 from app.market_state.models import MarketState, StateChange
 from app.market_state.weights import Balance, Lean, calculate_balance
 from app.market_state.window import WeighedHeadline, load_windows
 from app.markets.catalog import get_catalog
+
+_LOCK_QUERY = (
+    select(MarketState)
+    .where(col(MarketState.market_id) == any_(bindparam("market_ids")))
+    .order_by(MarketState.market_id)
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
+_INSERT_CHANGE_STATEMENT = insert(StateChange)
+_MARK_EVALUATED_STATEMENT = text("""
+    UPDATE headline_score SET is_evaluated = true
+    FROM unnest(CAST(:headline_ids AS uuid[]), CAST(:market_ids AS text[]))
+        AS key (headline, market)
+    WHERE headline_id = key.headline AND market_id = key.market
+""")
 
 
 @dataclass(frozen=True)
@@ -36,13 +51,7 @@ def create_missing_states(session: Session) -> None:
 
 def lock_states(session: Session, market_ids: Collection[str]) -> Sequence[MarketState]:
     """Lock the markets until commit. The fixed order prevents deadlocks."""
-    return session.exec(
-        select(MarketState)
-        .where(col(MarketState.market_id).in_(market_ids))
-        .order_by(MarketState.market_id)
-        .with_for_update()
-        .execution_options(populate_existing=True)
-    ).all()
+    return session.exec(_LOCK_QUERY, params={"market_ids": list(market_ids)}).all()
 
 
 def update_states(
@@ -51,6 +60,7 @@ def update_states(
     """Weigh each market's window at `now`, and return the markets whose weights changed."""
     windows = load_windows(session, [state.market_id for state in locked_states], now)
     evaluations = []
+    change_rows = []
     for state in locked_states:
         window = windows[state.market_id]
         evaluation = Evaluation(
@@ -63,30 +73,31 @@ def update_states(
         )
         if evaluation.new_headlines or evaluation.balance.headline_count != state.headline_count:
             evaluations.append(evaluation)
-            _record_state_change(session, state, evaluation, now)
+            if _has_visible_change(state, evaluation.balance):
+                change_rows.append(_build_change_row(evaluation, now))
             _apply_balance(state, evaluation.balance, now)
+    if change_rows:
+        session.connection().execute(_INSERT_CHANGE_STATEMENT, change_rows)
     _mark_scores_evaluated(session, evaluations)
     return evaluations
 
 
-def _record_state_change(
-    session: Session, state: MarketState, evaluation: Evaluation, now: datetime
-) -> None:
-    balance = evaluation.balance
+def _build_change_row(evaluation: Evaluation, now: datetime) -> dict[str, object]:
+    balance, new_headlines = evaluation.balance, evaluation.new_headlines
+    return {
+        "id": uuid7(),
+        "market_id": evaluation.market_id,
+        "changed_at": now,
+        "lean": balance.lean,
+        "net_weight": balance.net_weight,
+        "strength": balance.strength,
+        "headline_id": new_headlines[0].headline_id if new_headlines else None,
+    }
+
+
+def _has_visible_change(state: MarketState, balance: Balance) -> bool:
     current_values = (balance.lean, balance.net_weight, balance.strength)
-    if current_values == (state.lean, state.net_weight, state.strength):
-        return
-    new_headlines = evaluation.new_headlines
-    session.add(
-        StateChange(
-            market_id=state.market_id,
-            changed_at=now,
-            lean=balance.lean,
-            net_weight=balance.net_weight,
-            strength=balance.strength,
-            headline_id=new_headlines[0].headline_id if new_headlines else None,
-        )
-    )
+    return current_values != (state.lean, state.net_weight, state.strength)
 
 
 def _apply_balance(state: MarketState, balance: Balance, now: datetime) -> None:
@@ -98,6 +109,7 @@ def _apply_balance(state: MarketState, balance: Balance, now: datetime) -> None:
     if balance.net_weight or balance.lean == Lean.QUIET:
         state.last_nonzero_net = balance.net_weight
     state.updated_at = now
+    state.is_announcement_pending = True
     state.revision = uuid4()
 
 
@@ -108,8 +120,6 @@ def _mark_scores_evaluated(session: Session, evaluations: list[Evaluation]) -> N
         for headline in evaluation.new_headlines
     ]
     if keys:
-        session.connection().execute(
-            update(HeadlineScore)
-            .where(tuple_(col(HeadlineScore.headline_id), col(HeadlineScore.market_id)).in_(keys))
-            .values(is_evaluated=True)
-        )
+        headline_ids, market_ids = map(list, zip(*keys, strict=True))
+        parameters = {"headline_ids": headline_ids, "market_ids": market_ids}
+        session.connection().execute(_MARK_EVALUATED_STATEMENT, parameters)

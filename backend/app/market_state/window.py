@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import any_, bindparam, or_, select
 from sqlmodel import Session, col
 
 from app.headlines.models import Headline, HeadlineScore
@@ -49,7 +49,7 @@ _WINDOW_QUERY = (
     )
     .join_from(HeadlineScore, Headline)
     .where(
-        col(HeadlineScore.market_id).in_(bindparam("market_ids", expanding=True)),
+        col(HeadlineScore.market_id) == any_(bindparam("market_ids")),
         col(HeadlineScore.published_at) > bindparam("start"),
         col(HeadlineScore.published_at) <= bindparam("end"),
         col(HeadlineScore.scored_at) <= bindparam("end"),
@@ -67,7 +67,7 @@ def load_windows(
     """Return each market's headlines of the 24 hours up to `end`, heaviest first."""
     windows: dict[str, list[WeighedHeadline]] = {market_id: [] for market_id in market_ids}
     parameters = {"market_ids": list(market_ids), "start": end - WINDOW_DURATION, "end": end}
-    for row in session.connection().execute(_WINDOW_QUERY, parameters):
+    for row in session.connection().execute(_WINDOW_QUERY, parameters).all():
         weight = calculate_weight(row.strength, row.relevance)
         windows[row.market_id].append(WeighedHeadline(weight, *row[1:]))
     for window in windows.values():

@@ -2,27 +2,43 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable
-from datetime import datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 from itertools import pairwise
 from math import prod
 
+from sqlalchemy import any_, bindparam, text
 from sqlmodel import Session, col, select
 
 from app.markets.pause import FX_ROLLOVER_TIME, NEW_YORK
 from app.prices.models import StockSplit
-from app.prices.quotes import find_quotes_at
 
 DAILY_MOVE_COUNT = 20
 MIN_DAILY_MOVE_COUNT = 5
 # Calendar days that hold DAILY_MOVE_COUNT trading days, holidays included.
 LOOKBACK_DAY_COUNT = 33
 
+_SPLITS_QUERY = select(StockSplit).where(col(StockSplit.market_id) == any_(bindparam("market_ids")))
+# `today` is a New York wall time. A day without trading repeats a close, which DISTINCT drops.
+_DAILY_CLOSES_QUERY = text("""
+    SELECT DISTINCT lookup.market_id, quote.quoted_at, quote.price
+    FROM unnest(CAST(:market_ids AS text[])) AS lookup (market_id),
+        generate_series(1, CAST(:day_count AS integer)) AS day_offset,
+        LATERAL (
+            SELECT quoted_at, price FROM price_quote
+            WHERE market_id = lookup.market_id AND quoted_at <=
+                (CAST(:today AS timestamp) - day_offset * interval '1 day')
+                    AT TIME ZONE 'America/New_York'
+            ORDER BY quoted_at DESC LIMIT 1
+        ) AS quote
+    ORDER BY lookup.market_id, quote.quoted_at
+""")
+
 
 def load_splits(session: Session, market_ids: Collection[str]) -> dict[str, list[StockSplit]]:
     """Return the splits by market id; a market without any maps to an empty list."""
     splits: dict[str, list[StockSplit]] = defaultdict(list)
-    for split in session.exec(select(StockSplit).where(col(StockSplit.market_id).in_(market_ids))):
+    for split in session.exec(_SPLITS_QUERY, params={"market_ids": list(market_ids)}):
         splits[split.market_id].append(split)
     return splits
 
@@ -42,19 +58,17 @@ def calculate_mean_daily_moves(
     session: Session, market_ids: Collection[str], now: datetime
 ) -> dict[str, Decimal]:
     """Return the mean absolute move between daily closes; omit markets with too little history."""
-    today = now.astimezone(NEW_YORK).date()
-    days = [today - timedelta(days=offset) for offset in range(LOOKBACK_DAY_COUNT, 0, -1)]
-    close_times = [datetime.combine(day, FX_ROLLOVER_TIME, NEW_YORK) for day in days]
-    quotes = find_quotes_at(
-        session, [(market_id, time) for market_id in market_ids for time in close_times]
-    )
+    today = datetime.combine(now.astimezone(NEW_YORK).date(), FX_ROLLOVER_TIME)
+    parameters = {"market_ids": list(market_ids), "today": today, "day_count": LOOKBACK_DAY_COUNT}
+    closes = session.connection().execute(_DAILY_CLOSES_QUERY, parameters).all()
+    if not closes:
+        return {}
     splits = load_splits(session, market_ids)
     moves: dict[str, list[Decimal]] = defaultdict(list)
-    # A day without trading repeats the previous close, which `fromkeys` drops.
-    for start, end in pairwise(dict.fromkeys(quote for quote in quotes if quote)):
-        if start.market_id == end.market_id:
-            ratio = calculate_split_ratio(splits[end.market_id], start.quoted_at, end.quoted_at)
-            moves[end.market_id].append(abs(calculate_move_pct(start.price, end.price, ratio)))
+    for (market_id, start, start_price), (end_market_id, end, end_price) in pairwise(closes):
+        if market_id == end_market_id:
+            ratio = calculate_split_ratio(splits[market_id], start, end)
+            moves[market_id].append(abs(calculate_move_pct(start_price, end_price, ratio)))
     latest_moves = {market_id: values[-DAILY_MOVE_COUNT:] for market_id, values in moves.items()}
     return {
         market_id: sum(values, Decimal(0)) / len(values)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 
+from sqlalchemy import any_, bindparam
 from sqlmodel import Session, col, select
 
 from app.headlines.models import Headline
@@ -24,6 +25,18 @@ from app.reads.rules import (
     find_strong_read_direction,
 )
 from app.scoring.types import Direction
+
+_CORRECTED_STORIES_QUERY = (
+    select(Read, Headline.corrected_by_id)
+    .join(Headline)
+    .where(
+        col(Read.market_id) == any_(bindparam("market_ids")),
+        Read.kind == ReadKind.STORY,
+        col(Read.posted_at) > bindparam("start"),
+        col(Read.superseded_at).is_(None),
+        col(Headline.corrected_by_id).is_not(None),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -128,17 +141,8 @@ def supersede_corrected_stories(
     session: Session, market_ids: Collection[str], now: datetime
 ) -> None:
     """Supersede each recent story whose headline was corrected, by the correction's story."""
-    corrected_stories = session.exec(
-        select(Read, Headline.corrected_by_id)
-        .join(Headline)
-        .where(
-            col(Read.market_id).in_(market_ids),
-            Read.kind == ReadKind.STORY,
-            Read.posted_at > now - READ_LIFETIME,
-            col(Read.superseded_at).is_(None),
-            col(Headline.corrected_by_id).is_not(None),
-        )
-    ).all()
+    parameters = {"market_ids": list(market_ids), "start": now - READ_LIFETIME}
+    corrected_stories = session.exec(_CORRECTED_STORIES_QUERY, params=parameters).all()
     for story, correction_id in corrected_stories:
         story.superseded_at = now
         story.superseded_by_id = session.exec(

@@ -11,6 +11,7 @@ from app.analysis.tasks import backfill_analysis
 from app.headlines.models import Headline
 from app.market_state.models import MarketState
 from app.markets.catalog import get_catalog
+from app.markets.hours import find_next_open
 from app.markets.types import Desk
 from app.pipeline.evaluation import apply_stored_prices, run_evaluation
 from app.prices.backfill import INITIAL_HISTORY
@@ -105,12 +106,11 @@ def _store_prices(
     for span_start, span_end, step in spans:
         times = list_grid_times(span_start, span_end, step)
         interval_seconds = int(min(step, HOUR).total_seconds())
-        quotes = [
-            quote
-            for market in get_catalog().values()
-            for quote in build_quote_series(
-                market.symbol, build_prices(market, times), interval_seconds, span_end
-            )
-        ]
+        quotes = []
+        for market in get_catalog().values():
+            # An opening price keeps the reads from before a session's first grid time priced.
+            opens = filter(None, (find_next_open(market, time) for time in times))
+            prices = build_prices(market, [*times, *(each for each in opens if each <= span_end)])
+            quotes += build_quote_series(market.symbol, prices, interval_seconds, span_end)
         add_quotes(session, quotes)
     session.commit()
