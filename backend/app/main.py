@@ -6,16 +6,15 @@ from typing import Any
 import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.errors import ServerErrorMiddleware
 
-from app.core.error_handlers import register_error_handlers
+from app.core.error_handlers import handle_unexpected_error, register_error_handlers
 from app.core.errors import ErrorResponse
-from app.core.middleware import SERVER_TIME_HEADER, ServerTimeMiddleware
+from app.core.middleware import SERVER_TIME_HEADER, RequestSizeMiddleware, ServerTimeMiddleware
 from app.realtime.schemas import SocketProtocol
 from app.routers import ROUTERS
 from app.services import Services
 
-MAX_BODY_BYTES = 1024 * 1024
 MAX_SOCKET_MESSAGE_BYTES = 8 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 5
 
@@ -52,24 +51,27 @@ def create_app(services: Services) -> FastAPI:
     app = create_api()
     app.state.services = services
     app.state.session_semaphore = asyncio.Semaphore(services.settings.database_pool_size)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    # FastAPI's own error middleware is the outermost, so its response would lack CORS headers.
+    app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
+    app.add_middleware(RequestSizeMiddleware)
     app.add_middleware(ServerTimeMiddleware, clock=services.clock)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=services.settings.web_origins,
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=[SERVER_TIME_HEADER],
+        expose_headers=[SERVER_TIME_HEADER, "Retry-After"],
     )
     return app
 
 
-def run_api(app: FastAPI, host: str, port: int) -> None:
+def run_api(app: FastAPI, host: str, port: int, trusted_proxies: list[str] | None = None) -> None:
     uvicorn.run(
         app,
         host=host,
         port=port,
         log_config=None,
+        forwarded_allow_ips=trusted_proxies,
         # Query strings hold sign-in codes, which must stay out of logs.
         access_log=False,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,

@@ -26,6 +26,8 @@ def create_worker(services: Services) -> Celery:
             "task": schedule.task.__name__,
             "schedule": schedule.interval,
             "args": schedule.arguments,
+            # Due at once, so that work which piled up during downtime does not wait an interval.
+            "last_run_at": celery.now() - schedule.interval,
             "options": {
                 "queue": schedule.queue,
                 "expires": max(schedule.interval.total_seconds(), MIN_SCHEDULE_EXPIRY_SECONDS),

@@ -25,6 +25,8 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_size=settings.database_pool_size,
         # A restarted database or a dropped connection must not fail the next request.
         pool_pre_ping=True,
+        # Errors are logged, and parameters hold tokens and email addresses.
+        hide_parameters=True,
         # JIT compilation takes longer than any query that Heft runs.
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,

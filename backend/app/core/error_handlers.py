@@ -1,4 +1,4 @@
-"""Turns every expected exception into an `ErrorResponse`."""
+"""Turns every exception into an `ErrorResponse`."""
 
 from collections.abc import Mapping
 from http import HTTPStatus
@@ -14,6 +14,9 @@ from app.core.errors import AppError, ErrorResponse
 
 logger = structlog.get_logger()
 
+MAX_BODY_BYTES = 1024 * 1024
+MAX_REPORTED_PROBLEM_COUNT = 10
+
 
 def build_error_response(
     status: int, code: str, message: str, headers: Mapping[str, str] | None = None
@@ -24,6 +27,18 @@ def build_error_response(
     return JSONResponse(body, status, headers)
 
 
+def build_body_size_response() -> JSONResponse:
+    message = f"The request body exceeds {MAX_BODY_BYTES} bytes."
+    return build_error_response(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, "body_too_large", message)
+
+
+async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    """The exception still reaches Uvicorn, which logs it."""
+    return build_error_response(
+        HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "The server failed unexpectedly."
+    )
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(AppError)
     async def handle_app_error(_request: Request, error: AppError) -> JSONResponse:
@@ -31,6 +46,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+            return build_body_size_response()
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail, error.headers)
 
@@ -39,7 +56,8 @@ def register_error_handlers(app: FastAPI) -> None:
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
         message = "; ".join(
-            f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}" for detail in error.errors()
+            f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"
+            for detail in error.errors()[:MAX_REPORTED_PROBLEM_COUNT]
         )
         return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message)
 

@@ -17,8 +17,8 @@ class Message(NamedTuple):
 
 
 class EventPublisher(Protocol):
-    def publish(self, messages: Sequence[Message]) -> None:
-        """Send `messages`. Call it after the commit that they describe."""
+    def publish(self, messages: Sequence[Message]) -> bool:
+        """Send `messages` after the commit that they describe; return False if that failed."""
 
 
 def get_event_channel(namespace: str) -> str:
@@ -39,18 +39,19 @@ class RedisEventPublisher:
         self._redis = redis
         self._channel = get_event_channel(namespace)
 
-    def publish(self, messages: Sequence[Message]) -> None:
+    def publish(self, messages: Sequence[Message]) -> bool:
         if not messages:
-            return
+            return True
         try:
             self._redis.publish(self._channel, encode_messages(messages))
         except RedisError as error:
-            # The data is committed, and clients refetch when the event stream resumes.
             logger.warning("publish_failed", message_count=len(messages), error=str(error))
+            return False
+        return True
 
 
 class NullEventPublisher:
     """Discards events, for runs that have no sockets."""
 
-    def publish(self, messages: Sequence[Message]) -> None:
-        pass
+    def publish(self, messages: Sequence[Message]) -> bool:
+        return True

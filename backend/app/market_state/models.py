@@ -27,6 +27,8 @@ class MarketState(SQLModel, table=True):
     revision: UUID = Field(default_factory=uuid4)
     # The paused, closed, delayed and stale flags that sockets were last told.
     announced_status: str | None = None
+    # True from a change of the weights until Redis has accepted its event.
+    is_announcement_pending: bool = False
 
 
 class StateChange(SQLModel, table=True):

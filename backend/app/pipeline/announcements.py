@@ -1,4 +1,8 @@
-"""Builds the socket events that follow a commit."""
+"""Builds the socket events that follow a commit.
+
+Each `claim_` function locks its markets and marks their changes as announced. The caller commits
+only after publishing, so a market's rows arrive in order and a failed publish is claimed again.
+"""
 
 from collections.abc import Collection, Iterable, Sequence
 from datetime import datetime
@@ -6,11 +10,14 @@ from datetime import datetime
 from sqlmodel import Session, col, select
 
 from app.accounts.plans import Plan
+from app.core.clock import Clock
 from app.core.events import Message
+from app.market_state.models import MarketState
 from app.market_state.service import lock_states
 from app.markets.catalog import list_desk_symbols
 from app.markets.pause import find_pause
 from app.markets.types import Desk
+from app.pipeline.evaluation import EvaluationResult
 from app.reads.models import Read
 from app.reads.snapshot import MarketSnapshot, load_snapshots
 from app.reads.visibility import get_visibility_cutoff, present_market_row, present_read
@@ -50,52 +57,118 @@ def build_read_messages(
     ]
 
 
-def claim_unlock_messages(session: Session, desk: Desk, now: datetime) -> list[Message]:
-    """Mark the desk's newly unlocked reads as announced, and build the free plan's events."""
-    reads = session.exec(
-        select(Read)
+def claim_evaluation_messages(
+    session: Session, result: EvaluationResult, clock: Clock
+) -> list[Message]:
+    snapshots = _claim_states(session, result.changed_market_ids, clock)
+    return [
+        *build_row_messages(StateEvent, snapshots.values()),
+        *build_read_messages(result.reads, snapshots),
+    ]
+
+
+def claim_price_messages(
+    session: Session, market_ids: Collection[str], clock: Clock
+) -> list[Message]:
+    lock_states(session, market_ids)
+    return build_row_messages(PriceEvent, load_snapshots(session, market_ids, clock.now()).values())
+
+
+def claim_lost_messages(session: Session, desk: Desk, clock: Clock) -> list[Message]:
+    """Build the events of evaluations that committed and did not publish."""
+    market_ids = session.exec(
+        select(MarketState.market_id)
         .where(
-            Read.desk == desk,
-            col(Read.is_unlock_pending),
-            Read.posted_at <= get_visibility_cutoff(Plan.FREE, now),
+            col(MarketState.market_id).in_(list_desk_symbols(desk)),
+            col(MarketState.is_announcement_pending),
         )
-        .order_by(col(Read.posted_at), col(Read.id))
-        .with_for_update(skip_locked=True, key_share=True)
+        # A locked market is being evaluated or announced by a task that is still running.
+        .with_for_update(skip_locked=True)
+    ).all()
+    snapshots = _claim_states(session, market_ids, clock)
+    reads = [
+        read
+        for snapshot in snapshots.values()
+        for read in (snapshot.latest_story, *snapshot.strong_reads[:1])
+        if read and read.posted_at == snapshot.state.updated_at
+    ]
+    return [
+        *build_row_messages(StateEvent, snapshots.values()),
+        *build_read_messages(reads, snapshots),
+    ]
+
+
+def _claim_states(
+    session: Session, market_ids: Collection[str], clock: Clock
+) -> dict[str, MarketSnapshot]:
+    if not market_ids:
+        return {}
+    states = lock_states(session, market_ids)
+    snapshots = load_snapshots(session, market_ids, clock.now())
+    for state in states:
+        state.is_announcement_pending = False
+    return snapshots
+
+
+def claim_unlock_messages(session: Session, desk: Desk, clock: Clock) -> list[Message]:
+    """Mark the desk's newly unlocked reads as announced, and build the free plan's events."""
+    due_reads = select(Read).where(
+        Read.desk == desk,
+        col(Read.is_unlock_pending),
+        Read.posted_at <= get_visibility_cutoff(Plan.FREE, clock.now()),
+    )
+    market_ids = {read.market_id for read in session.exec(due_reads)}
+    if not market_ids:
+        return []
+    lock_states(session, market_ids)
+    reads = session.exec(
+        due_reads.order_by(col(Read.posted_at), col(Read.id)).execution_options(
+            populate_existing=True
+        )
     ).all()
     for read in reads:
         read.is_unlock_pending = False
-    snapshots = load_snapshots(session, {read.market_id for read in reads}, now)
+    snapshots = load_snapshots(session, {read.market_id for read in reads}, clock.now())
     return [
         *build_read_messages(reads, snapshots, [Plan.FREE]),
         *build_row_messages(StateEvent, snapshots.values(), [Plan.FREE]),
     ]
 
 
-def claim_status_messages(session: Session, desk: Desk, now: datetime) -> list[Message]:
+def claim_status_messages(session: Session, desk: Desk, clock: Clock) -> list[Message]:
     """Record the flags that changed with time alone, and build the events that announce them."""
-    snapshots = load_snapshots(session, list_desk_symbols(desk), now)
-    statuses = {market_id: _describe_status(snapshot) for market_id, snapshot in snapshots.items()}
-    changed_market_ids = [
-        market_id
-        for market_id, status in statuses.items()
-        if status != snapshots[market_id].state.announced_status
-    ]
-    if not changed_market_ids:
+    market_ids = list(_find_status_changes(session, list_desk_symbols(desk), clock.now()))
+    if not market_ids:
         return []
+    # Loaded again under the lock, because another task may have changed or announced them.
+    lock_states(session, market_ids)
+    session.expire_all()
+    now = clock.now()
+    snapshots = _find_status_changes(session, market_ids, now)
     pause = find_pause(desk, now)
     has_pause_changed = False
-    for state in lock_states(session, changed_market_ids):
-        was_paused = PAUSED_FLAG in (state.announced_status or "")
+    for snapshot in snapshots.values():
+        was_paused = PAUSED_FLAG in (snapshot.state.announced_status or "")
         has_pause_changed |= was_paused != (pause is not None)
-        state.announced_status = statuses[state.market_id]
+        snapshot.state.announced_status = _describe_status(snapshot)
 
-    messages = build_row_messages(StateEvent, (snapshots[each] for each in changed_market_ids))
+    messages = build_row_messages(StateEvent, snapshots.values())
     if has_pause_changed:
         event = PauseEvent(
             desk=desk, is_paused=pause is not None, resumes_at=pause.ends_at if pause else None
         )
         messages.append(build_message(BROADCAST_TOPIC, event))
     return messages
+
+
+def _find_status_changes(
+    session: Session, market_ids: Collection[str], now: datetime
+) -> dict[str, MarketSnapshot]:
+    return {
+        market_id: snapshot
+        for market_id, snapshot in load_snapshots(session, market_ids, now).items()
+        if _describe_status(snapshot) != snapshot.state.announced_status
+    }
 
 
 def _describe_status(snapshot: MarketSnapshot) -> str:

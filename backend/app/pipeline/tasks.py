@@ -4,19 +4,21 @@ from collections import defaultdict
 from collections.abc import Iterable
 from datetime import timedelta
 
+from sqlmodel import Session
+
 from app.alerts.tasks import enqueue_alerts
+from app.core.events import Message
 from app.core.tasks import TaskFunction, schedule_per_desk
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk
 from app.pipeline.announcements import (
-    build_read_messages,
-    build_row_messages,
+    claim_evaluation_messages,
+    claim_lost_messages,
+    claim_price_messages,
     claim_status_messages,
     claim_unlock_messages,
 )
 from app.pipeline.evaluation import apply_stored_prices, run_evaluation
-from app.reads.snapshot import load_snapshots
-from app.realtime.schemas import PriceEvent, StateEvent
 from app.services import Services
 
 
@@ -29,17 +31,19 @@ def enqueue_by_desk(services: Services, task: TaskFunction, market_ids: Iterable
         services.task_queue.enqueue(task.__name__, desk_market_ids, queue=desk.value)
 
 
+def publish_claimed_messages(services: Services, session: Session, messages: list[Message]) -> None:
+    if services.events.publish(messages):
+        session.commit()
+    else:
+        session.rollback()
+
+
 def evaluate_markets(services: Services, market_ids: list[str]) -> None:
     """Run after new scores are committed."""
     with services.open_session() as session:
         result = run_evaluation(session, market_ids, services.clock)
-        snapshots = load_snapshots(session, result.changed_market_ids, services.clock.now())
-    services.events.publish(
-        [
-            *build_row_messages(StateEvent, snapshots.values()),
-            *build_read_messages(result.reads, snapshots),
-        ]
-    )
+        messages = claim_evaluation_messages(session, result, services.clock)
+        publish_claimed_messages(services, session, messages)
     enqueue_alerts(services, result.alert_read_ids)
 
 
@@ -47,8 +51,8 @@ def apply_prices(services: Services, market_ids: list[str]) -> None:
     """Run after new quotes are committed."""
     with services.open_session() as session:
         apply_stored_prices(session, market_ids)
-        snapshots = load_snapshots(session, market_ids, services.clock.now())
-    services.events.publish(build_row_messages(PriceEvent, snapshots.values()))
+        messages = claim_price_messages(session, market_ids, services.clock)
+        publish_claimed_messages(services, session, messages)
 
 
 def sweep_desk(services: Services, desk_name: str) -> None:
@@ -60,12 +64,11 @@ def sweep_desk(services: Services, desk_name: str) -> None:
 
 
 def announce_timed_changes(services: Services, desk_name: str) -> None:
-    """Tell sockets of unlocked reads, pause boundaries, opens, closes and delays."""
-    for claim_messages in (claim_unlock_messages, claim_status_messages):
+    """Tell sockets of lost events, unlocked reads, pause boundaries, opens, closes and delays."""
+    for claim_messages in (claim_lost_messages, claim_unlock_messages, claim_status_messages):
         with services.open_session() as session:
-            messages = claim_messages(session, Desk(desk_name), services.clock.now())
-            session.commit()
-        services.events.publish(messages)
+            messages = claim_messages(session, Desk(desk_name), services.clock)
+            publish_claimed_messages(services, session, messages)
 
 
 QUEUED_TASKS: list[TaskFunction] = [evaluate_markets, apply_prices]

@@ -245,6 +245,7 @@ def upgrade() -> None:
         sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("revision", sa.Uuid(), nullable=False),
         sa.Column("announced_status", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_announcement_pending", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["market_id"],
             ["market.id"],

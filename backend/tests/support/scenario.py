@@ -29,7 +29,7 @@ class RecordingPublisher:
 
     def publish(self, messages):
         self.messages.extend(messages)
-        self._publisher.publish(messages)
+        return self._publisher.publish(messages)
 
     def list_events(self, topic, event_type):
         events = [json.loads(each.payload) for each in self.messages if each.topic == topic]
