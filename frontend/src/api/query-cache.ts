@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { millisecondsInDay } from 'date-fns/constants';
+
+import { RETAINED_PAGE_COUNT, takeFirstPages } from '@/lib/use-paging';
 
 import { isTransientError } from './api-error';
 
@@ -30,14 +32,23 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+// Android's AsyncStorage cannot read a value over 2 MB, which a deeply scrolled list would exceed.
+function dropDeepPages(data: unknown): unknown {
+  return isInfiniteData(data) ? takeFirstPages(data, RETAINED_PAGE_COUNT) : data;
+}
+
 // The default keeps successful queries only, which would drop saved data after a failed refetch.
 function isPersistable(query: Query): boolean {
   return query.meta?.isPersisted === true && query.state.data !== undefined;
 }
 
 /**
- * Replaces the contents of `queryClient` with the cache stored for `ownerId` and keeps storing it.
- * Returns a function that stops storing and erases the stored copy.
+ * Loads the cache stored for `ownerId` into `queryClient` and keeps storing it.
+ * Returns a function that stops storing, then erases both the client's data and the stored copy.
  */
 export async function openPersistedCache(
   queryClient: QueryClient,
@@ -55,7 +66,6 @@ export async function openPersistedCache(
   });
   const options = { queryClient, persister, buster: CACHE_VERSION };
 
-  queryClient.clear();
   await persistQueryClientRestore({
     ...options,
     maxAge: CACHE_MAX_AGE_MS,
@@ -67,12 +77,17 @@ export async function openPersistedCache(
   await queryClient.invalidateQueries({ refetchType: 'none' });
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
-    dehydrateOptions: { shouldDehydrateQuery: isPersistable, shouldDehydrateMutation: () => false },
+    dehydrateOptions: {
+      shouldDehydrateQuery: isPersistable,
+      shouldDehydrateMutation: () => false,
+      serializeData: dropDeepPages,
+    },
   });
 
   return async () => {
     isOpen = false;
     unsubscribe();
+    queryClient.clear();
     await persister.removeClient();
   };
 }

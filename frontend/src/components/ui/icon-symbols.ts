@@ -38,6 +38,7 @@ export const ICON_SYMBOLS = {
   signOut: { sf: 'rectangle.portrait.and.arrow.right', md: 'logout' },
   swap: { sf: 'arrow.left.arrow.right', md: 'swap_horiz' },
   trash: { sf: 'trash', md: 'delete' },
+  up: { sf: 'arrow.up', md: 'arrow_upward' },
   upload: { sf: 'arrow.up.doc', md: 'upload_file' },
   warning: { sf: 'exclamationmark.triangle', md: 'warning' },
 } as const satisfies Record<string, { sf: SFSymbol; md: AndroidSymbol }>;

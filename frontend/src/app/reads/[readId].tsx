@@ -1,0 +1,1 @@
+export { ReadScreen as default } from '@/features/timeline/read-screen';

@@ -1,0 +1,1 @@
+export { DeskRecordScreen as default } from '@/features/record/desk-record-screen';

@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { createURL } from 'expo-linking';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import type { Desk, Period } from '@/api/generated';
+import { Chip, IconButton, showErrorToast, showToast } from '@/components/ui';
+import { shareLink } from '@/lib/share';
+import { useServices } from '@/services/services';
+
+import { shareCsvFile } from './share-csv-file';
+
+/** Returns a link to the web app where one is configured, since it opens without Heft installed. */
+function buildPublicUrl(path: string): string {
+  const webUrl: unknown = Constants.expoConfig?.extra?.webUrl;
+  return typeof webUrl === 'string' ? new URL(path, webUrl).href : createURL(path);
+}
+
+export function ShareButton({ title, path }: { title: string; path: string }) {
+  return (
+    <IconButton
+      icon="share"
+      tone="muted"
+      label="Share link"
+      onPress={() => shareLink(title, buildPublicUrl(path)).catch(showErrorToast)}
+    />
+  );
+}
+
+/** The export covers every graded read of `period`, whatever the list is filtered by. */
+export function RecordActions({ desk, period }: { desk: Desk; period: Period }) {
+  const { apiUrl } = useServices();
+  const exportCsv = useMutation({
+    mutationFn: () =>
+      shareCsvFile(
+        `${apiUrl}/record/${desk}/export?period=${period}`,
+        `heft-${desk}-record-${period}.csv`,
+      ),
+    onError: () => showToast({ message: "Couldn't export the record. Try again in a moment." }),
+  });
+  return (
+    <View className="mt-1.5 flex-row flex-wrap gap-x-2">
+      <Chip
+        icon="help"
+        label="How it's graded"
+        className="grow"
+        onPress={() => router.push('/record/method')}
+      />
+      <Chip
+        icon="download"
+        label={exportCsv.isPending ? 'Exporting…' : 'Export CSV'}
+        className="grow"
+        disabled={exportCsv.isPending}
+        onPress={() => exportCsv.mutate()}
+      />
+    </View>
+  );
+}

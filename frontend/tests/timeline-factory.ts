@@ -1,0 +1,44 @@
+export function createRead(overrides = {}) {
+  return {
+    isLocked: false,
+    id: 'read-1',
+    symbol: 'XAUUSD',
+    kind: 'strong',
+    direction: 'bull',
+    strength: 52,
+    netWeight: 52,
+    isThin: false,
+    isRepeat: false,
+    triggerType: 'headline',
+    headlineId: 'headline-1',
+    title: 'US inflation cools',
+    postedAt: '2027-01-12T13:31:00Z',
+    priceAtRead: 2672.9,
+    targetMovePct: 0.9,
+    changePct: 0.42,
+    impliedMoveUsedPct: 46,
+    chaseStatus: null,
+    supersededAt: null,
+    supersededById: null,
+    ...overrides,
+  };
+}
+
+/** Unlocks ten seconds after the stub API's time. */
+export const LOCKED_READ = {
+  isLocked: true,
+  id: 'read-2',
+  symbol: 'XAUUSD',
+  unlocksAt: '2027-01-12T15:14:10Z',
+};
+
+export const UNLOCKED_READ = createRead({
+  id: LOCKED_READ.id,
+  direction: 'bear',
+  title: 'The dollar surges',
+  postedAt: '2027-01-12T14:14:10Z',
+});
+
+export function createTimelinePage(items, overrides = {}) {
+  return { items, results: {}, nextCursor: null, ...overrides };
+}
