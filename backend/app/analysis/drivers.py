@@ -7,6 +7,9 @@ from typing import NamedTuple, Protocol
 
 from app.scoring.drivers import get_driver_label
 
+# These drivers mark headlines that describe or forecast the price, and name no cause.
+COMMENTARY_DRIVERS = frozenset({"price_move", "technical", "outlook"})
+
 
 class Driven(Protocol):
     @property
@@ -29,3 +32,7 @@ def rank_drivers(items: Iterable[Driven]) -> list[DriverWeight]:
             weights[get_driver_label(item.driver)] += item.weight
     drivers = [DriverWeight(label, weight) for label, weight in weights.items()]
     return sorted(drivers, key=lambda driver: (-driver.weight, driver.label))
+
+
+def rank_causes(items: Iterable[Driven]) -> list[DriverWeight]:
+    return rank_drivers(item for item in items if item.driver not in COMMENTARY_DRIVERS)

@@ -13,13 +13,16 @@ from app.prices.moves import calculate_move_pct, calculate_split_ratio, load_spl
 from app.prices.quotes import Quote
 from app.prices.staleness import find_usable_quotes
 
-# Below this, a move would print as 0.00% or 0.01%.
-MIN_REPORTED_MOVE_PCT = Decimal("0.02")
+MIN_REPORTED_MOVE_PCT = Decimal("0.05")
 
 
 class PriceMove(NamedTuple):
     move_pct: Decimal
     end_quote: Quote
+
+    @property
+    def is_negligible(self) -> bool:
+        return abs(self.move_pct) < MIN_REPORTED_MOVE_PCT
 
 
 def load_price_moves(
@@ -43,7 +46,7 @@ def describe_price_move(move: PriceMove) -> str:
     """Return a clause such as "the price rose 0.42% to 2,684.10"."""
     quote = move.end_quote
     price = format_price(quote.price, get_catalog()[quote.market_id].price_precision)
-    if abs(move.move_pct) < MIN_REPORTED_MOVE_PCT:
+    if move.is_negligible:
         return f"the price was little changed at {price}"
     verb = "rose" if move.move_pct > 0 else "fell"
     return f"the price {verb} {abs(move.move_pct):.2f}% to {price}"

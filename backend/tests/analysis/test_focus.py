@@ -116,8 +116,7 @@ def test_expiry_is_given_as_the_reason(scenario, get_focus):
     (item,) = get_focus(scenario.create_user(pins=["XAUUSD"]))["items"]
 
     assert item["reason"] == (
-        "An older bearish headline dropped out of the 24-hour window, "
-        "which turned the lean bullish."
+        "An older bearish headline left the 24-hour window, which turned the lean bullish."
     )
     assert item["leadHeadline"] is None
 
@@ -134,6 +133,16 @@ def test_chart_step_carries_its_net_price_and_headline(scenario, get_focus):
     assert (first["time"], first["netWeight"], first["price"]) == ("2027-01-11T22:00:00Z", 0, None)
     assert (step["netChange"], step["price"], step["headlineTitle"]) == (100, 2000, "Gold climbs")
     assert (last["time"], last["netWeight"], last["price"]) == ("2027-01-12T15:24:00Z", 100, 2010)
+
+
+def test_cached_chart_shows_a_commit_within_the_same_minute(scenario, get_focus):
+    user = scenario.create_user(pins=["XAUUSD"])
+    scenario.add_headline("XAUUSD")
+    get_focus(user)
+
+    scenario.add_price("XAUUSD", 2010)
+
+    assert get_focus(user)["items"][0]["chart"]["points"][-1]["price"] == 2010
 
 
 def test_chart_opens_at_the_previous_days_net(scenario, get_focus):

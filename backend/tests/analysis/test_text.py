@@ -123,6 +123,10 @@ def test_flow_effects_sum_to_the_net_change(kept, arrived, expired):
             "A neutral headline weakened the bullish lean.",
         ),
         (
+            {"kept": [("bull", 90), ("bear", 30)], "arrived": [("bull", 30), ("bear", 9)]},
+            "A bullish headline and a bearish headline barely moved the net.",
+        ),
+        (
             {"expired": [("bull", 60)]},
             "No bullish or bearish headline is left in the 24-hour window.",
         ),

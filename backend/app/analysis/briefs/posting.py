@@ -42,7 +42,7 @@ def _post_brief(session: Session, period: Period) -> None:
     shifts = [
         shift
         for shift in explain_shifts(session, load_shifts(session, get_catalog(), *period), *period)
-        if shift.net_change or shift.arrivals or shift.before.lean != shift.after.lean
+        if shift.arrivals or not shift.is_slight
     ]
     price_moves = load_price_moves(session, [shift.market_id for shift in shifts], *period)
     session.add_all(

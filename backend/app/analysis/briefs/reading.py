@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import case, func
 from sqlmodel import Session, col, select
 
 from app.accounts.sessions import Viewer
@@ -47,10 +47,10 @@ UNCHANGED_TITLE = "No change on your markets"
 EMPTY_BOARD_TITLE = "Around the markets"
 
 _NET_CHANGE = col(Note.net_weight) - col(Note.previous_net_weight)
-# A change in strength alone, such as a second headline on the only side, is not a shift.
-_LARGEST_SHIFT_FIRST = (
+# Largest change in signed strength first; a shift from new headlines counts double.
+_SECTION_ORDER = (
     _NET_CHANGE == 0,
-    func.abs(Note.strength_change).desc(),
+    (func.abs(Note.strength_change) * case((col(Note.headline_id).is_(None), 1), else_=2)).desc(),
     func.abs(_NET_CHANGE).desc(),
     col(Note.market_id),
 )
@@ -72,7 +72,7 @@ def list_briefs(
     for brief_id, symbol, title, net_change in session.exec(
         select(Note.brief_id, Note.market_id, Note.preview, _NET_CHANGE)
         .where(col(Note.brief_id).in_(brief.id for brief in page), col(Note.market_id).in_(symbols))
-        .order_by(*_LARGEST_SHIFT_FIRST)
+        .order_by(*_SECTION_ORDER)
     ):
         titles[brief_id].append(title)
         if net_change and len(movers[brief_id]) < MOVER_COUNT:
@@ -101,7 +101,7 @@ def build_brief_detail(
         raise NotFoundError("brief_not_found", "brief_id matches no stored brief.")
     symbols = list_active_symbols(session, viewer)
     notes = session.exec(
-        select(Note).where(Note.brief_id == brief.id).order_by(*_LARGEST_SHIFT_FIRST)
+        select(Note).where(Note.brief_id == brief.id).order_by(*_SECTION_ORDER)
     ).all()
     own_notes = [note for note in notes if note.market_id in symbols]
     other_notes = [

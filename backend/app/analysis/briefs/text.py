@@ -37,8 +37,10 @@ def compose_section_title(shift: Shift) -> str:
     if before != after:
         is_reversal = {before, after} == {Lean.BULLISH, Lean.BEARISH}
         return f"{subject} {'flips' if is_reversal else 'turns'} {after}"
-    if after == Lean.MIXED or shift.net_change == 0:
+    if shift.is_slight:
         return f"{subject} stays {after}"
+    if after == Lean.MIXED:
+        return f"{subject} {'improves' if shift.net_change > 0 else 'weakens'} but stays mixed"
     is_outward = abs(shift.after.net_weight) > abs(shift.before.net_weight)
     return f"{subject} leans {'more' if is_outward else 'less'} {after}"
 

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlmodel import Session, col, select
 
 from app.accounts.sessions import Viewer
-from app.analysis.focus.chart import build_charts
+from app.analysis.focus.chart_cache import ChartKey, load_charts
 from app.analysis.focus.rules import (
     FOCUS_THRESHOLD,
     find_nearest_shift,
@@ -11,7 +11,6 @@ from app.analysis.focus.rules import (
     list_focus_shifts,
 )
 from app.analysis.focus.schemas import Focus, FocusItem
-from app.analysis.focus.trading_day import find_trading_day
 from app.analysis.schemas import HeadlineLinks
 from app.analysis.shifts.queries import explain_shifts, load_headline_links, load_shifts
 from app.analysis.shifts.reasons import describe_reason
@@ -53,16 +52,14 @@ def _build_items(
 ) -> list[FocusItem]:
     if not shifts:
         return []
-    # Just after 17:00 ET the new day is empty, so a chart shows the day of its latest change.
-    days = {shift.market_id: find_trading_day(shift.after.changed_at or now) for shift in shifts}
-    charts = build_charts(session, days, now)
-    total_weights = dict(
-        session.exec(
-            select(MarketState.market_id, MarketState.total_weight).where(
-                col(MarketState.market_id).in_(days)
-            )
-        ).all()
-    )
+    market_ids = [shift.market_id for shift in shifts]
+    statement = select(MarketState).where(col(MarketState.market_id).in_(market_ids))
+    states = {state.market_id: state for state in session.exec(statement)}
+    chart_keys = {
+        shift.market_id: ChartKey(states[shift.market_id].revision, shift.after.changed_at or now)
+        for shift in shifts
+    }
+    charts = load_charts(session, chart_keys, now)
     items = []
     for shift in shifts:
         market = get_catalog()[shift.market_id]
@@ -78,7 +75,7 @@ def _build_items(
                 reason=describe_reason(shift),
                 lead_headline=headlines.get(shift.lead_headline_id),
                 price_precision=market.price_precision,
-                is_thin=lean != Lean.QUIET and is_thin_news(total_weights[market.symbol]),
+                is_thin=lean != Lean.QUIET and is_thin_news(states[market.symbol].total_weight),
                 is_paused=find_pause(market.desk, now) is not None,
                 chart=charts[market.symbol],
             )

@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from decimal import Decimal
 from functools import cached_property
 from itertools import groupby
 
-from app.analysis.drivers import rank_drivers
+from app.analysis.drivers import COMMENTARY_DRIVERS, rank_causes
 from app.analysis.price_moves import PriceMove, describe_price_move
 from app.analysis.shifts.shift import Shift
 from app.analysis.wording import (
@@ -15,6 +16,7 @@ from app.analysis.wording import (
     format_count,
     format_eastern_time,
     format_net,
+    format_number,
     format_share,
     get_market_label,
     join_sentences,
@@ -26,6 +28,8 @@ from app.markets.pause import find_pause
 from app.scoring.types import Direction
 
 PARAGRAPH_SEPARATOR = "\n\n"
+# A cause leads its side when it has at least this fraction of the side's weight.
+MIN_LEADING_CAUSE_SHARE = 0.3
 LEAN_SIDES = {
     Lean.BULLISH: (Direction.BULL, Direction.BEAR),
     Lean.BEARISH: (Direction.BEAR, Direction.BULL),
@@ -56,33 +60,41 @@ class NoteFacts:
         return [headline for headline in self.window if headline.direction == direction]
 
     def format_share(self, headlines: Sequence[WeighedHeadline]) -> str:
-        return format_share(self.balance.calculate_share(calculate_balance(headlines).total_weight))
+        return format_share(self.balance.calculate_share(_sum_weights(headlines)))
 
 
 def compose_preview(facts: NoteFacts) -> str:
-    """Return the note's first sentence, which is the free plan's excerpt."""
-    label = get_market_label(facts.shift.market_id)
+    """Return the note's first sentence: the free plan's excerpt, which gives no side's weight."""
+    subject = f"News on {get_market_label(facts.shift.market_id)}"
     lean = facts.balance.lean
     if lean == Lean.QUIET:
-        return f"News on {label} is quiet: {_describe_quiet_window(len(facts.window))}."
-    count = format_count(len(facts.window), "headline")
+        return f"{subject} is quiet: {_describe_quiet_window(len(facts.window))}."
     if lean == Lean.MIXED:
-        return f"News on {label} is mixed across {count}."
+        return f"{subject} is mixed across {format_count(len(facts.window), 'headline')}."
     side = facts.list_side(LEAN_SIDES[lean][0])
-    driver = _find_leading_driver(side)
+    cause = _find_leading_cause(side)
     if len(facts.window) == 1:
-        topic = f" about {driver}" if driver else ""
-        return f"News on {label} leans {lean} on a single headline{topic}."
-    return f"News on {label} leans {lean} across {count}{f', led by {driver}' if driver else ''}."
+        return f"{subject} leans {lean} on a single headline{f' about {cause}' if cause else ''}."
+    if cause:
+        return f"{subject} leans {lean}, led by {cause}."
+    commentary = [headline for headline in side if headline.driver in COMMENTARY_DRIVERS]
+    if 2 * _sum_weights(commentary) > _sum_weights(side):
+        return f"{subject} leans {lean}, mostly on price and chart commentary."
+    return f"{subject} leans {lean}."
 
 
 def compose_body(facts: NoteFacts) -> str:
-    paragraphs = [
-        join_sentences(compose_preview(facts), _describe_turn(facts), _describe_thin_news(facts)),
-        _describe_evidence(facts),
-        join_sentences(_describe_recent_hours(facts), _describe_next_expiry(facts)),
-    ]
-    return PARAGRAPH_SEPARATOR.join(filter(None, paragraphs))
+    paragraphs = [join_sentences(compose_preview(facts), _describe_turn(facts))]
+    if facts.balance.lean != Lean.QUIET:
+        paragraphs += [
+            join_sentences(_describe_evidence(facts), _describe_thin_news(facts)),
+            join_sentences(_describe_recent_hours(facts), _describe_next_expiry(facts)),
+        ]
+    return PARAGRAPH_SEPARATOR.join(paragraphs)
+
+
+def _sum_weights(headlines: Sequence[WeighedHeadline]) -> Decimal:
+    return calculate_balance(headlines).total_weight
 
 
 def _describe_quiet_window(headline_count: int) -> str:
@@ -93,66 +105,73 @@ def _describe_quiet_window(headline_count: int) -> str:
     return f"its {format_count(headline_count, 'headline')} in 24 hours point neither way"
 
 
-def _find_leading_driver(side: list[WeighedHeadline]) -> str | None:
-    """Return the heaviest driver's label, unless headlines without a driver outweigh it."""
-    drivers = rank_drivers(side)
-    unnamed_weight = sum(headline.weight for headline in side if not headline.driver)
-    return drivers[0].label if drivers and drivers[0].weight >= unnamed_weight else None
+def _find_leading_cause(side: list[WeighedHeadline]) -> str | None:
+    cause = next(iter(rank_causes(side)), None)
+    if cause and calculate_balance(side).calculate_share(cause.weight) >= MIN_LEADING_CAUSE_SHARE:
+        return cause.label
+    return None
 
 
 def _describe_turn(facts: NoteFacts) -> str | None:
-    if facts.turn is None:
+    turn = facts.turn
+    if turn is None:
         return None
-    time = format_eastern_time(facts.turn.turned_at, facts.time)
-    return f"It was {facts.turn.previous_lean} until {time}."
+    if turn.turned_at == facts.time:
+        return f"Until now it had been {turn.previous_lean}."
+    time = format_eastern_time(turn.turned_at, facts.time)
+    if turn.previous_lean == Lean.QUIET:
+        return f"It has been {facts.balance.lean} since {time}, after a quiet spell."
+    return f"It turned from {turn.previous_lean} to {facts.balance.lean} at {time}."
 
 
 def _describe_thin_news(facts: NoteFacts) -> str | None:
-    if facts.balance.lean == Lean.QUIET or not is_thin_news(facts.balance.total_weight):
-        return None
-    return "That is little to go on, and one more headline could change it."
+    return "That is little news to go on." if is_thin_news(facts.balance.total_weight) else None
 
 
 def _quote_headline(headline: WeighedHeadline) -> str:
     return f"“{headline.title}” ({headline.source})"
 
 
-def _describe_evidence(facts: NoteFacts) -> str | None:
+def _describe_evidence(facts: NoteFacts) -> str:
     lean = facts.balance.lean
-    if lean == Lean.QUIET:
-        return None
     if len(facts.window) == 1:
         return f"The headline is {_quote_headline(facts.window[0])}."
     if lean == Lean.MIXED:
         return _describe_mixed_evidence(facts)
     side, opposition = (facts.list_side(direction) for direction in LEAN_SIDES[lean])
-    qualifier = "only" if len(side) == 1 else "heaviest"
-    return join_sentences(
-        f"The {qualifier} {lean} headline is {_quote_headline(side[0])}, "
-        f"with {facts.format_share(side[:1])} of the weight.",
-        _describe_opposition(facts, opposition, _find_leading_driver(side)),
-    )
+    lead = _quote_headline(side[0])
+    lead_sentence = f"The {'heavier' if len(side) == 2 else 'heaviest'} is {lead}."
+    if len(side) == len(facts.window):
+        count = "Both" if len(side) == 2 else f"All {format_number(len(side))}"
+        return f"{count} headlines are {lean}. {lead_sentence}"
+    count = f"Of {format_count(len(facts.window), 'headline')}, {format_number(len(side))}"
+    share = facts.format_share(side)
+    if len(side) == 1:
+        support = f"{count} is {lean} and carries {share} of the weight: {lead}."
+    else:
+        support = f"{count} are {lean} and carry {share} of the weight. {lead_sentence}"
+    return f"{support} {_describe_opposition(facts, opposition, _find_leading_cause(side))}"
 
 
 def _describe_opposition(
-    facts: NoteFacts, opposition: list[WeighedHeadline], leading_driver: str | None
+    facts: NoteFacts, opposition: list[WeighedHeadline], leading_cause: str | None
 ) -> str:
     if not opposition:
-        return "Nothing points the other way."
+        return "The rest of the news is neutral."
     count = format_count(len(opposition), f"{DIRECTION_WORDS[opposition[0].direction]} headline")
-    driver = _find_leading_driver(opposition)
-    topic = ""
-    if driver and len(opposition) == 1:
-        topic = f", {'also ' if driver == leading_driver else ''}on {driver},"
-    elif driver:
-        topic = f", {'also ' if driver == leading_driver else ''}led by {driver},"
-    verb = "holds" if len(opposition) == 1 else "hold"
-    return f"Against that, {count}{topic} {verb} {facts.format_share(opposition)}."
+    share = facts.format_share(opposition)
+    cause = _find_leading_cause(opposition)
+    if cause is None:
+        return f"Against that, {count} {'holds' if len(opposition) == 1 else 'hold'} {share}."
+    if cause == leading_cause:
+        return f"The same subject cuts both ways: the other side has {count}, with {share}."
+    link = " on" if len(opposition) == 1 else ", led by"
+    return f"The pushback is {count}{link} {cause}, with {share}."
 
 
 def _describe_mixed_evidence(facts: NoteFacts) -> str:
     sides = [side for each in (Direction.BULL, Direction.BEAR) if (side := facts.list_side(each))]
-    sides.sort(key=lambda side: calculate_balance(side).total_weight, reverse=True)
+    sides.sort(key=_sum_weights, reverse=True)
     sentences = [
         f"The {DIRECTION_WORDS[side[0].direction]} side holds {facts.format_share(side)}"
         f"{' of the weight' if side is sides[0] else ''}, "
@@ -162,19 +181,18 @@ def _describe_mixed_evidence(facts: NoteFacts) -> str:
     return join_sentences(*sentences, "The rest is neutral." if len(sides) == 1 else None)
 
 
-def _describe_recent_hours(facts: NoteFacts) -> str | None:
-    shift = facts.shift
+def _describe_recent_hours(facts: NoteFacts) -> str:
+    shift, move = facts.shift, facts.price_move
     net = format_net(shift.after.net_weight)
-    if shift.net_change:
-        verb = "rose" if shift.net_change > 0 else "fell"
-        clause = f"the net {verb} from {format_net(shift.before.net_weight)} to {net}"
-    elif shift.after.lean == Lean.QUIET:
-        return None
-    else:
-        clause = f"the net was unchanged at {net}"
-    if move := facts.price_move:
-        is_diverging = move.move_pct * shift.net_change < 0
-        clause += f"{', while' if is_diverging else ', and'} {describe_price_move(move)}"
+    if shift.net_change == 0:
+        price_sentence = move and f"Since then {describe_price_move(move)}."
+        return join_sentences(f"The net is {net}, as it was four hours ago.", price_sentence)
+    verb = "rose" if shift.net_change > 0 else "fell"
+    clause = f"the net {verb} from {format_net(shift.before.net_weight)} to {net}"
+    if move:
+        are_both_notable = not (move.is_negligible or shift.is_slight)
+        is_diverging = are_both_notable and move.move_pct * shift.net_change < 0
+        clause += f"{', but' if is_diverging else ', and'} {describe_price_move(move)}"
     return build_sentence(f"over the last four hours {clause}")
 
 
@@ -183,12 +201,14 @@ def _describe_next_expiry(facts: NoteFacts) -> str | None:
     if expiry is None:
         return None
     changes_at, lean = expiry
-    verb = "goes" if lean == Lean.QUIET else "turns"
+    opening = "Without fresh headlines, the news"
     if pause := find_pause(get_catalog()[facts.shift.market_id].desk, changes_at):
         time = format_eastern_time(pause.starts_at, facts.time)
-        return f"Without fresh news, that lean holds until the weekend pause at {time}."
+        return f"{opening} stays {facts.balance.lean} into the weekend pause at {time}."
     time = format_eastern_time(changes_at, facts.time)
-    return f"Without fresh news, the lean {verb} {lean} at {time}."
+    if lean == Lean.QUIET:
+        return f"{opening} stays {facts.balance.lean} until {time}."
+    return f"{opening} turns {lean} at {time} as older ones drop out."
 
 
 def find_next_lean_change(window: list[WeighedHeadline]) -> tuple[datetime, Lean] | None:

@@ -12,6 +12,7 @@ from app.market_state.weights import Lean
 from app.scoring.types import Direction
 
 SHIFT_DURATION = timedelta(hours=4)
+MIN_NOTABLE_NET_CHANGE = 5
 # The net of a window that holds only headlines of one direction.
 DIRECTION_NETS = {Direction.BULL: 100, Direction.NEUTRAL: 0, Direction.BEAR: -100}
 
@@ -70,6 +71,10 @@ class Shift:
     def strength_change(self) -> int:
         return self.after.signed_strength - self.before.signed_strength
 
+    @property
+    def is_slight(self) -> bool:
+        return self.before.lean == self.after.lean and abs(self.net_change) < MIN_NOTABLE_NET_CHANGE
+
 
 @dataclass(frozen=True)
 class ExplainedShift(Shift):
@@ -101,8 +106,8 @@ class ExplainedShift(Shift):
 
     @property
     def main_flow(self) -> Flow | None:
-        """The largest cause of the net's change; without a change, the heaviest new headlines."""
-        if self.net_change == 0:
+        """The largest cause of the net's change; for a slight one, the heaviest new headlines."""
+        if self.is_slight or self.net_change == 0:
             return next(iter(self.arrivals), None)
         return next((flow for flow in self.flows if self.calculate_effect(flow) > 0), None)
 
