@@ -56,6 +56,7 @@ class DevStore:
         expires_at = subscription.calculate_expiry(self._clock.now())
         return VerifiedPurchase(
             subscription_id=f"dev:{self._build_path(receipt).stem}",
+            receipt=receipt,
             expires_at=expires_at,
             is_trial=subscription.has_trial and expires_at <= subscription.first_period_end,
             will_renew=subscription.final_period_end is None,

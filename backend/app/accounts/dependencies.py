@@ -9,12 +9,14 @@ from app.core.dependencies import ServicesDep, SessionDep
 from app.core.errors import ForbiddenError
 from app.core.rate_limit import RateLimitScope
 
-bearer_scheme = HTTPBearer(auto_error=False)
+CredentialsDep = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
 
 
 def authenticate_request(
     request: Request,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    credentials: CredentialsDep,
     services: ServicesDep,
     session: SessionDep,
 ) -> SessionViewer:
@@ -28,6 +30,17 @@ def authenticate_request(
 
 
 ViewerDep = Annotated[SessionViewer, Depends(authenticate_request)]
+
+
+def authenticate_detached_request(
+    request: Request, credentials: CredentialsDep, services: ServicesDep
+) -> SessionViewer:
+    with services.open_session() as session:
+        return authenticate_request(request, credentials, services, session)
+
+
+# For a route that waits on another service before its `SessionDep`: this holds no connection.
+DetachedViewerDep = Annotated[SessionViewer, Depends(authenticate_detached_request)]
 
 
 async def require_pro(viewer: ViewerDep) -> SessionViewer:

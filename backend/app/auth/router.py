@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends, Form, Query, Request
 from fastapi.responses import RedirectResponse
 from sqlmodel import Session
 
-from app.accounts.dependencies import ViewerDep
+from app.accounts.dependencies import DetachedViewerDep, ViewerDep
 from app.accounts.models import Provider
 from app.accounts.service import list_identities, present_user
 from app.accounts.sessions import issue_session_token
@@ -25,6 +25,7 @@ from app.auth.schemas import (
 )
 from app.core.dependencies import NowDep, ServicesDep, SessionDep
 from app.core.errors import NotFoundError
+from app.core.external_calls import run_external_call
 from app.core.rate_limit_dependencies import limit_public_requests, limit_sign_in_requests
 from app.realtime.topics import publish_account_change
 from app.services import Services
@@ -43,14 +44,16 @@ def build_redirect_uri(base_url: str, provider: Provider) -> str:
     return f"{base_url}auth/{provider}/callback"
 
 
-def verify_provider_account(
+async def verify_provider_account(
     provider: Provider, credential: ProviderCredential, base_url: BaseUrlDep, services: ServicesDep
 ) -> ProviderAccount:
     identity_provider = services.identity_providers.get(provider)
     if identity_provider is None:
         raise NotFoundError("provider_not_configured", f"The server has no {provider} credentials.")
     redirect_uri = build_redirect_uri(base_url, provider)
-    return verify_credential(services, identity_provider, credential, redirect_uri)
+    return await run_external_call(
+        lambda: verify_credential(services, identity_provider, credential, redirect_uri)
+    )
 
 
 ProviderAccountDep = Annotated[ProviderAccount, Depends(verify_provider_account)]
@@ -137,7 +140,7 @@ def list_linked_identities(viewer: ViewerDep, session: SessionDep) -> LinkedIden
 
 @router.post("/me/identities/{provider}", dependencies=[Depends(limit_sign_in_requests)])
 def link_identity(
-    viewer: ViewerDep,
+    viewer: DetachedViewerDep,
     account: ProviderAccountDep,
     services: ServicesDep,
     session: SessionDep,

@@ -24,18 +24,19 @@ def format_trial_end(time: datetime) -> str:
     return f"{local_time.day} {local_time:%B %Y at %H:%M} ET"
 
 
-def apply_receipt(services: Services, session: Session, user_id: UUID, receipt: str) -> None:
-    """Verify `receipt`, tie its subscription to the user, and commit the plan. Idempotent."""
-    purchase = services.purchase_verifier.verify_receipt(receipt)
+def apply_purchase(
+    services: Services, session: Session, user_id: UUID, purchase: VerifiedPurchase
+) -> None:
+    """Tie the subscription to the user, and commit the plan. Idempotent."""
     now = services.clock.now()
     user = load_user(session, user_id, for_update=True)
-    is_new = _claim_subscription(session, user_id, receipt, purchase)
+    is_new = _claim_subscription(session, user_id, purchase)
     subscription = session.get_one(Subscription, purchase.subscription_id)
     if subscription.user_id != user_id:
         raise ConflictError("receipt_in_use", "The subscription belongs to another user.")
     if is_new and purchase.is_trial and purchase.expires_at > now:
         _start_trial(services, session, user, subscription)
-    subscription.receipt = receipt
+    subscription.receipt = purchase.receipt
     subscription.expires_at = purchase.expires_at
     subscription.is_trial = purchase.is_trial
     subscription.will_renew = purchase.will_renew
@@ -43,14 +44,12 @@ def apply_receipt(services: Services, session: Session, user_id: UUID, receipt: 
     commit_plan(services, session, user)
 
 
-def _claim_subscription(
-    session: Session, user_id: UUID, receipt: str, purchase: VerifiedPurchase
-) -> bool:
+def _claim_subscription(session: Session, user_id: UUID, purchase: VerifiedPurchase) -> bool:
     """Insert the subscription unless any user has it, and return whether it is new."""
     statement = insert(Subscription).values(
         id=purchase.subscription_id,
         user_id=user_id,
-        receipt=receipt,
+        receipt=purchase.receipt,
         expires_at=purchase.expires_at,
         is_trial=purchase.is_trial,
         will_renew=purchase.will_renew,

@@ -1,12 +1,22 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-from app.accounts.dependencies import ViewerDep
+from fastapi import APIRouter, Depends
+
+from app.accounts.dependencies import DetachedViewerDep, ViewerDep
 from app.billing.entitlement import present_entitlement
-from app.billing.purchases import apply_receipt
+from app.billing.purchases import apply_purchase
 from app.billing.schemas import Entitlement, PurchaseRequest
+from app.billing.verifier import VerifiedPurchase
 from app.core.dependencies import ServicesDep, SessionDep
+from app.core.external_calls import run_external_call
 
 router = APIRouter(prefix="/billing", tags=["billing"])
+
+
+async def verify_purchase(request: PurchaseRequest, services: ServicesDep) -> VerifiedPurchase:
+    return await run_external_call(
+        lambda: services.purchase_verifier.verify_receipt(request.receipt)
+    )
 
 
 @router.get("/entitlement")
@@ -16,12 +26,15 @@ def get_entitlement(viewer: ViewerDep, services: ServicesDep, session: SessionDe
 
 @router.post("/purchases")
 def submit_purchase(
-    request: PurchaseRequest, viewer: ViewerDep, services: ServicesDep, session: SessionDep
+    viewer: DetachedViewerDep,
+    purchase: Annotated[VerifiedPurchase, Depends(verify_purchase)],
+    services: ServicesDep,
+    session: SessionDep,
 ) -> Entitlement:
     """Verifies a new or restored receipt with the store. Idempotent.
 
     Answers 422 `invalid_receipt`, 409 `receipt_in_use`, 409 `trial_already_used` or
     503 `billing_unavailable`, none of which changes the plan.
     """
-    apply_receipt(services, session, viewer.user_id, request.receipt)
+    apply_purchase(services, session, viewer.user_id, purchase)
     return present_entitlement(services, session, viewer.user_id)

@@ -4,7 +4,7 @@ import structlog
 from sqlmodel import Session, col, select, update
 
 from app.billing.models import Subscription
-from app.billing.purchases import apply_receipt, format_trial_end
+from app.billing.purchases import apply_purchase, format_trial_end
 from app.billing.rules import MAX_CHECK_INTERVAL, is_subscription_active
 from app.billing.verifier import StoreUnavailableError
 from app.core.errors import AppError
@@ -33,7 +33,8 @@ def verify_due_subscriptions(services: Services) -> None:
     for subscription_id, user_id, receipt in due_subscriptions:
         with services.open_session() as session:
             try:
-                apply_receipt(services, session, user_id, receipt)
+                purchase = services.purchase_verifier.verify_receipt(receipt)
+                apply_purchase(services, session, user_id, purchase)
             except StoreUnavailableError:
                 logger.warning("store_unavailable", due_count=len(due_subscriptions))
                 return

@@ -13,6 +13,8 @@ class VerifiedPurchase:
 
     # The same across renewals and unique across stores, such as "apple:<original transaction id>".
     subscription_id: str
+    # What the server stores and passes to `verify_receipt` at the next check.
+    receipt: str
     # For a refunded purchase, the time of the refund.
     expires_at: datetime
     is_trial: bool

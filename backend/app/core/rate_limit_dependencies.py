@@ -1,19 +1,47 @@
 """Per-address limits for the routes that take no token."""
 
+from functools import cache
+from ipaddress import ip_address
+
+import structlog
 from fastapi import Request
 
 from app.core.dependencies import ServicesDep
 from app.core.rate_limit import RateLimitScope
+from app.services import Services
+from app.settings import Settings
+
+logger = structlog.get_logger()
 
 
-def get_client_address(request: Request) -> str:
-    """Behind a proxy listed in FORWARDED_ALLOW_IPS, Uvicorn reports the forwarded address."""
-    return request.client.host if request.client else "unknown"
+@cache
+def log_proxy_problem_once(problem: str) -> None:
+    logger.error("proxy_misconfigured", problem=problem)
+
+
+def is_trusted_proxy(settings: Settings, address: str) -> bool:
+    try:
+        return any(ip_address(address) in network for network in settings.trusted_proxies)
+    except ValueError:
+        return False
+
+
+def count_by_address(request: Request, services: Services, scope: RateLimitScope) -> None:
+    # Behind a proxy in TRUSTED_PROXIES, Uvicorn reports the forwarded address.
+    address = request.client.host if request.client else "unknown"
+    settings = services.settings
+    if settings.public_url and is_trusted_proxy(settings, address):
+        # Counting the proxy's own address would give all users one shared limit.
+        log_proxy_problem_once("X-Forwarded-For names no client, so no address limit applies.")
+        return
+    if address not in request.headers.get("X-Forwarded-For", address):
+        log_proxy_problem_once("X-Forwarded-For came from a peer outside TRUSTED_PROXIES.")
+    services.rate_limiter.count_request(scope, address)
 
 
 def limit_public_requests(request: Request, services: ServicesDep) -> None:
-    services.rate_limiter.count_request(RateLimitScope.PUBLIC, get_client_address(request))
+    count_by_address(request, services, RateLimitScope.PUBLIC)
 
 
 def limit_sign_in_requests(request: Request, services: ServicesDep) -> None:
-    services.rate_limiter.count_request(RateLimitScope.SIGN_IN, get_client_address(request))
+    count_by_address(request, services, RateLimitScope.SIGN_IN)

@@ -17,7 +17,7 @@ from dev.api import create_dev_app
 from tests.support.processes import BACKEND_DIRECTORY
 from tests.support.store import create_receipt, get_plan, submit_receipt
 
-PUBLIC_PATH_PATTERN = re.compile(r"/auth/.+|/record(/.+)?|/health|/telegram/webhook")
+PUBLIC_PATH_PATTERN = re.compile(r"/auth/.+|/record(/.+)?|/health|/bot/webhook")
 
 
 def list_operations(app):

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
 
 import pytest
 
@@ -86,3 +87,27 @@ def test_expired_receipt_does_not_end_a_newer_subscription(client, scenario):
     subscribe(client, user, has_trial=False)
 
     assert submit_receipt(client, user, expired_receipt).json()["plan"] == "pro"
+
+
+def test_slow_store_does_not_block_other_requests(client, scenario, services, monkeypatch):
+    user = scenario.create_user()
+    receipt = create_receipt(client)
+    purchase = services.purchase_verifier.verify_receipt(receipt)
+    purchase_count = services.settings.database_pool_size
+    barrier = Barrier(purchase_count + 1, timeout=60)
+
+    def verify_after_release(_receipt):
+        barrier.wait()
+        barrier.wait()
+        return purchase
+
+    monkeypatch.setattr(services.purchase_verifier, "verify_receipt", verify_after_release)
+    with ThreadPoolExecutor(purchase_count) as executor:
+        responses = executor.map(
+            lambda _: submit_receipt(client, user, receipt), range(purchase_count)
+        )
+        barrier.wait()
+        assert get_plan(client, user) == "free"
+        barrier.wait()
+
+    assert {response.status_code for response in responses} == {200}

@@ -82,6 +82,7 @@ def test_receipt_that_the_store_forgot_keeps_its_period(client, scenario, servic
 def test_next_check_precedes_the_expiry(remaining_time, will_renew):
     purchase = VerifiedPurchase(
         subscription_id="1",
+        receipt="receipt-1",
         expires_at=START_TIME + remaining_time,
         is_trial=False,
         will_renew=will_renew,
