@@ -4,16 +4,21 @@ import json
 from pathlib import Path
 from typing import Annotated
 
+import structlog
 import typer
+from sqlalchemy.exc import OperationalError
 
-from app.core.database import create_database_engine
+from app.core.database import create_database_engine, has_pending_migrations
 from app.core.logging import configure_logging
 from app.core.task_queue import ALL_QUEUES
+from app.ingest.sources import SourceListError
 from app.main import create_api, create_app, run_api
 from app.schema_setup import prepare_database
 from app.services import Services, create_services
-from app.settings import DatabaseSettings, Settings
+from app.settings import DatabaseSettings, Settings, load_settings
 from app.worker import run_beat, run_worker
+
+logger = structlog.get_logger()
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
@@ -21,21 +26,37 @@ commands = typer.Typer()
 
 
 def start_production_services() -> Services:
-    settings = Settings()
+    settings = load_settings(Settings)
     configure_logging(settings.log_level)
-    return create_services(settings)
+    try:
+        services = create_services(settings)
+    except SourceListError as error:
+        raise SystemExit(f"SOURCES_FILE: {error}") from None
+    try:
+        if has_pending_migrations(services.engine):
+            raise SystemExit("The database schema is out of date. Run `python -m app.cli migrate`.")
+    except OperationalError as error:
+        # Every process outlives a database outage, so one at startup is no reason to exit.
+        logger.error("database_unavailable", error=str(error.orig))
+    return services
 
 
 @commands.command("migrate")
 def migrate_database() -> None:
     """Apply the migrations and the market catalog to DATABASE_URL."""
-    prepare_database(create_database_engine(DatabaseSettings()))
+    try:
+        prepare_database(create_database_engine(load_settings(DatabaseSettings)))
+    except OperationalError as error:
+        raise SystemExit(f"Cannot use DATABASE_URL: {str(error.orig).splitlines()[0]}") from None
+    typer.echo("The database is up to date.")
 
 
 @commands.command("api")
 def start_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Run one API process on Uvicorn."""
-    run_api(create_app(start_production_services()), host, port)
+    services = start_production_services()
+    trusted_proxies = [str(network) for network in services.settings.trusted_proxies]
+    run_api(create_app(services), host, port, trusted_proxies)
 
 
 @commands.command("worker")

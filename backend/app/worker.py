@@ -1,6 +1,6 @@
 """Builds the Celery application that workers and beat run."""
 
-from celery import Celery
+from celery import Celery, signals
 
 from app.core.task_queue import TaskArgument, create_celery
 from app.core.tasks import TaskFunction
@@ -9,6 +9,11 @@ from app.task_registry import SCHEDULES, TASKS_BY_NAME
 
 # A periodic task that waited this long is dropped, so that a stopped queue builds no backlog.
 MIN_SCHEDULE_EXPIRY_SECONDS = 60
+
+
+@signals.setup_logging.connect
+def keep_logging_configuration(**_arguments: object) -> None:
+    """Without a receiver for this signal, Celery replaces the JSON log handler with its own."""
 
 
 def register_task(celery: Celery, services: Services, task: TaskFunction) -> None:

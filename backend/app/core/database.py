@@ -7,6 +7,8 @@ from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from sqlalchemy import URL, Connection, Engine, NullPool, create_engine, make_url, text
 
 from app.settings import DatabaseSettings
@@ -44,6 +46,14 @@ def create_alembic_config(connection: Connection) -> Config:
 def run_migrations(engine: Engine) -> None:
     with engine.begin() as connection:
         command.upgrade(create_alembic_config(connection), "head")
+
+
+def has_pending_migrations(engine: Engine) -> bool:
+    """A revision that this code does not know is newer, as during a rolling upgrade."""
+    with engine.connect() as connection:
+        revision = MigrationContext.configure(connection).get_current_revision()
+        scripts = ScriptDirectory.from_config(create_alembic_config(connection))
+    return revision in {script.down_revision for script in scripts.walk_revisions()}
 
 
 @contextmanager

@@ -27,6 +27,7 @@ def configure_logging(level: str, renderer: Processor | None = None) -> None:
         )
     )
     logging.basicConfig(level=level, handlers=[handler], force=True)
+    logging.captureWarnings(True)
     # httpx logs request URLs, which hold the bot token and price API keys.
     # Celery logs two lines for each of several tasks a second.
     for logger_name in ("httpx", "celery", "alembic"):

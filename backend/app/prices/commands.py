@@ -12,7 +12,7 @@ from app.markets.catalog import list_desk_symbols
 from app.markets.types import Desk
 from app.pipeline.evaluation import apply_stored_prices
 from app.prices.splits import build_split, store_splits
-from app.settings import DatabaseSettings
+from app.settings import DatabaseSettings, load_settings
 
 commands = typer.Typer()
 
@@ -29,7 +29,7 @@ def record_split(
     """Record a stock split in DATABASE_URL, so that it does not count as a price move."""
     if symbol not in list_desk_symbols(Desk.STOCKS):
         raise typer.BadParameter(f"{symbol!r} is not a market of the stocks desk")
-    with Session(create_database_engine(DatabaseSettings())) as session:
+    with Session(create_database_engine(load_settings(DatabaseSettings))) as session:
         store_splits(session, [build_split(symbol, day.date(), Decimal(new_shares) / old_shares)])
         apply_stored_prices(session, [symbol])
     typer.echo(f"Recorded a {new_shares}-for-{old_shares} split of {symbol} on {day.date()}.")

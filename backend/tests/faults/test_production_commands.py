@@ -1,0 +1,85 @@
+"""`python -m app.cli` on an empty database, as an operator runs it."""
+
+import json
+import os
+import secrets
+import subprocess
+import sys
+from contextlib import ExitStack
+from datetime import UTC, datetime
+
+import httpx
+import pytest
+from websockets.exceptions import ConnectionClosed
+from websockets.sync.client import connect
+
+from app.core.database import create_temporary_database
+from app.main import MAX_SOCKET_MESSAGE_BYTES
+from tests.faults.deployment import TITLES
+from tests.support.processes import BACKEND_DIRECTORY, find_free_port, is_api_ready, wait_until
+
+MESSAGE_TOO_BIG_CLOSE_CODE = 1009
+
+
+@pytest.fixture
+def start_command(settings, tmp_path):
+    with ExitStack() as stack:
+        variables = {
+            "PYTHONPATH": str(BACKEND_DIRECTORY),
+            "DATABASE_URL": stack.enter_context(create_temporary_database(settings.database_url)),
+            "REDIS_URL": settings.redis_url,
+            "SESSION_SECRET": secrets.token_hex(32),
+            "SOURCES_FILE": str(settings.sources_file),
+            "PUBLIC_RATE_LIMIT": "1/hour",
+        }
+
+        def start_command(*arguments):
+            command = [sys.executable, "-m", "app.cli", *arguments]
+            process = subprocess.Popen(
+                command, cwd=tmp_path, env=os.environ | variables, stderr=subprocess.PIPE, text=True
+            )
+            stack.enter_context(process)
+            stack.callback(process.kill)
+            return process
+
+        yield start_command
+
+
+def test_process_refuses_an_unmigrated_database(start_command):
+    process = start_command("worker")
+
+    assert process.communicate(timeout=90)[1] == (
+        "The database schema is out of date. Run `python -m app.cli migrate`.\n"
+    )
+    assert process.returncode == 1
+
+
+def test_processes_ingest_serve_and_stop_on_sigterm(start_command, source_server):
+    source_server.add_item(TITLES["BTCUSD"], datetime.now(UTC))
+    port = find_free_port()
+    api_url = f"http://127.0.0.1:{port}"
+    assert start_command("migrate").wait(timeout=90) == 0
+    commands = [("api", "--port", str(port)), ("worker",), ("beat",)]
+    processes = [start_command(*command) for command in commands]
+
+    def is_feed_fetched():
+        sources = httpx.get(f"{api_url}/health").json()["sources"]
+        return sources and sources[0]["secondsSinceSuccess"] is not None
+
+    wait_until(lambda: is_api_ready(api_url))
+    wait_until(is_feed_fetched)
+    statuses = [
+        httpx.get(f"{api_url}/record", headers={"X-Forwarded-For": address}).status_code
+        for address in ("203.0.113.1", "203.0.113.2, 10.0.0.1", "198.51.100.1, 203.0.113.1")
+    ]
+    with connect(f"ws://127.0.0.1:{port}/ws") as socket:
+        socket.send("a" * (MAX_SOCKET_MESSAGE_BYTES + 1))
+        with pytest.raises(ConnectionClosed) as closure:
+            socket.recv()
+    for process in processes:
+        process.terminate()
+    logs = "".join(process.communicate(timeout=60)[1] for process in processes)
+
+    assert statuses == [200, 200, 429]
+    assert closure.value.rcvd.code == MESSAGE_TOO_BIG_CLOSE_CODE
+    assert "error" not in {json.loads(line)["level"] for line in logs.splitlines()}
