@@ -57,7 +57,8 @@ export function DayList<Item extends { id: string }>({
           </>
         );
       }}
-      onEndReached={items.length > 0 ? paging.loadNextPage : undefined}
+      // FlashList reports its end again whenever `data` changes, which would retry without limit.
+      onEndReached={items.length > 0 && !paging.hasFailed ? paging.loadNextPage : undefined}
       onEndReachedThreshold={2}
       onStartReached={paging.releaseDeepPages}
       ListFooterComponent={
