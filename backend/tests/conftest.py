@@ -15,6 +15,7 @@ from dev.database import clear_database
 from dev.services import create_dev_clock, create_dev_services
 from dev.settings import DevSettings, build_isolated_settings
 from tests.support.scenario import START_TIME, RecordingPublisher, Scenario
+from tests.support.sources import run_source_server
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -71,3 +72,9 @@ def client(services):
 @pytest.fixture
 def scenario(services):
     return Scenario(services)
+
+
+@pytest.fixture
+def source_server():
+    with run_source_server() as server:
+        yield server

@@ -1,7 +1,7 @@
 """A news item as a source delivered it, before scoring and duplicate detection."""
 
 import re
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
@@ -65,13 +65,18 @@ def build_news_item(
     )
 
 
-def mark_shared_urls(items: Sequence[NewsItem]) -> list[NewsItem]:
-    """Set `is_url_shared` on the items of one document whose link carries many titles."""
+def mark_shared_identifiers(items: Sequence[NewsItem]) -> list[NewsItem]:
+    """Disregard the links and guids that one document uses for several articles."""
     urls = [normalize_url(item.url) for item in items]
     titles_by_url: dict[str, set[str]] = defaultdict(set)
     for url, item in zip(urls, items, strict=True):
         titles_by_url[url].add(item.title)
+    guid_counts = Counter(item.guid for item in items)
     return [
-        replace(item, is_url_shared=len(titles_by_url[url]) > MAX_TITLES_PER_ARTICLE)
+        replace(
+            item,
+            guid=item.guid if guid_counts[item.guid] == 1 else None,
+            is_url_shared=len(titles_by_url[url]) > MAX_TITLES_PER_ARTICLE,
+        )
         for url, item in zip(urls, items, strict=True)
     ]

@@ -21,7 +21,7 @@ class Headline(SQLModel, table=True):
     # Distinct publishers that carried the story, the first included.
     source_count: int = 1
     other_sources: list[str] = Field(
-        default_factory=list, sa_column=Column(ARRAY(String), nullable=False, server_default="{}")
+        default=[], sa_column=Column(ARRAY(String), nullable=False, server_default="{}")
     )
     corrected_by_id: UUID | None = None
 

@@ -12,7 +12,7 @@ MIN_EXTENSION_OVERLAP = 0.6
 MIN_SHARED_WORD_COUNT = 3
 # From this many shared words on, the titles may also differ in one word that is not a name.
 LONG_TITLE_WORD_COUNT = 7
-MIN_MISSPELLING_LENGTH = 6
+MIN_MISSPELLING_LENGTH = 5
 MIN_MISSPELLING_RATIO = 0.82
 
 UP, DOWN, NEGATION = "<up>", "<down>", "<not>"

@@ -1,6 +1,7 @@
 """Parses RSS and Atom documents into news items."""
 
 import html
+import re
 from calendar import timegm
 from datetime import MAXYEAR, UTC, datetime
 from io import BytesIO
@@ -10,10 +11,13 @@ from urllib.parse import urljoin
 import feedparser
 from markupsafe import Markup
 
-from app.headlines.items import NewsItem, build_news_item, mark_shared_urls
+from app.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
 from app.headlines.links import is_web_url
 from app.ingest.http import Document, FetchError
 from app.ingest.sources import FeedSource
+
+# feedparser reads the unescaped ampersand of "S&P 500" as an entity, and returns "S&P; 500".
+MISREAD_AMPERSAND_PATTERN = re.compile(r"(?<=[A-Z])(&[A-Z]);")
 
 
 def parse_feed(document: Document, feed: FeedSource, now: datetime) -> list[NewsItem]:
@@ -27,13 +31,13 @@ def parse_feed(document: Document, feed: FeedSource, now: datetime) -> list[News
             sanitize_html=False,
             resolve_relative_uris=False,
         )
-    except (ValueError, OverflowError) as error:
-        # feedparser lets these through for character references outside Unicode.
+    except (ArithmeticError, AssertionError, AttributeError, LookupError, ValueError) as error:
+        # feedparser lets these through for misnested tags and invalid character references.
         raise FetchError(f"feed parsing failed with {type(error).__name__}") from None
     if not parsed.get("version"):
         raise FetchError("response is not an RSS or Atom feed")
     items = (_parse_entry(entry, document.url, feed, now) for entry in parsed.entries)
-    return mark_shared_urls([item for item in items if item and item.title])
+    return mark_shared_identifiers([item for item in items if item and item.title])
 
 
 def _parse_entry(
@@ -44,7 +48,7 @@ def _parse_entry(
         url = urljoin(feed_url, url)
     if not is_web_url(url) or entry.get("metadata_sponsored") == "true":
         return None
-    title = entry.get("title", "")
+    title = MISREAD_AMPERSAND_PATTERN.sub(r"\1", entry.get("title", ""))
     is_markup = "html" in entry.get("title_detail", {}).get("type", "")
     return build_news_item(
         title=Markup(title).striptags() if is_markup else html.unescape(title),

@@ -62,7 +62,7 @@ def _validate_url_template(template: str) -> str:
 
 
 def _validate_expression(expression: str) -> str:
-    jmespath.compile(expression)
+    jmespath.compile(expression.replace("{symbol}", "symbol"))
     return expression
 
 

@@ -38,10 +38,16 @@ class Evaluation:
     market_id: str
     previous_net: int
     previous_nonzero_net: int
+    previous_headline_count: int
     balance: Balance
     # Both heaviest first. `new_headlines` are those that no earlier evaluation weighed.
     window: list[WeighedHeadline]
     new_headlines: list[WeighedHeadline]
+
+    @property
+    def has_lost_headlines(self) -> bool:
+        """Whether a headline left the window, by expiry or by a correction."""
+        return len(self.window) - len(self.new_headlines) != self.previous_headline_count
 
 
 def create_missing_states(session: Session) -> None:
@@ -67,11 +73,12 @@ def update_states(
             market_id=state.market_id,
             previous_net=state.net_weight,
             previous_nonzero_net=state.last_nonzero_net,
+            previous_headline_count=state.headline_count,
             balance=calculate_balance(window),
             window=window,
             new_headlines=[headline for headline in window if not headline.is_evaluated],
         )
-        if evaluation.new_headlines or evaluation.balance.headline_count != state.headline_count:
+        if evaluation.new_headlines or evaluation.has_lost_headlines:
             evaluations.append(evaluation)
             if _has_visible_change(state, evaluation.balance):
                 change_rows.append(_build_change_row(evaluation, now))

@@ -88,12 +88,11 @@ def _parse_prices(document: PriceDocument) -> Mapping[datetime, Decimal]:
     endpoint, now = document.endpoint, document.fetched_at
     if endpoint.error and any(_search_values(document, endpoint.error)):
         raise FetchError("response reports an error")
+    rows: list[tuple[object, ...]]
     if endpoint.times is None:
         rows = [(now.isoformat(), each) for each in _search_values(document, endpoint.prices)[:1]]
     else:
-        rows = [
-            (row[0], row[1]) for row in _search_columns(document, endpoint.times, endpoint.prices)
-        ]
+        rows = _search_columns(document, endpoint.times, endpoint.prices)
     digit_count = document.market.price_precision + EXTRA_DIGIT_COUNT
     prices = {}
     for time_value, price_value in rows:

@@ -2,41 +2,41 @@
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
-from functools import cache
 
-from sqlalchemy import bindparam, true
-from sqlalchemy.orm import aliased
+from sqlalchemy import any_, bindparam
 from sqlmodel import Session, col, select
-from sqlmodel.sql.expression import SelectOfScalar
 
 from app.markets.models import Market
 from app.reads.models import Read, ReadKind
 
 NEWEST_FIRST = (col(Read.posted_at).desc(), col(Read.id).desc())
 
-
-@cache
-def _build_latest_reads_query(kind: ReadKind) -> SelectOfScalar[Read]:
-    latest = (
-        select(Read)
-        .where(Read.market_id == Market.id, Read.kind == kind, col(Read.superseded_at).is_(None))
-        .order_by(*NEWEST_FIRST)
-        .limit(1)
-        .lateral()
+_LATEST_ID_QUERY = (
+    select(Read.id)
+    .where(
+        Read.market_id == Market.id,
+        col(Read.kind) == bindparam("kind"),
+        col(Read.superseded_at).is_(None),
     )
-    return (
-        select(aliased(Read, latest))
-        .select_from(Market)
-        .join(latest, true())
-        .where(col(Market.id).in_(bindparam("market_ids", expanding=True)))
+    .order_by(*NEWEST_FIRST)
+    .limit(1)
+    .correlate(Market)
+)
+# No ORM alias: threads that first use a shared alias at once leave it broken in the query cache.
+_LATEST_READS_QUERY = select(Read).where(
+    col(Read.id).in_(
+        select(_LATEST_ID_QUERY.scalar_subquery()).where(
+            col(Market.id) == any_(bindparam("market_ids"))
+        )
     )
+)
 
 
 def load_latest_reads(
     session: Session, market_ids: Collection[str], kind: ReadKind
 ) -> dict[str, Read]:
     """Return each market's newest read of `kind` that is not superseded, whatever its age."""
-    reads = session.exec(_build_latest_reads_query(kind), params={"market_ids": list(market_ids)})
+    reads = session.exec(_LATEST_READS_QUERY, params={"market_ids": list(market_ids), "kind": kind})
     return {read.market_id: read for read in reads}
 
 

@@ -7,7 +7,7 @@ from itertools import pairwise
 from pathlib import Path
 from statistics import median_low
 
-from app.headlines.items import NewsItem, build_news_item, mark_shared_urls
+from app.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
 from app.headlines.links import is_web_url
 from app.markets.resolver import resolve_symbol
 from app.prices.quotes import Quote, build_quote_series
@@ -21,7 +21,7 @@ MAX_INTERVAL_SECONDS = 86_400
 
 def read_headlines(path: Path, time_format: TimeFormat) -> list[NewsItem]:
     rows = read_rows(path, required=["published_at", "title"], optional=["source", "url"])
-    return mark_shared_urls([_parse_headline(row, time_format) for row in rows])
+    return mark_shared_identifiers([_parse_headline(row, time_format) for row in rows])
 
 
 def read_prices(path: Path, time_format: TimeFormat) -> list[Quote]:

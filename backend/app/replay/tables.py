@@ -7,6 +7,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime, tzinfo
 from decimal import Decimal
+from functools import lru_cache
 from io import StringIO
 from pathlib import Path
 
@@ -107,7 +108,8 @@ def _iterate_rows(
         lines[header_index:], delimiter=delimiter, skipinitialspace=True, strict=True
     )
     try:
-        header = [_normalize_name(name) for name in next(reader)]
+        header_cells = next(reader)
+        header = [_normalize_name(name) for name in header_cells]
         for values in reader:
             location = f"{path}, line {header_index + reader.line_num}"
             cells = [value.strip() for value in values]
@@ -116,7 +118,8 @@ def _iterate_rows(
                     f"{location}: {len(cells)} cells for {len(header)} columns; "
                     f"put double quotes around a value that contains {delimiter!r}."
                 )
-            if any(cells) and list(map(_normalize_name, cells)) != header:
+            # Files that were joined together repeat the header.
+            if any(cells) and values != header_cells:
                 named = dict(zip(header, cells, strict=False))
                 yield Row(
                     location, {each: named.get(_normalize_name(each), "") for each in columns}
@@ -125,6 +128,7 @@ def _iterate_rows(
         raise InputError(f"{path}, line {header_index + reader.line_num}: {error}.") from error
 
 
+@lru_cache
 def _normalize_name(name: str) -> str:
     return re.sub(r"[\W_]", "", name).lower()
 

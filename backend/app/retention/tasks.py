@@ -34,7 +34,8 @@ _PRUNE_QUOTES_STATEMENT = text("""
             -- Expired, and outside the 24 hours of every strong read.
             OR old.next_quoted_at < :expiry_cutoff AND NOT EXISTS (
                 SELECT FROM read WHERE market_id = old.market_id AND kind = 'STRONG'
-                    AND posted_at >= old.quoted_at - :lifetime AND posted_at < old.next_quoted_at
+                    AND posted_at >= old.quoted_at - :lifetime
+                    AND posted_at < greatest(old.next_quoted_at, old.quoted_at + interval '1 hour')
             )
         )
         -- A grade copies the prices that it uses; until then, the read keeps all of its quotes.

@@ -1,0 +1,75 @@
+from datetime import UTC, datetime
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+import pytest
+
+from app.replay.inputs import read_headlines, read_prices
+from app.replay.tables import InputError, TimeFormat
+
+HEADER = "quoted_at,symbol,price\n"
+PRICES = f"{HEADER}2027-01-12T14:00:00Z,XAUUSD,1850.25\n"
+EXPECTED = [("XAUUSD", datetime(2027, 1, 12, 14, tzinfo=UTC), Decimal("1850.25"))]
+
+
+@pytest.fixture
+def write_file(tmp_path):
+    def write(content):
+        path = tmp_path / "input.csv"
+        path.write_bytes(content if isinstance(content, bytes) else content.encode())
+        return path
+
+    return write
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        PRICES,
+        PRICES.replace("\n", "\r\n").encode("utf-8-sig"),
+        PRICES.replace(",", "\t").encode("utf-16"),
+        f"Exported prices\n\n{PRICES},,\n\n",
+        "sep=;\nQuoted At;Symbol;Price\n2027-01-12 14:00;XAUUSD;1.850,25\n",
+        'price, note, symbol, quoted_at\n"1,850.25", x, xau/usd, 2027/1/12 9:00:00 -05:00\n',
+        PRICES + PRICES,
+    ],
+)
+def test_saved_variants_give_the_same_quotes(write_file, content):
+    assert [quote[:3] for quote in read_prices(write_file(content), TimeFormat())] == EXPECTED
+
+
+def test_other_time_layout_and_zone_can_be_stated(write_file):
+    path = write_file(f"{HEADER}12/01/2027 09:00,XAUUSD,1850.25\n")
+    time_format = TimeFormat("%d/%m/%Y %H:%M", ZoneInfo("America/New_York"))
+    assert [quote[:3] for quote in read_prices(path, time_format)] == EXPECTED
+
+
+@pytest.mark.parametrize(
+    ("content", "expected"),
+    [
+        ("", "found no header row"),
+        (f"{HEADER}12/01/2027 14:00,XAUUSD,1\n", "line 2: quoted_at is '12/01/2027 14:00'"),
+        (f"{HEADER}2027-01-12,XAUUSD,1\n", "expected a date and time"),
+        (PRICES.replace("XAUUSD", "DOGE"), "line 2: symbol is 'DOGE'"),
+        (PRICES.replace("1850.25", "-1"), "expected a positive number"),
+        (PRICES.replace("1850.25", '"1,850"'), "ambiguous"),
+        (PRICES.replace("1850.25", "1850,25"), "4 cells for 3 columns"),
+        (PRICES + "2027-01-12T14:00:00Z,XAUUSD,1851\n", "another price for the same time"),
+        (PRICES.replace("XAUUSD", '"XAUUSD'), "unexpected end of data"),
+        (f"Café\n{PRICES}".encode("cp1252"), "save the file as CSV UTF-8"),
+    ],
+)
+def test_unreadable_file_names_the_cause(write_file, content, expected):
+    with pytest.raises(InputError, match=expected):
+        read_prices(write_file(content), TimeFormat())
+
+
+def test_interval_is_the_usual_gap_between_quotes(write_file):
+    rows = "".join(f"2027-01-12T{hour}:00:00Z,XAUUSD,1\n" for hour in (10, 11, 12, 20))
+    quotes = read_prices(write_file(HEADER + rows), TimeFormat())
+    assert {quote.interval_seconds for quote in quotes} == {3600}
+
+
+def test_headlines_need_only_a_time_and_a_title(write_file):
+    path = write_file('published_at,title\n2027-01-12T14:00:00Z,"Gold rises,\n""again"""\n')
+    assert [item.title for item in read_headlines(path, TimeFormat())] == ['Gold rises, "again"']

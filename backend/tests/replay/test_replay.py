@@ -1,0 +1,67 @@
+import json
+from datetime import UTC, datetime, timedelta
+
+from typer.testing import CliRunner
+
+from app.cli import cli
+from app.headlines.items import build_news_item
+from app.replay.service import replay_history
+
+HEADLINES = """published_at,title,source,url
+2027-01-12T10:30:00Z,Apple surges on record sales,Wire,https://wire.example/1
+2027-01-12T10:30:00Z,Bitcoin surges to a record,Wire,https://wire.example/2
+2027-01-12T10:35:00Z,Bitcoin surges to a record,Other,https://other.example/1
+2027-01-14T10:30:00Z,Bitcoin plunges after a hack,Wire,https://wire.example/3
+"""
+
+
+def run_replay(directory, database_url, *options):
+    start = datetime(2027, 1, 12, tzinfo=UTC)
+    rows = [f"{start + timedelta(hours=hour)},BTCUSD,{1000 + hour}" for hour in range(96)]
+    (directory / "prices.csv").write_text("\n".join(["quoted_at,symbol,price", *rows]))
+    (directory / "headlines.csv").write_text(HEADLINES)
+    paths = ["--headlines", f"{directory}/headlines.csv", "--prices", f"{directory}/prices.csv"]
+    return CliRunner().invoke(cli, ["replay", *paths, *options], env={"DATABASE_URL": database_url})
+
+
+def replay_titles(services, titles_by_time):
+    items = [build_news_item(title, "Wire", "", time) for time, title in titles_by_time.items()]
+    replay_history(services.engine, items, [])
+
+
+def test_command_prints_the_graded_result(tmp_path, database_url):
+    assert json.loads(run_replay(tmp_path, database_url).stdout) == {
+        "headlineCount": 4,
+        "storyCount": 3,
+        "storyReadCount": 3,
+        "strongReadCount": 3,
+        "hitCount": 1,
+        "missCount": 1,
+        "flatCount": 0,
+        "pendingCount": 1,
+    }
+
+
+def test_keep_refuses_a_database_that_has_tables(tmp_path, services):
+    result = run_replay(tmp_path, services.settings.database_url, "--keep")
+    assert result.exit_code == 1
+    assert "needs an empty database" in result.stderr
+
+
+def test_weekend_news_posts_when_the_pause_ends(services, scenario):
+    replay_titles(services, {datetime(2027, 1, 17, 12, tzinfo=UTC): "Bitcoin surges to a record"})
+    [read] = scenario.list_reads("BTCUSD")
+    assert read.posted_at == datetime(2027, 1, 17, 22, tzinfo=UTC)
+
+
+def test_expiry_posts_a_read_at_the_24_hour_mark(services, scenario):
+    time = datetime(2027, 1, 12, 12, tzinfo=UTC)
+    replay_titles(
+        services,
+        {
+            time: "Bitcoin surges to a record",
+            time + timedelta(hours=1): "Bitcoin plunges on a hack",
+        },
+    )
+    read = scenario.list_reads("BTCUSD")[-1]
+    assert (read.trigger_type, read.posted_at) == ("expiry", time + timedelta(hours=24))

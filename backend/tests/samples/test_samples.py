@@ -1,0 +1,89 @@
+from collections import Counter
+from dataclasses import replace
+from datetime import timedelta
+
+import httpx
+import pytest
+from sqlmodel import func, select
+
+from app.alerts.models import Alert
+from app.analysis.models import Brief
+from app.headlines.items import build_news_item
+from app.headlines.models import Headline
+from app.ingest.models import SourceHealth
+from app.ingest.news import ingest_items
+from app.ingest.tasks import dispatch_sources
+from app.markets.catalog import get_catalog
+from app.prices.quotes import load_latest_quotes
+from app.record.models import Grade
+from app.scoring.scorer import score_headline
+from dev.samples import history
+from dev.samples.news import list_sample_items
+from dev.samples.sources import build_sample_sources
+from dev.settings import DevSettings
+from tests.support.scenario import START_TIME
+from tests.support.sources import use_sources
+
+
+def count_rows(session, model):
+    return session.exec(select(func.count()).select_from(model)).one()
+
+
+def test_popular_markets_get_news_on_both_sides():
+    items = list_sample_items(START_TIME - timedelta(days=4), START_TIME)
+    counts = Counter(
+        (score.symbol, score.direction) for item in items for score in score_headline(item.title)
+    )
+    for symbol in ("XAUUSD", "EURUSD", "WTI", "BTCUSD", "SPX", "DAX", "NVDA", "TSLA"):
+        assert counts[symbol, "bull"], symbol
+        assert counts[symbol, "bear"], symbol
+
+
+def test_history_is_seeded_and_topped_up(client, session, scenario, monkeypatch):
+    monkeypatch.setattr(history, "HISTORY_DURATION", timedelta(hours=28))
+    monkeypatch.setattr(history, "RECENT_DURATION", timedelta(hours=1))
+    monkeypatch.setattr(history, "BRIEF_HISTORY_DURATION", timedelta(hours=4))
+    assert client.post("/dev/samples").is_success
+    assert count_rows(session, Grade) > 0
+    assert count_rows(session, Brief) > 0
+    assert count_rows(session, Alert) == 0
+
+    headline_count = count_rows(session, Headline)
+    scenario.advance_time(run_tasks=False, hours=1)
+    client.post("/dev/samples")
+    assert count_rows(session, Headline) > headline_count
+
+
+def test_sample_sources_pass_through_the_real_ingest_code(services, client, session, monkeypatch):
+    monkeypatch.setattr("app.prices.polling.BACKFILL_SECONDS", 0)
+    sources = build_sample_sources(str(client.base_url))
+
+    def forward_request(request):
+        response = client.get(str(request.url))
+        return httpx.Response(response.status_code, content=response.content)
+
+    http_client = httpx.Client(transport=httpx.MockTransport(forward_request))
+    polling_services = replace(services, http_client=http_client)
+    dispatch_sources(use_sources(polling_services, sources.feeds[:1], sources.prices))
+    assert session.exec(select(SourceHealth.last_error)).all() == [None, None]
+    assert count_rows(session, Headline) > 0
+    assert load_latest_quotes(session, get_catalog(), START_TIME).keys() == get_catalog().keys()
+
+
+def test_fixed_clock_stops_the_sample_sources(services):
+    assert services.get_sources().list_sources() == []
+    services.clock.release_time()
+    assert services.get_sources().feeds
+
+
+def test_live_mode_has_its_own_default_database(monkeypatch):
+    monkeypatch.delenv("DATABASE_URL", raising=False)
+    assert DevSettings(use_live_sources=True).database_url != DevSettings().database_url
+
+
+def test_sample_mode_refuses_a_database_with_real_news(services):
+    ingest_items(
+        services, [build_news_item("Gold rises", "Wire", "https://wire.test/1", START_TIME)]
+    )
+    with pytest.raises(SystemExit, match="holds real news"):
+        history.require_matching_data(services, is_sample_data=True)
