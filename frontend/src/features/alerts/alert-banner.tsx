@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,7 +20,8 @@ function AlertBanner({ alert, onDismiss }: AlertBannerProps) {
   const description = `${alert.title}. ${alert.body}`;
 
   useEffect(() => {
-    playHaptic('impact');
+    // Browsers refuse a vibration that no tap preceded.
+    if (Platform.OS !== 'web') playHaptic('impact');
     AccessibilityInfo.announceForAccessibility(description);
     const timer = setTimeout(() => handleTimeout(), BANNER_DURATION_MS);
     return () => clearTimeout(timer);

@@ -5,6 +5,7 @@ import {
   getWatchlistOptions,
   pinWatchlistMarketsMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
+import { usePermissionPrompt } from '@/features/alerts/use-permission-prompt';
 import { boardQueryOptions } from '@/features/board';
 
 import { pickAndUploadFile } from './upload-file';
@@ -39,8 +40,12 @@ export function useDeleteWatchlist() {
 
 export function usePinWatchlistMarkets() {
   const queryClient = useQueryClient();
+  const promptForPush = usePermissionPrompt();
   return useMutation({
     ...pinWatchlistMarketsMutation(),
-    onSuccess: () => queryClient.invalidateQueries(boardQueryOptions),
+    onSuccess: () => {
+      void promptForPush();
+      return queryClient.invalidateQueries(boardQueryOptions);
+    },
   });
 }

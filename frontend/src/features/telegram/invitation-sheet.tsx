@@ -48,8 +48,9 @@ export function InvitationSheet({
   onClose,
 }: InvitationSheetProps) {
   const { formatTime } = useTimeFormat();
-  const [isExpired, setIsExpired] = useState(false);
-  useServerDeadline(invitation.expiresAt, () => setIsExpired(true));
+  const [expiredCode, setExpiredCode] = useState<string | null>(null);
+  const isExpired = expiredCode === invitation.code;
+  useServerDeadline(invitation.expiresAt, () => setExpiredCode(invitation.code));
 
   return (
     <Sheet

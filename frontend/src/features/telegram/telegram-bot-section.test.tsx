@@ -32,7 +32,7 @@ function renderSection(link, routes = {}) {
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 beforeEach(() => jest.spyOn(Linking, 'openURL').mockResolvedValue(true));

@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import type { TelegramLink } from '@/api/generated';
+import type { TelegramInvitation, TelegramLink } from '@/api/generated';
 import {
   confirmAction,
   Icon,
@@ -17,8 +18,10 @@ import { openTelegram } from './open-telegram';
 import { useCreateInvitation, useTelegramLink, useUnlinkTelegram } from './queries';
 
 function UnlinkedCard({ botUsername }: { botUsername: string }) {
-  const { mutate, reset, data: invitation, isPending } = useCreateInvitation();
-  const createInvitation = () => mutate({});
+  const { mutate, isPending } = useCreateInvitation();
+  // The mutation's own `data` is cleared during a renewal, which would close the sheet.
+  const [invitation, setInvitation] = useState<TelegramInvitation | null>(null);
+  const createInvitation = () => mutate({}, { onSuccess: setInvitation });
   return (
     <>
       <ListCard>
@@ -37,7 +40,7 @@ function UnlinkedCard({ botUsername }: { botUsername: string }) {
           invitation={invitation}
           botUsername={botUsername}
           onRenew={createInvitation}
-          onClose={reset}
+          onClose={() => setInvitation(null)}
         />
       )}
     </>
