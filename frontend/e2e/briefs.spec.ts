@@ -36,9 +36,8 @@ test('Pro reads a brief, which a downgrade locks', async ({
 
   await expect(page.getByRole('heading', { name: 'News on gold turns bullish' })).toBeVisible();
   await expect(page.getByText('No change: AAPL')).toBeVisible();
+  await expect(page.getByRole('button', { name: /WTI.*−1\.25%.*Miss/ })).toBeVisible();
   await captureScreen('brief');
-  await page.getByRole('button', { name: /WTI.*−1\.25%.*Miss/ }).scrollIntoViewIfNeeded();
-  await captureScreen('brief-grades');
 
   await backend.setPlan('free');
 

@@ -59,3 +59,32 @@ test('the empty state shows the nearest candidate until a market shifts', async 
   await expect(page.getByTestId('focus-card-WTI')).toContainText('−15 pts');
   await expect(page.getByText('Nothing is shifting')).toBeHidden();
 });
+
+test('a vertical swipe that starts on a chart scrolls and selects nothing', async ({
+  page,
+  backend,
+  signIn,
+}) => {
+  await signIn();
+  for (const symbol of ['XAUUSD', 'WTI', 'SPX']) {
+    await backend.pin(symbol);
+    await backend.addHeadline({ symbol, title: 'A rally', direction: 'bull', strength: 60 });
+  }
+  await page.goto('/focus');
+  const chart = page.getByRole('slider').first();
+  const { x, y } = await chart.boundingBox();
+  const browser = await page.context().newCDPSession(page);
+
+  await browser.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 40, y: y + 100 }],
+  });
+  for (const offset of [80, 60, 40, 20, 0]) {
+    const touchPoints = [{ x: x + 40, y: y + offset }];
+    await browser.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(y);
+  await expect(chart).toHaveAttribute('aria-valuenow', '100');
+});

@@ -70,7 +70,7 @@ test('Pro sees four frames, the conflict and the full note', async ({
   await expect(page.getByText('76% bullish')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Upgrade' })).toHaveCount(0);
   await captureScreen('detail-pro');
-  await page.getByText(/Without fresh news/).scrollIntoViewIfNeeded();
+  await page.getByText(/Without fresh headlines/).scrollIntoViewIfNeeded();
   await captureScreen('detail-pro-note');
 
   await page
@@ -95,7 +95,7 @@ test('Free sees one frame at a time and an Upgrade in each Pro section', async (
 
   await expect(page.getByText('2 headlines in the last 4 hours')).toBeVisible();
   await expect(page.getByText(/^News on gold leans bullish/)).toBeVisible();
-  await expect(page.getByText(/Without fresh news/)).toBeHidden();
+  await expect(page.getByText(/Without fresh headlines/)).toBeHidden();
   await expect(page.getByRole('button', { name: 'Upgrade' })).toHaveCount(3);
   await page.getByText('Read the full note').scrollIntoViewIfNeeded();
   await captureScreen('detail-free');

@@ -57,11 +57,10 @@ def format_eastern_time(time: datetime, reference_time: datetime) -> str:
 
 
 def join_phrases(phrases: Sequence[str]) -> str:
-    """Return "a", "a and b" or "a, b and c", with a serial comma if a phrase contains "and"."""
+    """Return "a", "a and b" or "a, b and c"."""
     if len(phrases) < 2:
         return "".join(phrases)
-    conjunction = ", and " if any(" and " in phrase for phrase in phrases) else " and "
-    return ", ".join(phrases[:-1]) + conjunction + phrases[-1]
+    return f"{', '.join(phrases[:-1])} and {phrases[-1]}"
 
 
 def build_sentence(clause: str) -> str:

@@ -162,4 +162,4 @@ def test_pause_is_mentioned_to_macro_readers(scenario, get_latest_brief, time, s
 
     brief = get_latest_brief(scenario.create_user("pro", [symbol]))
 
-    assert brief["summary"] == f"The news did not change on your one market.{expected}"
+    assert brief["summary"] == f"No new headlines were weighed and no lean changed.{expected}"

@@ -144,7 +144,7 @@ def test_reason_names_the_cause(news, expected):
         (1, 1, "The news changed on your one market."),
         (2, 2, "The news changed on both of your markets."),
         (1, 12, "The news changed on one of your 12 markets."),
-        (0, 5, "The news did not change on any of your markets."),
+        (0, 5, "No new headlines were weighed and no lean changed."),
     ],
 )
 def test_coverage_agrees_in_number(changed_count, market_count, expected):

@@ -53,10 +53,10 @@ def compose_section_body(shift: ExplainedShift, price_move: PriceMove | None) ->
 def describe_coverage(changed_count: int, market_count: int) -> str:
     if market_count == 0:
         return "Pin markets to your Board and each brief will lead with them."
-    if market_count == 1:
-        return f"The news {'changed' if changed_count else 'did not change'} on your one market."
     if changed_count == 0:
-        return "The news did not change on any of your markets."
+        return "No new headlines were weighed and no lean changed."
+    if market_count == 1:
+        return "The news changed on your one market."
     total = format_number(market_count)
     if changed_count < market_count:
         return f"The news changed on {format_number(changed_count)} of your {total} markets."

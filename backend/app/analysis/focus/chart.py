@@ -1,114 +1,96 @@
-"""Builds day charts from state changes and quotes."""
+"""Builds day charts from state changes and quotes, in one query for any number of markets."""
 
-from bisect import bisect_right
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
-from datetime import datetime, timedelta
-from heapq import nlargest
-from math import ceil
-from typing import NamedTuple
-from uuid import UUID
+from collections.abc import Mapping
+from datetime import datetime
 
 from sqlalchemy import text
 from sqlmodel import Session
 
 from app.analysis.focus.schemas import ChartPoint, DayChart
 from app.analysis.focus.trading_day import TradingDay
-from app.prices.quotes import find_quotes_at
 
 # A busier day keeps its largest steps, so a response has a bounded size.
-MAX_STEP_COUNT = 48
-SAMPLE_INTERVAL = timedelta(hours=1)
+MAX_STEP_COUNT = 40
 
-# Each market's last change before its day, then the day's changes, with the step of each.
-_STEPS_QUERY = text("""
-    SELECT step.*, headline.title
+# For each market: the day's largest steps, and a sample at each hour and at the end. The last
+# change before the day gives the first step its size.
+_POINTS_QUERY = text("""
+    SELECT day.market_id, point.time, point.net_weight, point.net_change, point.headline_id,
+        (SELECT title FROM headline WHERE id = point.headline_id) AS headline_title,
+        (
+            SELECT CAST(price AS float) FROM price_quote
+            WHERE market_id = day.market_id AND quoted_at <= point.time
+            ORDER BY quoted_at DESC LIMIT 1
+        ) AS price
     FROM unnest(
         CAST(:market_ids AS text[]), CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[])
-    ) AS lookup (market_id, starts_at, ends_at)
-    JOIN LATERAL (
-        SELECT market_id, id, changed_at, net_weight,
-            net_weight - lag(net_weight, 1, 0) OVER (ORDER BY changed_at, id) AS net_change,
-            headline_id
-        FROM (
+    ) AS day (market_id, starts_at, ends_at)
+    CROSS JOIN LATERAL (
+        WITH change AS (
             (
                 SELECT * FROM state_change
-                WHERE market_id = lookup.market_id AND changed_at < starts_at
+                WHERE market_id = day.market_id AND changed_at < starts_at
                 ORDER BY changed_at DESC, id DESC LIMIT 1
             )
             UNION ALL
             SELECT * FROM state_change
-            WHERE market_id = lookup.market_id AND changed_at BETWEEN starts_at AND ends_at
-        ) AS change
-    ) AS step ON step.net_change <> 0
-    LEFT JOIN headline ON headline.id = step.headline_id
-    ORDER BY step.changed_at, step.id
+            WHERE market_id = day.market_id AND changed_at BETWEEN starts_at AND ends_at
+        ),
+        step AS (
+            SELECT * FROM (
+                SELECT changed_at AS time, id, net_weight,
+                    net_weight - lag(net_weight, 1, 0) OVER (ORDER BY changed_at, id) AS net_change,
+                    headline_id
+                FROM change
+            ) AS sized_change
+            WHERE time >= starts_at AND net_change <> 0
+            ORDER BY abs(net_change) DESC, time DESC LIMIT :max_step_count
+        ),
+        sample (time) AS (
+            SELECT generate_series(starts_at, ends_at, interval '1 hour')
+            UNION SELECT ends_at
+        )
+        SELECT * FROM step
+        UNION ALL
+        SELECT time, NULL, coalesce(state.net_weight, 0), 0, NULL
+        FROM sample
+        LEFT JOIN LATERAL (
+            SELECT net_weight FROM state_change
+            WHERE market_id = day.market_id AND changed_at <= sample.time
+            ORDER BY changed_at DESC, id DESC LIMIT 1
+        ) AS state ON true
+        WHERE (time, state.net_weight) NOT IN (SELECT time, net_weight FROM step)
+            OR state.net_weight IS NULL
+    ) AS point
+    ORDER BY point.time, point.id NULLS LAST
 """)
-
-
-class Step(NamedTuple):
-    time: datetime
-    net_weight: int
-    net_change: int = 0
-    headline_id: UUID | None = None
-    headline_title: str | None = None
 
 
 def build_charts(
     session: Session, days: Mapping[str, TradingDay], now: datetime
 ) -> dict[str, DayChart]:
     """Return the chart of each market id's day, up to `now`."""
-    steps = _load_steps(session, days, now)
-    series = {
-        market_id: select_points(steps[market_id], day.starts_at, min(day.ends_at, now))
-        for market_id, day in days.items()
-    }
-    lookups = [(market_id, step.time) for market_id, points in series.items() for step in points]
-    quotes = dict(zip(lookups, find_quotes_at(session, lookups), strict=True))
-    return {
-        market_id: DayChart(
-            **day._asdict(),
-            points=[
-                ChartPoint(
-                    **step._asdict(),
-                    price=float(quote.price) if (quote := quotes[market_id, step.time]) else None,
-                )
-                for step in series[market_id]
-            ],
-        )
-        for market_id, day in days.items()
-    }
-
-
-def _load_steps(
-    session: Session, days: Mapping[str, TradingDay], now: datetime
-) -> dict[str, list[Step]]:
     parameters = {
         "market_ids": list(days),
         "starts": [day.starts_at for day in days.values()],
         "ends": [min(day.ends_at, now) for day in days.values()],
+        "max_step_count": MAX_STEP_COUNT,
     }
-    steps: dict[str, list[Step]] = defaultdict(list)
-    for market_id, _, *columns in session.connection().execute(_STEPS_QUERY, parameters).all():
-        steps[market_id].append(Step(*columns))
-    return steps
-
-
-def select_points(steps: Sequence[Step], start: datetime, end: datetime) -> list[Step]:
-    """Return the largest steps since `start`, and the net at `start`, each hour and `end`.
-
-    `steps` is in time order, and may begin with one step before `start`.
-    """
-    times = [step.time for step in steps]
-    opening_net = steps[0].net_weight if steps and steps[0].time < start else 0
-    day_indices = [index for index, time in enumerate(times) if time >= start]
-    kept_indices = nlargest(MAX_STEP_COUNT, day_indices, lambda each: abs(steps[each].net_change))
-    points = [Step(start, opening_net), *(steps[index] for index in sorted(kept_indices))]
-
-    hour_count = ceil((end - start) / SAMPLE_INTERVAL)
-    for time in [*(start + hour * SAMPLE_INTERVAL for hour in range(1, hour_count)), end]:
-        step_count = bisect_right(times, time)
-        is_on_kept_step = step_count - 1 in kept_indices and times[step_count - 1] == time
-        if not is_on_kept_step:
-            points.append(Step(time, steps[step_count - 1].net_weight if step_count else 0))
-    return sorted(points, key=lambda point: point.time)
+    rows = session.connection().execute(_POINTS_QUERY, parameters).all()
+    points: dict[str, list[ChartPoint]] = defaultdict(list)
+    for market_id, time, net_weight, net_change, headline_id, headline_title, price in rows:
+        points[market_id].append(
+            ChartPoint(
+                time=time,
+                net_weight=net_weight,
+                price=price,
+                net_change=net_change,
+                headline_id=headline_id,
+                headline_title=headline_title,
+            )
+        )
+    return {
+        market_id: DayChart(**day._asdict(), points=points[market_id])
+        for market_id, day in days.items()
+    }

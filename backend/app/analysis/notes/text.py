@@ -164,7 +164,7 @@ def _describe_opposition(
     if cause is None:
         return f"Against that, {count} {'holds' if len(opposition) == 1 else 'hold'} {share}."
     if cause == leading_cause:
-        return f"The same subject cuts both ways: the other side has {count}, with {share}."
+        return f"The other side cites {cause} too: {count}, with {share}."
     link = " on" if len(opposition) == 1 else ", led by"
     return f"The pushback is {count}{link} {cause}, with {share}."
 

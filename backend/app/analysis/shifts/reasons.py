@@ -53,6 +53,9 @@ def _describe_flow(flow: Flow) -> str:
         return phrase
 
     drivers = rank_causes(flow.parts)[:MAX_NAMED_DRIVER_COUNT]
+    # A label such as "dividends and buybacks" does not read well in a list.
+    if any(" and " in driver.label for driver in drivers):
+        drivers = drivers[:1]
     named_weight = sum(driver.weight for driver in drivers)
     topics = join_phrases([driver.label for driver in drivers])
     if named_weight <= flow.weight * MIN_NAMED_WEIGHT_RATIO:

@@ -48,7 +48,7 @@ class Flow:
     direction: Direction
     parts: list[DriverFlow]
 
-    @property
+    @cached_property
     def weight(self) -> Decimal:
         return sum((part.weight for part in self.parts), Decimal(0))
 
@@ -98,20 +98,20 @@ class ExplainedShift(Shift):
         flows = [Flow(*key, parts[key]) for key in sorted(parts, reverse=True)]
         return sorted(flows, key=self.calculate_effect, reverse=True)
 
-    @property
+    @cached_property
     def arrivals(self) -> list[Flow]:
         """Heaviest first."""
         arrivals = (flow for flow in self.flows if flow.is_arrival)
         return sorted(arrivals, key=lambda flow: flow.weight, reverse=True)
 
-    @property
+    @cached_property
     def main_flow(self) -> Flow | None:
         """The largest cause of the net's change; for a slight one, the heaviest new headlines."""
         if self.is_slight or self.net_change == 0:
             return next(iter(self.arrivals), None)
         return next((flow for flow in self.flows if self.calculate_effect(flow) > 0), None)
 
-    @property
+    @cached_property
     def lead_headline_id(self) -> UUID | None:
         """The heaviest headline of the main flow, unless that flow is older news leaving."""
         flow = self.main_flow
