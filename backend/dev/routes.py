@@ -18,6 +18,7 @@ from dev import scenario
 from dev.database import clear_database
 from dev.oidc.tokens import ProviderState
 from dev.push import DevPushService
+from dev.samples.sources import wait_for_running_fetches
 from dev.services import DevSettingsDep, create_dev_clock
 from dev.store import DevStore
 from dev.telegram.state import TelegramState
@@ -68,6 +69,7 @@ def get_dev_status(settings: DevSettingsDep) -> DevStatus:
 def reset_database(request: TimeRequest, services: ServicesDep, settings: DevSettingsDep) -> None:
     """Empty the database except the catalog, and fix the clock, which stops the sample sources."""
     create_dev_clock(settings).fix_time(request.now)
+    wait_for_running_fetches(services)
     clear_database(services.engine)
     DevStore(settings, services.clock).clear()
     ProviderState(settings).clear()

@@ -74,13 +74,14 @@ def claim_source(
     if health is None or (health.next_fetch_at and health.next_fetch_at > now):
         return None
     health.next_fetch_at = now + lease
+    health.is_fetching = True
     session.commit()
     return health
 
 
 def save_health(session: Session, health: SourceHealth) -> None:
     """Write the outcome of a fetch and commit. A source removed in the meantime stays removed."""
-    values = health.model_dump(exclude={"name", "desks"})
+    values = health.model_dump(exclude={"name", "desks"}) | {"is_fetching": False}
     session.exec(update(SourceHealth).where(col(SourceHealth.name) == health.name).values(values))
     session.commit()
 

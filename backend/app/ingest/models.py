@@ -19,6 +19,7 @@ class SourceHealth(SQLModel, table=True):
     delayed_at: datetime
     # None means at once. While a fetch runs, this is the end of its lease.
     next_fetch_at: datetime | None = None
+    is_fetching: bool = False
     # Consecutive failures, which decide the backoff.
     failure_count: int = 0
     # Holds no URL, header or response text, because /health is public.

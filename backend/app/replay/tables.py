@@ -21,8 +21,11 @@ YEAR_RANGE = range(1971, 2200)
 YEAR_FIRST_PATTERN = re.compile(r"(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})[T ]+(\d{1,2})(:.*)")
 # By decimal separator: digits, grouped in threes or not, then the optional fraction.
 NUMBER_PATTERNS = {
-    ".": re.compile(r"(?P<whole>\d*|[1-9]\d{0,2}([,' ]\d{3})+)(\.(?P<fraction>\d*))?"),
-    ",": re.compile(r"(?P<whole>\d*|[1-9]\d{0,2}([.' ]\d{3})+)(,(?P<fraction>\d*))?"),
+    separator: re.compile(
+        rf"(?P<whole>\d*|[1-9]\d{{0,2}}([{grouping}' ]\d{{3}})+)"
+        rf"([{separator}](?P<fraction>\d*([eE][-+]?\d{{1,2}})?))?"
+    )
+    for separator, grouping in ((".", ","), (",", "."))
 }
 
 

@@ -6,12 +6,12 @@ from email.utils import format_datetime
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Header, Response
+from fastapi import APIRouter, Depends, Header, Response
 from jinja2 import Template
 from pydantic import AwareDatetime
 
 from app.core.dependencies import NowDep, ServicesDep
-from app.core.errors import NotFoundError
+from app.core.errors import NotFoundError, UnavailableError
 from app.core.schemas import ApiModel
 from app.markets.dependencies import MarketDep, require_market
 from dev.samples.history import seed_history
@@ -37,13 +37,22 @@ class SamplePrice(ApiModel):
     price: Decimal
 
 
+def require_running_sources(services: ServicesDep) -> None:
+    """End a poll that was under way when the clock was fixed, so that it stores nothing more."""
+    if not services.get_sources().list_sources():
+        raise UnavailableError("samples_stopped", "The sample sources stop on a fixed clock.")
+
+
+SOURCE_DEPENDENCIES = [Depends(require_running_sources)]
+
+
 @router.post("")
 def seed_samples(services: ServicesDep) -> None:
     """Store the sample history up to the clock's time."""
     seed_history(services)
 
 
-@router.get("/feeds/{name}")
+@router.get("/feeds/{name}", dependencies=SOURCE_DEPENDENCIES)
 def get_sample_feed(
     name: str, now: NowDep, if_none_match: Annotated[str | None, Header()] = None
 ) -> Response:
@@ -60,7 +69,7 @@ def get_sample_feed(
     return Response(body, media_type="application/rss+xml", headers={"ETag": etag})
 
 
-@router.get("/quotes")
+@router.get("/quotes", dependencies=SOURCE_DEPENDENCIES)
 def get_sample_quotes(symbols: str, now: NowDep) -> dict[str, SamplePrice]:
     return {
         symbol: SamplePrice(time=time, price=price)
@@ -71,7 +80,7 @@ def get_sample_quotes(symbols: str, now: NowDep) -> dict[str, SamplePrice]:
     }
 
 
-@router.get("/bars/{symbol}")
+@router.get("/bars/{symbol}", dependencies=SOURCE_DEPENDENCIES)
 def list_sample_bars(market: MarketDep, start: AwareDatetime, now: NowDep) -> list[SamplePrice]:
     """Return each finished bar's start time and closing price."""
     bar_duration = timedelta(seconds=BAR_SECONDS)

@@ -129,6 +129,7 @@ def upgrade() -> None:
         sa.Column("last_success_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("delayed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("next_fetch_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("is_fetching", sa.Boolean(), nullable=False),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("last_error", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("etag", sqlmodel.sql.sqltypes.AutoString(), nullable=True),

@@ -57,6 +57,7 @@ def test_history_is_seeded_and_topped_up(client, session, scenario, monkeypatch)
 def test_sample_sources_pass_through_the_real_ingest_code(services, client, session, monkeypatch):
     monkeypatch.setattr("app.prices.polling.BACKFILL_SECONDS", 0)
     sources = build_sample_sources(str(client.base_url))
+    client.app.state.services = use_sources(services, sources.feeds, sources.prices)
 
     def forward_request(request):
         response = client.get(str(request.url))
@@ -70,7 +71,8 @@ def test_sample_sources_pass_through_the_real_ingest_code(services, client, sess
     assert load_latest_quotes(session, get_catalog(), START_TIME).keys() == get_catalog().keys()
 
 
-def test_fixed_clock_stops_the_sample_sources(services):
+def test_fixed_clock_stops_the_sample_sources(services, client):
+    assert client.get("/dev/samples/feeds/ledgerline").status_code == 503
     assert services.get_sources().list_sources() == []
     services.clock.release_time()
     assert services.get_sources().feeds
