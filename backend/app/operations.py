@@ -64,7 +64,7 @@ def start_worker(
     queues: Annotated[
         list[str], typer.Option("--queue", help="A queue to consume; repeat for several.")
     ] = ALL_QUEUES,
-    concurrency: Annotated[int, typer.Option(min=1, help="Tasks that run at once.")] = 8,
+    concurrency: Annotated[int, typer.Option(min=1, help="Tasks that run at once.")] = 16,
 ) -> None:
     """Run a Celery worker."""
     if unknown_queues := sorted(set(queues) - set(ALL_QUEUES)):

@@ -57,7 +57,7 @@ def start_api() -> None:
 
 
 @cli.command("worker")
-def start_worker(queue: list[str] = ALL_QUEUES, concurrency: int = 8) -> None:
+def start_worker(queue: list[str] = ALL_QUEUES, concurrency: int = 16) -> None:
     """Run a Celery worker."""
     run_worker(start_services(DevSettings()), queue, concurrency)
 
