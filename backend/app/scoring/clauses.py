@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from app.scoring.terms import Term
 
+BACKGROUND_RELATIONS = frozenset({"cause", "concession", "preview", "condition"})
 SUBJECT_KINDS = frozenset({"asset", "uncovered", "name", "topic", "bank"})
 
 
@@ -13,6 +14,7 @@ class Clause:
 
     relation: str
     terms: list[Term]
+    has_named_subject: bool = False
 
 
 def split_clauses(terms: list[Term]) -> list[Clause]:
@@ -22,9 +24,11 @@ def split_clauses(terms: list[Term]) -> list[Clause]:
     for index, term in enumerate(terms):
         if term.kind != "connector" or not _is_boundary(terms, index, has_cue):
             clause.terms.append(term)
-            has_cue = has_cue or term.kind == "cue" or term.entry.is_event
+            has_cue = has_cue or term.kind in ("cue", "number") or term.entry.is_event
             continue
         relation = "cause" if term.entry.role == "preposition" else term.entry.role
+        if relation == "list" and clause.relation == "cause" and _continues_cause(terms, index):
+            relation = "cause"
         if clause.terms:
             clause = Clause(relation, [])
             clauses.append(clause)
@@ -41,10 +45,21 @@ def _is_boundary(terms: list[Term], index: int, has_cue: bool) -> bool:
         return has_cue
     if role != "list" or index == 0 or index + 1 == len(terms):
         return True
+    following = terms[index + 1]
+    if following.entry.role in ("versus", "reference"):
+        return False
     joins_subjects = terms[index - 1].kind in SUBJECT_KINDS and (
-        terms[index + 1].kind in SUBJECT_KINDS or terms[index + 1].kind == "region"
+        following.kind in SUBJECT_KINDS or following.kind == "region" or following.text == "other"
     )
     return not joins_subjects or (has_cue and _has_cue_before_boundary(terms, index + 1))
+
+
+def _continues_cause(terms: list[Term], index: int) -> bool:
+    """Tell ", weak dollar", which adds to a list of causes, from ", silver falls"."""
+    if index + 1 == len(terms):
+        return False
+    following = terms[index + 1]
+    return following.entry.role in ("adjective", "particle") or following.text.endswith("ing")
 
 
 def _has_cue_before_boundary(terms: list[Term], start_index: int) -> bool:

@@ -8,8 +8,14 @@ from typing import Annotated
 import typer
 from pydantic import BaseModel, ValidationError
 
-from app.scoring.classifier import WEIGHTS_PATH, load_classifier, save_classifier
-from app.scoring.datasets import read_public_examples
+from app.scoring.classifier import WEIGHTS_PATH, Weights, build_classifier, save_weights
+from app.scoring.datasets import (
+    DatasetError,
+    Example,
+    read_case_file,
+    read_own_examples,
+    read_public_examples,
+)
 from app.scoring.evaluation import evaluate_examples
 from app.scoring.scorer import score_headline
 
@@ -54,22 +60,49 @@ def score_lines() -> None:
 
 
 @commands.command("train")
-def train_weights(directory: DatasetDirectory, output_path: Path = WEIGHTS_PATH) -> None:
-    """Train the direction model and write its weights."""
-    # scikit-learn is a development dependency, so the other commands must not import it.
-    from app.scoring.training import train_classifier
-
-    save_classifier(train_classifier(read_public_examples(directory)), output_path)
+def train_model(
+    directory: DatasetDirectory,
+    output_path: Annotated[
+        Path, typer.Option("--output", dir_okay=False, help="Where to write the weights.")
+    ] = WEIGHTS_PATH,
+) -> None:
+    """Train the direction model on every split and write its weights."""
+    examples = [*_read_examples(directory), *read_own_examples()]
+    save_weights(_fit_weights(examples), output_path)
+    typer.echo(f"Trained on {len(examples)} examples; wrote {output_path}")
 
 
 @commands.command("evaluate")
-def evaluate_weights(directory: DatasetDirectory, weights_path: Path = WEIGHTS_PATH) -> None:
-    """Print accuracy and wrong-way rate on the test split of each data set."""
-    examples = [example for example in read_public_examples(directory) if example.split == "test"]
-    for dataset, metrics in evaluate_examples(examples, load_classifier(weights_path)).items():
-        accuracy = metrics.correct_count / metrics.row_count
-        wrong_way_rate = metrics.wrong_way_count / metrics.row_count
+def evaluate_model(
+    directory: DatasetDirectory,
+    case_paths: Annotated[
+        list[Path] | None,
+        typer.Option("--cases", exists=True, dir_okay=False, help="A CSV file to measure as well."),
+    ] = None,
+) -> None:
+    """Train without the test split, then measure the whole scorer on it. Writes nothing."""
+    examples = _read_examples(directory)
+    training = [example for example in examples if example.split != "test"]
+    classifier = build_classifier(_fit_weights([*training, *read_own_examples()]))
+    tests = [example for example in examples if example.split == "test"]
+    tests += [example for path in case_paths or [] for example in read_case_file(path, "test")]
+    for dataset, metrics in evaluate_examples(tests, classifier).items():
         typer.echo(
-            f"{dataset}: {metrics.row_count} rows, {accuracy:.1%} correct, "
-            f"{wrong_way_rate:.1%} wrong-way"
+            f"{dataset}: {metrics.row_count} rows, {metrics.accuracy:.1%} correct, "
+            f"{metrics.wrong_way_rate:.1%} wrong-way, "
+            f"{metrics.precision:.1%} of bull and bear calls right"
         )
+
+
+def _read_examples(directory: Path) -> list[Example]:
+    try:
+        return read_public_examples(directory)
+    except DatasetError as error:
+        raise typer.BadParameter(str(error), param_hint="DIRECTORY") from error
+
+
+def _fit_weights(examples: list[Example]) -> Weights:
+    # scikit-learn is a development dependency, so importing this module must not require it.
+    from app.scoring.training import train_weights
+
+    return train_weights(examples)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Any
 
+from app.scoring.assets import Asset, get_assets
 from app.scoring.resources import read_table
 
 UNKNOWN_DRIVER_LABEL = "market news"
@@ -12,13 +13,14 @@ UNKNOWN_DRIVER_LABEL = "market news"
 
 @dataclass(frozen=True, slots=True)
 class Driver:
-    """A row of `drivers.toml`. `effects` maps an asset key to its signed relevance."""
+    """A row of `drivers.toml`. `effects` maps a market symbol to its signed relevance."""
 
     key: str
     label: str
     rising: str
     falling: str
     effects: dict[str, float]
+    min_size: int = 1
 
 
 @cache
@@ -34,13 +36,29 @@ def get_drivers() -> Mapping[str, Driver]:
         rows[key] = (
             template_row | row | {"effects": template_row["effects"] | row.get("effects", {})}
         )
-    return {key: Driver(key=key, **row) for key, row in rows.items()}
+    for row in rows.values():
+        row["effects"] = _expand_effects(row["effects"])
+    return {key: Driver(key, **row) for key, row in rows.items()}
 
 
 def get_driver_label(driver: str) -> str:
     """Return a noun phrase that fits mid-sentence, also for a key from an older scorer version."""
     row = get_drivers().get(driver)
     return UNKNOWN_DRIVER_LABEL if row is None else row.label
+
+
+def get_spillover(asset: Asset) -> dict[str, float]:
+    """Return the signed relevance of a rise in `asset` for markets other than its own."""
+    return {} if asset.driver is None else get_drivers()[asset.driver].effects
+
+
+def _expand_effects(asset_effects: dict[str, float]) -> dict[str, float]:
+    """Convert effects on assets to effects on markets, keeping the largest for each market."""
+    effects: dict[str, float] = {}
+    for key, asset_effect in asset_effects.items():
+        for symbol, share in get_assets()[key].markets.items():
+            effects[symbol] = max(asset_effect * share, effects.get(symbol, 0.0), key=abs)
+    return effects
 
 
 def _fill_template(template: dict[str, Any], region: dict[str, Any]) -> dict[str, Any]:

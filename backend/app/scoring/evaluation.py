@@ -16,6 +16,21 @@ class Metrics:
     row_count: int = 0
     correct_count: int = 0
     wrong_way_count: int = 0
+    call_count: int = 0
+    correct_call_count: int = 0
+
+    @property
+    def accuracy(self) -> float:
+        return self.correct_count / self.row_count
+
+    @property
+    def wrong_way_rate(self) -> float:
+        return self.wrong_way_count / self.row_count
+
+    @property
+    def precision(self) -> float:
+        """The share of bull and bear calls that are right."""
+        return self.correct_call_count / max(self.call_count, 1)
 
 
 def predict_direction(example: Example, classifier: Classifier) -> Direction | None:
@@ -38,4 +53,7 @@ def evaluate_examples(examples: list[Example], classifier: Classifier) -> dict[s
         totals.row_count += 1
         totals.correct_count += is_correct(example.direction, predicted)
         totals.wrong_way_count += {example.direction, predicted} == OPPOSITE_DIRECTIONS
+        if predicted in OPPOSITE_DIRECTIONS:
+            totals.call_count += 1
+            totals.correct_call_count += predicted == example.direction
     return dict(metrics)

@@ -1,29 +1,44 @@
-"""Collects what a headline says about each asset, directly or through a driver."""
+"""Collects what a headline says about each market, directly or through a driver."""
 
 from dataclasses import dataclass
+from itertools import pairwise
 
-from app.scoring.assets import Asset, get_assets
 from app.scoring.classifier import Classifier
-from app.scoring.drivers import Driver, get_drivers
+from app.scoring.clauses import BACKGROUND_RELATIONS
+from app.scoring.drivers import Driver, get_drivers, get_spillover
 from app.scoring.facts import Fact, extract_facts
-from app.scoring.features import extract_features
-from app.scoring.parser import ParsedHeadline, Subject
+from app.scoring.features import DOMAINS, extract_features
+from app.scoring.figures import find_percent_move
+from app.scoring.mentions import Mention, find_mentions
+from app.scoring.parser import ParsedHeadline
+from app.scoring.signals import Signal
 from app.scoring.terms import Term
+from app.scoring.vocabulary import get_word_polarities
 
-DOMAINS = {"company": "company", "pair": "fx", "currency": "fx"}
-DEFAULT_DOMAIN = "price"
+# The share of rule-based driver calls that are right, as a stand-in for a model probability.
 DRIVER_PROBABILITY = 0.8
-SUBJECT_RELEVANCE = 1.0
-SECOND_SUBJECT_RELEVANCE = 0.8
-MENTION_RELEVANCE = 0.4
-BACKGROUND_RELATIONS = frozenset({"cause", "concession", "preview", "condition"})
+MARKET_ROLES = frozenset({"price", "corporate", "technical", "preview", "upcoming", "filing"})
+LARGE_SIZE = 3
+LARGE_PERCENT_MOVES = {"company": 5, "crypto": 5, "commodity": 2, "index": 1.5}
+LARGE_CURRENCY_PERCENT_MOVE = 0.8
+
+SECOND_SUBJECT_RELEVANCE = 0.85
+MENTION_RELEVANCE = 0.45
+NEUTRAL_RELEVANCE = 0.6
+BACKGROUND_FACT_RELEVANCE = 0.7
+EXPLAINED_MOVE_RELEVANCE = 0.8
+DRIVER_RELEVANCES = {"price_move": 0.55, "technical": 0.6, "outlook": 0.7}
+UNKNOWN_DRIVER_RELEVANCE = 0.7
+MARKER_RELEVANCES = {"preview": 0.5, "opinion": 0.6, "question": 0.5, "filing": 0.5}
 
 
 @dataclass(slots=True)
 class Evidence:
-    """The direction of one asset. `driver_sign` is the direction of `driver` itself."""
+    """A direction and the markets that it applies to, each with a signed relevance.
 
-    asset: Asset
+    `driver_sign` is the direction of `driver` itself. `mention` is None for indirect evidence.
+    """
+
     markets: dict[str, float]
     sign: int
     probability: float
@@ -32,51 +47,183 @@ class Evidence:
     terms: list[Term]
     driver: Driver | None
     driver_sign: int
-    is_direct: bool
+    mention: Mention | None = None
 
 
 def collect_evidence(headline: ParsedHeadline, classifier: Classifier) -> list[Evidence]:
+    """Return the evidence in order of precedence: the first that names a market decides it."""
     facts = extract_facts(headline)
-    evidence = []
-    lead = next((s for s in headline.subjects if s.term.kind in ("asset", "uncovered")), None)
-    seen = set()
-    for subject in headline.subjects:
-        asset = subject.term.entry.asset
-        if asset is None or asset.key in seen or is_qualifier(subject, facts):
-            continue
-        seen.add(asset.key)
-        sign, probability = classifier.predict_sign(get_features(headline, subject, facts))
-        terms = [subject.term, *(term for signal in subject.signals for term in signal.terms)]
-        is_lead = lead is not None and subject.signals is lead.signals
-        relevance = SUBJECT_RELEVANCE if is_lead else MENTION_RELEVANCE
-        driver = get_drivers()["price_move"]
-        evidence.append(
-            Evidence(
-                asset, asset.markets, sign, probability, 2, relevance, terms, driver, sign, True
-            )
-        )
-    if not evidence:
-        for fact in facts:
-            if fact.driver is not None and fact.sign:
-                for key, effect in fact.driver.effects.items():
-                    asset = get_assets()[key]
-                    sign = fact.sign if effect > 0 else -fact.sign
-                    evidence.append(
-                        Evidence(asset, asset.markets, sign, DRIVER_PROBABILITY, fact.size,
-                                 abs(effect), fact.terms, fact.driver, fact.sign, False)
-                    )  # fmt: skip
+    mentions = find_mentions(headline, facts)
+    readings = [_read_mention(headline, mention, classifier) for mention in mentions]
+    direct = [item for item in readings if item.sign or _has_market_context(item, headline)]
+    direct.sort(key=lambda item: -item.relevance)
+    spillovers = [spillover for item in direct if (spillover := _derive_spillover(item))]
+    if "preview" in headline.markers or "question" in headline.markers:
+        evidence = direct
+    elif _has_market_subject(headline, mentions):
+        # A stock market report carries the day's macro news; other reports only repeat it.
+        is_market_report = any(item.is_lead and item.asset.family == "index" for item in mentions)
+        qualified = [fact for fact in facts if is_market_report or fact.has_commodity_owner]
+        evidence = [*direct, *spillovers, *_read_facts(qualified, BACKGROUND_FACT_RELEVANCE)]
+    else:
+        evidence = [*_read_facts(facts, 1.0), *direct, *spillovers]
+    discount = min([MARKER_RELEVANCES.get(marker, 1.0) for marker in headline.markers], default=1.0)
+    for item in evidence:
+        item.relevance *= discount
     return evidence
 
 
-def is_qualifier(subject: Subject, facts: list[Fact]) -> bool:
-    """Tell whether `subject` only qualifies a driver, as "oil" does in "oil output rises"."""
-    return not subject.signals and any(
-        fact.sign and fact.driver and fact.driver.effects and fact.subject in subject.topics
-        for fact in facts
+def _has_market_context(evidence: Evidence, headline: ParsedHeadline) -> bool:
+    """Tell a directionless market story from a headline that only uses a word such as "gold"."""
+    mention = evidence.mention
+    if mention is None or mention.asset.family == "pair":
+        return True
+    if mention.asset.family == "company" and mention.subject.term.entry.casing in ("any", "proper"):
+        return True
+    return mention.is_lead and (
+        bool(mention.signals or mention.own_facts)
+        or any(term.kind == "bank" or term.entry.role in MARKET_ROLES for term in headline.terms)
     )
 
 
-def get_features(headline: ParsedHeadline, subject: Subject, facts: list[Fact]) -> list[str]:
-    asset = subject.term.entry.asset
-    domain = DOMAINS.get(asset.family, DEFAULT_DOMAIN) if asset else "company"
-    return extract_features(headline, subject, facts, domain, 0)
+def _has_market_subject(headline: ParsedHeadline, mentions: list[Mention]) -> bool:
+    """Tell whether the headline is about a named market, which makes its drivers background."""
+    return any(not mention.is_background for mention in mentions) or any(
+        signal.role in ("verb", "particle")
+        for subject in headline.subjects
+        if subject.term.kind == "uncovered" and subject.clause.relation not in BACKGROUND_RELATIONS
+        for signal in subject.signals
+    )
+
+
+def _read_facts(facts: list[Fact], relevance: float) -> list[Evidence]:
+    return [
+        Evidence(
+            markets=fact.driver.effects,
+            sign=fact.sign,
+            probability=DRIVER_PROBABILITY,
+            size=fact.size,
+            relevance=relevance * (BACKGROUND_FACT_RELEVANCE if fact.is_background else 1.0),
+            terms=fact.terms,
+            driver=fact.driver,
+            driver_sign=fact.sign,
+        )
+        for fact in sorted(facts, key=lambda fact: -fact.priority)
+        if fact.driver and fact.sign and fact.priority > 0
+    ]
+
+
+def _read_mention(headline: ParsedHeadline, mention: Mention, classifier: Classifier) -> Evidence:
+    sign, probability = classifier.predict_sign(
+        DOMAINS[mention.asset.family], extract_features(headline, mention)
+    )
+    signals = [signal for signal in mention.signals if signal.sign == sign]
+    terms = [mention.subject.term, *_select_cue_terms(mention, signals, sign)]
+    size = _measure_size(mention, signals)
+    fact = _find_explaining_fact(mention, sign)
+    if fact is None:
+        driver, driver_sign = _select_default_driver(headline, mention, signals, sign), sign
+        relevance = DRIVER_RELEVANCES.get(driver.key, 1.0) if driver else UNKNOWN_DRIVER_RELEVANCE
+    else:
+        driver, driver_sign = fact.driver, fact.sign if fact is mention.cause else sign
+        relevance = EXPLAINED_MOVE_RELEVANCE if fact is mention.cause else 1.0
+        terms += fact.terms
+        size = size if signals else fact.size
+    if not sign:
+        relevance = NEUTRAL_RELEVANCE
+    if mention.is_background:
+        relevance *= MENTION_RELEVANCE
+    elif not mention.is_lead:
+        relevance *= SECOND_SUBJECT_RELEVANCE if signals or fact else MENTION_RELEVANCE
+    markets = mention.markets
+    if not mention.is_lead or not sign:
+        markets = {symbol: share for symbol, share in markets.items() if abs(share) == 1}
+    return Evidence(
+        markets, sign, probability, size, relevance, terms, driver, driver_sign, mention
+    )
+
+
+def _select_cue_terms(mention: Mention, signals: list[Signal], sign: int) -> list[Term]:
+    """Return the terms that state `sign`, or failing that, those of the clause that hint at it."""
+    if signals or not sign:
+        return [term for signal in signals for term in signal.terms]
+    stated = [term for fact in mention.own_facts if fact.sign == sign for term in fact.terms]
+    polarities = get_word_polarities()
+    return stated or [
+        term
+        for term in mention.subject.clause.terms
+        if sign == (term.entry.sign if term.kind == "cue" else polarities.get(term.text))
+    ]
+
+
+def _measure_size(mention: Mention, signals: list[Signal]) -> int:
+    """Return 1 to 3, from a stated percentage move if there is one and else from the wording."""
+    if not signals:
+        return 1
+    percent = find_percent_move(mention.subject.clause.terms, signals[0].terms[0])
+    if percent is None:
+        return max(signal.size for signal in signals)
+    large_percent = LARGE_PERCENT_MOVES.get(mention.asset.family, LARGE_CURRENCY_PERCENT_MOVE)
+    return 1 + (percent >= large_percent / LARGE_SIZE) + (percent >= large_percent)
+
+
+def _find_explaining_fact(mention: Mention, sign: int) -> Fact | None:
+    if mention.asset.family != "company":
+        return mention.cause if sign and mention.implied_sign == sign else None
+    facts = [fact for fact in mention.own_facts if fact.driver and fact.sign in (sign, 0)]
+    return max(facts, key=lambda fact: abs(fact.sign), default=None)
+
+
+def _select_default_driver(
+    headline: ParsedHeadline, mention: Mention, signals: list[Signal], sign: int
+) -> Driver | None:
+    """Name the kind of a direct headline in which no topic explains the direction."""
+    drivers = get_drivers()
+    is_company = mention.asset.family == "company"
+    for signal in signals:
+        topic = signal.terms[0].entry.topic
+        if is_company and topic is not None:
+            return drivers[topic]
+    if "technical" in headline.markers:
+        return drivers["technical"]
+    if not sign:
+        return None
+    if _is_forecast(mention, signals):
+        return None if is_company else drivers["outlook"]
+    is_move = any(signal.is_move or not is_company for signal in signals)
+    return drivers["price_move"] if is_move else None
+
+
+def _is_forecast(mention: Mention, signals: list[Signal]) -> bool:
+    """Detect "gold may rise", "gold to rise" and "bank raises gold forecast"."""
+    if any(fact.topic in ("guidance", "rating") for fact in mention.own_facts):
+        return True
+    terms = mention.subject.clause.terms
+    if signals and signals[0].terms[0] in terms:
+        terms = terms[: terms.index(signals[0].terms[0])]
+    is_infinitive = any(
+        first is mention.subject.term and second.text == "to" for first, second in pairwise(terms)
+    )
+    return is_infinitive or any(term.entry.role == "forecast" for term in terms)
+
+
+def _derive_spillover(evidence: Evidence) -> Evidence | None:
+    """Pass the move of a leading asset on to the markets that it drives (the dollar to gold)."""
+    mention = evidence.mention
+    if mention is None or mention.asset.driver is None or not evidence.sign:
+        return None
+    if evidence.markets is not mention.asset.markets or mention.is_background:
+        return None
+    driver = get_drivers()[mention.asset.driver]
+    if evidence.size < driver.min_size:
+        return None
+    return Evidence(
+        markets=get_spillover(mention.asset),
+        sign=evidence.sign,
+        probability=evidence.probability,
+        size=evidence.size,
+        relevance=max(evidence.relevance, EXPLAINED_MOVE_RELEVANCE),
+        terms=evidence.terms,
+        driver=driver,
+        driver_sign=evidence.sign,
+    )

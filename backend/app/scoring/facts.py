@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from app.scoring.clauses import BACKGROUND_RELATIONS
 from app.scoring.drivers import Driver, get_drivers
 from app.scoring.parser import ParsedHeadline, Subject
 from app.scoring.signals import Signal
@@ -10,10 +11,16 @@ from app.scoring.terms import Term
 # A signal with a higher rank overrides the others: "CPI falls to 3.1% vs 2.9% expected" is hot.
 ROLE_RANKS = {"figure": 4, "surprise": 3, "shortfall": 3, "level": 0, "particle": 1, "tone": 1}
 DEFAULT_ROLE_RANK = 2
+CANCELLING_VERBS = ("suspend", "block", "undermin", "dent", "sap")
 QUALITY_ROLES = frozenset({"tone", "sentiment"})
 # Worry about these topics means that they are rising; worry about any other, that it is falling.
-UNWELCOME_TOPICS = frozenset({"inflation", "rates", "yields", "inventories"})
-REGIONAL_TOPICS = frozenset({"rates", "inflation", "jobs", "growth", "yields", "politics"})
+UNWELCOME_TOPICS = frozenset({"inflation", "rates", "yields", "inventories", "geopolitics"})
+REGIONAL_TOPICS = frozenset(
+    {"rates", "inflation", "jobs", "growth", "yields", "politics", "intervention"}
+)
+RELATION_PRIORITIES = {"contrast": 3, "cause": 1, "concession": 0, "preview": 0, "condition": 0}
+DEFAULT_PRIORITY = 2
+MACRO_TOPICS = REGIONAL_TOPICS | {"geopolitics", "risk_appetite", "banking_stress", "trade"}
 COMMODITY_SCOPES = frozenset({"oil", "gold", "silver", "crypto"})
 
 
@@ -27,6 +34,22 @@ class Fact:
     size: int
     terms: list[Term]
     driver: Driver | None = None
+
+    @property
+    def is_background(self) -> bool:
+        return self.subject.clause.relation in BACKGROUND_RELATIONS
+
+    @property
+    def has_commodity_owner(self) -> bool:
+        """Tell whether the topic is that of a named commodity, as in "bitcoin fund inflows"."""
+        return self.topic not in MACRO_TOPICS and any(
+            owner.term.entry.scope in COMMODITY_SCOPES for owner in self.subject.owners
+        )
+
+    @property
+    def priority(self) -> int:
+        """Rank the fact among those of its headline; 0 means that it decides nothing."""
+        return RELATION_PRIORITIES.get(self.subject.clause.relation, DEFAULT_PRIORITY)
 
 
 def extract_facts(headline: ParsedHeadline) -> list[Fact]:
@@ -46,14 +69,15 @@ def _read_fact(subject: Subject, topic: str) -> Fact:
     signals = subject.signals
     if entry.is_event:
         # An event has its own direction, which only a reversal changes: "rate cut bets fade".
-        reversals = [signal for signal in signals if _reverses_event(signal)]
+        reversals = [signal for signal in signals if _reverses_event(signal, subject)]
         sign = -polarity if len(reversals) % 2 else polarity
         terms = [subject.term, *(term for signal in reversals for term in signal.terms)]
         return Fact(subject, topic, sign, 1 if reversals else entry.size, terms)
     if not signals:
         return Fact(subject, topic, 0, 1, [subject.term])
     signal = max(signals, key=_rank_signal)
-    if signal.role == "sentiment" and topic in UNWELCOME_TOPICS:
+    is_judgement = signal.role in QUALITY_ROLES and signal.terms[0].entry.topic is None
+    if is_judgement and topic in UNWELCOME_TOPICS:
         sign = -signal.sign
     else:
         sign = signal.sign if signal.role in QUALITY_ROLES else signal.sign * polarity
@@ -61,15 +85,23 @@ def _read_fact(subject: Subject, topic: str) -> Fact:
 
 
 def _rank_signal(signal: Signal) -> int:
-    if signal.role == "figure" and signal.sign == 0:
-        return ROLE_RANKS["figure"]
+    if signal.terms[0].text == "as expected":
+        return ROLE_RANKS["surprise"]
     return ROLE_RANKS.get(signal.role, DEFAULT_ROLE_RANK)
 
 
-def _reverses_event(signal: Signal) -> bool:
+def _reverses_event(signal: Signal, event: Subject) -> bool:
+    """Tell whether `signal` means less of `event`: "fades" does, "falls into" and "slaps" do not."""
+    cue = signal.terms[0].text
     if signal.role == "sentiment":
         return signal.is_reversed
-    return signal.sign < 0 and signal.role not in ("tone", "level", "impact", "figure")
+    if signal.role == "transitive":
+        is_lifted = event.term.entry.role == "restriction" and cue.startswith("lift")
+        return is_lifted or signal.is_reversed or cue.startswith(CANCELLING_VERBS)
+    if signal.role == "verb" and signal.index < event.index and not signal.relation:
+        between = event.clause.terms[signal.index + 1 : event.index]
+        return signal.sign < 0 and all(term.text != "into" for term in between)
+    return signal.sign < 0 and signal.role not in ("tone", "level", "impact", "figure", "noun")
 
 
 def _resolve_driver(fact: Fact, headline: ParsedHeadline) -> Driver | None:
@@ -77,11 +109,49 @@ def _resolve_driver(fact: Fact, headline: ParsedHeadline) -> Driver | None:
     subject = fact.subject
     owner_asset = subject.owners[0].term.entry.asset if subject.owners else None
     if owner_asset is not None and owner_asset.family == "company":
-        return drivers.get(fact.topic)
+        return drivers.get("operations" if subject.term.entry.role == "outage" else fact.topic)
+    if not _has_market_meaning(subject, headline):
+        return None
     if fact.topic in REGIONAL_TOPICS:
-        return drivers.get(f"{_find_region(subject, headline)}_{fact.topic}")
+        region = _find_region(subject, headline)
+        is_commentary = region != "us" and _is_commentary(fact, headline)
+        return None if is_commentary else drivers.get(f"{region}_{fact.topic}")
+    if any(owner.term.kind == "uncovered" for owner in subject.owners):
+        return None
+    if fact.topic == "trade":
+        keys = (f"{term.entry.scope}_trade" for term in headline.terms if term.kind == "region")
+        return drivers[next((key for key in keys if key in drivers), "trade")]
     scope = subject.term.entry.scope or _find_commodity(subject, headline)
     return drivers.get(f"{scope}_{fact.topic}") or drivers.get(fact.topic)
+
+
+def _has_market_meaning(subject: Subject, headline: ParsedHeadline) -> bool:
+    """Reject "crime rates" and "heart attack", which only look like drivers."""
+    role = subject.term.entry.role
+    if role == "local":
+        return any(term.entry.scope or term.kind == "asset" for term in headline.terms)
+    if role != "generic" or subject.index == 0:
+        return True
+    previous = subject.clause.terms[subject.index - 1]
+    has_scope = any(term.kind in ("bank", "asset") for term in headline.terms)
+    is_verb = previous.text.endswith("s") or previous.entry.role == "causative"
+    return has_scope or is_verb or previous.kind not in ("word", "name", "uncovered")
+
+
+def _is_commentary(fact: Fact, headline: ParsedHeadline) -> bool:
+    """Detect a central banker describing the economy or restating a known stance.
+
+    Only a remark about a change in rates is news. The Fed is exempt, since markets trade on all of
+    its remarks.
+    """
+    terms = headline.terms
+    index = next((index for index, term in enumerate(terms) if term.kind == "bank"), None)
+    if index is None or terms[index].start >= fact.subject.term.start:
+        return False
+    if fact.topic in ("rates", "intervention"):
+        has_speaker = terms[index + 1].kind in ("name", "bank")
+        return has_speaker and fact.subject.term.entry.role == "stance" and fact.sign < 0
+    return True
 
 
 def _find_region(subject: Subject, headline: ParsedHeadline) -> str | None:
@@ -103,11 +173,11 @@ def _find_region(subject: Subject, headline: ParsedHeadline) -> str | None:
 
 
 def _find_commodity(subject: Subject, headline: ParsedHeadline) -> str | None:
-    if any(owner.term.kind == "uncovered" for owner in subject.owners):
-        return None
     for term in (*subject.clause.terms, *headline.terms):
         if term.entry.scope in COMMODITY_SCOPES:
             return term.entry.scope
-    if any(term.entry.role == "producer" for term in headline.terms):
-        return "oil" if subject.term.entry.topic == "geopolitics" else None
-    return None
+    has_producer = any(term.entry.role == "producer" for term in headline.terms)
+    has_other_market = any(term.kind == "uncovered" for term in headline.terms)
+    entry = subject.term.entry
+    is_oil_topic = entry.topic in ("geopolitics", "supply") and entry.role != "outage"
+    return "oil" if has_producer and is_oil_topic and not has_other_market else None

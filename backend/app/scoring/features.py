@@ -1,51 +1,136 @@
-"""Target-aware features of one subject of a headline, shared by training and scoring."""
+"""Target-aware features of one mention, shared by training and scoring."""
 
 from functools import lru_cache
 from itertools import pairwise
 
-from app.scoring.facts import Fact
-from app.scoring.parser import ParsedHeadline, Subject
-from app.scoring.terms import Term
+from app.scoring.clauses import BACKGROUND_RELATIONS
+from app.scoring.mentions import Mention
+from app.scoring.parser import ParsedHeadline
+from app.scoring.vocabulary import get_word_polarities
 
+DOMAINS = {
+    "company": "company",
+    "pair": "fx",
+    "currency": "fx",
+    "commodity": "price",
+    "crypto": "price",
+    "index": "price",
+}
+TARGET = "TARGET"
 MASKS = {"asset": "OTHER", "uncovered": "OTHER", "name": "OTHER", "number": "0"}
-STEM_LENGTH = 6
+SIGN_SYMBOLS = {1: "+", 0: "=", -1: "-"}
+SUFFIXES = ("ing", "ed", "es", "s", "e")
+MIN_STEM_LENGTH = 3
+PREFIX_LENGTH = 4
 
 
-def extract_features(
-    headline: ParsedHeadline, target: Subject, facts: list[Fact], domain: str, implied_sign: int
-) -> list[str]:
-    """Return the features of `target`; `implied_sign` is what the headline's drivers imply."""
-    structural = _extract_structure(headline, target, facts, implied_sign)
-    features = [*structural, *[f"{domain}/{feature}" for feature in structural]]
+def extract_features(headline: ParsedHeadline, mention: Mention) -> list[str]:
+    return _extract_structure(headline, mention) + _extract_words(headline, mention)
+
+
+def _extract_structure(headline: ParsedHeadline, mention: Mention) -> list[str]:
+    """Describe what the rules read for the mention and for the other subjects."""
+    subject = mention.subject
+    features: list[str] = []
+    readings: list[tuple[int, str]] = []
+    for signal in mention.signals:
+        sign = SIGN_SYMBOLS[signal.sign]
+        features += (
+            f"/role{signal.role}{sign}{signal.is_reversed}{len(readings) > 0}",
+            f"/size{signal.size}{sign}{signal.relation}",
+            f"/cue{signal.terms[0].text[:6]}{sign}",
+        )
+        readings.append((signal.terms[0].start, sign))
+    for fact in mention.own_facts:
+        features.append(f"/topic{fact.topic}{fact.sign}")
+        if fact.sign:
+            readings.append((fact.subject.term.start, SIGN_SYMBOLS[fact.sign]))
+    sequence = "".join([sign for _, sign in sorted(readings)])
+    first = sequence[:1]
+    other_sign = ""
+    for other in headline.subjects:
+        if other.signals and other.signals is not subject.signals and other not in subject.topics:
+            other_sign = SIGN_SYMBOLS[other.signals[0].sign]
+            break
+    features += (
+        f"/first{first}",
+        f"/net{sequence.count('+') - sequence.count('-')}",
+        f"/sequence{sequence[:3]}",
+        f"/implied{first}{mention.implied_sign}",
+        f"/clause{subject.clause.relation}{first},{other_sign}",
+    )
+    for marker in headline.markers:
+        features.append(f"/marker{marker}{first}")
+    return features
+
+
+def _extract_words(headline: ParsedHeadline, mention: Mention) -> list[str]:
+    """Describe the wording, with names masked and the mention's clauses kept apart."""
+    target = mention.subject.term
+    is_company = mention.asset.family == "company"
+    features: list[str] = []
+    words = ["^", "^"]
+    classes = ["^"]
     for clause in headline.clauses:
-        words = ["TARGET" if term is target.term else _get_word(term) for term in clause.terms]
-        if clause is target.clause:
-            features += words
-            features += [f"{domain}/{word}" for word in words]
-            features += [f"{left} {right}" for left, right in pairwise(["^", *words, "$"])]
-        else:
-            features += [f"~{word}" for word in words]
+        is_own = clause is mention.subject.clause or not (
+            clause.has_named_subject or clause.relation in BACKGROUND_RELATIONS
+        )
+        if clause.relation != "lead":
+            words.append(clause.relation)
+            classes.append(clause.relation)
+        for term in clause.terms:
+            if term is target:
+                words.append(TARGET)
+                classes.append(TARGET)
+            elif term.start >= mention.start:
+                word, word_class, own_features, other_features = _describe_term(
+                    term.text, term.kind, term.entry.role, term.entry.sign, is_company
+                )
+                features += own_features if is_own else other_features
+                if word != words[-1]:
+                    words.append(word)
+                if word_class and word_class != classes[-1]:
+                    classes.append(word_class)
+    words += ("$", "$")
+    features += map(" ".join, pairwise(words))
+    features += map("_".join, pairwise(classes))
+    word_index = words.index(TARGET)
+    class_index = classes.index(TARGET)
+    features += (
+        " ".join(words[word_index - 2 : word_index + 1]),
+        " ".join(words[word_index : word_index + 3]),
+        f"<{words[word_index - 2]}",
+        f">{words[word_index + 2]}",
+        "_".join(classes[class_index : class_index + 3]),
+        "_".join(classes[max(class_index - 2, 0) : class_index + 1]),
+    )
     return features
 
 
-def _extract_structure(
-    headline: ParsedHeadline, target: Subject, facts: list[Fact], implied_sign: int
-) -> list[str]:
-    signs = [signal.sign for signal in target.signals]
-    signs += [fact.sign for fact in facts if fact.subject in target.topics and fact.sign]
-    features = ["bias", f"signs={signs[:3]}", f"implied={implied_sign},{signs[:1]}"]
-    features += [f"{signal.role}{signal.sign}{signal.is_reversed}" for signal in target.signals]
-    features += [f"{marker}{signs[:1]}" for marker in headline.markers]
-    return features
+@lru_cache(maxsize=100_000)
+def _describe_term(
+    text: str, kind: str, role: str, sign: int, is_company: bool
+) -> tuple[str, str, tuple[str, ...], tuple[str, ...]]:
+    """Return a term's masked stem, its class, and its features inside and outside own clauses."""
+    if kind in MASKS:
+        mask = MASKS[kind]
+        return mask, "" if kind == "number" else mask, (mask,), (f"~{mask}",)
+    stem = _stem_word(text)
+    if kind == "topic" and not is_company:
+        # A topic's effect on a price depends on the asset, so only the driver table may read it.
+        return "TOPIC", kind, (), ()
+    own_features = (stem, f"#{text[:PREFIX_LENGTH]}")
+    if kind == "cue":
+        return stem, role + SIGN_SYMBOLS[sign], own_features, (f"~{stem}",)
+    polarity = get_word_polarities().get(text)
+    if polarity is not None:
+        word_class = f"polarity{SIGN_SYMBOLS[polarity]}"
+        return stem, word_class, (*own_features, word_class), (f"~{stem}", f"~{word_class}")
+    return stem, "" if kind in ("word", "filler") else role or kind, own_features, (f"~{stem}",)
 
 
-def _get_word(term: Term) -> str:
-    return MASKS.get(term.kind) or _stem_word(term.text)
-
-
-@lru_cache(maxsize=50_000)
 def _stem_word(text: str) -> str:
-    for suffix in ("ing", "ed", "es", "s", "e"):
-        if text.endswith(suffix) and len(text) - len(suffix) >= 3:
+    for suffix in SUFFIXES:
+        if text.endswith(suffix) and len(text) - len(suffix) >= MIN_STEM_LENGTH:
             return text.removesuffix(suffix)
     return text

@@ -16,6 +16,19 @@ def parse_number(term: Term) -> float:
     return float(match[1]) * UNIT_MULTIPLIERS.get(match[2], 1.0) * (term.entry.sign or 1)
 
 
+def find_percent_move(terms: list[Term], cue: Term) -> float | None:
+    """Return the percentage in "falls 3%" or "falls more than 3%", but not in "falls to 3%"."""
+    if cue not in terms:
+        return None
+    index = terms.index(cue)
+    for term in terms[index + 1 : index + MAX_FIGURE_DISTANCE]:
+        if term.text.endswith("%"):
+            return abs(parse_number(term))
+        if term.text == "to":
+            break
+    return None
+
+
 def compare_figures(terms: list[Term], versus_index: int) -> tuple[int, Term, Term] | None:
     """Compare the figures around the "vs" at `versus_index`.
 
@@ -25,6 +38,8 @@ def compare_figures(terms: list[Term], versus_index: int) -> tuple[int, Term, Te
     following = terms[versus_index + 1 : versus_index + 1 + MAX_FIGURE_DISTANCE]
     reference = next((term for term in following if term.kind == "number"), None)
     candidates = [term for term in terms[:versus_index] if term.kind == "number"]
+    if terms[versus_index].entry.role == "reference" and following[:1] != [reference]:
+        return None
     if reference is None or not candidates:
         return None
     has_percent = reference.text.endswith("%")

@@ -3,31 +3,137 @@
 import re
 
 from app.scoring.assets import Asset, get_assets
+from app.scoring.issuers import is_issuer
 from app.scoring.terms import NAME, WORD, Term
 from app.scoring.vocabulary import Entry
 
-SOURCE = Entry("word", "source")
 UNCOVERED = Entry("uncovered")
+COMPANY_SUFFIX = Entry("filler", "corporate")
+PRICE_LOSS = Entry("cue", "noun", sign=-1, size=2)
 MAX_SOURCE_TERM_COUNT = 8
+MIN_HEADLINE_TERM_COUNT = 3
 BRACKETED_TICKER_PATTERN = re.compile(r"\((?:(?:NYSE|NASDAQ|Nasdaq): ?)?([A-Z]{1,5})\)")
 EXCHANGE_PREFIX_PATTERN = re.compile(r"nasdaq: ?[A-Z]{1,5}\)", re.IGNORECASE)
-ATTRIBUTION_WORDS = frozenset({"at", "by", "says", "said", "per", "according to", "from"})
-LOCAL_MARKET_SCOPES = {"uk": "FTSE", "de": "DAX", "fr": "CAC", "eu": "EUROPEAN_STOCKS",
-                       "jp": "N225", "cn": "CHINESE_STOCKS", "hk": "HSI", "au": "ASX200"}  # fmt: skip
+VERB_ENDINGS = ("s", "ed", "ing", "ly")
+FUNCTION_WORDS = frozenset({"to", "at", "in", "can", "are", "have", "now", "still", "set", "just"})
+COMPANY_TOPICS = frozenset({"earnings", "rating", "payouts"})
+STOCK_MARKETS = {
+    "us": "WALL_STREET",
+    "uk": "FTSE",
+    "de": "DAX",
+    "fr": "CAC",
+    "eu": "EUROPEAN_STOCKS",
+    "jp": "N225",
+    "cn": "CHINESE_STOCKS",
+    "hk": "HSI",
+    "au": "ASX200",
+}
 
 
 def link_terms(title: str, terms: list[Term]) -> list[Term]:
-    """Return `terms` without a trailing source, with each false asset match made a plain word."""
+    """Return `terms` without a trailing source, each with the entry that fits its context."""
     terms = _remove_source(title, terms)
-    is_title_case = _is_title_case(title)
     for index, term in enumerate(terms):
-        if term.kind == "asset":
-            _link_asset(title, terms, index, is_title_case)
-        elif term.kind == "name" and is_title_case and index > 0 and term.text[0] != "$":
-            term.reassign_entry(WORD)
+        if term.entry.asset is not None:
+            term.reassign_entry(_resolve_asset(title, terms, index, term.entry.asset))
+        elif term.kind == "cue" and _continues_name(title, terms, index):
+            term.reassign_entry(NAME)
+        elif term.text == "loss" and _is_price_story(terms):
+            term.reassign_entry(PRICE_LOSS)
     if "(" in title:
         _link_bracketed_tickers(title, terms)
     return terms
+
+
+def _remove_source(title: str, terms: list[Term]) -> list[Term]:
+    """Drop a trailing attribution such as " - Reuters" or " – Goldman Sachs"."""
+    end_index = len(terms)
+    for term in reversed(terms[MIN_HEADLINE_TERM_COUNT:][-MAX_SOURCE_TERM_COUNT:]):
+        asset = term.entry.asset
+        is_company = asset is not None and asset.family == "company" and not asset.is_broker
+        if term.kind == "cue" or (is_company and term is not terms[-1]):
+            break
+        if term.entry.role == "dash" and not title[term.end :].lstrip()[:1].islower():
+            end_index = terms.index(term)
+    return terms[:end_index]
+
+
+def _resolve_asset(title: str, terms: list[Term], index: int, asset: Asset) -> Entry:
+    """Return the entry of the name at `index`: its own if it means `asset`, else a plain one."""
+    term = terms[index]
+    if asset.key == "STOCKS":
+        return _resolve_stock_market(terms, index)
+    is_ambiguous = term.entry.casing != "any" or asset.family in ("commodity", "currency", "index")
+    if is_ambiguous and (_is_unrelated(terms) or not _matches_casing(title, terms, index)):
+        return WORD
+    if asset.is_broker and is_issuer(terms, index):
+        return WORD
+    if asset.key == "NDX" and EXCHANGE_PREFIX_PATTERN.match(title, term.start):
+        return WORD
+    following_role = terms[index + 1].entry.role if index + 1 < len(terms) else ""
+    if asset.family in ("commodity", "crypto", "currency") and following_role in (
+        "industry",
+        "corporate",
+    ):
+        return UNCOVERED
+    return term.entry
+
+
+def _is_unrelated(terms: list[Term]) -> bool:
+    """Tell whether the headline is about sport, crime or the like, and not about a business."""
+    is_unrelated = "unrelated" in [term.entry.role for term in terms]
+    return is_unrelated and not _has_company_context(terms)
+
+
+def _has_company_context(terms: list[Term]) -> bool:
+    return any(
+        term.entry.role == "corporate"
+        or term.entry.topic in COMPANY_TOPICS
+        or term.text == "shares"
+        for term in terms
+    )
+
+
+def _matches_casing(title: str, terms: list[Term], index: int) -> bool:
+    """Tell whether an alias that is also an ordinary word is used as a name."""
+    term = terms[index]
+    casing = term.entry.casing
+    written = title[term.start : term.end]
+    if casing == "any":
+        return True
+    if casing == "upper":
+        return written[: len(term.text)].isupper() and not (title.isupper() and len(written) < 4)
+    previous = terms[index - 1] if index else None
+    following = terms[index + 1] if index + 1 < len(terms) else None
+    starts_clause = previous is None or previous.kind == "connector"
+    precedes_market_word = following is not None and (
+        following.kind in ("cue", "topic") or following.entry.role in ("price", "corporate")
+    )
+    if written.islower():
+        is_company = term.entry.asset is not None and term.entry.asset.family == "company"
+        if is_company and not title.islower():
+            return False
+        return precedes_market_word and (starts_clause or casing == "proper" or not is_company)
+    if casing == "proper":
+        return True
+    if previous is None or starts_clause:
+        is_possessive = len(written) > len(term.text)
+        return (
+            is_possessive
+            or following is None
+            or not _is_plain_noun(following)
+            or _has_company_context(terms)
+        )
+    if not _is_title_case(title):
+        return previous.kind not in ("name", "region", "number")
+    is_rated = previous.kind == "cue" and previous.entry.topic == "rating"
+    return is_rated or (following is not None and following.text in ("stock", "shares", "earnings"))
+
+
+def _is_plain_noun(term: Term) -> bool:
+    """Guess whether `term` is a noun that the word before it qualifies, as in "visa backlog"."""
+    is_verb = term.text.endswith(VERB_ENDINGS) or term.text in FUNCTION_WORDS
+    return term.kind in ("word", "name") and not is_verb
 
 
 def _is_title_case(title: str) -> bool:
@@ -35,111 +141,32 @@ def _is_title_case(title: str) -> bool:
     return len(long_words) > 2 and not any(word.islower() for word in long_words[:-1])
 
 
-def _remove_source(title: str, terms: list[Term]) -> list[Term]:
-    """Drop a trailing attribution such as " - Reuters" or " – Goldman Sachs"."""
-    end_index = len(terms)
-    for index in range(len(terms) - 1, max(len(terms) - MAX_SOURCE_TERM_COUNT, 2), -1):
-        term = terms[index]
-        asset = term.entry.asset
-        if term.kind == "cue" or (asset and asset.family == "company" and not asset.is_broker):
-            break
-        if term.entry.role == "dash" and not title[term.end :].lstrip()[:1].islower():
-            end_index = index
-    return terms[:end_index]
+def _continues_name(title: str, terms: list[Term], index: int) -> bool:
+    """Detect a capitalized cue inside a proper name, as in "Acme Advance Materials"."""
+    follows_name = index > 0 and terms[index - 1].kind == "name"
+    return follows_name and title[terms[index].start].isupper() and not _is_title_case(title)
 
 
-def _link_asset(title: str, terms: list[Term], index: int, is_title_case: bool) -> None:
-    term = terms[index]
-    asset = term.entry.asset
-    if asset is None:
-        return
-    if not _matches_casing(title, terms, index, is_title_case):
-        term.reassign_entry(WORD)
-    elif asset.is_broker and _is_issuer(terms, index):
-        term.reassign_entry(SOURCE)
-    elif asset.key == "STOCKS":
-        term.reassign_entry(_resolve_stock_market(terms, index))
-    elif asset.key == "NDX" and EXCHANGE_PREFIX_PATTERN.match(title, term.start):
-        term.reassign_entry(WORD)
-    elif asset.family in ("commodity", "crypto", "currency") and _is_modifier(terms, index):
-        term.reassign_entry(UNCOVERED)
-
-
-def _matches_casing(title: str, terms: list[Term], index: int, is_title_case: bool) -> bool:
-    term = terms[index]
-    casing = term.entry.casing
-    if casing == "any":
-        return True
-    if casing == "upper":
-        return title[term.start : term.end].removesuffix("'s").removesuffix("’s").isupper()
-    previous = terms[index - 1] if index else None
-    following = terms[index + 1] if index + 1 < len(terms) else None
-    has_market_context = following is not None and (
-        following.kind in ("cue", "topic") or following.entry.role in ("price", "corporate")
-    )
-    starts_clause = previous is None or previous.kind == "connector"
-    is_capitalized = title[term.start].isupper()
-    if casing == "proper":
-        return is_capitalized or (title.islower() and (has_market_context or starts_clause))
-    if is_capitalized and previous is not None and not is_title_case:
-        return previous.kind not in ("name", "region", "number") or starts_clause
-    if starts_clause and is_capitalized and following is not None:
-        return has_market_context or following.text.endswith("s") or following.text in ("to", ",")
-    if previous is not None and previous.entry.topic == "rating" and previous.kind == "cue":
-        return True
-    return has_market_context and starts_clause
-
-
-def _is_modifier(terms: list[Term], index: int) -> bool:
-    """Tell whether the name at `index` only qualifies another noun, as in "gold miners"."""
-    return index + 1 < len(terms) and terms[index + 1].entry.role in ("industry", "corporate")
-
-
-def _is_issuer(terms: list[Term], index: int) -> bool:
-    """Tell whether the bank at `index` issues a rating or a view and is not its subject."""
-    previous = terms[index - 1] if index else None
-    following = terms[index + 1 :]
-    if previous is not None and not following and previous.text in (":", ","):
-        return any(term.kind in ("cue", "marker") for term in terms) and index > 2
-    if previous is not None and previous.text in ATTRIBUTION_WORDS:
-        return previous.text != "at" or any(term.entry.topic == "rating" for term in terms)
-    if not following:
-        return False
-    verb = following[0]
-    if verb.entry.role == "analyst":
-        return True
-    if verb.entry.role == "speech" and len(following) == 1:
-        return True
-    is_rating = any(term.entry.topic == "rating" for term in following)
-    has_other_subject = any(
-        term.kind in ("asset", "name", "uncovered", "bank", "region") for term in following[:6]
-    )
-    if verb.kind == "cue" and verb.entry.role == "transitive" and verb.entry.topic == "rating":
-        return not verb.text.endswith("ed") or following[1:2] == [] or following[1].kind == "asset"
-    if verb.entry.role in ("speech", "forecast", "colon"):
-        return not any(term.entry.topic in ("earnings", "guidance") for term in following[:5]) or (
-            has_other_subject
-        )
-    is_forecast = any(term.entry.topic == "guidance" for term in following)
-    is_own_news = verb.kind == "topic" or verb.entry.role in ("corporate", "price", "verb")
-    return not is_own_news and (is_rating or (is_forecast and has_other_subject))
+def _is_price_story(terms: list[Term]) -> bool:
+    families = {term.entry.asset.family for term in terms if term.entry.asset}
+    return bool(families) and "company" not in families
 
 
 def _resolve_stock_market(terms: list[Term], index: int) -> Entry:
-    """Resolve a bare "stocks" or "shares" from the word before it."""
-    term = terms[index]
+    """Resolve a bare "stocks" or "shares" from its neighbours."""
     previous = terms[index - 1] if index else None
     if previous is not None and previous.kind == "region":
-        key = LOCAL_MARKET_SCOPES.get(previous.entry.scope or "")
-        key = "STOCKS" if previous.entry.scope == "us" else key
+        key = STOCK_MARKETS.get(previous.entry.scope or "")
         return UNCOVERED if key is None else _create_entry(get_assets()[key])
-    if previous is not None and previous.kind in ("asset", "name") and term.text == "shares":
-        return Entry("filler", "corporate")
-    is_qualified = previous is not None and previous.kind not in ("connector", "cue", "filler")
-    is_foreign = any(other.entry.scope == "other" for other in terms)
-    if term.text == "shares":
-        return Entry("filler", "corporate")
-    return NAME if is_qualified or is_foreign else term.entry
+    if terms[index].text == "shares" or (previous is not None and previous.kind == "asset"):
+        return COMPANY_SUFFIX
+    if index == 0 and any(term.entry.role == "colon" for term in terms[1:3]):
+        return WORD
+    is_qualified = previous is not None and (
+        previous.kind in ("name", "number", "uncovered") or _is_plain_noun(previous)
+    )
+    is_foreign = any(term.entry.scope == "other" for term in terms[:index])
+    return NAME if is_qualified or is_foreign else terms[index].entry
 
 
 def _link_bracketed_tickers(title: str, terms: list[Term]) -> None:

@@ -1,15 +1,22 @@
 """Scores a headline for each market that it weighs on."""
 
+from operator import attrgetter
+
 from app.scoring.assets import get_assets
 from app.scoring.classifier import Classifier, load_classifier
 from app.scoring.evidence import Evidence, collect_evidence
+from app.scoring.explanations import explain_evidence
 from app.scoring.parser import parse_headline
+from app.scoring.terms import Term
 from app.scoring.types import Direction, MarketScore
 
-SCORER_VERSION = "1"
+# Increase when a change to the code, the data files or the weights changes scores.
+SCORER_VERSION = "2"
+
 DIRECTIONS = {1: Direction.BULL, 0: Direction.NEUTRAL, -1: Direction.BEAR}
-SIZE_STRENGTHS = {1: 60, 2: 80, 3: 100}
+SIZE_STRENGTHS = {0: 45, 1: 55, 2: 75, 3: 95, 4: 100}
 NEUTRAL_STRENGTH = 20
+MIN_RELEVANCE = 0.2
 
 
 def score_headline(title: str) -> list[MarketScore]:
@@ -18,30 +25,45 @@ def score_headline(title: str) -> list[MarketScore]:
 
 
 def score_with_classifier(title: str, classifier: Classifier) -> list[MarketScore]:
+    headline = parse_headline(title)
+    emphasis = ("sharp" in headline.markers) - ("slight" in headline.markers)
+    assets = get_assets()
     scores: dict[str, MarketScore] = {}
-    for evidence in collect_evidence(parse_headline(title), classifier):
+    for evidence in collect_evidence(headline, classifier):
+        strength = _calculate_strength(evidence, emphasis)
+        phrases = _merge_spans(title, evidence.terms)
+        driver = evidence.driver.key if evidence.driver else None
         for symbol, share in evidence.markets.items():
-            score = _build_score(evidence, symbol, share)
-            if symbol not in scores or score.relevance > scores[symbol].relevance:
-                scores[symbol] = score
-    return sorted(scores.values(), key=lambda score: -score.relevance)
+            relevance = round(evidence.relevance * abs(share), 2)
+            is_named = evidence.mention is not None and abs(share) == 1
+            if relevance < MIN_RELEVANCE and not is_named:
+                continue
+            # Only a headline that names the market overrides earlier evidence about it.
+            if symbol in scores and not (
+                is_named and evidence.sign and relevance > scores[symbol].relevance
+            ):
+                continue
+            sign = evidence.sign if share > 0 else -evidence.sign
+            explanation = explain_evidence(evidence, assets[symbol], sign)
+            scores[symbol] = MarketScore(
+                symbol, DIRECTIONS[sign], strength, relevance, driver, explanation, phrases
+            )
+    return sorted(scores.values(), key=attrgetter("relevance"), reverse=True)
 
 
-def _build_score(evidence: Evidence, symbol: str, share: float) -> MarketScore:
-    sign = evidence.sign if share > 0 else -evidence.sign
-    label = get_assets()[symbol].label
-    driver = evidence.driver
-    explanation = f"The headline gives no clear direction for {label}."
-    if sign and driver:
-        reason = driver.rising if evidence.driver_sign > 0 else driver.falling
-        explanation = f"{reason}, which tends to {'support' if sign > 0 else 'weigh on'} {label}."
-    strength = SIZE_STRENGTHS[evidence.size] * evidence.probability if sign else NEUTRAL_STRENGTH
-    return MarketScore(
-        symbol=symbol,
-        direction=DIRECTIONS[sign],
-        strength=round(strength),
-        relevance=round(evidence.relevance * abs(share), 2),
-        driver=driver.key if driver else None,
-        explanation=explanation,
-        phrases=tuple(sorted({(term.start, term.end) for term in evidence.terms})),
-    )
+def _calculate_strength(evidence: Evidence, emphasis: int) -> int:
+    """Scale the probability that the direction is right by the size of the event."""
+    if not evidence.sign:
+        return NEUTRAL_STRENGTH
+    return round(SIZE_STRENGTHS[evidence.size + emphasis] * evidence.probability)
+
+
+def _merge_spans(title: str, terms: list[Term]) -> tuple[tuple[int, int], ...]:
+    """Return the sorted spans of `terms`, joined where only a space or a hyphen separates them."""
+    spans: list[tuple[int, int]] = []
+    for start, end in sorted([(term.start, term.end) for term in terms]):
+        if spans and title[spans[-1][1] : start] in ("", " ", "-"):
+            spans[-1] = (spans[-1][0], end)
+        else:
+            spans.append((start, end))
+    return tuple(spans)

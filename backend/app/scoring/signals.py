@@ -7,6 +7,10 @@ from app.scoring.figures import compare_figures
 from app.scoring.terms import Term
 
 MAX_MODIFIER_DISTANCE = 6
+PREPOSITIONS = frozenset({"to", "at", "near", "with", "in", "on", "around", "for"})
+# Verbs that describe a price, but act on a move that directly precedes them ("rally falters").
+FADE_VERBS = frozenset({"falters", "fail", "fails", "ease", "eases", "ends", "ended", "pauses"})
+MOVE_ROLES = frozenset({"verb", "noun", "level", "particle", "adjective", "fade"})
 NOUN_ROLES = frozenset({"verb", "noun", "level", "sentiment"})
 
 
@@ -20,6 +24,11 @@ class Signal:
     index: int
     terms: list[Term]
     is_reversed: bool = False
+    relation: str = ""
+
+    @property
+    def is_move(self) -> bool:
+        return self.role in MOVE_ROLES
 
     def reverse_sign(self, modifier: Term) -> None:
         self.sign = -self.sign
@@ -36,15 +45,17 @@ def compose_signals(terms: list[Term]) -> list[Signal]:
         kind = term.kind
         if kind == "cue":
             signal = Signal(entry.sign, entry.size, entry.role, index, [term])
-            if signals and pending is None and _modifies_previous(signals[-1], signal, terms):
-                if signal.sign < 0:
+            if signals and _modifies_previous(signals[-1], signal, terms):
+                if signal.sign <= 0:
                     signals[-1].reverse_sign(term)
                 continue
             if pending is not None and _is_modified_by(pending, signal, terms):
                 signals.remove(pending)
                 signal.reverse_sign(pending.terms[0])
+            if entry.role == "stopper" and _is_beside_event(terms, index):
+                signal.sign, signal.role = -1, "fade"
             signals.append(signal)
-            pending = signal if entry.role in ("reverser", "origin") else None
+            pending = signal if entry.role in ("reverser", "origin", "stopper") else None
         elif kind == "negation":
             pending = Signal(-1, 1, "negation", index, [term])
             signals.append(pending)
@@ -52,10 +63,32 @@ def compose_signals(terms: list[Term]) -> list[Signal]:
             pending = _apply_shortfall(signals, term, index)
         elif kind == "number" and entry.sign and term.text.endswith("%"):
             signals.append(Signal(entry.sign, 1, "level", index, [term]))
-        elif entry.role == "versus" and (comparison := compare_figures(terms, index)):
+        elif kind == "number" and pending is not None and _is_amount_off(pending, term, terms):
+            pending.sign, pending.role, pending = -1, "verb", None
+        elif entry.role == "comparison" and signals:
+            signals[-1].role = "surprise"
+        elif entry.role in ("versus", "reference") and (
+            comparison := compare_figures(terms, index)
+        ):
             sign, actual, reference = comparison
-            signals.append(Signal(sign, 2, "figure", index, [actual, term, reference]))
-    return [signal for signal in signals if signal.role != "origin"]
+            # Bare integers may have lost a sign or a decimal point, so a verb outranks them.
+            role = "level" if actual.text.isdigit() and reference.text.isdigit() else "figure"
+            signals.append(Signal(sign, 2, role, index, [actual, term, reference]))
+    return [signal for signal in signals if signal.role not in ("origin", "stopper")]
+
+
+def _is_beside_event(terms: list[Term], index: int) -> bool:
+    """Detect "ends production cuts" and "strike ends"."""
+    neighbours = [term for term in terms[max(index - 1, 0) : index + 3] if term.kind != "filler"]
+    return any(term.entry.is_event for term in neighbours[:3]) and not any(
+        term.text in PREPOSITIONS for term in terms[index + 1 : index + 2]
+    )
+
+
+def _is_amount_off(modifier: Signal, number: Term, terms: list[Term]) -> bool:
+    """Detect "off 0.5%" and "off $3", which state a fall."""
+    is_amount = number.text.endswith("%") or number.text.startswith("$")
+    return is_amount and modifier.terms[0].text == "off" and terms[modifier.index + 1] is number
 
 
 def _modifies_previous(previous: Signal, signal: Signal, terms: list[Term]) -> bool:
@@ -65,10 +98,14 @@ def _modifies_previous(previous: Signal, signal: Signal, terms: list[Term]) -> b
         return signal.role in ("verb", "fade") and (
             distance == 1 or (distance <= 5 and terms[previous.index + 1].text in ("of", "over"))
         )
+    max_distance = 4 if signal.role == "fade" else int(signal.terms[0].text in FADE_VERBS)
     return (
-        signal.role == "fade"
-        and previous.role in ("verb", "noun", "tone")
-        and signal.index - previous.index <= 3
+        (
+            previous.role in ("verb", "noun", "tone", "adjective")
+            or previous.terms[0].entry.is_policy
+        )
+        and previous.role != "flat"
+        and signal.index - previous.index <= max_distance
         and not any(term.kind in SUBJECT_KINDS for term in terms[previous.index : signal.index])
     )
 
@@ -79,8 +116,13 @@ def _is_modified_by(modifier: Signal, signal: Signal, terms: list[Term]) -> bool
     if modifier.role in ("negation", "shortfall"):
         return True
     between = terms[modifier.index + 1 : signal.index]
+    if modifier.role == "stopper" and (
+        signal.role == "level" or signal.terms[0].text.endswith("s")
+    ):
+        return False
     return signal.role in NOUN_ROLES and not any(
-        term.kind == "topic" or term.text == "to" for term in between
+        term.kind == "topic" or term.entry.role == "causative" or term.text in PREPOSITIONS
+        for term in between
     )
 
 

@@ -4,16 +4,17 @@ import re
 from dataclasses import dataclass
 from functools import lru_cache
 
-from app.scoring.vocabulary import Entry, Kind, get_phrase_trie
+from app.scoring.vocabulary import Entry, Kind, TrieNode, get_common_words, get_phrase_trie
 
 TOKEN_PATTERN = re.compile(
-    r"""
-      (?:[A-Za-z]\.){2,}                                    # U.S.
-    | \$?[^\W\d_][^\W_]*(?:&[^\W_]+)?(?:['’][A-Za-z]{1,2}\b)?  # word, $AAPL, S&P, Japan's
-    | (?:(?<![\w%])[-+−])?[$£€¥₹]?\d+(?:[.,]\d+)*[A-Za-z]*%?   # -0.3%, $1,250.50, 165K
+    r"""(
+      [A-Za-z]++(?![\w.&'’])                                    # the common case, for speed
+    | (?:[A-Za-z]\.){2,}                                        # U.S.
+    | \$?[^\W\d_][^\W_]*(?:&[^\W_]+)?(?:['’][A-Za-z]{1,2}\b)?   # $AAPL, S&P, Japan's
+    | (?:(?<![\w%])[-+−])?[$£€¥₹]?\d+(?:[.,]\d+)*[A-Za-z]*%?    # -0.3%, $1,250.50, 165K
     | [,;:?|&—–] | (?<=\s)--?(?=\s)
-    | (?<=\w{5})\.(?=\s[A-Z])                               # full stop, but not "Dec. gold"
-    """,
+    | \.(?<=\w{5}\.)(?=\s[A-Z])                                 # a full stop, but not "Dec. Gold"
+    )\s*""",
     re.VERBOSE,
 )
 PUNCTUATION_ENTRIES = {
@@ -34,6 +35,9 @@ SIGNED_NUMBERS = {
     "−": Entry("number", sign=-1),
 }
 
+# A token, its normalized text, its entry on its own, and the trie node of the phrases it starts.
+Token = tuple[str, str, Entry, TrieNode | None]
+
 
 @dataclass(slots=True, eq=False)
 class Term:
@@ -51,35 +55,46 @@ class Term:
 
 
 def match_terms(title: str) -> list[Term]:
-    tokens = list(TOKEN_PATTERN.finditer(title))
-    analyses = [_analyze_token(token[0]) for token in tokens]
-    first_words = get_phrase_trie().children
-    token_count = len(tokens)
+    """Split `title` into terms, preferring the longest phrase at each position."""
+    tokens = [_analyze_token(token) for token in TOKEN_PATTERN.findall(title)]
     terms = []
-    index = 0
-    while index < token_count:
-        text, entry = analyses[index]
-        last_index = cursor = index
-        node = first_words.get(text)
-        while node is not None:
-            if node.entry is not None:
-                entry, last_index = node.entry, cursor
-            cursor += 1
-            node = node.children.get(analyses[cursor][0]) if cursor < token_count else None
-        if last_index > index:
-            text = " ".join([word for word, _ in analyses[index : last_index + 1]])
-        terms.append(Term(entry, entry.kind, text, tokens[index].start(), tokens[last_index].end()))
-        index = last_index + 1
+    next_index = end = 0
+    for index, (token, text, entry, node) in enumerate(tokens):
+        if index < next_index:
+            continue
+        start = title.find(token, end)
+        end = start + len(token)
+        if node is not None and node.children:
+            entry, next_index = _match_phrase(tokens, index, entry, node)
+            for token, word, _, _ in tokens[index + 1 : next_index]:
+                text = f"{text} {word}"
+                end = title.find(token, end) + len(token)
+        terms.append(Term(entry, entry.kind, text, start, end))
     return terms
 
 
-@lru_cache(maxsize=50_000)
-def _analyze_token(token: str) -> tuple[str, Entry]:
-    """Return the normalized `token` and the entry that applies when no phrase matches."""
-    if token in PUNCTUATION_ENTRIES:
-        return token, PUNCTUATION_ENTRIES[token]
+def _match_phrase(
+    tokens: list[Token], index: int, entry: Entry, node: TrieNode
+) -> tuple[Entry, int]:
+    """Return the entry of the longest phrase that starts at `index`, and the index after it."""
+    next_index = cursor = index + 1
+    while cursor < len(tokens) and (child := node.children.get(tokens[cursor][1])):
+        node = child
+        cursor += 1
+        if node.entry is not None:
+            entry, next_index = node.entry, cursor
+    return entry, next_index
+
+
+@lru_cache(maxsize=100_000)
+def _analyze_token(token: str) -> Token:
     text = token.lower().replace("’", "'")
-    if not text.lstrip("$")[0].isalpha():
-        return text, SIGNED_NUMBERS.get(text[0], NUMBER)
-    text = text.removesuffix("'s").replace("'", "").replace(".", "")
-    return text, WORD if token[0].islower() else NAME
+    if token in PUNCTUATION_ENTRIES:
+        return token, token, PUNCTUATION_ENTRIES[token], None
+    if text.lstrip("$")[0].isalpha():
+        text = text.removesuffix("'s").replace("'", "").replace(".", "")
+        entry = WORD if token[0].islower() or text in get_common_words() else NAME
+    else:
+        entry = SIGNED_NUMBERS.get(text[0], NUMBER)
+    node = get_phrase_trie().children.get(text)
+    return token, text, node.entry or entry if node else entry, node

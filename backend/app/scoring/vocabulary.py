@@ -6,7 +6,7 @@ from functools import cache
 from typing import Literal
 
 from app.scoring.assets import Asset, get_assets
-from app.scoring.resources import expand_phrase, read_table, split_phrases
+from app.scoring.resources import DATA_DIRECTORY, expand_phrase, read_table, split_phrases
 
 Kind = Literal[
     "asset", "uncovered", "name", "region", "bank", "topic", "cue", "negation", "shortfall",
@@ -14,7 +14,7 @@ Kind = Literal[
 ]  # fmt: skip
 Casing = Literal["any", "proper", "common", "upper"]
 
-LEXICON_FILES = ("cues.toml", "topics.toml", "regions.toml", "grammar.toml", "look_alikes.toml")
+LEXICON_FILES = ("topics.toml", "cues.toml", "regions.toml", "grammar.toml", "look_alikes.toml")
 
 
 @dataclass(frozen=True, slots=True)
@@ -55,6 +55,24 @@ def get_phrase_trie() -> TrieNode:
         if entry.kind in ("bank", "region"):
             _insert_phrase(root, (*words[:-1], f"{words[-1]}s"), entry)
     return root
+
+
+@cache
+def get_common_words() -> frozenset[str]:
+    """Return the words that do not become names by being capitalized."""
+    return frozenset((DATA_DIRECTORY / "common_words.txt").read_text(encoding="utf-8").split())
+
+
+@cache
+def get_word_polarities() -> dict[str, int]:
+    """Return +1 or -1 for words that hint at a direction without stating one."""
+    table = read_table("connotations.toml")
+    return {
+        " ".join(words): sign
+        for sign, key in ((1, "positive"), (-1, "negative"))
+        for pattern in split_phrases(table[key])
+        for words in expand_phrase(pattern)
+    }
 
 
 def iterate_patterns() -> Iterator[tuple[str, Entry]]:
