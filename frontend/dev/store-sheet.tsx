@@ -1,9 +1,8 @@
-import { Fragment, useEffect, type ComponentProps } from 'react';
+import { useEffect, type ComponentProps } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 
-import { Badge, Button, Text, TextButton } from '@/components/ui';
+import { Badge, Button, Text, TextButton, WindowOverlay } from '@/components/ui';
 import { createObservable, useObservable } from '@/lib/observable';
 import { colors, layout } from '@/theme/tokens';
 
@@ -24,9 +23,6 @@ export function showStoreSheet<Value>(prompt: Prompt<Value>): Promise<Value | un
   });
 }
 
-// iOS cannot present a Modal from the root while the Paywall is presented.
-const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
-
 /** Stands in for the sheets that a store draws above the app. */
 export function StoreSheetHost() {
   const prompt = useObservable(openPrompt);
@@ -42,7 +38,7 @@ export function StoreSheetHost() {
 
   if (!prompt) return null;
   return (
-    <Overlay>
+    <WindowOverlay>
       <View style={styles.backdrop}>
         <View role="dialog" aria-modal aria-label="Development store" style={styles.sheet}>
           <View style={styles.summary}>
@@ -63,7 +59,7 @@ export function StoreSheetHost() {
           <TextButton label="Cancel" onPress={() => prompt.close()} />
         </View>
       </View>
-    </Overlay>
+    </WindowOverlay>
   );
 }
 

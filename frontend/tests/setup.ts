@@ -23,11 +23,30 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createMeasurement(100),
   };
 });
+jest.mock('expo-crypto', () => {
+  const { createHash, randomFillSync, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID,
+    getRandomValues: (array) => randomFillSync(array),
+    digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
+      createHash(algorithm).update(text).digest(encoding),
+  };
+});
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
+  openAuthSessionAsync: jest.fn(),
+}));
 // Each icon would otherwise set state after its font loads, outside `act`.
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   loadAsync: () => new Promise(() => {}),
   useFonts: () => [true, null],
+}));
+// The router's test library installs this mock, which lacks `useReducedMotion`.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
 }));
 
 const mockKeychain = new Map();

@@ -22,5 +22,5 @@ export { Sheet } from './sheet';
 export { Skeleton, SkeletonGroup, SkeletonRows } from './skeleton';
 export { SwitchRow } from './switch-row';
 export { Text } from './text';
-export { hideToast, showErrorToast, showToast, ToastHost } from './toast';
+export { hideToast, showErrorToast, showToast, ToastClearance, ToastHost } from './toast';
 export { WindowOverlay } from './window-overlay';

@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +17,8 @@ import { WindowOverlay } from './window-overlay';
 const TOAST_DURATION_MS = 6000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 88;
+/** Keeps a toast on screen when large text makes the cleared controls taller than the window. */
+const MAX_OFFSET_SHARE = 0.6;
 
 type Toast = {
   message: string;
@@ -25,6 +28,7 @@ type Toast = {
 };
 
 const currentToast = createObservable<Toast | null>(null);
+const bottomOffset = createObservable(BOTTOM_OFFSET);
 
 /** Shows `toast` in place of the current one. */
 export function showToast(toast: Toast): void {
@@ -45,7 +49,21 @@ export function hideToast(): void {
   currentToast.set(null);
 }
 
+/** Wraps the controls at the bottom of a screen. Toasts appear above them while it is focused. */
+export function ToastClearance({ children }: { children: ReactNode }) {
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      bottomOffset.set(height + 2 * layout.gutter);
+      return () => bottomOffset.set(BOTTOM_OFFSET);
+    }, [height]),
+  );
+  return <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>{children}</View>;
+}
+
 export function ToastHost() {
+  const maxOffset = MAX_OFFSET_SHARE * useWindowDimensions().height;
+  const offset = Math.min(useObservable(bottomOffset), maxOffset);
   const toast = useObservable(currentToast);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
@@ -62,7 +80,7 @@ export function ToastHost() {
     <WindowOverlay>
       <View
         className="absolute w-full max-w-content self-center px-4"
-        style={{ bottom: insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + layout.gutter) }}
+        style={{ bottom: insets.bottom + Math.max(offset, keyboardHeight + layout.gutter) }}
       >
         <Animated.View entering={FadeIn.duration(150)}>
           <View

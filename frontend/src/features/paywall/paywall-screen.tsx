@@ -1,20 +1,40 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useIsPro } from '@/api/me';
-import { Badge, Banner, Screen, StackHeader, Text } from '@/components/ui';
+import { Badge, Banner, Screen, StackHeader, Text, ToastClearance } from '@/components/ui';
 
 import { BenefitsTable } from './benefits-table';
 import { PurchasePanel } from './purchase-panel';
 import { useHasStoreSubscription } from './queries';
 
+/** The title's second line needs this width at the `title` size. */
+const MIN_TITLE_SCREEN_WIDTH = 360;
+/** With larger text, a fixed panel would leave no room for the table. */
+const MAX_FIXED_PANEL_FONT_SCALE = 1.3;
+
 export function PaywallScreen() {
+  const { width, fontScale } = useWindowDimensions();
+  const isPanelFixed = fontScale <= MAX_FIXED_PANEL_FONT_SCALE;
   const isPro = useIsPro();
   const hasStoreSubscription = useHasStoreSubscription();
   return (
-    <Screen header={<StackHeader isModal />} footer={<PurchasePanel />}>
+    <Screen
+      header={<StackHeader isModal />}
+      footer={
+        isPanelFixed && (
+          <ToastClearance>
+            <PurchasePanel />
+          </ToastClearance>
+        )
+      }
+    >
       <View className="items-start px-1 pb-5 pt-1.5">
         <Badge tone="pro" label="Heft Pro" />
-        <Text role="heading" variant="title" className="mt-2">
+        <Text
+          role="heading"
+          variant={width < MIN_TITLE_SCREEN_WIDTH ? 'headline' : 'title'}
+          className="mt-2"
+        >
           {'See strong reads\nthe moment they post'}
         </Text>
       </View>
@@ -27,6 +47,11 @@ export function PaywallScreen() {
         />
       )}
       <BenefitsTable />
+      {!isPanelFixed && (
+        <View className="mt-4">
+          <PurchasePanel />
+        </View>
+      )}
     </Screen>
   );
 }

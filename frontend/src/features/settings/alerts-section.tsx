@@ -74,7 +74,11 @@ export function AlertsSection() {
     <>
       <SectionLabel>Strong read alerts</SectionLabel>
       <NotificationsBanner />
-      <QueryView query={boardQuery} skeleton={<SkeletonRows rowCount={3} />} bannerClassName="mb-2">
+      <QueryView
+        query={boardQuery}
+        skeleton={<SkeletonRows rowCount={3} />}
+        bannerClassName="hidden"
+      >
         {(board) => <AlertList entries={board.entries} />}
       </QueryView>
     </>

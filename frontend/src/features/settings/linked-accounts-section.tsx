@@ -94,7 +94,6 @@ export function LinkedAccountsSection() {
   return (
     <>
       <SectionLabel>Linked accounts</SectionLabel>
-      {/* The alerts section already shows the screen's "Last updated" banner. */}
       <QueryView
         query={identitiesQuery}
         skeleton={<SkeletonRows rowCount={PROVIDERS.length} />}

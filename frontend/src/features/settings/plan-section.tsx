@@ -29,7 +29,7 @@ export function PlanSection() {
       </View>
       <Text tone="muted" className="mt-1">
         {isPro
-          ? 'Live strong reads and alerts, and room for 30 markets.'
+          ? 'Live strong reads and alerts on up to 30 markets.'
           : 'Five markets, with strong reads and alerts an hour after they post.'}
       </Text>
       {isPro && entitlement?.plan === 'pro' && (

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
-import { Screen, StackHeader, Text } from '@/components/ui';
+import { LastUpdatedBanner, Screen, StackHeader, Text } from '@/components/ui';
+import { useBoard } from '@/features/board';
 import { TelegramBotSection } from '@/features/telegram/telegram-bot-section';
 
 import { AccountSection } from './account-section';
@@ -12,11 +13,14 @@ import { TimeZoneSection } from './time-zone-section';
 
 export function SettingsScreen() {
   const queryClient = useQueryClient();
+  const boardQuery = useBoard();
   return (
     <Screen
       header={<StackHeader title="Settings" />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      {/* One banner for the whole screen; the sections hide theirs. */}
+      <LastUpdatedBanner query={boardQuery} />
       <PlanSection />
       <AlertsSection />
       <TelegramBotSection />

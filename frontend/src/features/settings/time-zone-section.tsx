@@ -1,8 +1,8 @@
 import type { TimeZoneChoice } from '@/api/generated';
-import { useMe, useUpdateMe } from '@/api/me';
-import { Icon, ListCard, ListRow, SectionLabel, showErrorToast } from '@/components/ui';
+import { Icon, ListCard, ListRow, SectionLabel } from '@/components/ui';
 import { useServerNow } from '@/lib/server-clock';
 import { createTimeFormat } from '@/lib/time-format';
+import { useTimeZoneChoice } from '@/lib/use-time-zone-choice';
 
 const TIME_ZONES: { value: TimeZoneChoice; title: string }[] = [
   { value: 'ET', title: 'US Eastern time' },
@@ -11,16 +11,7 @@ const TIME_ZONES: { value: TimeZoneChoice; title: string }[] = [
 
 export function TimeZoneSection() {
   const now = useServerNow();
-  const savedTimeZone = useMe().data?.timeZone;
-  const { mutate, isPending, variables } = useUpdateMe();
-  const selectedTimeZone = isPending ? variables.body.timeZone : savedTimeZone;
-
-  function saveTimeZone(timeZone: TimeZoneChoice) {
-    mutate(
-      { body: { timeZone } },
-      { onError: (error) => showErrorToast(error, () => saveTimeZone(timeZone)) },
-    );
-  }
+  const { selectedTimeZone, saveTimeZone } = useTimeZoneChoice();
 
   return (
     <>

@@ -13,7 +13,7 @@ const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
  * Resolves to null when the user cancels.
  */
 export async function authorize(option: ProviderOption): Promise<ProviderCredential | null> {
-  const returnUri = makeRedirectUri({ path: 'auth' });
+  const returnUri = makeRedirectUri({ native: 'heft://auth', path: 'auth' });
   const nonce = randomUUID();
   const request = new AuthRequest({
     clientId: option.clientId,

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Banner, Button, Logo, Screen, Text, TextButton } from '@/components/ui';
+import { Banner, Button, Logo, Screen, Text, TextButton, ToastClearance } from '@/components/ui';
 
 import { PROVIDER_LABELS } from './providers';
 import { useAvailableProviders, useSignIn } from './queries';
@@ -21,34 +21,36 @@ export function SignInScreen() {
           Market news, weighed.
         </Text>
       </View>
-      <View className="gap-3">
-        {providers.map((provider) => (
-          <Button
-            key={provider}
-            variant={provider === 'apple' ? 'light' : 'secondary'}
-            label={`Continue with ${PROVIDER_LABELS[provider]}`}
-            isLoading={pendingProvider === provider}
-            isDisabled={pendingProvider !== null && pendingProvider !== provider}
-            onPress={() => startFlow(provider)}
-          />
-        ))}
-        {providers.length === 0 && (
-          <Banner
-            icon="warning"
-            tone="warning"
-            title="Sign-in isn't available right now"
-            message="You can still read the public record."
-          />
-        )}
-      </View>
-      <TextButton
-        label="See the public record"
-        className="mt-2"
-        onPress={() => router.push('/record')}
-      />
-      <Text variant="secondary" className="mb-2 mt-2 text-center">
-        Heft gives information only, not trading advice.
-      </Text>
+      <ToastClearance>
+        <View className="gap-3">
+          {providers.map((provider) => (
+            <Button
+              key={provider}
+              variant={provider === 'apple' ? 'light' : 'secondary'}
+              label={`Continue with ${PROVIDER_LABELS[provider]}`}
+              isLoading={pendingProvider === provider}
+              isDisabled={pendingProvider !== null && pendingProvider !== provider}
+              onPress={() => startFlow(provider)}
+            />
+          ))}
+          {providers.length === 0 && (
+            <Banner
+              icon="warning"
+              tone="warning"
+              title="Sign-in isn't available right now"
+              message="You can still read the public record."
+            />
+          )}
+        </View>
+        <TextButton
+          label="See the public record"
+          className="mt-2"
+          onPress={() => router.push('/record')}
+        />
+        <Text variant="secondary" className="mb-2 mt-2 text-center">
+          Heft gives information only, not trading advice.
+        </Text>
+      </ToastClearance>
     </Screen>
   );
 }
