@@ -1,8 +1,9 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
+import { listBriefs } from '@/api/generated';
 import {
   getBriefOptions,
-  listBriefsInfiniteOptions,
+  listBriefsInfiniteQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGING, usePaging } from '@/lib/use-paging';
 
@@ -10,13 +11,15 @@ import { CURSOR_PAGING, usePaging } from '@/lib/use-paging';
 const LIST_REFETCH_INTERVAL_MS = 60_000;
 
 export function useBriefList() {
-  const options = listBriefsInfiniteOptions();
+  const queryKey = listBriefsInfiniteQueryKey();
   const query = useInfiniteQuery({
-    ...options,
+    queryKey,
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listBriefs({ query: { cursor }, signal, throwOnError: true })).data,
     ...CURSOR_PAGING,
     refetchInterval: LIST_REFETCH_INTERVAL_MS,
   });
-  return { query, paging: usePaging(query, options.queryKey) };
+  return { query, paging: usePaging(query, queryKey) };
 }
 
 export function useBrief(briefId: string) {
