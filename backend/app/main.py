@@ -1,6 +1,7 @@
 """Builds and runs the API."""
 
 import asyncio
+import gc
 from typing import Any
 
 import uvicorn
@@ -17,6 +18,9 @@ from app.services import Services
 
 MAX_SOCKET_MESSAGE_BYTES = 8 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 5
+# One event allocates a few short-lived objects per socket. Under the default first threshold of
+# 700 they survive into the oldest generation, whose collections then stall every socket.
+GC_THRESHOLDS = (25_000, 5, 5)
 
 
 class HeftApi(FastAPI):
@@ -66,6 +70,7 @@ def create_app(services: Services) -> FastAPI:
 
 
 def run_api(app: FastAPI, host: str, port: int, trusted_proxies: list[str] | None = None) -> None:
+    gc.set_threshold(*GC_THRESHOLDS)
     uvicorn.run(
         app,
         host=host,

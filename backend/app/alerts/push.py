@@ -15,8 +15,8 @@ class DevicePlatform(StrEnum):
 class PushPayload:
     # The same on every attempt for one user and read. Use it as the vendor's collapse id.
     idempotency_key: str
+    # The app reads these two from the notification's data, as `readId` and `symbol`.
     read_id: UUID
-    # The app opens this market on a tap, so put it in the notification's data as `symbol`.
     symbol: str
     title: str
     body: str

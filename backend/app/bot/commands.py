@@ -1,7 +1,5 @@
 """The operator's command that connects the bot to this server."""
 
-from typing import Annotated
-
 import typer
 
 from app.bot.client import call_telegram
@@ -13,15 +11,13 @@ commands = typer.Typer()
 
 
 @commands.command("set-webhook")
-def set_webhook(
-    server_url: Annotated[str, typer.Argument(help="The API's public HTTPS address.")],
-) -> None:
-    """Point the Telegram bot at this server, and publish its command menu."""
+def set_webhook() -> None:
+    """Point the Telegram bot at PUBLIC_URL, and publish its command menu."""
     services = start_production_services()
-    settings = services.settings.telegram_bot
-    if settings is None:
-        raise SystemExit("Set TELEGRAM_BOT__TOKEN, __USERNAME and __WEBHOOK_SECRET first.")
-    webhook_url = server_url.rstrip("/") + WEBHOOK_PATH
+    settings, public_url = services.settings.telegram_bot, services.settings.public_url
+    if settings is None or public_url is None:
+        raise SystemExit("set-webhook requires PUBLIC_URL and the TELEGRAM_BOT__* settings.")
+    webhook_url = str(public_url).rstrip("/") + WEBHOOK_PATH
     menu = [{"command": name, "description": text} for name, text in COMMAND_DESCRIPTIONS.items()]
     calls: dict[str, dict[str, object]] = {
         "setWebhook": {

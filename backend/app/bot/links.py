@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from hashlib import sha256
 from uuid import UUID
 
-from sqlmodel import Session, col, delete, or_, select
+from sqlmodel import Session, col, delete, or_, select, update
 
 from app.accounts.models import Identity
 from app.accounts.service import load_user
@@ -75,11 +75,17 @@ def unlink_chat(session: Session, user_id: UUID) -> None:
 def stop_alerts(session: Session, chat_id: int) -> UUID | None:
     """Turn the chat's alerts off, discard its unsent messages, and return its user's id."""
     discard_messages(session, chat_id)
-    chat = find_chat(session, chat_id)
-    if chat is None:
-        return None
-    chat.alerts_on = False
-    return chat.user_id
+    return set_alerts(session, chat_id, alerts_on=False)
+
+
+def set_alerts(session: Session, chat_id: int, *, alerts_on: bool) -> UUID | None:
+    """Return the linked user's id, or None if the chat is not linked."""
+    return session.scalar(
+        update(TelegramChat)
+        .where(col(TelegramChat.chat_id) == chat_id)
+        .values(alerts_on=alerts_on)
+        .returning(col(TelegramChat.user_id))
+    )
 
 
 def _hash_code(code: str) -> str:

@@ -39,7 +39,7 @@ LINKED = (
 )
 NOT_LINKED = (
     "This chat isn’t linked to a Heft account yet. In the Heft app, open Settings and choose "
-    "Link Telegram. If you sign in to Heft with Telegram, just send /start."
+    "Connect the bot. If you sign in to Heft with Telegram, just send /start."
 )
 INVALID_CODE = "That link has expired or was already used. Get a new one in the app’s Settings."
 STOPPED = "Alerts are off in this chat. Send /start to turn them back on."

@@ -111,9 +111,8 @@ def _run_command(services: Services, session: Session, chat_id: int, command: Co
 def _start_chat(session: Session, chat_id: int, code: str, now: datetime) -> Outcome:
     if code:
         user_id = links.redeem_link_code(session, code, now)
-    elif chat := links.find_chat(session, chat_id):
-        chat.alerts_on = True
-        return Outcome(replies.LINKED, [chat.user_id])
+    elif user_id := links.set_alerts(session, chat_id, alerts_on=True):
+        return Outcome(replies.LINKED, [user_id])
     else:
         user_id = links.find_signed_in_user_id(session, chat_id)
     if user_id is None:

@@ -1,12 +1,14 @@
 import asyncio
 
+import structlog
 from anyio import to_thread
-from sqlalchemy.exc import OperationalError
 
 from app.accounts.sessions import SessionViewer, authenticate_token
 from app.core.errors import UnauthorizedError
 from app.realtime.limits import CloseCode, SocketCloseError
 from app.services import Services
+
+logger = structlog.get_logger()
 
 MAX_CONCURRENT_AUTHENTICATION_COUNT = 2
 
@@ -26,9 +28,11 @@ class SocketAuthenticator:
                 return await to_thread.run_sync(self._load_viewer, token)
         except UnauthorizedError as error:
             raise SocketCloseError(CloseCode.UNAUTHORIZED, error.message) from error
-        except OperationalError as error:
+        except Exception as error:
+            # Whatever failed, a socket that could not be verified must not stay open.
+            logger.exception("socket_authentication_failed")
             raise SocketCloseError(
-                CloseCode.TRY_AGAIN_LATER, "The database is unavailable."
+                CloseCode.TRY_AGAIN_LATER, "The session could not be verified."
             ) from error
 
     def _load_viewer(self, token: str) -> SessionViewer:

@@ -29,7 +29,7 @@ from app.realtime.topics import BROADCAST_TOPIC, build_message, get_market_topic
 
 
 class SocketConnection:
-    """One task receives and another sends, so a slow client delays only its own queue."""
+    """Each socket has its own queue, so a slow client delays no other."""
 
     # Set by `_authenticate`, before the socket joins any topic.
     _viewer: SessionViewer
@@ -49,14 +49,15 @@ class SocketConnection:
         self._market_ids: list[str] = []
         self._topics: frozenset[str] = frozenset()
         self._queue: deque[Message] = deque()
-        self._has_work = asyncio.Event()
-        self._close_request: asyncio.Future[SocketCloseError] = asyncio.Future()
+        self._is_flushing = False
+        # Done once the socket is closing.
+        self._close_request: asyncio.Future[Exception] = asyncio.Future()
 
     async def serve(self) -> None:
         await self._websocket.accept()
         with suppress(WebSocketDisconnect):
             try:
-                await self._run_tasks()
+                await self._run_until_closed()
             except SocketCloseError as error:
                 await self._close(error)
 
@@ -70,28 +71,25 @@ class SocketConnection:
         if self._authenticated_until is not None and now >= self._authenticated_until:
             self._require_authentication()
 
-    def request_close(self, error: SocketCloseError) -> None:
+    def request_close(self, error: Exception) -> None:
         if not self._close_request.done():
-            # A copy, because each socket raises its own and a traceback holds its frames.
-            self._close_request.set_result(SocketCloseError(error.code, error.reason))
+            self._close_request.set_result(error)
 
-    async def _run_tasks(self) -> None:
-        """Run until the client disconnects or something raises `SocketCloseError`."""
+    async def _run_until_closed(self) -> None:
+        """Raise whatever ended the connection."""
         self._hub.add_subscriber(self)
-        tasks = [
-            asyncio.create_task(self._receive_messages()),
-            asyncio.create_task(self._send_messages()),
-            asyncio.create_task(self._wait_for_close_request()),
-        ]
+        receive_task = asyncio.create_task(self._receive_messages())
         try:
-            await asyncio.gather(*tasks)
+            await asyncio.wait(
+                [receive_task, self._close_request], return_when=asyncio.FIRST_COMPLETED
+            )
+            if receive_task.done():
+                await receive_task
+            raise self._close_request.result()
         finally:
             self._hub.remove_subscriber(self)
-            for task in tasks:
-                task.cancel()
-
-    async def _wait_for_close_request(self) -> None:
-        raise await self._close_request
+            self._close_request.cancel()
+            receive_task.cancel()
 
     async def _close(self, error: SocketCloseError) -> None:
         # A client that has stopped reading never takes the close frame. RuntimeError is the
@@ -129,30 +127,33 @@ class SocketConnection:
             self._require_authentication()
         self._enqueue_reply(ReadyEvent())
 
-    async def _send_messages(self) -> None:
-        while True:
-            if self._is_authentication_due:
-                await self._renew_authentication()
-            elif self._queue:
-                message = self._queue.popleft()
-                # The plan or the subscription may have changed since the message was queued.
-                if message.topic in self._topics:
-                    await self._send_text(message.payload)
-            else:
-                self._has_work.clear()
-                await self._has_work.wait()
+    def _schedule_flush(self) -> None:
+        if not self._is_flushing:
+            self._is_flushing = True
+            self._hub.flush_scheduler.schedule_flush(self._flush_queue)
 
-    async def _send_text(self, text: str) -> None:
+    async def _flush_queue(self) -> None:
         try:
-            await self._websocket.send_text(text)
-        except RuntimeError as error:
+            while not self._close_request.done():
+                if self._is_authentication_due:
+                    await self._renew_authentication()
+                elif not self._queue:
+                    break
+                # The plan or the subscription may have changed since the message was queued.
+                elif (message := self._queue.popleft()).topic in self._topics:
+                    await self._websocket.send_text(message.payload)
+        except RuntimeError:
             # The server's own keepalive or frame size limit has closed the socket.
-            raise WebSocketDisconnect from error
+            self.request_close(WebSocketDisconnect())
+        except (SocketCloseError, WebSocketDisconnect) as error:
+            self.request_close(error)
+        finally:
+            self._is_flushing = False
 
     def _require_authentication(self) -> None:
         self._authenticated_until = None
         self._is_authentication_due = True
-        self._has_work.set()
+        self._schedule_flush()
 
     async def _authenticate(self) -> None:
         self._viewer = await self._authenticator.authenticate(self._token)
@@ -164,7 +165,7 @@ class SocketConnection:
         self._is_authentication_due = False
         previous_plan = self._viewer.plan
         await self._authenticate()
-        if self._viewer.plan == previous_plan:
+        if self._viewer.plan == previous_plan or self._close_request.done():
             return
         self._update_topics()
         if all(message.payload != ACCOUNT_PAYLOAD for message in self._queue):
@@ -187,4 +188,4 @@ class SocketConnection:
             )
             return
         self._queue.append(message)
-        self._has_work.set()
+        self._schedule_flush()

@@ -6,6 +6,7 @@ from typing import Protocol
 
 from app.core.clock import Clock
 from app.core.events import Message
+from app.realtime.flushing import FlushScheduler
 from app.realtime.limits import CloseCode, SocketCloseError, SocketLimits
 from app.realtime.schemas import AccountEvent
 
@@ -19,7 +20,7 @@ class Subscriber(Protocol):
     def check_expiry(self, now: datetime) -> None:
         """Authenticate again if the session or the plan may have expired by `now`."""
 
-    def request_close(self, error: SocketCloseError) -> None: ...
+    def request_close(self, error: Exception) -> None: ...
 
 
 class SocketHub:
@@ -27,6 +28,7 @@ class SocketHub:
 
     def __init__(self, clock: Clock, limits: SocketLimits) -> None:
         self.limits = limits
+        self.flush_scheduler = FlushScheduler()
         self.is_receiving = False
         # Lets a socket detect an `account` event that arrived before it had joined its topics.
         self.account_event_count = 0
@@ -75,6 +77,7 @@ class SocketHub:
     def interrupt_stream(self) -> None:
         """Close every socket: events may be lost, and a client refetches when it reconnects."""
         self.is_receiving = False
-        error = SocketCloseError(CloseCode.TRY_AGAIN_LATER, "The event stream was interrupted.")
         for subscriber in self._topics_by_subscriber:
-            subscriber.request_close(error)
+            subscriber.request_close(
+                SocketCloseError(CloseCode.TRY_AGAIN_LATER, "The event stream was interrupted.")
+            )

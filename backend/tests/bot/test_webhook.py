@@ -89,9 +89,10 @@ def test_old_update_ids_are_deleted(session, scenario, chat):
     assert session.exec(select(TelegramUpdate)).all() == []
 
 
-def run_set_webhook(services, monkeypatch, server_url):
+def run_set_webhook(services, monkeypatch, public_url):
+    services.settings.public_url = public_url
     monkeypatch.setattr(commands, "start_production_services", lambda: services)
-    return CliRunner().invoke(commands.commands, [server_url])
+    return CliRunner().invoke(commands.commands)
 
 
 def test_set_webhook_registers_the_url_secret_and_menu(services, telegram_requests, monkeypatch):
@@ -101,6 +102,10 @@ def test_set_webhook_registers_the_url_secret_and_menu(services, telegram_reques
     assert webhook["url"] == "https://heft.example/bot/webhook"
     assert webhook["secret_token"] == DEV_WEBHOOK_SECRET
     assert len(menu["commands"]) == 6
+
+
+def test_set_webhook_requires_the_public_url(services, monkeypatch):
+    assert "requires PUBLIC_URL" in run_set_webhook(services, monkeypatch, None).output
 
 
 def test_set_webhook_reports_a_refusal(services, monkeypatch):

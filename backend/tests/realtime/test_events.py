@@ -1,9 +1,11 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import Mock
 
 from sqlmodel import delete
 
 from app.accounts.models import User, UserSession
 from app.accounts.plans import Plan
+from app.realtime import authentication
 from app.realtime.topics import publish_account_change
 from tests.support.sockets import open_socket, receive_close_code, receive_events
 
@@ -149,3 +151,14 @@ def test_revoked_session_closes_even_if_its_event_was_lost(client, session, scen
         scenario.set_time(scenario.now + hub.limits.max_authentication_age, run_tasks=False)
 
         assert receive_close_code(socket) == 4401
+
+
+def test_socket_that_cannot_be_verified_again_closes_with_1013(
+    client, services, scenario, monkeypatch
+):
+    user = scenario.create_user("pro")
+    with open_socket(client, user) as socket:
+        monkeypatch.setattr(authentication, "authenticate_token", Mock(side_effect=TimeoutError))
+        publish_account_change(services.events, user.id)
+
+        assert receive_close_code(socket) == 1013
