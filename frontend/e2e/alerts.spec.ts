@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openWithSocket } from './support/socket';
 
 const GOLD_HEADLINE = {
   symbol: 'XAUUSD',
@@ -6,14 +7,6 @@ const GOLD_HEADLINE = {
   direction: 'bull',
   strength: 72,
 } as const;
-
-async function openLiveBoard(page) {
-  const socket = page.waitForEvent('websocket');
-  await page.goto('/');
-  await (
-    await socket
-  ).waitForEvent('framereceived', ({ payload }) => payload.includes('subscribed'));
-}
 
 test('check 10: with alerts off for oil, a strong oil read sends no push', async ({
   page,
@@ -42,7 +35,7 @@ test('an open app shows a Pro alert as a banner that opens the market', async ({
 }) => {
   await signIn('pro');
   await backend.pin('XAUUSD', 'EURUSD');
-  await openLiveBoard(page);
+  await openWithSocket(page, '/');
 
   await backend.addHeadline(GOLD_HEADLINE);
   const banner = page.getByRole('button', { name: /^Gold: strong bullish read/ });
@@ -55,7 +48,7 @@ test('an open app shows a Pro alert as a banner that opens the market', async ({
 test('a free user gets the banner at unlock', async ({ page, backend, signIn, captureScreen }) => {
   await signIn('free');
   await backend.pin('XAUUSD', 'EURUSD');
-  await openLiveBoard(page);
+  await openWithSocket(page, '/');
   await backend.addHeadline(GOLD_HEADLINE);
   expect(await backend.send('GET', '/dev/pushes')).toEqual([]);
 
@@ -97,7 +90,7 @@ test('denied notifications show a banner that links to the system settings', asy
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await captureScreen('notifications-denied');
 
-  await page.getByRole('button', { name: 'Open settings' }).click();
+  await page.getByRole('button', { name: 'Allow' }).click();
 
   await expect(page.getByText('Notifications are off')).toBeHidden();
 });

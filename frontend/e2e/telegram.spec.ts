@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openWithSocket } from './support/socket';
 
 const CHAT_PATH = '/dev/telegram/chats/7/messages';
 
@@ -6,7 +7,7 @@ test('a market added in the bot appears on the open Board', async ({ page, backe
   await signIn();
   const { code } = await backend.send('POST', '/me/telegram/invitation');
   await backend.send('POST', CHAT_PATH, { text: `/start ${code}` });
-  await page.goto('/');
+  await openWithSocket(page, '/');
   await expect(page.getByText('Pin your first market')).toBeVisible();
 
   await backend.send('POST', CHAT_PATH, { text: '/add XAUUSDm' });

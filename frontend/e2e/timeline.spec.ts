@@ -1,21 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
 import { getTimeAfter } from './support/record';
+import { openWithSocket } from './support/socket';
 
 const BEARISH_TITLE = 'Gold slips as the dollar firms in Asia';
 const BULLISH_TITLE = 'US inflation cools more than expected, lifting rate-cut bets';
-
-/** Opens the Timeline and waits for its socket, which refetches on every later subscription. */
-async function openLiveTimeline(page: Page) {
-  const subscription = page
-    .waitForEvent('websocket')
-    .then((socket) =>
-      socket.waitForEvent('framereceived', ({ payload }) => payload.includes('subscribed')),
-    );
-  await page.goto('/timeline');
-  await subscription;
-}
 
 test('a locked read opens at its unlock time and supersedes the older one', async ({
   page,
@@ -39,7 +27,7 @@ test('a locked read opens at its unlock time and supersedes the older one', asyn
     strength: 90,
     title: BULLISH_TITLE,
   });
-  await openLiveTimeline(page);
+  await openWithSocket(page, '/timeline');
 
   await expect(page.getByText('Unlocks at 13:14 ET')).toBeVisible();
   await expect(page.getByText('Strong · Bearish 30', { exact: true })).toBeVisible();
@@ -101,7 +89,7 @@ test('an arrival leaves a scrolled list where it is', async ({
   const addStory = (title: string) =>
     backend.addHeadline({ symbol: 'WTI', direction: 'bull', strength: 50, title });
   for (let index = 0; index < 20; index += 1) await addStory(`Oil story ${index}`);
-  await openLiveTimeline(page);
+  await openWithSocket(page, '/timeline');
   await addStory('Oil story at the top');
   await expect(page.getByText('Oil story at the top')).toBeInViewport();
 

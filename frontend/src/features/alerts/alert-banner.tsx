@@ -45,7 +45,7 @@ function AlertBanner({ alert, onDismiss }: AlertBannerProps) {
             <Text weight="semibold" numberOfLines={2}>
               {alert.title}
             </Text>
-            <Text variant="compact" tone="muted" numberOfLines={4}>
+            <Text variant="secondary" numberOfLines={4}>
               {alert.body}
             </Text>
           </View>

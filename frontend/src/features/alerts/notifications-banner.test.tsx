@@ -26,7 +26,7 @@ test.each(['granted', 'unsupported'])('shows nothing when permission is %s', asy
 test('links to the system settings when permission is denied', async () => {
   const push = await renderBanner('denied');
 
-  await pressButton('Open settings');
+  await pressButton('Allow');
 
   expect(push.openSystemSettings).toHaveBeenCalledTimes(1);
 });

@@ -20,8 +20,8 @@ export function NotificationsBanner() {
         icon="bellOff"
         tone="warning"
         title="Notifications are off"
-        message="Allow them to get alerts while Heft is closed."
-        action={{ label: 'Open settings', onPress: openSettings }}
+        message="Allow them in system settings to get alerts."
+        action={{ label: 'Allow', onPress: openSettings }}
         className="mb-2"
       />
     );

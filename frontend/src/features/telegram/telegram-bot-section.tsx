@@ -29,7 +29,7 @@ function UnlinkedCard({ botUsername }: { botUsername: string }) {
           icon="send"
           tone="accent"
           title="Connect the bot"
-          subtitle="Get your alerts and manage your board in Telegram."
+          subtitle="Your alerts and your board, in Telegram."
           disabled={isPending}
           trailing={isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}
           onPress={createInvitation}
