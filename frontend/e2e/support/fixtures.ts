@@ -5,8 +5,7 @@ import { captureScreen } from './capture-screen';
 import { startBackend, startWebServer } from './servers';
 
 /** Lines that Chromium itself logs for a refused or failed connection. */
-const NETWORK_FAILURE_PATTERN =
-  /^(Failed to load resource|WebSocket connection to|\[Layout children\])/;
+const NETWORK_FAILURE_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
 type WorkerFixtures = { apiUrl: string; webUrl: string };
 

@@ -49,10 +49,9 @@ export function startSession({ token, user }: { token: string; user: Me }): AppT
 
 /** Signs out on this device and erases the account's token, cache and queue. */
 export function endSession(): AppThunk {
-  return async (dispatch, getState, { queryClient }) => {
+  return async (dispatch, getState) => {
     const userId = selectUserId(getState());
     if (!userId) return;
-    queryClient.clear();
     dispatch(sessionEnded());
     await Promise.all([
       deleteCredentials(),

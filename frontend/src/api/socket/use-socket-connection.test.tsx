@@ -25,10 +25,7 @@ async function renderConnectedScreen() {
   return runtime;
 }
 
-beforeEach(() => {
-  focusManager.setFocused(true);
-  FakeSocket.install();
-});
+beforeEach(FakeSocket.install);
 
 test('subscribes once to each requested market', async () => {
   await renderConnectedScreen();

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/theme/tokens';
@@ -21,14 +20,13 @@ type SheetProps = {
 /** A bottom sheet that fits its content. The backdrop and Android's back button close it. */
 export function Sheet({ isVisible, title, subtitle, onClose, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType="fade"
       visible={isVisible}
       onRequestClose={onClose}
     >

@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createErrorResponse, NETWORK_FAILURE } from '@tests/api-stub';
 import { createBoard, createBoardRow, createStockRows } from '@tests/board-factory';
 import { renderScreen } from '@tests/render';
@@ -55,6 +55,12 @@ describe('rows', () => {
     expect(screen).toHavePathname('/markets/XAUUSD');
   });
 
+  test('a change measured on a stale price says so', async () => {
+    await renderBoard(createBoard([{ ...GOLD, isPriceStale: true }]));
+
+    expect(getRow('XAUUSD')).toHaveAccessibleName(/\+0.42% price delayed/);
+  });
+
   test('a state event re-renders one row of 30', async () => {
     // An active row calls `describeRow` once per render.
     const describeRow = jest.spyOn(rowPresenter, 'describeRow');
@@ -108,6 +114,16 @@ describe('removal', () => {
 
     expect(listWrites(api)).toEqual(['DELETE /board/XAUUSD']);
     expect(screen.getByText('1/5')).toBeOnTheScreen();
+  });
+
+  test('leaving the app sends the removal without waiting for the toast', async () => {
+    const { api } = await renderBoard(createBoard([GOLD, OIL]), { routes });
+
+    removeRow('XAUUSD');
+    act(() => focusManager.setFocused(false));
+    await advanceTime();
+
+    expect(listWrites(api)).toEqual(['DELETE /board/XAUUSD']);
   });
 
   test('Undo restores the row without a request', async () => {

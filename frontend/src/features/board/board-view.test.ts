@@ -1,5 +1,5 @@
 import { createBoard, createBoardRow, createStockRows } from '@tests/board-factory';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { applyMarketRow, buildBoardView } from './board-view';
 

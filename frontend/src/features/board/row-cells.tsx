@@ -7,7 +7,7 @@ import { formatSignedPercent } from '@/lib/number-format';
 import type { Tone } from '@/theme/tokens';
 
 import type { ActiveEntry, BoardEntry } from './board-view';
-import { isLeanUnknown, listRowBadges, restsOnLittleNews } from './row-presenter';
+import { getChangeCaption, isLeanUnknown, listRowBadges, restsOnLittleNews } from './row-presenter';
 
 /** The narrowest window, in points at 100% text size, that fits three columns. */
 const THREE_COLUMN_MIN_WIDTH = 370;
@@ -80,7 +80,7 @@ export function ChangeCell({ entry }: { entry: ActiveEntry }) {
       {badges.map((badge) => (
         <Badge key={badge.label} {...badge} />
       ))}
-      {badges.length === 0 && <Text variant="secondary">since read</Text>}
+      {badges.length === 0 && <Text variant="secondary">{getChangeCaption(entry)}</Text>}
     </>
   );
 }

@@ -4,8 +4,9 @@ import { useEffect } from 'react';
 import { isTransientError } from '@/api/api-error';
 import { getErrorMessage } from '@/api/error-messages';
 import { pinMarket, unpinMarket, type Board } from '@/api/generated';
-import { showToast } from '@/components/ui';
+import { hideToast, showToast } from '@/components/ui';
 import { calculateBackoffDelay } from '@/lib/backoff';
+import { useIsForeground } from '@/lib/use-is-foreground';
 import { useIsOnline } from '@/lib/use-is-online';
 import {
   operationRemoved,
@@ -31,6 +32,12 @@ export function useQueueReplay(): void {
   const queryClient = useQueryClient();
   const operation = useAppSelector(selectNextOperation);
   const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    // Timers stop in the background, so the Undo toast is hidden to release its removal now.
+    if (operation?.isDeferred && !isForeground) hideToast();
+  }, [operation, isForeground]);
 
   useEffect(() => {
     if (!operation || operation.isDeferred || !isOnline) return;
