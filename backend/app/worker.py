@@ -1,5 +1,8 @@
 """Builds the Celery application that workers and beat run."""
 
+import os
+from threading import Timer
+
 from celery import Celery, signals
 
 from app.core.task_queue import TaskArgument, create_celery
@@ -9,11 +12,20 @@ from app.task_registry import SCHEDULES, TASKS_BY_NAME
 
 # A periodic task that waited this long is dropped, so that a stopped queue builds no backlog.
 MIN_SCHEDULE_EXPIRY_SECONDS = 60
+SHUTDOWN_TIMEOUT_SECONDS = 5
 
 
 @signals.setup_logging.connect
 def keep_logging_configuration(**_arguments: object) -> None:
     """Without a receiver for this signal, Celery replaces the JSON log handler with its own."""
+
+
+@signals.worker_shutting_down.connect
+def limit_shutdown_duration(**_arguments: object) -> None:
+    """Celery would wait for a price poll of minutes, though any task can be cut off safely."""
+    timer = Timer(SHUTDOWN_TIMEOUT_SECONDS, os._exit, [0])
+    timer.daemon = True
+    timer.start()
 
 
 def register_task(celery: Celery, services: Services, task: TaskFunction) -> None:

@@ -15,6 +15,15 @@ from app.settings import DatabaseSettings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 CONNECT_TIMEOUT_SECONDS = 5
+SESSION_OPTIONS = [
+    "timezone=UTC",
+    # JIT compilation takes longer than any query that Heft runs.
+    "jit=off",
+    # A worker whose host vanishes loses its locks after a minute, not the default two hours.
+    "tcp_keepalives_idle=30",
+    "tcp_keepalives_interval=10",
+    "tcp_keepalives_count=3",
+]
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -29,10 +38,9 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_pre_ping=True,
         # Errors are logged, and parameters hold tokens and email addresses.
         hide_parameters=True,
-        # JIT compilation takes longer than any query that Heft runs.
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": "-c timezone=UTC -c jit=off",
+            "options": " ".join(f"-c {option}" for option in SESSION_OPTIONS),
         },
     )
 

@@ -5,12 +5,14 @@ from contextlib import ExitStack, closing
 
 from sqlmodel import select
 
+from app.alerts.tasks import enqueue_due_alerts
 from app.headlines.models import Headline
 from app.reads.models import Read
 from app.record.models import Grade
 from app.task_registry import SCHEDULES
 from tests.faults.live_board import LiveBoard
 from tests.support.processes import find_free_port, is_api_ready, run_dev_process, wait_until
+from tests.support.sources import build_feed_reply
 
 # Each title posts one story read, one strong read and one alert on its market.
 TITLES = {
@@ -36,6 +38,7 @@ class Deployment(ExitStack):
     def advance_to_grade_time(self):
         self.scenario.advance_time(hours=24, run_tasks=False)
         self.scenario.add_price(GRADED_SYMBOL, 101)
+        enqueue_due_alerts(self.services)
 
     def start_process(self, command, **environment):
         settings = self.services.settings
@@ -61,7 +64,8 @@ class Deployment(ExitStack):
 
     def publish_headline(self, symbol):
         self._published_symbols.append(symbol)
-        self._source_server.add_item(TITLES[symbol], self.scenario.now)
+        titles = [TITLES[each] for each in self._published_symbols]
+        self._source_server.replies["/feed"] = build_feed_reply(titles, self.scenario.now)
 
     def load_rows(self, query):
         with self.services.open_session() as session:

@@ -68,5 +68,7 @@ def test_interruption_at_each_stage_loses_and_doubles_nothing(deployment, fault)
     deployment.verify_recovery(board)
     [read] = deployment.scenario.list_reads("XAUUSD")
     wait_until(lambda: board.is_current() and str(read.id) in board.read_ids)
+    # The interrupted push is repeated, under the same idempotency key.
+    wait_until(lambda: len(deployment.list_pushes()) == 2)
     # The board caught up from events alone, without a refetch.
     assert board.connection_count == 1
