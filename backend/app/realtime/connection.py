@@ -4,6 +4,7 @@ import asyncio
 from collections import deque
 from contextlib import suppress
 from datetime import datetime
+from typing import NoReturn
 
 from fastapi import WebSocket, WebSocketDisconnect
 
@@ -75,17 +76,15 @@ class SocketConnection:
         if not self._close_request.done():
             self._close_request.set_result(error)
 
-    async def _run_until_closed(self) -> None:
+    async def _run_until_closed(self) -> NoReturn:
         """Raise whatever ended the connection."""
         self._hub.add_subscriber(self)
-        receive_task = asyncio.create_task(self._receive_messages())
+        receive_task: asyncio.Task[Exception] = asyncio.create_task(self._receive_messages())
         try:
             await asyncio.wait(
                 [receive_task, self._close_request], return_when=asyncio.FIRST_COMPLETED
             )
-            if receive_task.done():
-                await receive_task
-            raise self._close_request.result()
+            raise (receive_task if receive_task.done() else self._close_request).result()
         finally:
             self._hub.remove_subscriber(self)
             self._close_request.cancel()
@@ -98,7 +97,7 @@ class SocketConnection:
             async with asyncio.timeout(self._hub.limits.close_timeout_seconds):
                 await self._websocket.close(error.code, error.reason)
 
-    async def _receive_messages(self) -> None:
+    async def _receive_messages(self) -> NoReturn:
         limits = self._hub.limits
         message = await self._receiver.receive_message(limits.auth_timeout_seconds)
         if not isinstance(message, AuthMessage):
