@@ -21,6 +21,7 @@ from dev.processes import require_prerequisites, run_dev_command
 from dev.samples.history import require_matching_data, seed_history
 from dev.services import create_dev_clock, create_dev_services
 from dev.settings import DevSettings, build_isolated_settings
+from dev.task_lock import connect_task_lock
 
 cli = typer.Typer(help="Heft's server with stand-ins.", no_args_is_help=True, add_completion=False)
 
@@ -59,7 +60,9 @@ def start_api() -> None:
 @cli.command("worker")
 def start_worker(queue: list[str] = ALL_QUEUES, concurrency: int = 16) -> None:
     """Run a Celery worker."""
-    run_worker(start_services(DevSettings()), queue, concurrency)
+    settings = DevSettings()
+    connect_task_lock(settings)
+    run_worker(start_services(settings), queue, concurrency)
 
 
 @cli.command("beat")

@@ -10,7 +10,7 @@ from app.accounts.dependencies import ViewerDep
 from app.accounts.plans import Plan
 from app.analysis.tasks import refresh_desk_notes
 from app.core.dependencies import ServicesDep
-from app.core.schemas import ApiModel
+from app.core.schemas import ApiModel, StorableText
 from app.markets.dependencies import require_market
 from app.scoring.types import Direction
 from app.task_registry import run_scheduled_tasks, use_inline_tasks
@@ -18,9 +18,9 @@ from dev import scenario
 from dev.database import clear_database
 from dev.oidc.tokens import ProviderState
 from dev.push import DevPushService
-from dev.samples.sources import wait_for_running_fetches
 from dev.services import DevSettingsDep, create_dev_clock
 from dev.store import DevStore
+from dev.task_lock import pause_tasks
 from dev.telegram.state import TelegramState
 
 router = APIRouter(prefix="/dev", tags=["dev"])
@@ -45,7 +45,7 @@ class CreatedUser(ApiModel):
 
 class HeadlineRequest(ApiModel):
     symbol: str
-    title: str
+    title: StorableText
     direction: Direction
     strength: int = Field(ge=0, le=100)
     relevance: float = Field(ge=0, le=1)
@@ -68,19 +68,20 @@ def get_dev_status(settings: DevSettingsDep) -> DevStatus:
 @router.post("/reset")
 def reset_database(request: TimeRequest, services: ServicesDep, settings: DevSettingsDep) -> None:
     """Empty the database except the catalog, and fix the clock, which stops the sample sources."""
-    create_dev_clock(settings).fix_time(request.now)
-    wait_for_running_fetches(services)
-    clear_database(services.engine)
-    DevStore(settings, services.clock).clear()
-    ProviderState(settings).clear()
-    DevPushService(settings).log.clear()
-    TelegramState(settings).clear()
+    with pause_tasks(settings):
+        create_dev_clock(settings).fix_time(request.now)
+        clear_database(services.engine)
+        DevStore(settings, services.clock).clear()
+        ProviderState(settings).clear()
+        DevPushService(settings).log.clear()
+        TelegramState(settings).clear()
 
 
 @router.put("/clock")
 def move_clock(request: TimeRequest, services: ServicesDep, settings: DevSettingsDep) -> None:
-    create_dev_clock(settings).fix_time(request.now)
-    run_scheduled_tasks(use_inline_tasks(services))
+    with pause_tasks(settings):
+        create_dev_clock(settings).fix_time(request.now)
+        run_scheduled_tasks(use_inline_tasks(services))
 
 
 @router.post("/users")

@@ -1,11 +1,7 @@
 """Chooses the dev server's source list."""
 
-import time
 from collections.abc import Callable
 
-from sqlmodel import col, select
-
-from app.ingest.models import SourceHealth
 from app.ingest.sources import (
     EXAMPLE_SOURCES_PATH,
     FeedSource,
@@ -17,7 +13,6 @@ from app.ingest.sources import (
 )
 from app.markets.catalog import get_catalog
 from app.markets.types import Desk
-from app.services import Services
 from dev.clock import DevClock
 from dev.samples.news import PUBLISHERS
 from dev.settings import DevSettings
@@ -25,7 +20,6 @@ from dev.settings import DevSettings
 POLL_INTERVAL_SECONDS = 20
 BAR_SECONDS = 600
 HISTORY_HOURS = 48
-FETCH_WAIT_SECONDS = 5
 
 
 def create_source_getter(settings: DevSettings, clock: DevClock) -> Callable[[], SourceList]:
@@ -39,15 +33,6 @@ def create_source_getter(settings: DevSettings, clock: DevClock) -> Callable[[],
         else build_sample_sources(settings.local_url)
     )
     return lambda: SourceList() if clock.get_fixed_time() else sources
-
-
-def wait_for_running_fetches(services: Services) -> None:
-    """Return once no worker holds a response that it has yet to store."""
-    deadline = time.monotonic() + FETCH_WAIT_SECONDS
-    query = select(SourceHealth.name).where(col(SourceHealth.is_fetching))
-    with services.open_session() as session:
-        while session.exec(query).first() and time.monotonic() < deadline:
-            time.sleep(0.05)
 
 
 def build_sample_sources(server_url: str) -> SourceList:
