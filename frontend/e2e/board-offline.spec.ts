@@ -67,7 +67,7 @@ test('queued changes survive a restart and replay in order', async ({
   await backend.pin('WTI');
   await page.goto('/');
   await waitUntilSaved(page, 'WTI');
-  await page.route(`${apiUrl}/**`, (route) => route.abort());
+  await page.route(`${apiUrl}/board/*`, (route) => route.abort());
 
   await swipeRowLeft(page, 'WTI');
   await page.getByRole('button', { name: 'Pin NVDA' }).click();

@@ -211,11 +211,14 @@ test('a swipe removes a row and Undo restores its position', async ({
   await swipeRowLeft(page, 'NVDA');
   await expect(page.getByText('NVDA removed')).toBeVisible();
   await expect(page.getByText('1/5')).toBeVisible();
-  await captureScreen('board-removed');
   await page.getByRole('button', { name: 'Undo' }).click();
 
   await expect(page.getByTestId(/^board-row-/)).toContainText(['NVDA', 'AAPL']);
   expect(await backend.listPinnedSymbols()).toEqual(['NVDA', 'AAPL']);
+
+  await swipeRowLeft(page, 'AAPL');
+  await expect(page.getByText('AAPL removed')).toBeVisible();
+  await captureScreen('board-removed');
 });
 
 test('a downgrade freezes the extra rows, and a removal thaws the next one', async ({

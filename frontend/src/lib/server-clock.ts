@@ -19,7 +19,7 @@ export function convertToServerTime(deviceTime: number): number {
   return deviceTime + clockOffsetMs.get();
 }
 
-export function getServerNow(): number {
+function getServerNow(): number {
   return convertToServerTime(Date.now());
 }
 
