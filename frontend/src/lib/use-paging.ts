@@ -8,7 +8,7 @@ import {
 /** A refetch requests every loaded page in turn, so only this many are kept at a list's top. */
 export const RETAINED_PAGE_COUNT = 2;
 
-/** Spread into the generated infinite options of a route that pages with `?cursor=`. */
+/** Spread into the infinite query options of a route that pages with `?cursor=`. */
 export const CURSOR_PAGING = {
   initialPageParam: '',
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,

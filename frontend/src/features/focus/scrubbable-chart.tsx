@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { ChartPoint, DayChart, FocusItem } from '@/api/generated';
 import { getSignTone, Text } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
+import { createScrubGesture } from '@/lib/scrub-gesture';
 import { useTimeFormat } from '@/lib/use-time-format';
 
 import {
@@ -17,8 +18,6 @@ import {
 import { describeChart, describePoint, formatPointValues } from './chart-text';
 import { DayPlot } from './day-plot';
 
-/** A drag scrubs once it is this far sideways, and scrolls if it gets this far up or down first. */
-const DRAG_THRESHOLD = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type ScrubbableChartProps = {
@@ -47,16 +46,7 @@ export function ScrubbableChart({ item, selectedPoint, onSelect }: ScrubbableCha
         : (chart.points.slice(0, index).findLast(isStep) ?? chart.points[0]),
     );
   };
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .withTestId(`chart-drag-${item.symbol}`)
-      .runOnJS(true)
-      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onStart(selectAt)
-      .onUpdate(selectAt),
-    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(selectAt),
-  );
+  const gesture = createScrubGesture(`chart-drag-${item.symbol}`, selectAt);
 
   return (
     <View className="gap-1 px-4">

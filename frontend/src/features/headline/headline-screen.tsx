@@ -1,28 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { openBrowserAsync } from 'expo-web-browser';
 import { View } from 'react-native';
 
 import { getHeadlineOptions } from '@/api/generated/@tanstack/react-query.gen';
-import {
-  Button,
-  IconButton,
-  QueryView,
-  Screen,
-  showErrorToast,
-  Skeleton,
-  StackHeader,
-} from '@/components/ui';
+import { Button, IconButton, QueryView, Screen, Skeleton, StackHeader } from '@/components/ui';
+import { openOriginal } from '@/lib/open-original';
 import { shareLink } from '@/lib/share';
-import { colors } from '@/theme/tokens';
 
 import { HeadlineContent } from './headline-content';
-
-function openOriginal(url: string): void {
-  openBrowserAsync(url, { toolbarColor: colors.surface, controlsColor: colors.accent }).catch(
-    (error: unknown) => showErrorToast(error),
-  );
-}
 
 export function HeadlineScreen() {
   const { headlineId, symbol } = useLocalSearchParams<{ headlineId: string; symbol?: string }>();

@@ -105,7 +105,7 @@ function ReadCard({ read, market, isLatest }: ReadCardProps) {
   );
 }
 
-function ImpliedMove({ read }: { read: VisibleRead }) {
+export function ImpliedMove({ read }: { read: VisibleRead }) {
   const { impliedMoveUsedPct, chaseStatus } = read;
   if (impliedMoveUsedPct === null) {
     return <Text variant="secondary">{describeImpliedMove(read)}</Text>;

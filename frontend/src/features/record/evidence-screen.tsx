@@ -39,7 +39,7 @@ export function EvidenceScreen() {
   const header = (
     <StackHeader
       title={market?.symbol ?? 'Graded read'}
-      subtitle={market && `${market.name} · graded read`}
+      subtitle={market?.name}
       action={
         market && (
           <ShareButton

@@ -1,8 +1,8 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import type { Desk, GradeResult, Period } from '@/api/generated';
+import { getDeskRecord, type Desk, type GradeResult, type Period } from '@/api/generated';
 import {
-  getDeskRecordInfiniteOptions,
+  getDeskRecordInfiniteQueryKey,
   getGradeEvidenceOptions,
   getRecordOverviewOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
@@ -17,14 +17,18 @@ export function useRecordOverview() {
 
 /** The desk's figures and graded reads. Only the unfiltered lists are kept for offline use. */
 export function useDeskRecord(desk: Desk, filter: RecordFilter) {
-  const options = getDeskRecordInfiniteOptions({ path: { desk }, query: filter });
+  const queryKey = getDeskRecordInfiniteQueryKey({ path: { desk }, query: filter });
   const isFiltered = Boolean(filter.result ?? filter.symbol);
   const query = useInfiniteQuery({
-    ...options,
+    queryKey,
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const options = { path: { desk }, query: { ...filter, cursor }, signal };
+      return (await getDeskRecord({ ...options, throwOnError: true })).data;
+    },
     ...CURSOR_PAGING,
     ...(!isFiltered && PERSISTED_QUERY),
   });
-  return { query, paging: usePaging(query, options.queryKey) };
+  return { query, paging: usePaging(query, queryKey) };
 }
 
 export function useGradeEvidence(readId: string) {

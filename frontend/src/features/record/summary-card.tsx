@@ -72,9 +72,9 @@ export function ResultCountsRow({ summary }: { summary: DeskSummary }) {
     { text: `${formatNumber(summary.pendingCount)} pending`, tone: 'muted' },
   ] as const;
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-2">
+    <View className="flex-row flex-wrap justify-between gap-x-1.5">
       {counts.map(({ text, tone }) => (
-        <Text key={text} variant="compact" tone={tone} isTabular>
+        <Text key={text} variant="secondary" weight="semibold" tone={tone} isTabular>
           {text}
         </Text>
       ))}

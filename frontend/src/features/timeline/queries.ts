@@ -2,9 +2,9 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
+import { getTimeline } from '@/api/generated';
 import {
   getReadOptions,
-  getTimelineInfiniteOptions,
   getTimelineInfiniteQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY } from '@/api/query-cache';
@@ -27,9 +27,11 @@ const REFETCH_INTERVAL_MS = 60_000;
 export function useTimeline(filter: TimelineFilter, symbols: string[]) {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
-  const options = getTimelineInfiniteOptions({ query: filter });
+  const queryKey = getTimelineInfiniteQueryKey({ query: filter });
   const query = useInfiniteQuery({
-    ...options,
+    queryKey,
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await getTimeline({ query: { ...filter, cursor }, signal, throwOnError: true })).data,
     ...CURSOR_PAGING,
     ...(!filter.symbol && PERSISTED_QUERY),
     enabled: isFocused,
@@ -63,7 +65,7 @@ export function useTimeline(filter: TimelineFilter, symbols: string[]) {
     query,
     reads,
     results: new Map(pages.flatMap((page) => Object.entries(page.results))),
-    paging: usePaging(query, options.queryKey),
+    paging: usePaging(query, queryKey),
   };
 }
 

@@ -63,7 +63,13 @@ function VisibleRow({ read, result }: { read: VisibleRead; result?: GradeResult 
   ) : (
     <View className="flex-row items-center gap-1">
       <Icon name={direction.icon} size={14} tone={direction.tone} />
-      <Badge label={describeRead(read)} tone={direction.tone} />
+      {read.kind === 'strong' ? (
+        <Badge label={describeRead(read)} tone={direction.tone} />
+      ) : (
+        <Text variant="caption" weight="semibold" tone={direction.tone}>
+          {describeRead(read)}
+        </Text>
+      )}
     </View>
   );
 
@@ -121,7 +127,7 @@ function ReadFrame({ read, badge, footer, onPress, children }: ReadFrameProps) {
           {formatClock(getPostedTime(read))}
         </Text>
         <View className="flex-1 gap-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-1">
             <Text variant="symbol">{read.symbol}</Text>
             {badge}
           </View>
