@@ -14,7 +14,6 @@ from app.markets.hours import is_market_open
 from app.markets.schemas import MarketSummary
 from app.reads.models import Read, ReadEvidence
 from app.reads.rules import READ_LIFETIME
-from app.record.graded_reads import present_graded_read
 from app.record.models import Grade
 from app.record.rules import FLAT_MOVE_PCT, PRICE_PATH_STEP
 from app.record.schemas import EvidenceHeadline, EvidencePrice, GradeEvidence, PathPoint
@@ -39,7 +38,12 @@ def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
     window = _load_posting_window(session, read)
     balance = calculate_balance(window)
     return GradeEvidence(
-        **dict(present_graded_read(grade, read)),
+        id=read.id,
+        direction=read.direction,
+        strength=read.strength,
+        move_pct=float(grade.move_pct),
+        result=grade.result,
+        is_repeat=read.is_repeat,
         market=MarketSummary.from_catalog(market),
         title=read.title,
         trigger_type=read.trigger_type,

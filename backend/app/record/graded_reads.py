@@ -3,10 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 
-from sqlmodel import Session, col, select, tuple_
+from sqlalchemy import RowMapping, SQLColumnExpression, select, tuple_
+from sqlmodel import Session, col
 
-from app.core.pagination import Cursor
+from app.core.pagination import PAGE_SIZE, Cursor, encode_cursor
 from app.markets.types import Desk
 from app.reads.models import Read
 from app.record.models import Grade
@@ -22,37 +24,50 @@ class GradeFilter:
     market_id: str | None = None
 
 
-def load_grades(
-    session: Session, grade_filter: GradeFilter, cursor: Cursor | None, limit: int
-) -> Sequence[tuple[Grade, Read]]:
-    """Return up to `limit` grades after `cursor`, newest first."""
+GRADED_READ_COLUMNS: list[SQLColumnExpression[Any]] = [
+    col(Read.id),
+    col(Read.market_id).label("symbol"),
+    col(Read.direction),
+    col(Read.strength),
+    col(Read.posted_at),
+    col(Grade.move_pct),
+    col(Grade.result),
+    col(Read.is_repeat),
+    (col(Read.was_market_closed) | col(Grade.was_market_closed_at_24h)).label("was_market_closed"),
+]
+
+
+def load_grade_rows(
+    session: Session,
+    columns: Sequence[SQLColumnExpression[Any]],
+    grade_filter: GradeFilter,
+    cursor: Cursor | None,
+    limit: int,
+) -> Sequence[RowMapping]:
+    """Return `columns` of up to `limit` grades and their reads after `cursor`, newest first."""
     query = (
-        select(Grade, Read)
-        .join(Read)
-        .where(Grade.desk == grade_filter.desk)
+        select(*columns)
+        .join_from(Grade, Read)
+        .where(col(Grade.desk) == grade_filter.desk)
         .order_by(col(Grade.posted_at).desc(), col(Grade.read_id).desc())
         .limit(limit)
     )
     if grade_filter.start_time:
-        query = query.where(Grade.posted_at >= grade_filter.start_time)
+        query = query.where(col(Grade.posted_at) >= grade_filter.start_time)
     if grade_filter.result:
-        query = query.where(Grade.result == grade_filter.result)
+        query = query.where(col(Grade.result) == grade_filter.result)
     if grade_filter.market_id:
-        query = query.where(Grade.market_id == grade_filter.market_id)
+        query = query.where(col(Grade.market_id) == grade_filter.market_id)
     if cursor:
         query = query.where(tuple_(col(Grade.posted_at), col(Grade.read_id)) < tuple(cursor))
-    return session.exec(query).all()
+    return session.connection().execute(query).mappings().all()
 
 
-def present_graded_read(grade: Grade, read: Read) -> GradedRead:
-    return GradedRead(
-        id=read.id,
-        symbol=read.market_id,
-        direction=read.direction,
-        strength=read.strength,
-        posted_at=read.posted_at,
-        move_pct=float(grade.move_pct),
-        result=grade.result,
-        is_repeat=read.is_repeat,
-        was_market_closed=read.was_market_closed or grade.was_market_closed_at_24h,
-    )
+def load_graded_page(
+    session: Session, grade_filter: GradeFilter, cursor: Cursor | None
+) -> tuple[list[GradedRead], str | None]:
+    """Return the page after `cursor`, and the next page's cursor if there is one."""
+    rows = load_grade_rows(session, GRADED_READ_COLUMNS, grade_filter, cursor, PAGE_SIZE + 1)
+    items = [GradedRead.model_validate(row) for row in rows[:PAGE_SIZE]]
+    has_more = len(rows) > PAGE_SIZE
+    return items, encode_cursor(Cursor(items[-1].posted_at, items[-1].id)) if has_more else None

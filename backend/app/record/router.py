@@ -7,13 +7,13 @@ from fastapi import APIRouter, Depends
 from fastapi.responses import StreamingResponse
 
 from app.core.dependencies import NowDep, ServicesDep, SessionDep
-from app.core.pagination import PAGE_SIZE, Cursor, CursorDep, encode_cursor
+from app.core.pagination import CursorDep
 from app.core.rate_limit_dependencies import limit_public_requests
 from app.markets.dependencies import require_market
 from app.markets.types import Desk
 from app.record.evidence import load_evidence
 from app.record.export import stream_csv
-from app.record.graded_reads import GradeFilter, load_grades, present_graded_read
+from app.record.graded_reads import GradeFilter, load_graded_page
 from app.record.periods import Period, find_start_time, get_record_day
 from app.record.rules import GradeResult
 from app.record.schemas import DeskRecord, GradeEvidence, RecordOverview
@@ -66,14 +66,12 @@ def get_desk_record(
 ) -> DeskRecord:
     """`result` and `symbol` narrow `items` only; the figures always cover the whole period."""
     desk = grade_filter.desk
-    grades = load_grades(session, grade_filter, cursor, PAGE_SIZE + 1)
-    items = [present_graded_read(grade, read) for grade, read in grades[:PAGE_SIZE]]
-    has_more = len(grades) > PAGE_SIZE
+    items, next_cursor = load_graded_page(session, grade_filter, cursor)
     return DeskRecord(
         **dict(load_desk_summary(session, desk, period, now)),
         breakdown=None if cursor else load_breakdown(session, desk, period, now),
         items=items,
-        next_cursor=encode_cursor(Cursor(items[-1].posted_at, items[-1].id)) if has_more else None,
+        next_cursor=next_cursor,
     )
 
 

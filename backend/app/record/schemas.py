@@ -125,7 +125,13 @@ class EvidenceHeadline(ApiModel):
     weight_share: float
 
 
-class GradeEvidence(GradedRead):
+class GradeEvidence(ApiModel):
+    id: UUID
+    direction: Direction
+    strength: int
+    move_pct: float
+    result: GradeResult
+    is_repeat: bool
     market: MarketSummary
     title: str
     trigger_type: TriggerType
