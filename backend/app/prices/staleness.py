@@ -31,14 +31,16 @@ def is_close_missing(quote: Quote, time: datetime) -> bool:
     return quote.quoted_at < closed_at - max_age and quote.confirmed_until < closed_at + max_age
 
 
+def is_quote_usable(quote: Quote, time: datetime) -> bool:
+    return not (is_quote_stale(quote, time) or is_close_missing(quote, time))
+
+
 def find_usable_quotes(
     session: Session, lookups: Sequence[tuple[str, datetime]]
 ) -> list[Quote | None]:
     """Return the quote that prices a read or a grade at each (market id, time), or None."""
     quotes = find_quotes_at(session, lookups)
     return [
-        quote
-        if quote and not (is_quote_stale(quote, time) or is_close_missing(quote, time))
-        else None
+        quote if quote and is_quote_usable(quote, time) else None
         for quote, (_, time) in zip(quotes, lookups, strict=True)
     ]

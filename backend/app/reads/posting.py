@@ -14,7 +14,9 @@ from app.market_state.window import WeighedHeadline
 from app.markets.catalog import get_catalog
 from app.markets.hours import is_market_open
 from app.prices.moves import calculate_mean_daily_moves
-from app.prices.staleness import find_usable_quotes
+from app.prices.opening import find_opening_quote
+from app.prices.quotes import find_quotes_at
+from app.prices.staleness import find_usable_quotes, is_quote_usable
 from app.reads.models import Read, ReadEvidence, ReadKind, TriggerType
 from app.reads.queries import load_latest_reads
 from app.reads.rules import (
@@ -161,8 +163,12 @@ def fill_missing_prices(session: Session, market_ids: Collection[str]) -> None:
             col(Read.market_id).in_(market_ids), col(Read.price_at_read).is_(None)
         )
     ).all()
-    quotes = find_usable_quotes(session, [(market_id, time) for _, market_id, time in lookups])
-    for (read_id, _, _), quote in zip(lookups, quotes, strict=True):
+    last_quotes = find_quotes_at(session, [(market_id, time) for _, market_id, time in lookups])
+    for (read_id, _, time), last_quote in zip(lookups, last_quotes, strict=True):
+        if last_quote is None:
+            continue
+        is_usable = is_quote_usable(last_quote, time)
+        quote = last_quote if is_usable else find_opening_quote(session, last_quote, time)
         if quote:
             read = session.get_one(Read, read_id)
             read.price_at_read, read.price_quoted_at = quote.price, quote.quoted_at

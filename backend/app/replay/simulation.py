@@ -17,7 +17,7 @@ from app.market_state.window import WINDOW_DURATION
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 from app.markets.types import Desk
-from app.pipeline.evaluation import run_evaluation
+from app.pipeline.evaluation import apply_stored_prices, run_evaluation
 from app.reads.models import ReadKind
 from app.reads.rules import READ_LIFETIME
 from app.record.grading import grade_due_reads
@@ -85,6 +85,13 @@ class Simulation:
                 running_market_ids.append(market_id)
         if running_market_ids:
             evaluation = run_evaluation(self._session, running_market_ids, SimulatedClock(now))
+            unpriced_market_ids = {
+                read.market_id
+                for read in evaluation.reads
+                if read.kind == ReadKind.STRONG and read.price_at_read is None
+            }
+            if unpriced_market_ids:
+                apply_stored_prices(self._session, unpriced_market_ids)
             for read in evaluation.reads:
                 if read.kind == ReadKind.STRONG and read.price_at_read is not None:
                     self._schedule_step(now + READ_LIFETIME).graded_desks.add(read.desk)

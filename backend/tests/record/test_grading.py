@@ -100,6 +100,22 @@ def test_read_without_a_posting_price_waits_for_history(scenario, session, list_
     assert [grade.move_pct for grade in list_grades()] == [2]
 
 
+@pytest.mark.parametrize(("first_quote_minutes", "expected_moves"), [(1, [-1]), (4, [])])
+def test_read_posted_at_the_open_takes_a_timely_first_quote(
+    scenario, session, list_grades, first_quote_minutes, expected_moves
+):
+    open_time = datetime(2027, 1, 17, 22, tzinfo=UTC)
+    store_price(session, open_time - 2 * DAY, 90, "EURUSD")
+    scenario.set_time(open_time + timedelta(seconds=5))
+    scenario.add_headline("EURUSD")
+    store_price(session, open_time + timedelta(minutes=first_quote_minutes), 100, "EURUSD")
+    store_price(session, open_time + DAY, 99, "EURUSD")
+
+    scenario.advance_time(hours=24)
+
+    assert [grade.move_pct for grade in list_grades()] == expected_moves
+
+
 def test_pending_reads_do_not_block_later_reads(session, list_grades, monkeypatch):
     monkeypatch.setattr(grading, "BATCH_SIZE", 2)
     for _ in range(5):

@@ -1,0 +1,32 @@
+"""Prices the time between a market's open and its first quote, which no history ever covers."""
+
+from datetime import datetime
+
+from sqlmodel import Session, col, select
+
+from app.markets.catalog import get_catalog
+from app.markets.hours import find_session_start
+from app.prices.models import PriceQuote
+from app.prices.quotes import Quote
+from app.prices.staleness import calculate_max_age
+
+
+def find_opening_quote(session: Session, last_quote: Quote, time: datetime) -> PriceQuote | None:
+    """Return the first quote after `time`, if both fall just after the open.
+
+    `last_quote` is the one in force at `time`: the previous close, which nobody could trade at.
+    """
+    opened_at = find_session_start(get_catalog()[last_quote.market_id], time)
+    max_age = calculate_max_age(last_quote)
+    if opened_at is None or time > opened_at + max_age:
+        return None
+    return session.exec(
+        select(PriceQuote)
+        .where(
+            PriceQuote.market_id == last_quote.market_id,
+            PriceQuote.quoted_at > time,
+            PriceQuote.quoted_at <= opened_at + max_age,
+        )
+        .order_by(col(PriceQuote.quoted_at))
+        .limit(1)
+    ).first()
