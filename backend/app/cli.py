@@ -1,23 +1,41 @@
 """The command line entry point: `python -m app.cli --help`."""
 
+import sys
+from importlib import import_module
+
 import typer
 
-from app import operations
-from app.billing import commands as billing_commands
-from app.bot import commands as bot_commands
-from app.markets import commands as markets_commands
-from app.prices import commands as prices_commands
-from app.replay import commands as replay_commands
-from app.scoring import commands as scoring_commands
+# Each module has a Typer named `commands`. Importing all of them loads the whole server.
+COMMAND_NAMES_BY_MODULE = {
+    "app.scoring.commands": ("score", "train", "evaluate"),
+    "app.markets.commands": ("resolve",),
+    "app.replay.commands": ("replay",),
+    "app.operations": ("migrate", "api", "worker", "beat", "openapi"),
+    "app.prices.commands": ("split",),
+    "app.billing.commands": ("grant-pro", "revoke-pro"),
+    "app.bot.commands": ("set-webhook",),
+}
 
-cli = typer.Typer(help="Heft: market news, weighed.", no_args_is_help=True, add_completion=False)
-cli.add_typer(scoring_commands.commands)
-cli.add_typer(markets_commands.commands)
-cli.add_typer(replay_commands.commands)
-cli.add_typer(operations.commands)
-cli.add_typer(prices_commands.commands)
-cli.add_typer(billing_commands.commands)
-cli.add_typer(bot_commands.commands)
+
+def create_cli(command_name: str | None = None) -> typer.Typer:
+    """Load the module that defines `command_name`, or every module if none does."""
+    module_names = [
+        module_name
+        for module_name, command_names in COMMAND_NAMES_BY_MODULE.items()
+        if command_name in command_names
+    ]
+    cli = typer.Typer(
+        help="Heft: market news, weighed.", no_args_is_help=True, add_completion=False
+    )
+    for module_name in module_names or COMMAND_NAMES_BY_MODULE:
+        cli.add_typer(import_module(module_name).commands)
+    return cli
+
+
+def main() -> None:
+    cli = create_cli(sys.argv[1] if len(sys.argv) > 1 else None)
+    cli()
+
 
 if __name__ == "__main__":
-    cli()
+    main()

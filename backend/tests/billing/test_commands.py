@@ -2,7 +2,7 @@ import pytest
 from typer.testing import CliRunner
 
 from app.billing import commands
-from app.cli import cli
+from app.cli import create_cli
 from tests.support.sign_in import SignInDriver
 from tests.support.store import get_plan, submit_receipt, subscribe
 
@@ -10,7 +10,7 @@ from tests.support.store import get_plan, submit_receipt, subscribe
 @pytest.fixture
 def run_command(services, monkeypatch):
     monkeypatch.setattr(commands, "start_production_services", lambda: services)
-    return lambda *arguments: CliRunner().invoke(cli, [str(each) for each in arguments])
+    return lambda *arguments: CliRunner().invoke(create_cli(), [str(each) for each in arguments])
 
 
 def link_email(client, user, provider):

@@ -5,7 +5,7 @@ import pytest
 from sqlmodel import select
 from typer.testing import CliRunner
 
-from app.cli import cli
+from app.cli import create_cli
 from app.ingest.sources import PriceSource
 from app.ingest.tasks import dispatch_sources
 from app.prices.models import PriceGap, PriceQuote
@@ -187,7 +187,9 @@ def test_unreported_split_holds_prices_until_the_operator_records_it(
 
     arguments = ["split", "AAPL", "2027-01-13", "10"]
     assert (
-        CliRunner().invoke(cli, arguments, env={"DATABASE_URL": settings.database_url}).exit_code
+        CliRunner()
+        .invoke(create_cli(), arguments, env={"DATABASE_URL": settings.database_url})
+        .exit_code
         == 0
     )
     exchange.poll(NEXT_DAY_TIME + timedelta(minutes=5), 27.5)

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 
 from typer.testing import CliRunner
 
-from app.cli import cli
+from app.cli import create_cli
 from app.headlines.items import build_news_item
 from app.replay.service import replay_history
 
@@ -21,7 +21,9 @@ def run_replay(directory, database_url, *options):
     (directory / "prices.csv").write_text("\n".join(["quoted_at,symbol,price", *rows]))
     (directory / "headlines.csv").write_text(HEADLINES)
     paths = ["--headlines", f"{directory}/headlines.csv", "--prices", f"{directory}/prices.csv"]
-    return CliRunner().invoke(cli, ["replay", *paths, *options], env={"DATABASE_URL": database_url})
+    return CliRunner().invoke(
+        create_cli(), ["replay", *paths, *options], env={"DATABASE_URL": database_url}
+    )
 
 
 def replay_titles(services, titles_by_time):
