@@ -1,6 +1,6 @@
 """Builds every outgoing read and everything derived from one, so withholding is decided here."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from decimal import Decimal
 from itertools import takewhile
 from math import floor
@@ -21,7 +21,9 @@ CHANGE_PCT_DIGITS = 4
 
 def get_visibility_cutoff(plan: Plan, now: datetime) -> datetime:
     """Return the latest posting time of a strong read that `plan` may see at `now`."""
-    return now - PLAN_LIMITS[plan].strong_read_delay
+    delay = PLAN_LIMITS[plan].strong_read_delay
+    # A read can be stamped after `now`: it posted during the request, or on a host that runs ahead.
+    return now - delay if delay else datetime.max.replace(tzinfo=UTC)
 
 
 def is_read_visible(read: Read, plan: Plan, now: datetime) -> bool:

@@ -93,3 +93,16 @@ def test_a_locked_payload_changes_nothing_for_a_free_user(collect_output, collec
 
 def test_the_altered_payload_does_reach_a_pro_user(collect_altered_output):
     assert any("An altered title" in text for text in collect_altered_output("pro"))
+
+
+def test_pro_sees_a_read_that_is_stamped_after_the_request_time(client, scenario):
+    user = scenario.create_user("pro", pins=["XAUUSD"])
+    scenario.add_headline("XAUUSD", "bull", 40)
+    scenario.add_headline("XAUUSD", "bear", 100)
+    scenario.advance_time(run_tasks=False, milliseconds=-1)
+
+    detail = client.get("/markets/XAUUSD", headers=user.headers).json()
+    superseded = client.get("/timeline?kind=superseded", headers=user.headers).json()["items"]
+
+    assert detail["strongRead"]["isLocked"] is False
+    assert [read["direction"] for read in superseded] == ["bull"]
