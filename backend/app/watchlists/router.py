@@ -4,6 +4,7 @@ from anyio import to_thread
 from fastapi import APIRouter, Depends, UploadFile
 
 from app.accounts.dependencies import ViewerDep
+from app.accounts.service import load_user
 from app.board.service import pin_markets
 from app.core.dependencies import NowDep, ServicesDep, SessionDep
 from app.core.rate_limit import RateLimitScope
@@ -21,12 +22,14 @@ def limit_uploads(viewer: ViewerDep, services: ServicesDep) -> None:
 
 @router.post("", dependencies=[Depends(limit_uploads)])
 async def upload_watchlist(
-    file: UploadFile, viewer: ViewerDep, services: ServicesDep, now: NowDep
+    file: UploadFile, viewer: ViewerDep, services: ServicesDep, session: SessionDep, now: NowDep
 ) -> WatchlistResponse:
     """Replace the last upload with `file` (256 KB at most). Pins nothing."""
     content = await file.read()
     # Resolving thousands of symbols would block the event loop.
     watchlist = await to_thread.run_sync(build_watchlist, file.filename or "", content, now)
+    # The lock lasts until the request ends, so that a concurrent deletion leaves no file behind.
+    await to_thread.run_sync(lambda: load_user(session, viewer.user_id, for_update=True))
     await save_upload(services.settings, viewer.user_id, watchlist)
     return WatchlistResponse(watchlist=watchlist)
 

@@ -2,7 +2,7 @@ import limits
 import pytest
 
 from app.core.rate_limit import RateLimitScope
-from app.watchlists.service import MAX_FILE_BYTES
+from app.watchlists.service import MAX_FILE_BYTES, build_watchlist
 
 CONTENT = b"###Metals,OANDA:XAUUSD,TVC:GOLD,BINANCE:ETHUSDT,NASDAQ:AAPL"
 SEVEN_SYMBOLS = ["EURUSD", "XAUUSD", "WTI", "SPX", "AAPL", "NVDA", "TSLA"]
@@ -126,3 +126,14 @@ def test_remaining_markets_are_pinned_after_an_upgrade(client, scenario, user):
 def test_an_uncovered_symbol_pins_nothing(client, user):
     assert pin_symbols(client, user, ["AAPL", "ETHUSD"]).status_code == 404
     assert list_board_symbols(client, user) == []
+
+
+def test_account_deleted_during_an_upload_leaves_no_file(client, settings, user, monkeypatch):
+    def build_after_deletion(*arguments):
+        client.delete("/me", headers=user.headers).raise_for_status()
+        return build_watchlist(*arguments)
+
+    monkeypatch.setattr("app.watchlists.router.build_watchlist", build_after_deletion)
+
+    assert upload_file(client, user).status_code == 401
+    assert list(settings.upload_directory.glob("*")) == []
