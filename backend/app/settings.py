@@ -1,6 +1,7 @@
 """Server settings, read from environment variables or a `.env` file."""
 
 import re
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
@@ -16,7 +17,7 @@ from pydantic import (
     field_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
-from redis.connection import parse_url
+from redis import ConnectionPool
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -26,7 +27,14 @@ from app.mail.settings import SmtpSettings
 
 MIN_SESSION_SECRET_LENGTH = 32
 MIN_SESSION_SECRET_DISTINCT_CHARACTERS = 10
-PRIVATE_NETWORKS = "127.0.0.0/8 10.0.0.0/8 172.16.0.0/12 192.168.0.0/16 ::1/128 fc00::/7"
+PRIVATE_NETWORKS = [
+    "127.0.0.0/8",
+    "10.0.0.0/8",
+    "172.16.0.0/12",
+    "192.168.0.0/16",
+    "::1",
+    "fc00::/7",
+]
 
 
 def validate_database_url(url: str) -> str:
@@ -41,7 +49,7 @@ def validate_database_url(url: str) -> str:
 
 def validate_redis_url(url: str) -> str:
     try:
-        parse_url(url)
+        ConnectionPool.from_url(url)
     except ValueError:
         # The original message can quote part of the password.
         raise ValueError("expected redis://:PASSWORD@HOST:PORT or rediss://...") from None
@@ -89,7 +97,9 @@ class Settings(DatabaseSettings):
     # The API's address from outside. Without it, sign-in uses the address of each request.
     public_url: HttpUrl | None = None
     # The peers whose X-Forwarded-For and X-Forwarded-Proto headers the API believes.
-    trusted_proxies: list[IPvAnyNetwork] = Field(default_factory=PRIVATE_NETWORKS.split)
+    trusted_proxies: list[IPvAnyNetwork] = Field(
+        default_factory=lambda: [ip_network(network) for network in PRIVATE_NETWORKS]
+    )
     apple_sign_in: AppleClientSettings | None = None
     google_sign_in: OAuthClientSettings | None = None
     telegram_sign_in: OAuthClientSettings | None = None

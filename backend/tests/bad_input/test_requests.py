@@ -1,5 +1,8 @@
 """Oversized and malformed requests that a schema cannot describe."""
 
+from base64 import urlsafe_b64encode
+from uuid import UUID
+
 import pytest
 from fastapi.testclient import TestClient
 
@@ -78,6 +81,17 @@ def test_malformed_json_gets_a_short_client_error(client, headers, body):
 
     assert response.is_client_error
     assert len(response.json()["message"]) < 1000
+
+
+@pytest.mark.parametrize("path", ["/timeline", "/briefs", "/record/macro"])
+def test_cursor_with_an_extreme_time_is_no_server_error(client, scenario, path):
+    headers = scenario.create_user("pro", pins=["XAUUSD"]).headers
+    times = ["0001-01-01T00:00+00:00", "0001-01-01T00:00+23:00", "9999-12-31T23:59:59+00:00"]
+    cursors = [urlsafe_b64encode(f"{time} {UUID(int=0)}".encode()).decode() for time in times]
+
+    responses = [client.get(path, params={"cursor": each}, headers=headers) for each in cursors]
+
+    assert [response.status_code for response in responses] == [200, 422, 200]
 
 
 def test_malformed_multipart_body_is_refused(client, headers):
