@@ -43,7 +43,8 @@ def deliver_batch(services: Services, session: Session, read_id: UUID) -> bool:
     if alert is None:
         return False
     read = session.get_one(Read, read_id)
-    if now - read.posted_at > READ_LIFETIME:
+    expires_at = read.posted_at + READ_LIFETIME
+    if now > expires_at:
         logger.info("alert_expired", read_id=str(read_id))
         session.delete(alert)
         session.commit()
@@ -60,7 +61,9 @@ def deliver_batch(services: Services, session: Session, read_id: UUID) -> bool:
         for plan in texts
     }
     for plan, visible_read in visible_reads.items():
-        add_alert_messages(session, recipient_ids[plan], visible_read)
+        # A bot message may wait long for its turn, so it always states when the read posted.
+        text = build_alert_text(visible_read, is_late=True)
+        add_alert_messages(session, recipient_ids[plan], text.title, text.body, expires_at)
     if not alert.is_unlock_pass:
         _add_receipts(session, read_id, [each.user_id for each in handled])
 

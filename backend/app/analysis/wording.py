@@ -6,14 +6,8 @@ from decimal import Decimal
 
 from app.markets.pause import NEW_YORK
 from app.scoring.assets import get_assets
-from app.scoring.types import Direction
 
 NUMBER_WORDS = ("no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
-DIRECTION_WORDS = {
-    Direction.BULL: "bullish",
-    Direction.BEAR: "bearish",
-    Direction.NEUTRAL: "neutral",
-}
 
 
 def get_market_label(market_id: str) -> str:
@@ -28,10 +22,6 @@ def format_number(number: int) -> str:
 def format_count(count: int, singular: str, plural: str | None = None) -> str:
     """Return "one headline", "three headlines" or "12 headlines"."""
     return f"{format_number(count)} {singular if count == 1 else plural or f'{singular}s'}"
-
-
-def format_net(net_weight: int) -> str:
-    return f"{net_weight:+}".replace("-", "−") if net_weight else "0"
 
 
 def format_share(share: float) -> str:

@@ -7,10 +7,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select, true
 from sqlmodel import Session, col, delete
 
-from app.alerts.wording import build_alert_text
 from app.bot.models import BotMessage, TelegramChat
-from app.reads.rules import READ_LIFETIME
-from app.reads.schemas import VisibleRead
 
 MAX_MESSAGE_LENGTH = 4096
 # Telegram stamps a message with its delivery time, so older text would mislead.
@@ -48,19 +45,19 @@ def add_reply(
     )
 
 
-def add_alert_messages(session: Session, user_ids: list[UUID], read: VisibleRead) -> None:
+def add_alert_messages(
+    session: Session, user_ids: list[UUID], title: str, body: str, expires_at: datetime
+) -> None:
     """Add the alert for each of `user_ids` who has a chat with alerts on, in one statement."""
     if not user_ids:
         return
-    # A message may wait long for its turn, so it always states when the read posted.
-    text = build_alert_text(read, is_late=True)
-    html = f"<b>{escape(text.title)}</b>\n{escape(text.body)}"
+    html = f"<b>{escape(title)}</b>\n{escape(body)}"
     rows = select(
         col(TelegramChat.chat_id),
         col(TelegramChat.user_id),
         literal(html),
         true(),
-        literal(read.posted_at + READ_LIFETIME),
+        literal(expires_at),
     ).where(
         col(TelegramChat.user_id) == any_(literal(user_ids, ARRAY(Uuid))),
         col(TelegramChat.alerts_on),

@@ -5,13 +5,19 @@ from html import escape
 
 from app.accounts.plans import PLAN_LIMITS, Plan
 from app.accounts.sessions import Viewer
-from app.alerts.wording import CHASE_LABELS, DIRECTION_LABELS, format_time, shorten_headline
 from app.board.schemas import ActiveBoardRow, Board, FrozenBoardRow
 from app.market_state.weights import Lean
 from app.markets.catalog import CatalogMarket
 from app.reads.schemas import AnyRead, LockedRead
 from app.scoring.types import Direction
 from app.weigh_in.schemas import Scale
+from app.wording import (
+    CHASE_LABELS,
+    DIRECTION_LABELS,
+    format_signed,
+    format_weekday_time,
+    shorten_headline,
+)
 
 MAX_BLOCKS_PER_SIDE = 3
 MAX_QUOTED_LENGTH = 40
@@ -45,13 +51,6 @@ INVALID_CODE = "That link has expired or was already used. Get a new one in the 
 STOPPED = "Alerts are off in this chat. Send /start to turn them back on."
 EMPTY_BOARD = "Your board is empty. Pin your first market with /add gold."
 UNKNOWN_COMMAND = f"Here is what I can do:\n\n{HELP}"
-
-
-def format_signed(value: float, digit_count: int = 0) -> str:
-    text = f"{abs(value):.{digit_count}f}"
-    if float(text) == 0:
-        return text
-    return f"+{text}" if value > 0 else f"−{text}"
 
 
 def format_market(market: CatalogMarket | Scale) -> str:
@@ -98,7 +97,7 @@ def format_scale(scale: Scale, strong_read: AnyRead | None) -> str:
     if scale.is_news_delayed:
         summary.append("news delayed")
     if scale.resumes_at:
-        summary.append(f"paused until {format_time(scale.resumes_at)}")
+        summary.append(f"paused until {format_weekday_time(scale.resumes_at)}")
     lines = [format_market(scale), " · ".join(summary)]
     if strong_read:
         lines.append(_format_strong_read(strong_read))
@@ -130,9 +129,9 @@ def _format_row(row: ActiveBoardRow | FrozenBoardRow) -> str:
 
 def _format_strong_read(read: AnyRead) -> str:
     if isinstance(read, LockedRead):
-        return f"A strong read unlocks at {format_time(read.unlocks_at)}."
+        return f"A strong read unlocks at {format_weekday_time(read.unlocks_at)}."
     facts = [
-        f"Strong {DIRECTION_LABELS[read.direction]} read at {format_time(read.posted_at)}",
+        f"Strong {DIRECTION_LABELS[read.direction]} read at {format_weekday_time(read.posted_at)}",
         f"strength {read.strength}",
     ]
     if read.chase_status:

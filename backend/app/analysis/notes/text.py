@@ -11,11 +11,9 @@ from app.analysis.drivers import COMMENTARY_DRIVERS, rank_causes
 from app.analysis.price_moves import PriceMove, describe_price_move
 from app.analysis.shifts.shift import Shift
 from app.analysis.wording import (
-    DIRECTION_WORDS,
     build_sentence,
     format_count,
     format_eastern_time,
-    format_net,
     format_number,
     format_share,
     get_market_label,
@@ -26,6 +24,7 @@ from app.market_state.window import WINDOW_DURATION, WeighedHeadline
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 from app.scoring.types import Direction
+from app.wording import DIRECTION_LABELS, format_signed
 
 PARAGRAPH_SEPARATOR = "\n\n"
 # A cause leads its side when it has at least this fraction of the side's weight.
@@ -158,7 +157,7 @@ def _describe_opposition(
 ) -> str:
     if not opposition:
         return "The rest of the news is neutral."
-    count = format_count(len(opposition), f"{DIRECTION_WORDS[opposition[0].direction]} headline")
+    count = format_count(len(opposition), f"{DIRECTION_LABELS[opposition[0].direction]} headline")
     share = facts.format_share(opposition)
     cause = _find_leading_cause(opposition)
     if cause is None:
@@ -173,7 +172,7 @@ def _describe_mixed_evidence(facts: NoteFacts) -> str:
     sides = [side for each in (Direction.BULL, Direction.BEAR) if (side := facts.list_side(each))]
     sides.sort(key=_sum_weights, reverse=True)
     sentences = [
-        f"The {DIRECTION_WORDS[side[0].direction]} side holds {facts.format_share(side)}"
+        f"The {DIRECTION_LABELS[side[0].direction]} side holds {facts.format_share(side)}"
         f"{' of the weight' if side is sides[0] else ''}, "
         f"{'all from' if len(side) == 1 else 'led by'} {_quote_headline(side[0])}."
         for side in sides
@@ -183,12 +182,12 @@ def _describe_mixed_evidence(facts: NoteFacts) -> str:
 
 def _describe_recent_hours(facts: NoteFacts) -> str:
     shift, move = facts.shift, facts.price_move
-    net = format_net(shift.after.net_weight)
+    net = format_signed(shift.after.net_weight)
     if shift.net_change == 0:
         price_sentence = move and f"Since then {describe_price_move(move)}."
         return join_sentences(f"The net is {net}, as it was four hours ago.", price_sentence)
     verb = "rose" if shift.net_change > 0 else "fell"
-    clause = f"the net {verb} from {format_net(shift.before.net_weight)} to {net}"
+    clause = f"the net {verb} from {format_signed(shift.before.net_weight)} to {net}"
     if move:
         are_both_notable = not (move.is_negligible or shift.is_slight)
         is_diverging = are_both_notable and move.move_pct * shift.net_change < 0

@@ -5,7 +5,6 @@ from decimal import Decimal
 from app.analysis.drivers import rank_causes
 from app.analysis.shifts.shift import ExplainedShift, Flow, Shift
 from app.analysis.wording import (
-    DIRECTION_WORDS,
     build_sentence,
     format_count,
     join_phrases,
@@ -13,6 +12,7 @@ from app.analysis.wording import (
 )
 from app.market_state.weights import Lean
 from app.scoring.types import Direction
+from app.wording import DIRECTION_LABELS
 
 MAX_NAMED_DRIVER_COUNT = 2
 MIN_NAMED_WEIGHT_RATIO = Decimal("0.25")
@@ -40,7 +40,7 @@ def describe_reason(shift: ExplainedShift) -> str:
 
 
 def _count_headlines(flow: Flow) -> str:
-    noun = f"{'' if flow.is_arrival else 'older '}{DIRECTION_WORDS[flow.direction]} headline"
+    noun = f"{'' if flow.is_arrival else 'older '}{DIRECTION_LABELS[flow.direction]} headline"
     if flow.headline_count == 1:
         return f"{'a' if flow.is_arrival else 'an'} {noun}"
     return format_count(flow.headline_count, noun)
