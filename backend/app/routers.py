@@ -9,6 +9,7 @@ from app.auth.router import router as auth_router
 from app.billing.router import router as billing_router
 from app.board.router import router as board_router
 from app.bot.router import router as bot_router
+from app.deletion.router import router as deletion_router
 from app.health.router import router as health_router
 from app.markets.router import router as markets_router
 from app.realtime.router import router as realtime_router
@@ -25,6 +26,7 @@ ROUTERS: list[APIRouter] = [
     billing_router,
     board_router,
     bot_router,
+    deletion_router,
     health_router,
     markets_router,
     realtime_router,

@@ -2,7 +2,6 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from app.accounts.deletion import delete_account
 from app.accounts.dependencies import ViewerDep
 from app.accounts.schemas import Me, MeUpdate
 from app.accounts.service import load_user, present_user
@@ -27,12 +26,6 @@ def update_me(
     session.commit()
     publish_account_change(services.events, user.id)
     return present_user(user, now)
-
-
-@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
-def delete_me(viewer: ViewerDep, services: ServicesDep, session: SessionDep) -> None:
-    """Deletes the account with its sessions, rows and upload. Store billing is not affected."""
-    delete_account(services, session, viewer.user_id)
 
 
 @router.delete("/me/session", status_code=HTTPStatus.NO_CONTENT)

@@ -9,8 +9,8 @@ from app.core.tasks import Schedule, TaskFunction
 from app.ingest import health as source_health
 from app.ingest.http import FetchError
 from app.ingest.news import poll_feed
+from app.ingest.prices.polling import calculate_max_poll_duration, poll_prices
 from app.ingest.sources import FeedSource, PriceSource
-from app.prices.polling import calculate_max_poll_duration, poll_prices
 from app.services import Services
 
 logger = structlog.get_logger()

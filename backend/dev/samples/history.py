@@ -9,12 +9,12 @@ from sqlmodel import Session, col, select
 from app.alerts.models import Alert
 from app.analysis.tasks import backfill_analysis
 from app.headlines.models import Headline
+from app.ingest.prices.backfill import INITIAL_HISTORY
 from app.market_state.models import MarketState
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_next_open
 from app.markets.types import Desk
 from app.pipeline.evaluation import apply_stored_prices, run_evaluation
-from app.prices.backfill import INITIAL_HISTORY
 from app.prices.quotes import add_quotes, build_quote_series
 from app.reads.models import Read
 from app.reads.rules import READ_LIFETIME

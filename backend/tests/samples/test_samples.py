@@ -55,7 +55,7 @@ def test_history_is_seeded_and_topped_up(client, session, scenario, monkeypatch)
 
 
 def test_sample_sources_pass_through_the_real_ingest_code(services, client, session, monkeypatch):
-    monkeypatch.setattr("app.prices.polling.BACKFILL_SECONDS", 0)
+    monkeypatch.setattr("app.ingest.prices.polling.BACKFILL_SECONDS", 0)
     sources = build_sample_sources(str(client.base_url))
     client.app.state.services = use_sources(services, sources.feeds, sources.prices)
 

@@ -6,9 +6,9 @@ from collections.abc import Sequence
 from datetime import datetime
 
 from app.ingest.http import FetchError, fetch_document
+from app.ingest.prices.parsing import PriceDocument
 from app.ingest.sources import PriceEndpoint, PriceSource, format_price_url
 from app.markets.catalog import get_catalog
-from app.prices.parsing import PriceDocument
 from app.services import Services
 
 

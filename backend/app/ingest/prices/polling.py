@@ -7,14 +7,14 @@ from datetime import datetime, timedelta
 from sqlmodel import Session
 
 from app.ingest.http import FetchError, SourceUnavailableError
+from app.ingest.prices import backfill
+from app.ingest.prices.client import PriceClient
+from app.ingest.prices.parsing import PriceDocument, parse_quotes, parse_splits
 from app.ingest.sources import PriceSource
 from app.markets.hours import is_market_open
 from app.pipeline.tasks import apply_prices, enqueue_by_desk
-from app.prices import backfill
-from app.prices.client import PriceClient
 from app.prices.models import PriceGap
 from app.prices.moves import load_splits
-from app.prices.parsing import PriceDocument, parse_quotes, parse_splits
 from app.prices.quotes import Quote, add_quotes, load_latest_quotes
 from app.prices.splits import store_splits
 from app.services import Services

@@ -8,10 +8,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
 from app.ingest.http import FetchError
+from app.ingest.prices.client import PriceClient
+from app.ingest.prices.parsing import parse_daily_closes, parse_quotes, parse_splits
 from app.ingest.sources import HistoryEndpoint
 from app.markets.catalog import get_catalog
 from app.markets.types import AssetClass
-from app.prices.client import PriceClient
 from app.prices.models import PriceGap, StockSplit
 from app.prices.moves import (
     LOOKBACK_DAY_COUNT,
@@ -19,7 +20,6 @@ from app.prices.moves import (
     calculate_split_ratio,
     load_splits,
 )
-from app.prices.parsing import parse_daily_closes, parse_quotes, parse_splits
 from app.prices.quotes import Quote, add_quotes, find_quotes_at
 from app.prices.splits import store_splits
 from app.prices.staleness import calculate_max_age

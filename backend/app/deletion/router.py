@@ -1,0 +1,15 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+from app.accounts.dependencies import ViewerDep
+from app.core.dependencies import ServicesDep, SessionDep
+from app.deletion.service import delete_account
+
+router = APIRouter(tags=["account"])
+
+
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
+def delete_me(viewer: ViewerDep, services: ServicesDep, session: SessionDep) -> None:
+    """Deletes the account with its sessions, rows and upload. Store billing is not affected."""
+    delete_account(services, session, viewer.user_id)
