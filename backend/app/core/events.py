@@ -48,10 +48,3 @@ class RedisEventPublisher:
             logger.warning("publish_failed", message_count=len(messages), error=str(error))
             return False
         return True
-
-
-class NullEventPublisher:
-    """Discards events, for runs that have no sockets."""
-
-    def publish(self, messages: Sequence[Message]) -> bool:
-        return True
