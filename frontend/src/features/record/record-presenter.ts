@@ -61,7 +61,7 @@ export function describeVerdict(summary: DeskSummary): string {
   const { verdict, hitCount, missCount, minJudgedCount } = summary;
   switch (verdict) {
     case 'too_few':
-      return `It takes ${minJudgedCount} hits and misses to judge. So far: ${hitCount + missCount}.`;
+      return `${hitCount + missCount} of the ${minJudgedCount} hits and misses needed.`;
     case 'above_chance':
       return 'The likely range is above 50%. That is no promise.';
     case 'within_chance':
