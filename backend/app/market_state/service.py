@@ -39,6 +39,7 @@ class Evaluation:
     previous_net: int
     previous_nonzero_net: int
     previous_headline_count: int
+    previous_updated_at: datetime | None
     balance: Balance
     # Both heaviest first. `new_headlines` are those that no earlier evaluation weighed.
     window: list[WeighedHeadline]
@@ -74,6 +75,7 @@ def update_states(
             previous_net=state.net_weight,
             previous_nonzero_net=state.last_nonzero_net,
             previous_headline_count=state.headline_count,
+            previous_updated_at=state.updated_at,
             balance=calculate_balance(window),
             window=window,
             new_headlines=[headline for headline in window if not headline.is_evaluated],

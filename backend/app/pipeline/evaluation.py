@@ -35,8 +35,7 @@ def run_evaluation(session: Session, market_ids: Collection[str], clock: Clock) 
     changed_market_ids = [evaluation.market_id for evaluation in evaluations]
     reads = post_reads(session, evaluations, now)
     alert_read_ids = add_alerts(session, reads, now)
-    if reduced_market_ids := [each.market_id for each in evaluations if each.has_lost_headlines]:
-        supersede_corrected_stories(session, reduced_market_ids, now)
+    supersede_corrected_stories(session, evaluations, now)
     session.commit()
     return EvaluationResult(changed_market_ids, reads, alert_read_ids)
 

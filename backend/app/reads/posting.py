@@ -10,7 +10,7 @@ from sqlmodel import Session, col, select
 
 from app.headlines.models import Headline
 from app.market_state.service import Evaluation
-from app.market_state.window import WeighedHeadline
+from app.market_state.window import WINDOW_DURATION, WeighedHeadline
 from app.markets.catalog import get_catalog
 from app.markets.hours import is_market_open
 from app.prices.moves import calculate_mean_daily_moves
@@ -140,10 +140,19 @@ def _supersede_strong_reads(session: Session, new_reads: list[Read]) -> None:
 
 
 def supersede_corrected_stories(
-    session: Session, market_ids: Collection[str], now: datetime
+    session: Session, evaluations: Sequence[Evaluation], now: datetime
 ) -> None:
-    """Supersede each recent story whose headline was corrected, by the correction's story."""
-    parameters = {"market_ids": list(market_ids), "start": now - READ_LIFETIME}
+    """Supersede the stories whose headlines left a window by a correction, by its story."""
+    # After a pause or an outage, the previous window ended long before `now`.
+    previous_ends = {
+        evaluation.market_id: evaluation.previous_updated_at or now
+        for evaluation in evaluations
+        if evaluation.has_lost_headlines
+    }
+    if not previous_ends:
+        return
+    start = min(previous_ends.values()) - WINDOW_DURATION
+    parameters = {"market_ids": list(previous_ends), "start": start}
     corrected_stories = session.exec(_CORRECTED_STORIES_QUERY, params=parameters).all()
     for story, correction_id in corrected_stories:
         story.superseded_at = now

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import replace
 from datetime import timedelta
 from itertools import permutations
 
@@ -13,6 +14,8 @@ from app.headlines.models import Headline, HeadlineScore
 from app.headlines.wording import analyze_wording, is_rewording
 from app.ingest.news import ingest_items
 from app.market_state.models import MarketState
+from app.markets.pause import find_pause
+from app.markets.types import Desk
 from tests.support.scenario import START_TIME
 
 TITLE = "Gold surges 2% as central banks add to reserves"
@@ -139,6 +142,20 @@ def test_correction_replaces_the_original(services, session, scenario, correctio
     assert (get_gold_state(session).lean, get_gold_state(session).headline_count) == ("bearish", 1)
     first_story, second_story = scenario.list_reads("XAUUSD", "story")
     assert first_story.superseded_by_id == second_story.id
+
+
+def test_correction_during_the_pause_supersedes_the_story_when_the_desk_resumes(services, scenario):
+    pause = find_pause(Desk.MACRO, START_TIME + timedelta(days=4))
+    scenario.set_time(pause.starts_at - timedelta(hours=1))
+    ingest_items(services, [replace(build_item(), published_at=scenario.now)])
+    scenario.set_time(pause.starts_at + timedelta(hours=1))
+    correction = build_item(TITLE.replace("surges", "plunges"))
+    ingest_items(services, [replace(correction, published_at=scenario.now)])
+
+    scenario.set_time(pause.ends_at)
+
+    [story] = scenario.list_reads("XAUUSD", "story")
+    assert story.superseded_at == pause.ends_at
 
 
 def test_changed_figure_at_the_same_link_is_a_correction(services, session):
