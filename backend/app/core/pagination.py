@@ -1,8 +1,9 @@
 """Keyset cursors for lists ordered by time and id, newest first."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Callable, Sequence
 from datetime import UTC, datetime
-from typing import Annotated, NamedTuple
+from typing import Annotated, NamedTuple, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
@@ -10,6 +11,8 @@ from fastapi import Depends, Query
 from app.core.errors import InvalidInputError
 
 PAGE_SIZE = 50
+
+Row = TypeVar("Row")
 
 
 class Cursor(NamedTuple):
@@ -21,6 +24,14 @@ class Cursor(NamedTuple):
 
 def encode_cursor(cursor: Cursor) -> str:
     return urlsafe_b64encode(f"{cursor.time.isoformat()} {cursor.id}".encode()).decode()
+
+
+def split_page(
+    rows: Sequence[Row], page_size: int, build_cursor: Callable[[Row], Cursor]
+) -> tuple[Sequence[Row], str | None]:
+    """Return the page and the next cursor, from a query that was limited to `page_size` + 1."""
+    page = rows[:page_size]
+    return page, encode_cursor(build_cursor(page[-1])) if len(rows) > page_size else None
 
 
 def decode_cursor(text: str) -> Cursor:

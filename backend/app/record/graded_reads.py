@@ -8,7 +8,7 @@ from typing import Any
 from sqlalchemy import RowMapping, SQLColumnExpression, select, tuple_
 from sqlmodel import Session, col
 
-from app.core.pagination import PAGE_SIZE, Cursor, encode_cursor
+from app.core.pagination import PAGE_SIZE, Cursor, split_page
 from app.markets.types import Desk
 from app.reads.models import Read
 from app.record.models import Grade
@@ -68,6 +68,5 @@ def load_graded_page(
 ) -> tuple[list[GradedRead], str | None]:
     """Return the page after `cursor`, and the next page's cursor if there is one."""
     rows = load_grade_rows(session, GRADED_READ_COLUMNS, grade_filter, cursor, PAGE_SIZE + 1)
-    items = [GradedRead.model_validate(row) for row in rows[:PAGE_SIZE]]
-    has_more = len(rows) > PAGE_SIZE
-    return items, encode_cursor(Cursor(items[-1].posted_at, items[-1].id)) if has_more else None
+    page, next_cursor = split_page(rows, PAGE_SIZE, lambda row: Cursor(row["posted_at"], row["id"]))
+    return [GradedRead.model_validate(row) for row in page], next_cursor

@@ -10,7 +10,7 @@ from sqlmodel.sql.expression import Select
 
 from app.accounts.plans import Plan
 from app.core.errors import NotFoundError
-from app.core.pagination import PAGE_SIZE, Cursor, encode_cursor
+from app.core.pagination import PAGE_SIZE, Cursor, split_page
 from app.markets.models import Market
 from app.reads.models import Read, ReadKind
 from app.reads.queries import NEWEST_FIRST
@@ -39,13 +39,13 @@ def load_timeline_page(
         for condition in _list_kind_conditions(kind, get_visibility_cutoff(plan, now))
     ]
     rows = _load_newest_reads(session, market_ids, ranges)
-    reads = [read for read, _ in rows[:PAGE_SIZE]]
+    page, next_cursor = split_page(rows, PAGE_SIZE, lambda row: Cursor(row[0].posted_at, row[0].id))
+    reads = [read for read, _ in page]
     snapshots = load_snapshots(session, {read.market_id for read in reads}, now)
-    has_more = len(rows) > PAGE_SIZE
     return TimelinePage(
         items=[present_read(read, snapshots[read.market_id], plan) for read in reads],
-        results={read.id: result for read, result in rows[:PAGE_SIZE] if result},
-        next_cursor=encode_cursor(Cursor(reads[-1].posted_at, reads[-1].id)) if has_more else None,
+        results={read.id: result for read, result in page if result},
+        next_cursor=next_cursor,
     )
 
 

@@ -29,7 +29,7 @@ from app.analysis.shifts.queries import load_headline_links
 from app.analysis.wording import join_sentences
 from app.board.service import list_active_symbols
 from app.core.errors import NotFoundError
-from app.core.pagination import Cursor, encode_cursor
+from app.core.pagination import Cursor, split_page
 from app.markets.catalog import get_catalog
 from app.markets.types import Desk
 from app.reads.models import Read, ReadKind
@@ -66,7 +66,9 @@ def list_briefs(
         .order_by(col(Brief.ends_at).desc())
         .limit(BRIEF_PAGE_SIZE + 1)
     ).all()
-    page = briefs[:BRIEF_PAGE_SIZE]
+    page, next_cursor = split_page(
+        briefs, BRIEF_PAGE_SIZE, lambda brief: Cursor(brief.ends_at, brief.id)
+    )
     titles: dict[UUID | None, list[str]] = defaultdict(list)
     movers: dict[UUID | None, list[BriefMover]] = defaultdict(list)
     for brief_id, symbol, title, net_change in session.exec(
@@ -77,7 +79,6 @@ def list_briefs(
         titles[brief_id].append(title)
         if net_change and len(movers[brief_id]) < MOVER_COUNT:
             movers[brief_id].append(BriefMover(symbol=symbol, net_change=net_change))
-    has_more = len(briefs) > len(page)
     return BriefPage(
         items=[
             BriefListItem(
@@ -88,7 +89,7 @@ def list_briefs(
             )
             for brief in page
         ],
-        next_cursor=encode_cursor(Cursor(page[-1].ends_at, page[-1].id)) if has_more else None,
+        next_cursor=next_cursor,
         next_brief_at=find_next_boundary(now),
     )
 
