@@ -1,7 +1,11 @@
 """Arranges users, news and prices for the /dev routes and the tests."""
 
+from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session
 
 from app.accounts.models import User
 from app.accounts.plans import Plan
@@ -11,7 +15,8 @@ from app.billing.models import ProGrant
 from app.headlines.models import Headline
 from app.headlines.storage import store_scored_headlines
 from app.pipeline.tasks import apply_prices, evaluate_markets
-from app.prices.quotes import Quote, store_quotes
+from app.prices.models import PriceQuote
+from app.prices.quotes import Quote
 from app.scoring.scorer import score_headline
 from app.scoring.types import Direction, MarketScore
 from app.services import Services
@@ -80,6 +85,17 @@ def add_headline(
         session.commit()
     evaluate_markets(services, [symbol])
     return headline.id
+
+
+def store_quotes(session: Session, quotes: Sequence[Quote]) -> None:
+    """Insert `quotes`. On a fixed clock times repeat, so a later quote replaces the price."""
+    statement = insert(PriceQuote)
+    session.connection().execute(
+        statement.on_conflict_do_update(
+            index_elements=["market_id", "quoted_at"], set_={"price": statement.excluded.price}
+        ),
+        [quote._asdict() for quote in quotes],
+    )
 
 
 def add_price(services: Services, symbol: str, price: Decimal) -> None:

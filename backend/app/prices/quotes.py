@@ -6,10 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple
 
 from sqlalchemy import text
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session
-
-from app.prices.models import PriceQuote
 
 
 class Quote(NamedTuple):
@@ -61,19 +58,6 @@ def add_quotes(session: Session, quotes: Sequence[Quote]) -> None:
         columns = map(list, zip(*quotes, strict=True))
         parameters = dict(zip(Quote._fields, columns, strict=True))
         session.connection().execute(_ADD_QUOTES_STATEMENT, parameters)
-
-
-def store_quotes(session: Session, quotes: Sequence[Quote]) -> None:
-    """Insert `quotes`; one with the time of a stored quote replaces its price."""
-    if not quotes:
-        return
-    statement = insert(PriceQuote)
-    session.connection().execute(
-        statement.on_conflict_do_update(
-            index_elements=["market_id", "quoted_at"], set_={"price": statement.excluded.price}
-        ),
-        [quote._asdict() for quote in quotes],
-    )
 
 
 def find_quotes_at(session: Session, lookups: Sequence[tuple[str, datetime]]) -> list[Quote | None]:

@@ -2,10 +2,11 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from decimal import Decimal
 
-from app.headlines.models import Headline
+from app.headlines.models import Headline, HeadlineScore
 from app.pipeline.tasks import apply_prices, evaluate_markets
-from app.prices.quotes import Quote, store_quotes
+from app.prices.quotes import Quote
 from app.reads.models import ReadEvidence
+from dev.scenario import store_quotes
 
 
 def list_directions(scenario):
@@ -87,6 +88,7 @@ def test_a_correction_supersedes_its_story(scenario, session):
     original_id = scenario.add_headline("XAUUSD", "bull", 60)
     correction_id = scenario.add_headline("XAUUSD", "bear", 60)
     session.get(Headline, original_id).corrected_by_id = correction_id
+    session.get(HeadlineScore, (original_id, "XAUUSD")).corrected_at = scenario.now
     session.commit()
     scenario.add_headline("XAUUSD", "neutral", 1)
     original, correction = scenario.list_reads("XAUUSD", "story")

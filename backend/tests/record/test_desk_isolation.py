@@ -5,10 +5,11 @@ from app.core.task_queue import CeleryTaskQueue, create_celery
 from app.headlines.models import Headline
 from app.headlines.storage import store_scored_headlines
 from app.pipeline.tasks import sweep_desk
-from app.prices.quotes import Quote, store_quotes
+from app.prices.quotes import Quote
 from app.record.tasks import grade_desk
 from app.scoring.types import Direction, MarketScore
 from app.task_registry import SCHEDULES
+from dev.scenario import store_quotes
 from tests.support.processes import run_dev_process, wait_until
 
 SYMBOLS = ["AAPL", "SPX"]

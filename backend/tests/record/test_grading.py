@@ -7,9 +7,10 @@ import pytest
 
 from app.markets.types import Desk
 from app.prices.models import StockSplit
-from app.prices.quotes import Quote, store_quotes
+from app.prices.quotes import Quote
 from app.record import grading
 from app.record.grading import grade_due_reads
+from dev.scenario import store_quotes
 from tests.support.reads import DAY, store_read
 from tests.support.scenario import START_TIME
 

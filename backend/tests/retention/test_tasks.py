@@ -5,8 +5,9 @@ from sqlmodel import select
 
 from app.market_state.models import StateChange
 from app.prices.models import PriceQuote
-from app.prices.quotes import Quote, store_quotes
+from app.prices.quotes import Quote
 from app.retention.tasks import prune_history
+from dev.scenario import store_quotes
 from tests.support.scenario import START_TIME
 
 FIRST_HOUR = START_TIME.replace(minute=0)
