@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 from urllib.parse import urlencode
 
+from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from fastapi import APIRouter, Depends, Form, Query, Request, Response
 from fastapi.responses import JSONResponse, RedirectResponse
 from fastapi.security import HTTPBasic, HTTPBasicCredentials
@@ -133,7 +134,7 @@ def exchange_code(
     code_verifier: Annotated[str | None, Form()] = None,
 ) -> JSONResponse:
     grant = tokens.ProviderState(settings).redeem_code(code)
-    code_challenge = tokens.build_code_challenge(code_verifier) if code_verifier else None
+    code_challenge = create_s256_code_challenge(code_verifier) if code_verifier else None
     if (
         grant is None
         or grant.expires_at <= now

@@ -2,7 +2,6 @@
 
 import secrets
 import shutil
-from base64 import urlsafe_b64encode
 from datetime import datetime, timedelta
 from functools import cache
 from hashlib import sha256
@@ -33,10 +32,6 @@ class Grant(BaseModel):
 @cache
 def get_signing_key() -> RSAKey:
     return RSAKey.generate_key(2048, auto_kid=True)
-
-
-def build_code_challenge(code_verifier: str) -> str:
-    return urlsafe_b64encode(sha256(code_verifier.encode()).digest()).decode().rstrip("=")
 
 
 def build_claims(

@@ -6,6 +6,7 @@ from dataclasses import replace
 from hashlib import sha256
 
 import httpx
+from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 from app.accounts.models import Provider
 from app.auth.oidc import ProviderAccount
@@ -55,7 +56,7 @@ class SignInDriver:
             **option["extraParameters"],
         }
         if option["usesPkce"]:
-            query["code_challenge"] = tokens.build_code_challenge(code_verifier)
+            query["code_challenge"] = create_s256_code_challenge(code_verifier)
         answer = self.client.post(
             option["authorizeUrl"], params=query, data={"choice": role}, follow_redirects=False
         )
