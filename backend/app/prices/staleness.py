@@ -35,6 +35,13 @@ def is_quote_usable(quote: Quote, time: datetime) -> bool:
     return not (is_quote_stale(quote, time) or is_close_missing(quote, time))
 
 
+def is_quote_final(quote: Quote, newest_quote: Quote, time: datetime, now: datetime) -> bool:
+    """Whether no later poll of the source is expected to replace `quote` as the price at `time`."""
+    has_source = quote.confirmed_until is not None
+    is_poll_awaited = newest_quote.quoted_at < time and now < time + calculate_max_age(quote)
+    return not (has_source and is_poll_awaited)
+
+
 def find_usable_quotes(
     session: Session, lookups: Sequence[tuple[str, datetime]]
 ) -> list[Quote | None]:

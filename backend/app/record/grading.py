@@ -1,7 +1,7 @@
 """Grades each strong read once, against its market's price 24 hours after posting."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import UTC, datetime
 
 from sqlmodel import Session, col, select, tuple_
 
@@ -10,8 +10,8 @@ from app.markets.hours import is_market_open
 from app.markets.types import Desk
 from app.prices.models import StockSplit
 from app.prices.moves import calculate_move_pct, calculate_split_ratio, load_splits
-from app.prices.quotes import Quote
-from app.prices.staleness import find_usable_quotes
+from app.prices.quotes import Quote, load_latest_quotes
+from app.prices.staleness import find_usable_quotes, is_quote_final
 from app.reads.models import Read
 from app.reads.rules import READ_LIFETIME
 from app.record.models import Grade, PendingGrade
@@ -61,11 +61,16 @@ def _build_grades(session: Session, reads: Sequence[Read], now: datetime) -> lis
     quotes = find_usable_quotes(
         session, [(read.market_id, read.posted_at + READ_LIFETIME) for read in reads]
     )
-    splits = load_splits(session, {read.market_id for read in reads})
+    market_ids = {read.market_id for read in reads}
+    splits = load_splits(session, market_ids)
+    newest_quotes = load_latest_quotes(session, market_ids, datetime.max.replace(tzinfo=UTC))
     return [
         _build_grade(session, read, quote, splits[read.market_id], now)
         for read, quote in zip(reads, quotes, strict=True)
         if quote
+        and is_quote_final(
+            quote, newest_quotes[read.market_id], read.posted_at + READ_LIFETIME, now
+        )
     ]
 
 

@@ -9,8 +9,12 @@ from sqlmodel import Session, select
 from app.core.schemas import ApiModel
 from app.headlines.items import NewsItem
 from app.headlines.models import Headline
+from app.markets.types import Desk
 from app.prices.quotes import Quote, add_quotes
+from app.prices.staleness import calculate_max_age
 from app.reads.models import Read, ReadKind
+from app.reads.rules import READ_LIFETIME
+from app.record.grading import grade_due_reads
 from app.record.models import Grade
 from app.record.rules import GradeResult
 from app.replay.simulation import Simulation
@@ -47,8 +51,18 @@ def replay_history(
         simulation.schedule_items(items)
         for now in simulation.run_steps():
             report_progress(bisect_right(times, now))
+        _grade_last_reads(session, quotes)
         session.commit()
         return _count_results(session, len(items))
+
+
+def _grade_last_reads(session: Session, quotes: Sequence[Quote]) -> None:
+    """Grade the reads that wait for a quote after their market's last one."""
+    last_posted_at = session.exec(select(func.max(Read.posted_at))).one()
+    if last_posted_at and quotes:
+        now = last_posted_at + READ_LIFETIME + max(map(calculate_max_age, quotes))
+        for desk in Desk:
+            grade_due_reads(session, desk, now)
 
 
 def _count_results(session: Session, headline_count: int) -> ReplayResult:

@@ -7,7 +7,7 @@ import pytest
 
 from app.markets.types import Desk
 from app.prices.models import StockSplit
-from app.prices.quotes import Quote
+from app.prices.quotes import Quote, add_quotes
 from app.record import grading
 from app.record.grading import grade_due_reads
 from dev.scenario import store_quotes
@@ -47,6 +47,31 @@ def test_move_of_exactly_a_tenth_of_a_percent_is_flat(
     scenario.set_time(DUE_TIME)
 
     assert [grade.result for grade in list_grades()] == [expected]
+
+
+def store_polled_price(session, time, price):
+    add_quotes(session, [Quote("AAPL", time, Decimal(price), 60, confirmed_until=time)])
+    session.commit()
+
+
+def test_grade_waits_for_the_poll_that_covers_its_time(scenario, session, list_grades):
+    post_read(scenario)
+    store_polled_price(session, DUE_TIME - timedelta(minutes=2), 101)
+    assert grade_due_reads(session, Desk.STOCKS, DUE_TIME) == 0
+
+    store_polled_price(session, DUE_TIME - timedelta(seconds=1), 99)
+    store_polled_price(session, DUE_TIME + timedelta(seconds=59), 102)
+    grade_due_reads(session, Desk.STOCKS, DUE_TIME + timedelta(minutes=1))
+
+    assert [grade.price_at_24h for grade in list_grades()] == [99]
+
+
+def test_grade_waits_three_intervals_at_most_for_a_later_quote(scenario, session):
+    post_read(scenario)
+    store_polled_price(session, DUE_TIME - timedelta(minutes=2), 101)
+
+    assert grade_due_reads(session, Desk.STOCKS, DUE_TIME + timedelta(seconds=179)) == 0
+    assert grade_due_reads(session, Desk.STOCKS, DUE_TIME + timedelta(seconds=180)) == 1
 
 
 def test_read_is_graded_once_and_not_before_24_hours(scenario, session):

@@ -1,10 +1,12 @@
 import json
 from datetime import UTC, datetime, timedelta
+from decimal import Decimal
 
 from typer.testing import CliRunner
 
 from app.cli import create_cli
 from app.headlines.items import build_news_item
+from app.prices.quotes import build_quote_series
 from app.replay.service import replay_history
 
 HEADLINES = """published_at,title,source,url
@@ -67,3 +69,12 @@ def test_expiry_posts_a_read_at_the_24_hour_mark(services, scenario):
     )
     read = scenario.list_reads("BTCUSD")[-1]
     assert (read.trigger_type, read.posted_at) == ("expiry", time + timedelta(hours=24))
+
+
+def test_read_is_graded_on_the_last_quote_of_the_file(services):
+    start = datetime(2027, 1, 12, 10, tzinfo=UTC)
+    end = start + timedelta(hours=24)
+    quotes = build_quote_series("BTCUSD", {start: Decimal(100), end: Decimal(110)}, 3600, end)
+    item = build_news_item("Bitcoin surges to a record", "Wire", "", start + timedelta(minutes=30))
+
+    assert replay_history(services.engine, [item], quotes).hit_count == 1
