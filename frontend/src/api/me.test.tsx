@@ -22,11 +22,17 @@ test('an upgrade keeps cached data and marks it stale', async () => {
   queryClient.setQueryData(meQueryOptions.queryKey, createUser({ plan: 'pro' }));
   await advanceTime();
 
-  expect(queryClient.getQueryState(CACHED_QUERY_KEY)).toMatchObject({ data: 'value', isInvalidated: true });
+  expect(queryClient.getQueryState(CACHED_QUERY_KEY)).toMatchObject({
+    data: 'value',
+    isInvalidated: true,
+  });
 });
 
 test('an expiring plan is refetched on time, and the downgrade discards cached data', async () => {
-  const { api, queryClient } = await renderWithCachedQuery({ plan: 'pro', planExpiresAt: '2027-01-12T15:15:00Z' });
+  const { api, queryClient } = await renderWithCachedQuery({
+    plan: 'pro',
+    planExpiresAt: '2027-01-12T15:15:00Z',
+  });
   api.routes['GET /me'] = createUser({ plan: 'free' });
 
   await advanceTime(59_000);
