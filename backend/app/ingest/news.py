@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from app.headlines.intake import store_news_items
 from app.headlines.items import NewsItem
 from app.ingest.feeds import parse_feed
 from app.ingest.http import FetchError, fetch_document
+from app.ingest.intake import store_news_items
 from app.ingest.models import SourceHealth
 from app.ingest.sources import FeedSource
 from app.pipeline.tasks import enqueue_by_desk, evaluate_markets

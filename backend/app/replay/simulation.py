@@ -10,9 +10,9 @@ from sqlalchemy import text
 from sqlmodel import Session, select
 
 from app.core.clock import SimulatedClock
-from app.headlines.intake import store_news_items
 from app.headlines.items import NewsItem
 from app.headlines.models import HeadlineScore
+from app.ingest.intake import store_news_items
 from app.market_state.window import WINDOW_DURATION
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
