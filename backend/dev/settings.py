@@ -1,9 +1,8 @@
 import re
 from pathlib import Path
 from typing import Self
-from typing import Self
 
-from pydantic import Field, SecretStr, model_validator, model_validator
+from pydantic import Field, SecretStr, model_validator
 
 from app.bot.settings import TelegramBotSettings
 from app.settings import Settings
