@@ -1,13 +1,13 @@
 """Prices the time between a market's open and its first quote, which no history ever covers."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlmodel import Session, col, select
 
 from app.markets.catalog import get_catalog
-from app.markets.hours import find_session_start
+from app.markets.hours import find_last_close, find_session_start
 from app.prices.models import PriceQuote
-from app.prices.quotes import Quote
+from app.prices.quotes import Quote, find_quotes_at
 from app.prices.staleness import calculate_max_age
 
 
@@ -30,3 +30,14 @@ def find_opening_quote(session: Session, last_quote: Quote, time: datetime) -> P
         .order_by(col(PriceQuote.quoted_at))
         .limit(1)
     ).first()
+
+
+def find_previous_close(session: Session, market_id: str, time: datetime) -> Quote | None:
+    """Return the previous session's close, if history shows it is the last price at `time`."""
+    [quote] = find_quotes_at(session, [(market_id, time)])
+    opened_at = find_session_start(get_catalog()[market_id], time)
+    if quote is None or opened_at is None or find_opening_quote(session, quote, time) is None:
+        return None
+    closed_at = find_last_close(get_catalog()[market_id], opened_at - timedelta(seconds=1))
+    is_close = closed_at is not None and quote.quoted_at >= closed_at - calculate_max_age(quote)
+    return quote if is_close else None

@@ -6,10 +6,11 @@ from datetime import UTC, datetime
 from sqlmodel import Session, col, select, tuple_
 
 from app.markets.catalog import get_catalog
-from app.markets.hours import is_market_open
+from app.markets.hours import find_session_start
 from app.markets.types import Desk
 from app.prices.models import StockSplit
 from app.prices.moves import calculate_move_pct, calculate_split_ratio, load_splits
+from app.prices.opening import find_previous_close
 from app.prices.quotes import Quote, load_latest_quotes
 from app.prices.staleness import find_usable_quotes, is_quote_final
 from app.reads.models import Read
@@ -58,9 +59,11 @@ def _lock_due_reads(
 
 
 def _build_grades(session: Session, reads: Sequence[Read], now: datetime) -> list[Grade]:
-    quotes = find_usable_quotes(
-        session, [(read.market_id, read.posted_at + READ_LIFETIME) for read in reads]
-    )
+    marks = [(read.market_id, read.posted_at + READ_LIFETIME) for read in reads]
+    quotes = [
+        quote or find_previous_close(session, *mark)
+        for mark, quote in zip(marks, find_usable_quotes(session, marks), strict=True)
+    ]
     market_ids = {read.market_id for read in reads}
     splits = load_splits(session, market_ids)
     newest_quotes = load_latest_quotes(session, market_ids, datetime.max.replace(tzinfo=UTC))
@@ -93,7 +96,9 @@ def _build_grade(
         else None
         for quote in [*inner_quotes, final_quote]
     ]
-    market = get_catalog()[read.market_id]
+    session_start = find_session_start(
+        get_catalog()[read.market_id], read.posted_at + READ_LIFETIME
+    )
     return Grade(
         read_id=read.id,
         desk=read.desk,
@@ -104,7 +109,7 @@ def _build_grade(
         split_ratio=split_ratio,
         move_pct=move_pct,
         result=find_grade_result(read.direction, move_pct),
-        was_market_closed_at_24h=not is_market_open(market, read.posted_at + READ_LIFETIME),
+        was_market_closed_at_24h=session_start is None or final_quote.quoted_at < session_start,
         price_path=[float(start_price), *later_prices],
         graded_at=now,
     )

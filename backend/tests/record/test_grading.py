@@ -142,6 +142,22 @@ def test_read_posted_at_the_open_takes_a_timely_first_quote(
     assert [grade.move_pct for grade in list_grades()] == expected_moves
 
 
+@pytest.mark.parametrize(("has_first_quote", "expected_moves"), [(True, [2]), (False, [])])
+def test_mark_before_the_first_quote_takes_the_previous_close(
+    scenario, session, list_grades, has_first_quote, expected_moves
+):
+    open_time = datetime(2027, 1, 12, 14, 30, tzinfo=UTC)
+    scenario.set_time(open_time + timedelta(seconds=20))
+    post_read(scenario)
+    store_price(session, open_time + timedelta(hours=6, minutes=30), 102)
+    if has_first_quote:
+        store_price(session, open_time + DAY + timedelta(minutes=1), 110)
+
+    scenario.advance_time(hours=25)
+
+    assert [grade.move_pct for grade in list_grades()] == expected_moves
+
+
 def test_pending_reads_do_not_block_later_reads(session, list_grades, monkeypatch):
     monkeypatch.setattr(grading, "BATCH_SIZE", 2)
     for _ in range(5):
