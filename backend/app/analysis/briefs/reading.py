@@ -84,7 +84,7 @@ def list_briefs(
             BriefListItem(
                 **brief.model_dump(),
                 title=_choose_title(titles[brief.id], symbols),
-                summary=_describe_period(brief, len(titles[brief.id]), symbols),
+                summary=describe_coverage(len(titles[brief.id]), len(symbols)),
                 movers=movers[brief.id],
             )
             for brief in page
