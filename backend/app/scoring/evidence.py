@@ -15,12 +15,12 @@ from app.scoring.signals import Signal
 from app.scoring.terms import Term
 from app.scoring.vocabulary import get_word_polarities
 
-# The share of rule-based driver calls that are right, as a stand-in for a model probability.
+# The driver table has no trained probability, so its calls get this fixed one.
 DRIVER_PROBABILITY = 0.8
 MARKET_ROLES = frozenset({"price", "corporate", "technical", "preview", "upcoming", "filing"})
-LARGE_SIZE = 3
 LARGE_PERCENT_MOVES = {"company": 5, "crypto": 5, "commodity": 2, "index": 1.5}
 LARGE_CURRENCY_PERCENT_MOVE = 0.8
+ORDINARY_MOVE_SHARE = 1 / 3
 
 SECOND_SUBJECT_RELEVANCE = 0.85
 MENTION_RELEVANCE = 0.45
@@ -61,9 +61,9 @@ def collect_evidence(headline: ParsedHeadline, classifier: Classifier) -> list[E
     if "preview" in headline.markers or "question" in headline.markers:
         evidence = direct
     elif _has_market_subject(headline, mentions):
-        # A stock market report carries the day's macro news; other reports only repeat it.
-        is_market_report = any(item.is_lead and item.asset.family == "index" for item in mentions)
-        qualified = [fact for fact in facts if is_market_report or fact.has_commodity_owner]
+        qualified = [
+            fact for fact in facts if fact.has_commodity_owner or _moves_stocks(fact, direct)
+        ]
         evidence = [*direct, *spillovers, *_read_facts(qualified, BACKGROUND_FACT_RELEVANCE)]
     else:
         evidence = [*_read_facts(facts, 1.0), *direct, *spillovers]
@@ -71,6 +71,17 @@ def collect_evidence(headline: ParsedHeadline, classifier: Classifier) -> list[E
     for item in evidence:
         item.relevance *= discount
     return evidence
+
+
+def _moves_stocks(fact: Fact, direct: list[Evidence]) -> bool:
+    """Tell whether `fact` is said to move a stock index, which marks it as the day's macro news."""
+    return any(
+        item.mention
+        and item.mention.asset.family == "index"
+        and item.mention.cause is fact
+        and item.driver is fact.driver
+        for item in direct
+    )
 
 
 def _has_market_context(evidence: Evidence, headline: ParsedHeadline) -> bool:
@@ -82,7 +93,10 @@ def _has_market_context(evidence: Evidence, headline: ParsedHeadline) -> bool:
         return True
     return mention.is_lead and (
         bool(mention.signals or mention.own_facts)
-        or any(term.kind == "bank" or term.entry.role in MARKET_ROLES for term in headline.terms)
+        or any(
+            term.kind == "bank" or term.entry.role in MARKET_ROLES or term.text[0] == "$"
+            for term in headline.terms
+        )
     )
 
 
@@ -125,7 +139,7 @@ def _read_mention(headline: ParsedHeadline, mention: Mention, classifier: Classi
         driver, driver_sign = _select_default_driver(headline, mention, signals, sign), sign
         relevance = DRIVER_RELEVANCES.get(driver.key, 1.0) if driver else UNKNOWN_DRIVER_RELEVANCE
     else:
-        driver, driver_sign = fact.driver, fact.sign if fact is mention.cause else sign
+        driver, driver_sign = fact.driver, fact.sign or sign
         relevance = EXPLAINED_MOVE_RELEVANCE if fact is mention.cause else 1.0
         terms += fact.terms
         size = size if signals else fact.size
@@ -134,7 +148,7 @@ def _read_mention(headline: ParsedHeadline, mention: Mention, classifier: Classi
     if mention.is_background:
         relevance *= MENTION_RELEVANCE
     elif not mention.is_lead:
-        relevance *= SECOND_SUBJECT_RELEVANCE if signals or fact else MENTION_RELEVANCE
+        relevance *= SECOND_SUBJECT_RELEVANCE if signals or mention.own_facts else MENTION_RELEVANCE
     markets = mention.markets
     if not mention.is_lead or not sign:
         markets = {symbol: share for symbol, share in markets.items() if abs(share) == 1}
@@ -164,14 +178,15 @@ def _measure_size(mention: Mention, signals: list[Signal]) -> int:
     if percent is None:
         return max(signal.size for signal in signals)
     large_percent = LARGE_PERCENT_MOVES.get(mention.asset.family, LARGE_CURRENCY_PERCENT_MOVE)
-    return 1 + (percent >= large_percent / LARGE_SIZE) + (percent >= large_percent)
+    return 1 + (percent >= large_percent * ORDINARY_MOVE_SHARE) + (percent >= large_percent)
 
 
 def _find_explaining_fact(mention: Mention, sign: int) -> Fact | None:
     if mention.asset.family != "company":
         return mention.cause if sign and mention.implied_sign == sign else None
     facts = [fact for fact in mention.own_facts if fact.driver and fact.sign in (sign, 0)]
-    return max(facts, key=lambda fact: abs(fact.sign), default=None)
+    cause = mention.cause if mention.cause and sign and mention.cause.sign in (sign, 0) else None
+    return max(facts, key=lambda fact: abs(fact.sign), default=cause)
 
 
 def _select_default_driver(

@@ -4,8 +4,10 @@ from dataclasses import dataclass
 
 from app.scoring.clauses import BACKGROUND_RELATIONS
 from app.scoring.drivers import Driver, get_drivers
-from app.scoring.parser import ParsedHeadline, Subject
+from app.scoring.linking import is_plain_noun
+from app.scoring.parser import ParsedHeadline
 from app.scoring.signals import Signal
+from app.scoring.subjects import Subject
 from app.scoring.terms import Term
 
 # A signal with a higher rank overrides the others: "CPI falls to 3.1% vs 2.9% expected" is hot.
@@ -16,7 +18,7 @@ QUALITY_ROLES = frozenset({"tone", "sentiment"})
 # Worry about these topics means that they are rising; worry about any other, that it is falling.
 UNWELCOME_TOPICS = frozenset({"inflation", "rates", "yields", "inventories", "geopolitics"})
 REGIONAL_TOPICS = frozenset(
-    {"rates", "inflation", "jobs", "growth", "yields", "politics", "intervention"}
+    {"rates", "inflation", "jobs", "growth", "yields", "politics", "intervention", "stimulus"}
 )
 RELATION_PRIORITIES = {"contrast": 3, "cause": 1, "concession": 0, "preview": 0, "condition": 0}
 DEFAULT_PRIORITY = 2
@@ -73,6 +75,7 @@ def _read_fact(subject: Subject, topic: str) -> Fact:
         sign = -polarity if len(reversals) % 2 else polarity
         terms = [subject.term, *(term for signal in reversals for term in signal.terms)]
         return Fact(subject, topic, sign, 1 if reversals else entry.size, terms)
+    signals = [signal for signal in signals if _states_direction(signal, topic)]
     if not signals:
         return Fact(subject, topic, 0, 1, [subject.term])
     signal = max(signals, key=_rank_signal)
@@ -84,6 +87,13 @@ def _read_fact(subject: Subject, topic: str) -> Fact:
     return Fact(subject, topic, sign, signal.size, [subject.term, *signal.terms])
 
 
+def _states_direction(signal: Signal, topic: str) -> bool:
+    """Reject "no data" and "rates in a good place", but not "lack of demand"."""
+    if signal.role == "negation":
+        return signal.terms[0].text.startswith("lack")
+    return signal.role != "tone" or topic not in ("rates", "yields")
+
+
 def _rank_signal(signal: Signal) -> int:
     if signal.terms[0].text == "as expected":
         return ROLE_RANKS["surprise"]
@@ -91,7 +101,7 @@ def _rank_signal(signal: Signal) -> int:
 
 
 def _reverses_event(signal: Signal, event: Subject) -> bool:
-    """Tell whether `signal` means less of `event`: "fades" does, "falls into" and "slaps" do not."""
+    """Tell whether `signal` means less of `event`: "fades" does, but "falls into" does not."""
     cue = signal.terms[0].text
     if signal.role == "sentiment":
         return signal.is_reversed
@@ -126,16 +136,26 @@ def _resolve_driver(fact: Fact, headline: ParsedHeadline) -> Driver | None:
 
 
 def _has_market_meaning(subject: Subject, headline: ParsedHeadline) -> bool:
-    """Reject "crime rates" and "heart attack", which only look like drivers."""
-    role = subject.term.entry.role
-    if role == "local":
-        return any(term.entry.scope or term.kind == "asset" for term in headline.terms)
-    if role != "generic" or subject.index == 0:
+    """Reject "crime rates", "heart attack" and "Acme cuts jobs", which only look like drivers."""
+    entry = subject.term.entry
+    if entry.role == "theme":
+        return bool(subject.signals) or any(term.entry.scope for term in headline.terms)
+    if entry.role not in ("generic", "local", "jargon"):
         return True
-    previous = subject.clause.terms[subject.index - 1]
-    has_scope = any(term.kind in ("bank", "asset") for term in headline.terms)
-    is_verb = previous.text.endswith("s") or previous.entry.role == "causative"
-    return has_scope or is_verb or previous.kind not in ("word", "name", "uncovered")
+    if any(term.kind in ("bank", "asset") for term in headline.terms):
+        return True
+    if entry.role == "jargon":
+        return False
+    previous = subject.clause.terms[subject.index - 1] if subject.index else None
+    if previous is not None and previous.kind == "region":
+        return True
+    if entry.topic != "geopolitics" and any(owner.term.kind == "name" for owner in subject.owners):
+        return False
+    if entry.role == "local":
+        return any(term.entry.scope for term in headline.terms)
+    if previous is None or previous.entry.role == "causative":
+        return True
+    return previous.kind != "uncovered" and not is_plain_noun(previous)
 
 
 def _is_commentary(fact: Fact, headline: ParsedHeadline) -> bool:
@@ -148,7 +168,7 @@ def _is_commentary(fact: Fact, headline: ParsedHeadline) -> bool:
     index = next((index for index, term in enumerate(terms) if term.kind == "bank"), None)
     if index is None or terms[index].start >= fact.subject.term.start:
         return False
-    if fact.topic in ("rates", "intervention"):
+    if fact.topic in ("rates", "intervention", "stimulus"):
         has_speaker = terms[index + 1].kind in ("name", "bank")
         return has_speaker and fact.subject.term.entry.role == "stance" and fact.sign < 0
     return True
@@ -168,8 +188,7 @@ def _find_region(subject: Subject, headline: ParsedHeadline) -> str | None:
     for term in headline.terms:
         if term.entry.scope is not None and term.entry.scope not in COMMODITY_SCOPES:
             return term.entry.scope
-    has_private_owner = any(owner.term.kind == "name" for owner in subject.owners)
-    return None if has_private_owner and subject.term.entry.role == "generic" else "us"
+    return "us"
 
 
 def _find_commodity(subject: Subject, headline: ParsedHeadline) -> str | None:

@@ -6,7 +6,7 @@ from itertools import pairwise
 from app.scoring.clauses import BACKGROUND_RELATIONS
 from app.scoring.mentions import Mention
 from app.scoring.parser import ParsedHeadline
-from app.scoring.vocabulary import get_word_polarities
+from app.scoring.vocabulary import Entry, get_word_polarities
 
 DOMAINS = {
     "company": "company",
@@ -65,7 +65,7 @@ def _extract_structure(headline: ParsedHeadline, mention: Mention) -> list[str]:
 
 
 def _extract_words(headline: ParsedHeadline, mention: Mention) -> list[str]:
-    """Describe the wording, with names masked and the mention's clauses kept apart."""
+    """Describe the wording, with names masked. Single words count only in the mention's clauses."""
     target = mention.subject.term
     is_company = mention.asset.family == "company"
     features: list[str] = []
@@ -83,10 +83,9 @@ def _extract_words(headline: ParsedHeadline, mention: Mention) -> list[str]:
                 words.append(TARGET)
                 classes.append(TARGET)
             elif term.start >= mention.start:
-                word, word_class, own_features, other_features = _describe_term(
-                    term.text, term.kind, term.entry.role, term.entry.sign, is_company
-                )
-                features += own_features if is_own else other_features
+                word, word_class, term_features = _describe_term(term.text, term.entry, is_company)
+                if is_own:
+                    features += term_features
                 if word != words[-1]:
                     words.append(word)
                 if word_class and word_class != classes[-1]:
@@ -108,25 +107,23 @@ def _extract_words(headline: ParsedHeadline, mention: Mention) -> list[str]:
 
 
 @lru_cache(maxsize=100_000)
-def _describe_term(
-    text: str, kind: str, role: str, sign: int, is_company: bool
-) -> tuple[str, str, tuple[str, ...], tuple[str, ...]]:
-    """Return a term's masked stem, its class, and its features inside and outside own clauses."""
+def _describe_term(text: str, entry: Entry, is_company: bool) -> tuple[str, str, tuple[str, ...]]:
+    """Return a term's masked stem, its class (empty for an ordinary word) and its own features."""
+    kind = entry.kind
     if kind in MASKS:
-        mask = MASKS[kind]
-        return mask, "" if kind == "number" else mask, (mask,), (f"~{mask}",)
-    stem = _stem_word(text)
+        return MASKS[kind], "" if kind == "number" else MASKS[kind], (MASKS[kind],)
     if kind == "topic" and not is_company:
         # A topic's effect on a price depends on the asset, so only the driver table may read it.
-        return "TOPIC", kind, (), ()
-    own_features = (stem, f"#{text[:PREFIX_LENGTH]}")
+        return "TOPIC", kind, ()
+    stem = _stem_word(text)
+    features = (stem, f"#{text[:PREFIX_LENGTH]}")
     if kind == "cue":
-        return stem, role + SIGN_SYMBOLS[sign], own_features, (f"~{stem}",)
+        return stem, entry.role + SIGN_SYMBOLS[entry.sign], features
     polarity = get_word_polarities().get(text)
     if polarity is not None:
         word_class = f"polarity{SIGN_SYMBOLS[polarity]}"
-        return stem, word_class, (*own_features, word_class), (f"~{stem}", f"~{word_class}")
-    return stem, "" if kind in ("word", "filler") else role or kind, own_features, (f"~{stem}",)
+        return stem, word_class, (*features, word_class)
+    return stem, "" if kind in ("word", "filler") else entry.role or kind, features
 
 
 def _stem_word(text: str) -> str:

@@ -52,14 +52,17 @@ def _is_stating_view(following: list[Term]) -> bool:
     if verb.entry.role == "speech" or verb.text in VIEW_VERBS:
         is_own_business = "earnings" in topics or any(term.text == "its" for term in predicate)
         return has_other_subject or not is_own_business
+    if "rating" in topics and has_other_subject and verb.kind == "word":
+        return True
     if verb.entry.role == "colon":
         return has_other_subject
     if verb.entry.role not in RATING_VERB_ROLES or (
         predicate and predicate[0].text in ("to", "at", "by")
     ):
         return False
-    if verb.entry.topic == "rating" or verb.text.endswith(" on") and verb.entry.topic is None:
-        return bool(predicate) and "guidance" not in topics or has_other_subject
+    is_stance = verb.text.endswith(" on") and verb.entry.topic is None
+    if verb.entry.topic == "rating" or is_stance:
+        return has_other_subject or (bool(predicate) and "guidance" not in topics)
     is_forecast = "guidance" in topics or any(
         term.entry.role in ("technical", "flat") or term.text == "target" for term in predicate
     )

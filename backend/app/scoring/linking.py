@@ -1,6 +1,7 @@
 """Decides which matched names refer to a covered asset."""
 
 import re
+from functools import cache
 
 from app.scoring.assets import Asset, get_assets
 from app.scoring.issuers import is_issuer
@@ -12,8 +13,7 @@ COMPANY_SUFFIX = Entry("filler", "corporate")
 PRICE_LOSS = Entry("cue", "noun", sign=-1, size=2)
 MAX_SOURCE_TERM_COUNT = 8
 MIN_HEADLINE_TERM_COUNT = 3
-BRACKETED_TICKER_PATTERN = re.compile(r"\((?:(?:NYSE|NASDAQ|Nasdaq): ?)?([A-Z]{1,5})\)")
-EXCHANGE_PREFIX_PATTERN = re.compile(r"nasdaq: ?[A-Z]{1,5}\)", re.IGNORECASE)
+BRACKETED_TICKER_PATTERN = re.compile(r"\( *([A-Z]{1,5})\)")
 VERB_ENDINGS = ("s", "ed", "ing", "ly")
 FUNCTION_WORDS = frozenset({"to", "at", "in", "can", "are", "have", "now", "still", "set", "just"})
 COMPANY_TOPICS = frozenset({"earnings", "rating", "payouts"})
@@ -68,15 +68,23 @@ def _resolve_asset(title: str, terms: list[Term], index: int, asset: Asset) -> E
         return WORD
     if asset.is_broker and is_issuer(terms, index):
         return WORD
-    if asset.key == "NDX" and EXCHANGE_PREFIX_PATTERN.match(title, term.start):
-        return WORD
-    following_role = terms[index + 1].entry.role if index + 1 < len(terms) else ""
-    if asset.family in ("commodity", "crypto", "currency") and following_role in (
-        "industry",
-        "corporate",
-    ):
-        return UNCOVERED
+    if index + 1 == len(terms):
+        return term.entry
+    following = terms[index + 1]
+    if asset.family == "company":
+        return NAME if following.entry.role == "associate" else term.entry
+    if asset.family in ("commodity", "crypto", "currency"):
+        if following.entry.role in ("industry", "corporate"):
+            return UNCOVERED
+        if _starts_name(title, term, following):
+            return NAME
     return term.entry
+
+
+def _starts_name(title: str, term: Term, following: Term) -> bool:
+    """Detect the "Silver" of "Silver Airways"."""
+    is_name = following.kind == "name" and title[following.start : following.end].istitle()
+    return is_name and not title[term.start : term.end].isupper() and not _is_title_case(title)
 
 
 def _is_unrelated(terms: list[Term]) -> bool:
@@ -121,7 +129,7 @@ def _matches_casing(title: str, terms: list[Term], index: int) -> bool:
         return (
             is_possessive
             or following is None
-            or not _is_plain_noun(following)
+            or not is_plain_noun(following)
             or _has_company_context(terms)
         )
     if not _is_title_case(title):
@@ -130,7 +138,7 @@ def _matches_casing(title: str, terms: list[Term], index: int) -> bool:
     return is_rated or (following is not None and following.text in ("stock", "shares", "earnings"))
 
 
-def _is_plain_noun(term: Term) -> bool:
+def is_plain_noun(term: Term) -> bool:
     """Guess whether `term` is a noun that the word before it qualifies, as in "visa backlog"."""
     is_verb = term.text.endswith(VERB_ENDINGS) or term.text in FUNCTION_WORDS
     return term.kind in ("word", "name") and not is_verb
@@ -157,27 +165,29 @@ def _resolve_stock_market(terms: list[Term], index: int) -> Entry:
     previous = terms[index - 1] if index else None
     if previous is not None and previous.kind == "region":
         key = STOCK_MARKETS.get(previous.entry.scope or "")
-        return UNCOVERED if key is None else _create_entry(get_assets()[key])
+        return UNCOVERED if key is None else _get_asset_entry(key)
     if terms[index].text == "shares" or (previous is not None and previous.kind == "asset"):
         return COMPANY_SUFFIX
     if index == 0 and any(term.entry.role == "colon" for term in terms[1:3]):
         return WORD
     is_qualified = previous is not None and (
-        previous.kind in ("name", "number", "uncovered") or _is_plain_noun(previous)
+        previous.kind in ("name", "number", "uncovered") or is_plain_noun(previous)
     )
     is_foreign = any(term.entry.scope == "other" for term in terms[:index])
     return NAME if is_qualified or is_foreign else terms[index].entry
 
 
 def _link_bracketed_tickers(title: str, terms: list[Term]) -> None:
-    """Link tickers such as "(F)" and "(NYSE:V)", which are too short to link on their own."""
+    """Link tickers such as "(F)", which are too short to link on their own."""
     for match in BRACKETED_TICKER_PATTERN.finditer(title):
         asset = get_assets().get(match[1])
         if asset is not None and asset.family == "company":
             for term in terms:
                 if term.start == match.start(1):
-                    term.reassign_entry(_create_entry(asset))
+                    term.reassign_entry(_get_asset_entry(asset.key))
 
 
-def _create_entry(asset: Asset) -> Entry:
+@cache
+def _get_asset_entry(key: str) -> Entry:
+    asset = get_assets()[key]
     return Entry("asset", asset=asset, scope=asset.scope)

@@ -6,8 +6,9 @@ from app.scoring.assets import Asset
 from app.scoring.clauses import BACKGROUND_RELATIONS
 from app.scoring.drivers import get_drivers, get_spillover
 from app.scoring.facts import MACRO_TOPICS, Fact
-from app.scoring.parser import ParsedHeadline, Subject
+from app.scoring.parser import ParsedHeadline
 from app.scoring.signals import Signal
+from app.scoring.subjects import Subject
 
 
 @dataclass(slots=True)
@@ -16,8 +17,8 @@ class Mention:
 
     `markets` maps each market that the mention bears on to its signed relevance. `signals` and
     `own_facts` describe the asset itself, from character `start` of the title onward.
-    `implied_sign` is the direction that the rest of the
-    headline implies for it; `cause` is the fact that implies it, if a fact does.
+    `implied_sign` is the direction that the rest of the headline implies for the asset, and `cause`
+    is the fact that the headline gives as the reason, if that fact has a driver.
     """
 
     asset: Asset
@@ -41,9 +42,11 @@ def find_mentions(headline: ParsedHeadline, facts: list[Fact]) -> list[Mention]:
     lead: Subject | None = None
     for subject in headline.subjects:
         asset = subject.term.entry.asset
-        if subject.term.kind == "uncovered" and lead is None:
-            lead = subject
+        if lead is not None and _is_counter_currency(subject):
+            _restrict_to_pair(mentions, lead, asset)
+            continue
         if asset is None:
+            lead = subject if lead is None and subject.term.kind == "uncovered" else lead
             continue
         own_facts = [
             fact
@@ -52,9 +55,6 @@ def find_mentions(headline: ParsedHeadline, facts: list[Fact]) -> list[Mention]:
             and (asset.family == "company" or fact.topic not in MACRO_TOPICS)
         ]
         if _is_qualifier(asset, subject, own_facts):
-            continue
-        if asset.family == "currency" and lead is not None and _follows_versus(subject):
-            _restrict_to_pair(mentions, lead, asset)
             continue
         lead = lead or subject
         known = mentions.get(asset.key)
@@ -69,6 +69,9 @@ def find_mentions(headline: ParsedHeadline, facts: list[Fact]) -> list[Mention]:
     for mention in mentions.values():
         if mention.asset.family == "company":
             _apply_contrast(mention, headline)
+            mention.cause = (
+                next(filter(_is_company_cause, facts), None) if mention.is_lead else None
+            )
         else:
             _infer_implied_sign(mention, list(mentions.values()), facts)
     return list(mentions.values())
@@ -83,20 +86,27 @@ def _is_qualifier(asset: Asset, subject: Subject, own_facts: list[Fact]) -> bool
     )
 
 
-def _follows_versus(subject: Subject) -> bool:
+def _is_counter_currency(subject: Subject) -> bool:
+    asset = subject.term.entry.asset
+    if subject.term.kind != "uncovered" and (asset is None or asset.family != "currency"):
+        return False
     preceding = subject.clause.terms[max(subject.index - 3, 0) : subject.index]
     return any(term.entry.role == "versus" for term in preceding)
 
 
-def _restrict_to_pair(mentions: dict[str, Mention], lead: Subject, counter: Asset) -> None:
-    """Narrow "the pound gains against the euro" to the one pair that it describes."""
+def _restrict_to_pair(mentions: dict[str, Mention], lead: Subject, counter: Asset | None) -> None:
+    """Narrow "the pound gains against the euro" to its pair, or drop it if that is not covered."""
     asset = lead.term.entry.asset
-    if asset is not None and asset.family == "currency" and asset.key in mentions:
-        mentions[asset.key].markets = {
-            symbol: 1.0 if share > 0 else -1.0
-            for symbol, share in asset.markets.items()
-            if symbol in counter.markets
-        } or asset.markets
+    if asset is None or asset.family != "currency" or asset.key not in mentions:
+        return
+    if counter is None:
+        del mentions[asset.key]
+        return
+    mentions[asset.key].markets = {
+        symbol: 1.0 if share > 0 else -1.0
+        for symbol, share in asset.markets.items()
+        if symbol in counter.markets
+    } or asset.markets
 
 
 def _merge_currency_into_pair(mentions: dict[str, Mention]) -> None:
@@ -110,6 +120,12 @@ def _merge_currency_into_pair(mentions: dict[str, Mention]) -> None:
         currency.markets = {pair.asset.key: 1.0 if share > 0 else -1.0}
         currency.is_lead = pair.is_lead
         del mentions[pair.asset.key]
+
+
+def _is_company_cause(fact: Fact) -> bool:
+    """Detect the "deliveries" of "Tesla falls after deliveries miss"."""
+    is_company_driver = fact.driver is not None and not fact.driver.effects
+    return is_company_driver and fact.subject.clause.relation == "cause" and not fact.subject.owners
 
 
 def _apply_contrast(mention: Mention, headline: ParsedHeadline) -> None:
@@ -129,6 +145,7 @@ def _apply_contrast(mention: Mention, headline: ParsedHeadline) -> None:
 
 
 def _infer_implied_sign(mention: Mention, mentions: list[Mention], facts: list[Fact]) -> None:
+    """Set `implied_sign` from the first driver or other asset that bears on the same market."""
     symbol, share = next(iter(mention.markets.items()))
     candidates = [(fact, fact.driver.effects.get(symbol, 0.0)) for fact in facts if fact.driver]
     for other in mentions:
@@ -137,7 +154,7 @@ def _infer_implied_sign(mention: Mention, mentions: list[Mention], facts: list[F
             if other.asset.family != mention.asset.family or other.asset.family == "currency":
                 candidates.append((_convert_to_fact(other), effect))
     candidates = [
-        (fact, effect) for fact, effect in candidates if effect * fact.sign * fact.priority
+        (fact, effect) for fact, effect in candidates if effect and fact.sign and fact.priority
     ]
     if candidates:
         fact, effect = min(candidates, key=lambda candidate: candidate[0].subject.term.start)

@@ -35,20 +35,27 @@ def score_with_classifier(title: str, classifier: Classifier) -> list[MarketScor
         driver = evidence.driver.key if evidence.driver else None
         for symbol, share in evidence.markets.items():
             relevance = round(evidence.relevance * abs(share), 2)
-            is_named = evidence.mention is not None and abs(share) == 1
-            if relevance < MIN_RELEVANCE and not is_named:
-                continue
-            # Only a headline that names the market overrides earlier evidence about it.
-            if symbol in scores and not (
-                is_named and evidence.sign and relevance > scores[symbol].relevance
-            ):
-                continue
-            sign = evidence.sign if share > 0 else -evidence.sign
-            explanation = explain_evidence(evidence, assets[symbol], sign)
-            scores[symbol] = MarketScore(
-                symbol, DIRECTIONS[sign], strength, relevance, driver, explanation, phrases
-            )
+            if _is_decisive(evidence, share, relevance, scores.get(symbol)):
+                sign = evidence.sign if share > 0 else -evidence.sign
+                explanation = explain_evidence(evidence, assets[symbol], sign)
+                scores[symbol] = MarketScore(
+                    symbol, DIRECTIONS[sign], strength, relevance, driver, explanation, phrases
+                )
     return sorted(scores.values(), key=attrgetter("relevance"), reverse=True)
+
+
+def _is_decisive(
+    evidence: Evidence, share: float, relevance: float, existing: MarketScore | None
+) -> bool:
+    """Tell whether `evidence` scores a market.
+
+    A market that is not named needs `MIN_RELEVANCE`. An `existing` score gives way only to a more
+    relevant statement about the market itself.
+    """
+    mention = evidence.mention if abs(share) == 1 else None
+    if existing is None:
+        return mention is not None or relevance >= MIN_RELEVANCE
+    return mention is not None and bool(mention.signals) and relevance > existing.relevance
 
 
 def _calculate_strength(evidence: Evidence, emphasis: int) -> int:

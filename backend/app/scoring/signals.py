@@ -7,16 +7,22 @@ from app.scoring.figures import compare_figures
 from app.scoring.terms import Term
 
 MAX_MODIFIER_DISTANCE = 6
+MAX_FADE_DISTANCE = 4
+FADING_ROLES = frozenset({"verb", "noun", "tone", "adjective"})
 PREPOSITIONS = frozenset({"to", "at", "near", "with", "in", "on", "around", "for"})
 # Verbs that describe a price, but act on a move that directly precedes them ("rally falters").
 FADE_VERBS = frozenset({"falters", "fail", "fails", "ease", "eases", "ends", "ended", "pauses"})
 MOVE_ROLES = frozenset({"verb", "noun", "level", "particle", "adjective", "fade"})
+REVERSING_ROLES = frozenset({"reverser", "origin", "stopper", "fade"})
 NOUN_ROLES = frozenset({"verb", "noun", "level", "sentiment"})
 
 
 @dataclass(slots=True, eq=False)
 class Signal:
-    """A direction stated by the cue at `index` of a clause; `terms` includes its modifiers."""
+    """A direction stated by the cue at `index` of a clause; `terms` includes its modifiers.
+
+    `relation` is that of the signal's clause when its subject is in another clause, else empty.
+    """
 
     sign: int
     size: int
@@ -38,6 +44,7 @@ class Signal:
 
 
 def compose_signals(terms: list[Term]) -> list[Signal]:
+    """Return the signals of one clause. A negation or reverser is pending until a cue takes it."""
     signals: list[Signal] = []
     pending: Signal | None = None
     for index, term in enumerate(terms):
@@ -55,13 +62,18 @@ def compose_signals(terms: list[Term]) -> list[Signal]:
             if entry.role == "stopper" and _is_beside_event(terms, index):
                 signal.sign, signal.role = -1, "fade"
             signals.append(signal)
-            pending = signal if entry.role in ("reverser", "origin", "stopper") else None
+            pending = signal if entry.role in REVERSING_ROLES else None
         elif kind == "negation":
             pending = Signal(-1, 1, "negation", index, [term])
             signals.append(pending)
         elif kind == "shortfall":
             pending = _apply_shortfall(signals, term, index)
-        elif kind == "number" and entry.sign and term.text.endswith("%"):
+        elif (
+            kind == "number"
+            and entry.sign
+            and term.text.endswith("%")
+            and terms[index - 1].text != "at"
+        ):
             signals.append(Signal(entry.sign, 1, "level", index, [term]))
         elif kind == "number" and pending is not None and _is_amount_off(pending, term, terms):
             pending.sign, pending.role, pending = -1, "verb", None
@@ -93,20 +105,24 @@ def _is_amount_off(modifier: Signal, number: Term, terms: list[Term]) -> bool:
 
 def _modifies_previous(previous: Signal, signal: Signal, terms: list[Term]) -> bool:
     """Detect "rally fades" and "demand worries ease", where the second cue acts on the first."""
+    distance = signal.index - previous.index
     if previous.role == "sentiment":
-        distance = signal.index - previous.index
         return signal.role in ("verb", "fade") and (
-            distance == 1 or (distance <= 5 and terms[previous.index + 1].text in ("of", "over"))
+            distance == 1
+            or (
+                distance < MAX_MODIFIER_DISTANCE
+                and terms[previous.index + 1].text in ("of", "over")
+            )
         )
-    max_distance = 4 if signal.role == "fade" else int(signal.terms[0].text in FADE_VERBS)
+    max_distance = MAX_FADE_DISTANCE if signal.role == "fade" else 1
+    if distance > max_distance or (
+        signal.role != "fade" and signal.terms[0].text not in FADE_VERBS
+    ):
+        return False
+    can_fade = previous.role in FADING_ROLES or previous.terms[0].entry.is_policy
+    between = terms[previous.index : signal.index]
     return (
-        (
-            previous.role in ("verb", "noun", "tone", "adjective")
-            or previous.terms[0].entry.is_policy
-        )
-        and previous.role != "flat"
-        and signal.index - previous.index <= max_distance
-        and not any(term.kind in SUBJECT_KINDS for term in terms[previous.index : signal.index])
+        can_fade and previous.sign != 0 and not any(term.kind in SUBJECT_KINDS for term in between)
     )
 
 
@@ -116,9 +132,7 @@ def _is_modified_by(modifier: Signal, signal: Signal, terms: list[Term]) -> bool
     if modifier.role in ("negation", "shortfall"):
         return True
     between = terms[modifier.index + 1 : signal.index]
-    if modifier.role == "stopper" and (
-        signal.role == "level" or signal.terms[0].text.endswith("s")
-    ):
+    if modifier.role in ("stopper", "fade") and signal.role == "level":
         return False
     return signal.role in NOUN_ROLES and not any(
         term.kind == "topic" or term.entry.role == "causative" or term.text in PREPOSITIONS

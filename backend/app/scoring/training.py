@@ -2,9 +2,10 @@
 
 from dataclasses import dataclass
 
-from sklearn.feature_extraction.text import CountVectorizer
+from sklearn.feature_extraction.text import CountVectorizer, TfidfTransformer
 from sklearn.linear_model import LogisticRegression
 
+from app.scoring.augmentation import invert_example
 from app.scoring.classifier import SHARED_DOMAIN, WEIGHT_SCALE, Weights
 from app.scoring.datasets import Example
 from app.scoring.facts import extract_facts
@@ -14,17 +15,20 @@ from app.scoring.parser import parse_headline
 from app.scoring.types import Direction
 
 SIGNS = {Direction.BULL: 1, Direction.NEUTRAL: 0, Direction.BEAR: -1}
-INVERSE_REGULARIZATION = 0.12
+INVERSE_REGULARIZATION = 0.025
+# Fitted by cross-validation, so that a stated probability matches the share of correct calls.
+TEMPERATURE = 1.15
 MAX_ITERATION_COUNT = 500
 MIN_FEATURE_COUNT = 2
-MIN_WEIGHT = 15
+MIN_WEIGHT = 30
 DOMAIN_SEPARATOR = "\t"
+INVERTED_DATASETS = frozenset({"forex", "sentfin", "sentfin_prices"})
+INVERTED_WEIGHT = 0.6
 DATASET_WEIGHTS = {
     "finentity": 0.4,
     "twitter": 0.3,
     "sentfin_prices": 0.5,
     "company_examples": 2.0,
-    "forex_examples": 1.0,
     "price_examples": 3.0,
 }
 
@@ -38,18 +42,22 @@ class TrainingRow:
 
 def train_weights(examples: list[Example]) -> Weights:
     """Fit one model in which each feature has a shared weight and a weight per domain."""
-    rows = [row for example in examples if (row := build_training_row(example))]
+    rows = [row for example in examples for row in _build_rows(example)]
     vectorizer = CountVectorizer(analyzer=list, min_df=MIN_FEATURE_COUNT, binary=True)
+    matrix = vectorizer.fit_transform([row.features for row in rows])
+    # Scaling by inverse document frequency regularizes rare features less than common ones.
+    scales = TfidfTransformer().fit(matrix).idf_ ** 0.5
     model = LogisticRegression(
         C=INVERSE_REGULARIZATION, max_iter=MAX_ITERATION_COUNT, fit_intercept=False
     )
     model.fit(
-        vectorizer.fit_transform([row.features for row in rows]),
+        matrix.multiply(scales).tocsr(),
         [row.sign for row in rows],
         sample_weight=[row.weight for row in rows],
     )
     weights: Weights = {domain: {} for domain in (SHARED_DOMAIN, *DOMAINS.values())}
-    columns = zip(vectorizer.get_feature_names_out(), *model.coef_ * WEIGHT_SCALE, strict=True)
+    coefficients = model.coef_ * scales * WEIGHT_SCALE / TEMPERATURE
+    columns = zip(vectorizer.get_feature_names_out(), *coefficients, strict=True)
     for name, bear, neutral, bull in columns:
         pair = (round(bull - neutral), round(bear - neutral))
         if max(map(abs, pair)) >= MIN_WEIGHT:
@@ -58,7 +66,15 @@ def train_weights(examples: list[Example]) -> Weights:
     return weights
 
 
-def build_training_row(example: Example) -> TrainingRow | None:
+def _build_rows(example: Example) -> list[TrainingRow]:
+    weight = DATASET_WEIGHTS.get(example.dataset, 1.0)
+    rows = [_build_row(example, weight)]
+    if example.dataset in INVERTED_DATASETS and (inverse := invert_example(example)):
+        rows.append(_build_row(inverse, weight * INVERTED_WEIGHT))
+    return [row for row in rows if row is not None]
+
+
+def _build_row(example: Example, weight: float) -> TrainingRow | None:
     """Return the row for the mention that `example` labels, or None if no mention matches."""
     if example.direction is None:
         return None
@@ -72,5 +88,5 @@ def build_training_row(example: Example) -> TrainingRow | None:
                 for domain in (SHARED_DOMAIN, DOMAINS[mention.asset.family])
             ]
             sign = SIGNS[example.direction] if share > 0 else -SIGNS[example.direction]
-            return TrainingRow(features, sign, DATASET_WEIGHTS.get(example.dataset, 1.0))
+            return TrainingRow(features, sign, weight)
     return None

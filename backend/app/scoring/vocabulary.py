@@ -17,7 +17,7 @@ Casing = Literal["any", "proper", "common", "upper"]
 LEXICON_FILES = ("topics.toml", "cues.toml", "regions.toml", "grammar.toml", "look_alikes.toml")
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, eq=False)
 class Entry:
     """The meaning of a phrase. Each lexicon file documents the fields that it sets."""
 

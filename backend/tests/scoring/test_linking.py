@@ -1,0 +1,88 @@
+import pytest
+
+from tests.scoring.lookup import get_directions
+
+
+@pytest.mark.parametrize(
+    ("title", "symbol"),
+    [
+        ("EUR/USD climbs to a weekly high", "EURUSD"),
+        ("EURUSD climbs to a weekly high", "EURUSD"),
+        ("Cable climbs to a weekly high", "GBPUSD"),
+        ("Loonie climbs to a weekly high", "USDCAD"),
+        ("bullion climbs to a weekly high", "XAUUSD"),
+        ("S&P 500 climbs to a weekly high", "SPX"),
+        ("Japanese stocks climb to a weekly high", "N225"),
+        ("NVDA climbs to a weekly high", "NVDA"),
+        ("$F climbs to a weekly high", "F"),
+        ("Carmaker (NYSE: F) climbs to a weekly high", "F"),
+        ("McDonald’s climbs to a weekly high", "MCD"),
+        ("Johnson & Johnson climbs to a weekly high", "JNJ"),
+        ("Target climbs to a weekly high", "TGT"),
+        ("Why Visa Stock Is Climbing Today", "V"),
+        ("RBNZ raises rates", "NZDUSD"),
+        ("Lagarde signals a rate cut", "EURUSD"),
+        ("ECBs Nagel backs further rate hikes", "EURUSD"),
+        ("Nonfarm payrolls beat estimates", "DXY"),
+    ],
+)
+def test_links_market_by_alias(title, symbol):
+    assert symbol in get_directions(title)
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Sprinter wins Olympic gold",
+        "Marigold sales jump",
+        "Gold miner names a new chief",
+        "Palm oil futures slump",
+        "Retailer raises its sales target",
+        "Spain tightens visa rules",
+        "Fires spread in the Amazon rainforest",
+        "LOW turnout COST the party NOW",
+        "Dollar General cuts its outlook",
+        "Rupee slides against the dollar",
+        "Dollar climbs against the peso",
+        "Indian stocks rally",
+        "Crime rates fall",
+        "Heart attack numbers rise",
+        "Tesla rival posts record sales",
+        "Brazil raises interest rates",
+    ],
+)
+def test_look_alike_links_nothing(title):
+    assert get_directions(title) == {}
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Goldman Sachs downgrades Nike",
+        "Goldman Sachs cuts Nike price target",
+        "Nike downgraded at Goldman Sachs",
+        "Nike could fall further, Goldman Sachs says",
+        "Nike could fall further: Goldman Sachs",
+        "Nike could fall further – Goldman Sachs",
+    ],
+)
+def test_issuing_bank_is_not_linked(title):
+    assert get_directions(title) == {"NKE": "bear"}
+
+
+def test_bank_is_linked_to_its_own_news():
+    assert get_directions("Goldman Sachs raises its dividend") == {"GS": "bull"}
+
+
+def test_exchange_prefix_is_not_the_index():
+    assert get_directions("Apple (NASDAQ:AAPL) price target raised") == {"AAPL": "bull"}
+
+
+def test_trailing_source_is_not_linked():
+    title = "Apple shares jump on results - Crude Oil Prices Today | Example.com"
+
+    assert get_directions(title) == {"AAPL": "bull"}
+
+
+def test_counter_currency_narrows_the_link_to_one_pair():
+    assert get_directions("Pound gains against the euro") == {"EURGBP": "bear"}
