@@ -1,5 +1,5 @@
-// Loaded before fake timers replace Date, which would make it return UTC.
-import '@date-fns/tz';
+// Loaded before fake timers replace Date, whose methods it overrides.
+import '@date-fns/utc/date/mini';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';

@@ -1,21 +1,24 @@
-import { tz } from '@date-fns/tz';
 import { differenceInCalendarDays, format } from 'date-fns';
 
 import type { TimeZoneChoice } from '@/api/generated';
 
+import { convertToEasternClock } from './eastern-time';
+
 /** An ISO string, epoch milliseconds or a Date. */
 type Instant = string | number | Date;
 
-const EASTERN_TIME = tz('America/New_York');
 const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = { 0: 'Today', 1: 'Yesterday' };
 
 /** Returns formatters for `timeZone`, with relative days counted from `now`. */
 export function createTimeFormat(timeZone: TimeZoneChoice, now: Instant) {
-  const options = timeZone === 'ET' ? { in: EASTERN_TIME } : {};
+  const convertToClock = (instant: Instant) =>
+    timeZone === 'ET' ? convertToEasternClock(new Date(instant)) : new Date(instant);
   const zoneSuffix = timeZone === 'ET' ? ' ET' : '';
 
-  const formatPattern = (instant: Instant, pattern: string) => format(instant, pattern, options);
-  const countDaysAgo = (instant: Instant) => differenceInCalendarDays(now, instant, options);
+  const formatPattern = (instant: Instant, pattern: string) =>
+    format(convertToClock(instant), pattern);
+  const countDaysAgo = (instant: Instant) =>
+    differenceInCalendarDays(convertToClock(now), convertToClock(instant));
   const formatClock = (instant: Instant) => formatPattern(instant, 'HH:mm');
   const formatTime = (instant: Instant) => `${formatClock(instant)}${zoneSuffix}`;
   const formatDate = (instant: Instant) => {
