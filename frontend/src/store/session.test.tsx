@@ -72,6 +72,16 @@ test('a corrupt cache does not block the start', async () => {
   expect(selectToken(store.getState())).toBe(TEST_TOKEN);
 });
 
+test('a corrupt queue does not block the start', async () => {
+  await startRuntime();
+  await flushStorage();
+  await AsyncStorage.setItem('heft.state.user-1', '{');
+
+  const { store } = await restartApp();
+
+  expect(selectToken(store.getState())).toBe(TEST_TOKEN);
+});
+
 test('signing out erases the account, including a write that was still throttled', async () => {
   const { store, queryClient } = await startWithBoard();
   store.dispatch(operationQueued('unpin', createBoardRow()));

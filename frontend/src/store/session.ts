@@ -28,9 +28,9 @@ export function restoreSession(): AppThunk {
     const credentials = await loadCredentials().catch(() => null);
     await dispatch(switchCache(credentials?.userId ?? VISITOR_ID));
     if (credentials) {
-      dispatch(
-        sessionStarted({ credentials, accountState: await loadAccountState(credentials.userId) }),
-      );
+      // An unreadable queue must not keep the app on its splash screen.
+      const accountState = await loadAccountState(credentials.userId).catch(() => null);
+      dispatch(sessionStarted({ credentials, accountState }));
     } else {
       dispatch(sessionEnded());
     }
