@@ -8,7 +8,7 @@ const GOLD_HEADLINE = {
   strength: 72,
 } as const;
 
-test('check 10: with alerts off for oil, a strong oil read sends no push', async ({
+test('acceptance check 10: with alerts off for oil, a strong oil read sends no push', async ({
   page,
   backend,
   signIn,

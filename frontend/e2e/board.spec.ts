@@ -90,7 +90,7 @@ test('acceptance check 2: a sixth market on Free prompts an upgrade and changes 
   expect(await backend.listPinnedSymbols()).toEqual(FREE_BOARD_SYMBOLS);
 });
 
-test('acceptance check 7: a 1% read is STRETCHED at 0.8% and NO-CHASE at 1.1%', async ({
+test('a row gains its STRETCHED and NO-CHASE badges as the price moves', async ({
   page,
   backend,
   signIn,

@@ -131,7 +131,7 @@ test.describe('after the tour', () => {
     ]);
     await addGoldNews(backend, news);
     await page.goto('/weigh-in/XAUUSD');
-    await expect(page.getByTestId(/^scale-block/)).toHaveCount(news.length);
+    await expect(page.getByRole('button', { name: `All ${news.length} headlines` })).toBeVisible();
     const scale = await page.getByTestId('scale').boundingBox();
 
     await page.mouse.move(scale.x + 100, scale.y + 150);
@@ -143,6 +143,19 @@ test.describe('after the tour', () => {
     await captureScreen('weigh-in-drag-preview');
     await page.getByTestId('block-preview').getByText('Gold story number 25').click();
     await expect(page.getByRole('heading', { name: 'Gold story number 25' })).toBeVisible();
+  });
+
+  test('tapping a thin block opens its headline', async ({ page, backend }) => {
+    await addGoldNews(backend, [
+      ['bull', 100, 'Gold soars'],
+      ['bull', 100, 'Gold sets a record'],
+      ['bear', 3, 'Gold dips in Asia'],
+    ]);
+    await page.goto('/weigh-in/XAUUSD');
+
+    await page.getByTestId('thin-blocks-bear').tap();
+
+    await expect(page.getByRole('heading', { name: 'Gold dips in Asia' })).toBeVisible();
   });
 
   test('the list holds neutral headlines too', async ({ page, backend, captureScreen }) => {
@@ -202,7 +215,7 @@ test.describe('after the tour', () => {
 
     await page.goto('/weigh-in/XAUUSD');
 
-    await expect(page.getByText('Paused for the weekend')).toBeVisible();
+    await expect(page.getByText('Macro desk is paused for the weekend')).toBeVisible();
     await expect(page.getByTestId('net-weight')).toHaveText('+50');
     await captureScreen('weigh-in-paused');
   });

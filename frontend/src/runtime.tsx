@@ -9,7 +9,7 @@ import { endSession } from '@/store/session';
 import { selectToken } from '@/store/session-slice';
 import { createAppStore, type AppStore } from '@/store/store';
 
-export type Runtime = { services: Services; queryClient: QueryClient; store: AppStore };
+type Runtime = { services: Services; queryClient: QueryClient; store: AppStore };
 
 /** Builds the store and the query client, and connects the HTTP client to the session. */
 export function createRuntime(services: Services): Runtime {

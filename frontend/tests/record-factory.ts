@@ -1,4 +1,4 @@
-export function createStats(overrides = {}) {
+function createStats(overrides = {}) {
   return {
     hitCount: 90,
     missCount: 72,

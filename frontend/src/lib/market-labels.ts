@@ -1,6 +1,6 @@
 import type { AssetClass, Desk } from '@/api/generated';
 
-export const ASSET_CLASS_LABELS: Record<AssetClass, string> = {
+const ASSET_CLASS_LABELS: Record<AssetClass, string> = {
   fx: 'FX',
   metals: 'Metals',
   energy: 'Energy',

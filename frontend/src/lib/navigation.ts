@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 /** Returns to the previous screen, or to the home screen when a deep link opened this one. */
 export function goBack(): void {
@@ -7,4 +7,20 @@ export function goBack(): void {
   } else {
     router.replace('/');
   }
+}
+
+export function useRouteSymbol(): string {
+  return useLocalSearchParams<{ symbol: string }>().symbol.toUpperCase();
+}
+
+export function openHeadline(headlineId: string, symbol: string): void {
+  router.push({ pathname: '/headlines/[headlineId]', params: { headlineId, symbol } });
+}
+
+export function openMarket(symbol: string): void {
+  router.push({ pathname: '/markets/[symbol]', params: { symbol } });
+}
+
+export function openPaywall(): void {
+  router.push('/paywall');
 }

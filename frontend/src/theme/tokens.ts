@@ -22,7 +22,6 @@ export type Tone = keyof typeof colors;
 export const layout = {
   radius: 12,
   gutter: 16,
-  touchTarget: 44,
   maxContentWidth: 640,
 } as const;
 

@@ -10,11 +10,11 @@ type BadgeProps = Omit<ViewProps, 'children' | 'style'> & { label: string; tone?
 export function Badge({ label, tone = 'muted', className, ...props }: BadgeProps) {
   return (
     <View
-      className={clsx('rounded-full px-2 py-px', className)}
+      className={clsx('max-w-full shrink rounded-full px-2 py-px', className)}
       style={{ backgroundColor: getTranslucentColor(tone, 0.15) }}
       {...props}
     >
-      <Text variant="caption" weight="bold" tone={tone} numberOfLines={1}>
+      <Text variant="caption" weight="bold" tone={tone} numberOfLines={2}>
         {label}
       </Text>
     </View>

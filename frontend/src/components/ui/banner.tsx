@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { openPaywall } from '@/lib/navigation';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 import { colors, getTranslucentColor, type Tone } from '@/theme/tokens';
 
 import { TextButton } from './button';
@@ -22,6 +23,7 @@ type BannerProps = {
 };
 
 export function Banner({ title, message, icon, tone = 'accent', action, className }: BannerProps) {
+  const isLargeText = useIsLargeText();
   const borderColor =
     tone === 'accent' || tone === 'muted' ? colors.border : getTranslucentColor(tone, 0.33);
   return (
@@ -30,8 +32,9 @@ export function Banner({ title, message, icon, tone = 'accent', action, classNam
       <View className="flex-1">
         <Text weight="semibold">{title}</Text>
         {message && <Text variant="secondary">{message}</Text>}
+        {action && isLargeText && <TextButton {...action} tone={tone} className="self-start" />}
       </View>
-      {action && <TextButton {...action} tone={tone} className="-my-3" />}
+      {action && !isLargeText && <TextButton {...action} tone={tone} className="-my-3" />}
     </Card>
   );
 }
@@ -44,7 +47,7 @@ export function LockCard({ hasIcon = true, ...props }: LockCardProps) {
     <Banner
       icon={hasIcon ? 'lock' : undefined}
       tone="pro"
-      action={{ label: 'Upgrade', onPress: () => router.push('/paywall') }}
+      action={{ label: 'Upgrade', onPress: openPaywall }}
       {...props}
     />
   );

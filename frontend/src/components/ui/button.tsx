@@ -108,3 +108,17 @@ export function IconButton({
     </Pressable>
   );
 }
+
+/** A borderless close icon inside a field or a banner. */
+export function DismissButton({ label, onPress }: Pick<BaseButtonProps, 'label' | 'onPress'>) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className="size-11 items-center justify-center active:opacity-60"
+      onPress={onPress}
+    >
+      <Icon name="close" size={18} tone="muted" />
+    </Pressable>
+  );
+}

@@ -91,5 +91,7 @@ function PagingStatus({ paging, endMessage, itemName }: PagingStatusProps) {
       <TextButton label={`Couldn't load older ${itemName}. Retry`} onPress={paging.loadNextPage} />
     );
   }
-  return <ActivityIndicator aria-label={`Loading older ${itemName}`} color={colors.muted} />;
+  return (
+    <ActivityIndicator accessibilityLabel={`Loading older ${itemName}`} color={colors.muted} />
+  );
 }

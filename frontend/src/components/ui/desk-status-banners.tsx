@@ -1,11 +1,21 @@
+import { formatCount } from '@/lib/number-format';
 import { useTimeFormat } from '@/lib/use-time-format';
 
 import { Banner } from './banner';
 
-type DeskStatusBannersProps = { resumesAt?: string | null; isNewsDelayed?: boolean };
+type DeskStatusBannersProps = {
+  resumesAt?: string | null;
+  isNewsDelayed?: boolean;
+  /** Names how many markets are delayed, on a screen that shows several. */
+  delayedCount?: number;
+};
 
 /** Says why the news on screen may not be current: a weekend pause or a stalled source. */
-export function DeskStatusBanners({ resumesAt, isNewsDelayed }: DeskStatusBannersProps) {
+export function DeskStatusBanners({
+  resumesAt,
+  isNewsDelayed,
+  delayedCount,
+}: DeskStatusBannersProps) {
   const { formatWeekdayTime } = useTimeFormat();
   return (
     <>
@@ -21,7 +31,11 @@ export function DeskStatusBanners({ resumesAt, isNewsDelayed }: DeskStatusBanner
         <Banner
           icon="clock"
           tone="warning"
-          title="News is delayed"
+          title={
+            delayedCount
+              ? `News is delayed for ${formatCount(delayedCount, 'market')}`
+              : 'News is delayed'
+          }
           message="Recent headlines may be missing."
           className="mt-3"
         />

@@ -29,7 +29,8 @@ export function SwitchRow({
       tone={isDisabled ? 'muted' : undefined}
       trailing={
         <Switch
-          aria-label={label}
+          // A native Switch ignores `aria-label`.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onValueChange}
           disabled={isDisabled}

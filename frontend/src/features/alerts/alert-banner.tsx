@@ -3,11 +3,11 @@ import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text, WindowOverlay } from '@/components/ui';
+import { DismissButton, Icon, Text, WindowOverlay } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
+import { openMarket } from '@/lib/navigation';
 import type { ReadAlert } from '@/services/push-service';
 
-import { openAlert } from './open-alert';
 import { useAlertQueue } from './use-alert-queue';
 
 export const BANNER_DURATION_MS = 8000;
@@ -37,7 +37,7 @@ function AlertBanner({ alert, onDismiss }: AlertBannerProps) {
           className="flex-1 flex-row gap-3 py-3 pl-3.5 active:opacity-70"
           onPress={() => {
             onDismiss();
-            openAlert(alert);
+            openMarket(alert.symbol);
           }}
         >
           <Icon name="bell" tone="accent" />
@@ -50,14 +50,7 @@ function AlertBanner({ alert, onDismiss }: AlertBannerProps) {
             </Text>
           </View>
         </Pressable>
-        <Pressable
-          role="button"
-          aria-label="Dismiss alert"
-          className="size-11 items-center justify-center active:opacity-60"
-          onPress={onDismiss}
-        >
-          <Icon name="close" size={18} tone="muted" />
-        </Pressable>
+        <DismissButton label="Dismiss alert" onPress={onDismiss} />
       </View>
     </Animated.View>
   );

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { openMarket } from '@/lib/navigation';
 import { useIsForeground } from '@/lib/use-is-foreground';
 import { useIsOnline } from '@/lib/use-is-online';
 import { useServices } from '@/services/services';
 import { selectBoardQueue } from '@/store/board-queue-slice';
 import { useAppSelector } from '@/store/hooks';
 
-import { openAlert } from './open-alert';
 import { usePushPermission } from './queries';
 import { usePermissionPrompt } from './use-permission-prompt';
 
@@ -42,5 +42,5 @@ export function usePushSetup(): void {
   const { push } = useServices();
   usePromptAfterPin();
   useTokenRegistration();
-  useEffect(() => push.addTapListener(openAlert), [push]);
+  useEffect(() => push.addTapListener(({ symbol }) => openMarket(symbol)), [push]);
 }

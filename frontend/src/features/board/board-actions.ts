@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
-
 import { meQueryOptions } from '@/api/me';
 import { confirmAction, hideToast, showToast } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
+import { openPaywall } from '@/lib/navigation';
+import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';
 import {
   operationQueued,
   operationReleased,
@@ -16,8 +16,6 @@ import type { AppThunk } from '@/store/store';
 import { buildBoardView } from './board-view';
 import { boardQueryOptions } from './queries';
 
-export const PRO_BOARD_LIMIT = 30;
-
 async function promptUpgrade(boardLimit: number, symbol: string): Promise<void> {
   const isConfirmed = await confirmAction({
     title: 'Your board is full',
@@ -25,7 +23,7 @@ async function promptUpgrade(boardLimit: number, symbol: string): Promise<void> 
     confirmLabel: 'Upgrade',
     cancelLabel: 'Not now',
   });
-  if (isConfirmed) router.push('/paywall');
+  if (isConfirmed) openPaywall();
 }
 
 function queuePin(market: PinnableMarket): AppThunk<boolean> {

@@ -1,29 +1,20 @@
 import { useIsPro } from '@/api/me';
 import { Banner, DeskStatusBanners, LockCard } from '@/components/ui';
 import { formatCount } from '@/lib/number-format';
+import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';
 
-import { PRO_BOARD_LIMIT } from './board-actions';
 import { listActiveEntries, type BoardView } from './board-view';
 
 type BoardProps = { board: BoardView };
 
-export function PauseBanner({ board }: BoardProps) {
-  const resumesAt = listActiveEntries(board.entries).find((entry) => entry.isPaused)?.resumesAt;
-  return <DeskStatusBanners resumesAt={resumesAt} />;
-}
-
-export function NewsDelayBanner({ board }: BoardProps) {
-  const delayedCount = listActiveEntries(board.entries).filter(
-    (entry) => entry.isNewsDelayed && !entry.isPaused,
-  ).length;
-  if (delayedCount === 0) return null;
+export function StatusBanners({ board }: BoardProps) {
+  const entries = listActiveEntries(board.entries);
+  const delayedCount = entries.filter((entry) => entry.isNewsDelayed && !entry.isPaused).length;
   return (
-    <Banner
-      icon="clock"
-      tone="warning"
-      title={`News is delayed for ${formatCount(delayedCount, 'market')}`}
-      message="Recent headlines may be missing."
-      className="mt-3"
+    <DeskStatusBanners
+      resumesAt={entries.find((entry) => entry.isPaused)?.resumesAt}
+      isNewsDelayed={delayedCount > 0}
+      delayedCount={delayedCount}
     />
   );
 }

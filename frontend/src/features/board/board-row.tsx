@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon, Row, Text, TextButton } from '@/components/ui';
+import { openMarket } from '@/lib/navigation';
 import { useIsOnline } from '@/lib/use-is-online';
 import { colors } from '@/theme/tokens';
 
@@ -41,12 +41,12 @@ export const BoardRow = memo(function BoardRow({ entry }: { entry: BoardEntry })
   const isSwiping = useRef(false);
 
   const removeEntry = () => unpinMarket(entry);
-  const openMarket = () => {
+  const openDetail = () => {
     // With a mouse, the end of a swipe is also a click.
-    if (!isSwiping.current) router.push(`/markets/${entry.symbol}`);
+    if (!isSwiping.current) openMarket(entry.symbol);
   };
   const buttonProps = {
-    onPress: openMarket,
+    onPress: openDetail,
     accessibilityActions: ACCESSIBILITY_ACTIONS,
     onAccessibilityAction: removeEntry,
   };

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import {
   Badge,
+  Disclaimer,
   Icon,
   QueryView,
   Screen,
@@ -13,7 +14,7 @@ import {
 } from '@/components/ui';
 import { groupByAssetClass } from '@/lib/market-labels';
 
-import { FrozenBanner, FullBoardBanner, NewsDelayBanner, PauseBanner } from './board-banners';
+import { FrozenBanner, FullBoardBanner, StatusBanners } from './board-banners';
 import { BoardSection } from './board-section';
 import type { BoardView } from './board-view';
 import { EmptyBoard } from './empty-board';
@@ -67,16 +68,13 @@ function AddMarketButton() {
 function BoardContent({ board }: { board: BoardView }) {
   return (
     <>
-      <PauseBanner board={board} />
-      <NewsDelayBanner board={board} />
+      <StatusBanners board={board} />
       <FrozenBanner board={board} />
       {groupByAssetClass(board.entries).map(({ title, markets }) => (
         <BoardSection key={title} title={title} entries={markets} />
       ))}
       <FullBoardBanner board={board} />
-      <Text variant="secondary" className="mt-4 text-center">
-        Swipe a row left to remove it.{'\n'}Information only, not trading advice.
-      </Text>
+      <Disclaimer note="Swipe a row left to remove it." />
     </>
   );
 }

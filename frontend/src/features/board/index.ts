@@ -1,3 +1,3 @@
-export { PRO_BOARD_LIMIT, usePinMarket, useUnpinMarket } from './board-actions';
+export { usePinMarket, useUnpinMarket } from './board-actions';
 export { listActiveEntries, type BoardEntry, type BoardView } from './board-view';
-export { boardQueryOptions, storeBoard, useBoard } from './queries';
+export { boardQueryOptions, storeBoard, useBoard, useSetAlerts } from './queries';

@@ -1,9 +1,16 @@
-import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 
-import { getBoard, type Board, type MarketRow } from '@/api/generated';
+import { getBoard, updateBoardEntry, type Board, type MarketRow } from '@/api/generated';
 import { getBoardOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY } from '@/api/query-cache';
 import { addSocketListener } from '@/api/socket';
+import { showErrorToast } from '@/components/ui';
 import { selectBoardQueue } from '@/store/board-queue-slice';
 import { useAppSelector } from '@/store/hooks';
 
@@ -41,4 +48,17 @@ export function storeBoard(queryClient: QueryClient, board: Board): void {
 export function useBoard() {
   const operations = useAppSelector(selectBoardQueue);
   return useQuery({ ...boardQueryOptions, select: (board) => buildBoardView(board, operations) });
+}
+
+export function useSetAlerts(symbol: string) {
+  const queryClient = useQueryClient();
+  const mutation = useMutation({
+    // One at a time, so that an earlier response cannot overwrite a later one.
+    scope: { id: 'board-alerts' },
+    mutationFn: (alertsOn: boolean) =>
+      receiveBoard(updateBoardEntry({ path: { symbol }, body: { alertsOn }, throwOnError: true })),
+    onSuccess: (board) => storeBoard(queryClient, board),
+    onError: (error, alertsOn): void => showErrorToast(error, () => mutation.mutate(alertsOn)),
+  });
+  return mutation;
 }

@@ -11,13 +11,16 @@ import { getChangeCaption, isLeanUnknown, listRowBadges, restsOnLittleNews } fro
 
 /** The narrowest window, in points at 100% text size, that fits three columns. */
 const THREE_COLUMN_MIN_WIDTH = 370;
+/** The same for two columns. */
+const TWO_COLUMN_MIN_WIDTH = 220;
 
 type RowColumnsProps = { entry: BoardEntry; middle: ReactNode; trailing?: ReactNode };
 
-/** Lays out a row. On a narrow window or with large text, `middle` moves under the market's name. */
+/** Lays out a row. On a narrow window or with large text, the cells move under the market's name. */
 export function RowColumns({ entry, middle, trailing }: RowColumnsProps) {
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < THREE_COLUMN_MIN_WIDTH;
+  const isSingleColumn = width / fontScale < TWO_COLUMN_MIN_WIDTH;
   return (
     <>
       <View className={clsx('flex-1', isStacked ? 'gap-0.5' : 'flex-row items-center gap-3')}>
@@ -30,8 +33,11 @@ export function RowColumns({ entry, middle, trailing }: RowColumnsProps) {
           </Text>
         </View>
         <View style={isStacked ? undefined : { width: 112 * fontScale }}>{middle}</View>
+        {isSingleColumn && (
+          <View className="flex-row flex-wrap items-center gap-x-2">{trailing}</View>
+        )}
       </View>
-      <View className="min-w-[88px] items-end gap-0.5">{trailing}</View>
+      {!isSingleColumn && <View className="min-w-[88px] items-end gap-0.5">{trailing}</View>}
     </>
   );
 }

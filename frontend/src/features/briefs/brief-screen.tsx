@@ -6,6 +6,7 @@ import type { BriefDetail, ShiftSummary } from '@/api/generated';
 import {
   Button,
   Card,
+  Disclaimer,
   EmptyState,
   ListCard,
   QueryView,
@@ -102,9 +103,7 @@ function BriefContent({ brief }: { brief: BriefDetail }) {
         </>
       )}
       <ShiftSection title="Elsewhere" shifts={otherSections} />
-      <Text variant="secondary" className="mt-4 text-center">
-        Information only, not trading advice.
-      </Text>
+      <Disclaimer />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { MaturedRead, VisibleRead } from '@/api/generated';
 import { Badge, LeanLabel, Row, Text } from '@/components/ui';
 import { formatMove, RESULT_STYLES } from '@/features/record/record-presenter';
-import { openHeadline } from '@/features/weigh-in/navigation';
+import { openHeadline } from '@/lib/navigation';
 import { useTimeFormat } from '@/lib/use-time-format';
 
 function ReadIdentity({ read }: { read: VisibleRead }) {

@@ -35,7 +35,7 @@ test('a card opens its market', async () => {
 
 test('dragging to a step shows its headline', async () => {
   await renderFocus();
-  fireEvent(await screen.findByRole('slider'), 'layout', {
+  fireEvent(await screen.findByRole('adjustable'), 'layout', {
     nativeEvent: { layout: { width: 240 } },
   });
   await act(() => jest.advanceTimersByTimeAsync(0));
@@ -48,7 +48,9 @@ test('dragging to a step shows its headline', async () => {
 
 test('a screen reader gets a summary and moves between steps', async () => {
   await renderFocus();
-  const chart = await screen.findByRole('slider', { name: /from \+5 to \+52 in 2 steps, low −9/ });
+  const chart = await screen.findByRole('adjustable', {
+    name: /from \+5 to \+52 in 2 steps, low −9/,
+  });
   const decrementEvent = { nativeEvent: { actionName: 'decrement' } };
 
   fireEvent(chart, 'accessibilityAction', decrementEvent);

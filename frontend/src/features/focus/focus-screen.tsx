@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   DeskStatusBanners,
+  Disclaimer,
   EmptyState,
   QueryView,
   Screen,
@@ -50,9 +51,7 @@ function FocusCards({ focus: { items, sharedDriver } }: { focus: Focus }) {
       {items.map((item) => (
         <FocusCard key={item.symbol} item={item} />
       ))}
-      <Text variant="secondary" className="mt-4 text-center">
-        Drag along a chart to see what moved it.{'\n'}Information only, not trading advice.
-      </Text>
+      <Disclaimer note="Drag along a chart to see what moved it." />
     </>
   );
 }

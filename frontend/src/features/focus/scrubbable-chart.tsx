@@ -1,11 +1,8 @@
-import { useState } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 
 import type { ChartPoint, DayChart, FocusItem } from '@/api/generated';
-import { getSignTone, Text } from '@/components/ui';
+import { getSignTone, ScrubArea, Text } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
-import { createScrubGesture } from '@/lib/scrub-gesture';
 import { useTimeFormat } from '@/lib/use-time-format';
 
 import {
@@ -18,8 +15,6 @@ import {
 import { describeChart, describePoint, formatPointValues } from './chart-text';
 import { DayPlot } from './day-plot';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 type ScrubbableChartProps = {
   item: FocusItem;
   selectedPoint: ChartPoint | undefined;
@@ -29,24 +24,22 @@ type ScrubbableChartProps = {
 export function ScrubbableChart({ item, selectedPoint, onSelect }: ScrubbableChartProps) {
   const { chart } = item;
   const timeFormat = useTimeFormat();
-  const [width, setWidth] = useState(0);
   const shownPoint = selectedPoint ?? chart.points[chart.points.length - 1];
 
-  const selectAt = ({ x }: { x: number }) => {
+  const selectAt = (x: number, width: number) => {
     const point = findNearestPoint(chart, x, width);
     if (point === selectedPoint) return;
     if (isStep(point)) playHaptic('selection');
     onSelect(point);
   };
-  const selectAdjacentStep = ({ nativeEvent }: AccessibilityActionEvent) => {
+  const selectAdjacentStep = (step: number) => {
     const index = chart.points.indexOf(shownPoint);
     onSelect(
-      nativeEvent.actionName === 'increment'
+      step > 0
         ? chart.points.slice(index + 1).find(isStep)
         : (chart.points.slice(0, index).findLast(isStep) ?? chart.points[0]),
     );
   };
-  const gesture = createScrubGesture(`chart-drag-${item.symbol}`, selectAt);
 
   return (
     <View className="gap-1 px-4">
@@ -58,21 +51,19 @@ export function ScrubbableChart({ item, selectedPoint, onSelect }: ScrubbableCha
           {formatPointValues(shownPoint, item.pricePrecision)}
         </Text>
       </View>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="slider"
-          aria-label={describeChart(item, timeFormat)}
-          aria-valuemin={-100}
-          aria-valuemax={100}
-          aria-valuenow={shownPoint.netWeight}
-          aria-valuetext={describePoint(shownPoint, item, timeFormat)}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={selectAdjacentStep}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={{ height: CHART_HEIGHT }}
-        >
-          {width > 0 && (
+      <ScrubArea
+        dragTestId={`chart-drag-${item.symbol}`}
+        aria-label={describeChart(item, timeFormat)}
+        aria-valuemin={-100}
+        aria-valuemax={100}
+        aria-valuenow={shownPoint.netWeight}
+        aria-valuetext={describePoint(shownPoint, item, timeFormat)}
+        onScrub={selectAt}
+        onStep={selectAdjacentStep}
+        style={{ height: CHART_HEIGHT }}
+      >
+        {(width) =>
+          width > 0 && (
             <DayPlot
               chart={chart}
               width={width}
@@ -80,9 +71,9 @@ export function ScrubbableChart({ item, selectedPoint, onSelect }: ScrubbableCha
               markedPoint={shownPoint}
               hasCursor={selectedPoint !== undefined}
             />
-          )}
-        </View>
-      </GestureDetector>
+          )
+        }
+      </ScrubArea>
       <TimeAxis chart={chart} />
     </View>
   );

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
 import type { HeadlineLink, ShiftSummary } from '@/api/generated';
 import { getSignTone, Icon, LeanLabel, Row, Text } from '@/components/ui';
-import { openHeadline } from '@/features/weigh-in/navigation';
+import { openHeadline, openMarket } from '@/lib/navigation';
 import { formatSigned } from '@/lib/number-format';
 import { useTimeFormat } from '@/lib/use-time-format';
 
@@ -16,7 +15,7 @@ export function ShiftHeading({ shift }: { shift: ShiftSummary }) {
       role="button"
       accessibilityHint={`Opens ${symbol}`}
       className="gap-2 px-4 pb-3 pt-3.5 active:bg-raised"
-      onPress={() => router.push(`/markets/${symbol}`)}
+      onPress={() => openMarket(symbol)}
     >
       <View className="flex-row gap-3">
         <View className="flex-1">

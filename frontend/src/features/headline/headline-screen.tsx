@@ -3,7 +3,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { getHeadlineOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { Button, IconButton, QueryView, Screen, Skeleton, StackHeader } from '@/components/ui';
+import {
+  Button,
+  IconButton,
+  QueryView,
+  Screen,
+  showErrorToast,
+  Skeleton,
+  StackHeader,
+} from '@/components/ui';
 import { openOriginal } from '@/lib/open-original';
 import { shareLink } from '@/lib/share';
 
@@ -27,7 +35,7 @@ export function HeadlineScreen() {
             icon="share"
             tone="muted"
             label="Share"
-            onPress={() => shareLink(headline.title, headline.url)}
+            onPress={() => shareLink(headline.title, headline.url).catch(showErrorToast)}
           />
         )
       }

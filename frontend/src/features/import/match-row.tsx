@@ -1,8 +1,7 @@
-import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import type { WatchlistMatch } from '@/api/generated';
-import { Badge, Icon, Row, Text } from '@/components/ui';
+import { Badge, Row, SelectionMark, Text } from '@/components/ui';
 
 type MatchRowProps = {
   match: WatchlistMatch;
@@ -33,14 +32,7 @@ export function MatchRow({ match, isPinned, isSelected, onToggle }: MatchRowProp
   return (
     <Row role="checkbox" aria-checked={isSelected} onPress={onToggle}>
       {description}
-      <View
-        className={clsx(
-          'size-6 items-center justify-center rounded-full border-2',
-          isSelected ? 'border-accent bg-accent' : 'border-muted',
-        )}
-      >
-        {isSelected && <Icon name="check" size={16} tone="on-accent" />}
-      </View>
+      <SelectionMark isSelected={isSelected} />
     </Row>
   );
 }

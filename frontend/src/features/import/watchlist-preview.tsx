@@ -11,9 +11,10 @@ import {
   showErrorToast,
   showToast,
 } from '@/components/ui';
-import { PRO_BOARD_LIMIT, type BoardView } from '@/features/board';
+import { type BoardView } from '@/features/board';
 import { playHaptic } from '@/lib/haptics';
 import { formatCount } from '@/lib/number-format';
+import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';
 
 import { ImportFrame } from './import-frame';
 import { MatchRow } from './match-row';

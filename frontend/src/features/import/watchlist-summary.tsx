@@ -67,7 +67,7 @@ export function NotCoveredSection({ watchlist: { notCovered } }: WatchlistProps)
       <SectionLabel>Not covered yet</SectionLabel>
       <Card className="flex-row flex-wrap items-center gap-2">
         {notCovered.slice(0, MAX_LISTED_SPELLING_COUNT).map((spelling) => (
-          <Badge key={spelling} label={spelling} className="max-w-full" />
+          <Badge key={spelling} label={spelling} />
         ))}
         {unlistedCount > 0 && (
           <Text variant="secondary">and {formatNumber(unlistedCount)} more</Text>

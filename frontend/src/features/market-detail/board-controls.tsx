@@ -1,7 +1,6 @@
 import type { MarketRow } from '@/api/generated';
 import { Banner, IconButton, LockCard, showToast } from '@/components/ui';
-import { usePinMarket } from '@/features/board';
-import { useSetAlerts } from '@/features/settings/queries';
+import { usePinMarket, useSetAlerts } from '@/features/board';
 import { playHaptic } from '@/lib/haptics';
 
 import { useBoardEntry } from './queries';

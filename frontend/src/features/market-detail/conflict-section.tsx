@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import type { Conflict, ConflictSide } from '@/api/generated';
 import { Icon, LEAN_STYLES, ListCard, LockCard, Row, SectionLabel, Text } from '@/components/ui';
 import { HeadlineSummary } from '@/features/weigh-in/headline-summary';
-import { openHeadline } from '@/features/weigh-in/navigation';
 import { formatBlockShare } from '@/features/weigh-in/scale-text';
+import { openHeadline } from '@/lib/navigation';
 import { formatCount } from '@/lib/number-format';
 import { colors } from '@/theme/tokens';
 

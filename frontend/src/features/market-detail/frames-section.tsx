@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import type { Frame, FrameName } from '@/api/generated';
@@ -12,6 +13,7 @@ import {
   Text,
 } from '@/components/ui';
 import { formatCount, formatSigned, MISSING_VALUE } from '@/lib/number-format';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 
 const FRAME_DURATIONS: Record<FrameName, string> = {
   '15m': '15 minutes',
@@ -36,7 +38,7 @@ export function FramesSection({ frames, isPaused, selectedName, onSelect }: Fram
     <>
       <SectionLabel>{isPaused ? 'Frames · at the pause' : 'Frames'}</SectionLabel>
       {frames.length > 1 ? (
-        <View className="flex-row gap-1.5">
+        <View className="flex-row flex-wrap gap-1.5">
           {frames.map((frame) => (
             <FrameTile key={frame.name} frame={frame} />
           ))}
@@ -63,6 +65,7 @@ function formatNet({ headlineCount, netWeight }: Frame): string {
 
 function FrameTile({ frame }: { frame: Frame }) {
   const { label, icon, tone } = LEAN_STYLES[frame.lean];
+  const isLargeText = useIsLargeText();
   const hasNews = frame.headlineCount > 0;
   const reading = hasNews ? `. ${label}, net ${formatNet(frame)}` : '';
   return (
@@ -71,7 +74,7 @@ function FrameTile({ frame }: { frame: Frame }) {
       role="group"
       aria-label={`${describeHeadlineCount(frame)}${reading}`}
       isPadded={false}
-      className="flex-1 items-center px-0.5 py-2.5"
+      className={clsx('grow items-center px-0.5 py-2.5', isLargeText ? 'basis-2/5' : 'basis-0')}
     >
       <Text variant="secondary">{frame.name}</Text>
       <View className="flex-row flex-wrap items-center justify-center gap-x-0.5">

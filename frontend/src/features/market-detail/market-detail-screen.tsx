@@ -7,15 +7,15 @@ import type { FrameName } from '@/api/generated';
 import {
   Button,
   DeskStatusBanners,
+  Disclaimer,
   EmptyState,
   QueryView,
   Screen,
   Skeleton,
   StackHeader,
-  Text,
 } from '@/components/ui';
-import { useRouteSymbol } from '@/features/weigh-in/navigation';
 import { DESK_LABELS } from '@/lib/market-labels';
+import { useRouteSymbol } from '@/lib/navigation';
 
 import { AlertsButton, BoardStatusBanner } from './board-controls';
 import { ConflictSection } from './conflict-section';
@@ -67,9 +67,7 @@ export function MarketDetailScreen() {
             <ConflictSection conflict={detail.conflict} symbol={detail.market.symbol} />
             <NoteSection detail={detail} />
             <StoriesSection stories={detail.stories} symbol={detail.market.symbol} />
-            <Text variant="secondary" className="mt-4 text-center">
-              Information only, not trading advice.
-            </Text>
+            <Disclaimer />
           </>
         )}
       </QueryView>

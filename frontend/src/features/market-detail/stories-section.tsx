@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { VisibleRead } from '@/api/generated';
 import { LeanLabel, ListCard, ListRow, Row, SectionLabel, Text } from '@/components/ui';
-import { openHeadline } from '@/features/weigh-in/navigation';
+import { openHeadline } from '@/lib/navigation';
 import { useTimeFormat } from '@/lib/use-time-format';
 
 import { useBoardEntry } from './queries';

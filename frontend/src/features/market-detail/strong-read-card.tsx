@@ -1,5 +1,4 @@
 import { differenceInMinutes } from 'date-fns';
-import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
 import type { LockedRead, MarketDetail, MarketRow, VisibleRead } from '@/api/generated';
@@ -15,9 +14,10 @@ import {
   Text,
   TextButton,
 } from '@/components/ui';
-import { openHeadline } from '@/features/weigh-in/navigation';
+import { openHeadline, openPaywall } from '@/lib/navigation';
 import { formatSignedPercent } from '@/lib/number-format';
 import { useServerNow } from '@/lib/server-clock';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 import { useTimeFormat } from '@/lib/use-time-format';
 
 import { describeImpliedMove, explainChaseStatus, listReadCaveats } from './read-presenter';
@@ -47,6 +47,8 @@ function NoReadCard() {
 
 function LockedReadCard({ read }: { read: LockedRead }) {
   const { formatTime } = useTimeFormat();
+  const isLargeText = useIsLargeText();
+  const upgradeButton = <TextButton label="Upgrade" tone="pro" onPress={openPaywall} />;
   const minuteCount = Math.max(1, differenceInMinutes(read.unlocksAt, useServerNow()));
   return (
     <Card accentTone="pro" className="gap-2">
@@ -62,8 +64,9 @@ function LockedReadCard({ read }: { read: LockedRead }) {
           <Text variant="symbol">Unlocks at {formatTime(read.unlocksAt)}</Text>
           <Text variant="secondary">Free waits an hour. Pro sees it now.</Text>
         </View>
-        <TextButton label="Upgrade" tone="pro" onPress={() => router.push('/paywall')} />
+        {!isLargeText && upgradeButton}
       </View>
+      {isLargeText && upgradeButton}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
-import { createBoard, createBoardRow } from '@tests/board-factory';
+import { createBoard, createBoardRow, createStockRows } from '@tests/board-factory';
 import { createUser, renderApp } from '@tests/render';
+import { advanceTime } from '@tests/timers';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
@@ -24,6 +25,34 @@ test('a visitor starts on Sign-in and reaches the Board by signing in', async ()
 
   expect(await screen.findByText('Gold')).toBeOnTheScreen();
   expect(screen).toHavePathname('/');
+});
+
+test("a visitor's market link opens after signing in, above the Board", async () => {
+  const linkingSpy = jest
+    .spyOn(jest.requireMock('expo-linking'), 'useLinkingURL')
+    .mockReturnValue('heft://markets/XAUUSD');
+  const { store } = await renderApp({ routes, user: null, url: '/markets/XAUUSD' });
+  await waitForPathname('/sign-in');
+
+  await act(() => store.dispatch(startSession({ token: 'token', user: createUser() })));
+
+  await waitForPathname('/markets/XAUUSD');
+  act(() => router.back());
+  expect(screen).toHavePathname('/');
+  linkingSpy.mockRestore();
+});
+
+test('a Board of 30 rows makes the same requests as a Board of one', async () => {
+  const listRequestedRoutes = async (rowCount) => {
+    const board = createBoard(createStockRows(rowCount), { boardLimit: 30 });
+    const { api } = await renderApp({ routes: { 'GET /board': board } });
+    await screen.findByText(`STOCK${rowCount - 1}`);
+    await advanceTime(1000);
+    screen.unmount();
+    return api.requests.map(({ route }) => route).sort();
+  };
+
+  expect(await listRequestedRoutes(30)).toEqual(await listRequestedRoutes(1));
 });
 
 test.each(['/', '/record'])(

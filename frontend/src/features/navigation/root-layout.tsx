@@ -13,6 +13,7 @@ import { fontAssets } from '@/theme/font-assets';
 import { colors } from '@/theme/tokens';
 
 import { SignedInEffects } from './signed-in-effects';
+import { useLinkAfterSignIn } from './use-link-after-sign-in';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -34,6 +35,7 @@ export function RootLayout() {
   const isSignedIn = useIsSignedIn();
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
+  useLinkAfterSignIn();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

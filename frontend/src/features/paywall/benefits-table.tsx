@@ -2,14 +2,20 @@ import { View } from 'react-native';
 
 import { Icon, ListCard, Text } from '@/components/ui';
 import { MISSING_VALUE } from '@/lib/number-format';
+import {
+  FREE_BOARD_LIMIT,
+  FREE_WEIGH_IN_LIMIT,
+  PRO_BOARD_LIMIT,
+  PRO_WEIGH_IN_LIMIT,
+} from '@/lib/plan-limits';
 
 /** A boolean says whether the plan includes the feature. */
 type BenefitValue = string | boolean;
 
 const BENEFITS: { name: string; free: BenefitValue; pro: BenefitValue }[] = [
   { name: 'Strong reads and alerts', free: '1h later', pro: 'Live' },
-  { name: 'Markets on your board', free: '5', pro: '30' },
-  { name: 'Markets in Weigh-In', free: '1', pro: '8' },
+  { name: 'Markets on your board', free: `${FREE_BOARD_LIMIT}`, pro: `${PRO_BOARD_LIMIT}` },
+  { name: 'Markets in Weigh-In', free: `${FREE_WEIGH_IN_LIMIT}`, pro: `${PRO_WEIGH_IN_LIMIT}` },
   { name: 'Four frames side by side', free: false, pro: true },
   { name: 'Conflict breakdown', free: false, pro: true },
   { name: 'Desk notes', free: 'Excerpt', pro: 'Full' },

@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useIsPro } from '@/api/me';
 import { Badge, Banner, Screen, StackHeader, Text, ToastClearance } from '@/components/ui';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 
 import { BenefitsTable } from './benefits-table';
 import { PurchasePanel } from './purchase-panel';
@@ -9,12 +10,11 @@ import { useHasStoreSubscription } from './queries';
 
 /** The title's second line needs this width at the `title` size. */
 const MIN_TITLE_SCREEN_WIDTH = 360;
-/** With larger text, a fixed panel would leave no room for the table. */
-const MAX_FIXED_PANEL_FONT_SCALE = 1.3;
 
 export function PaywallScreen() {
-  const { width, fontScale } = useWindowDimensions();
-  const isPanelFixed = fontScale <= MAX_FIXED_PANEL_FONT_SCALE;
+  const { width } = useWindowDimensions();
+  // With large text, a fixed panel would leave no room for the table.
+  const isPanelFixed = !useIsLargeText();
   const isPro = useIsPro();
   const hasStoreSubscription = useHasStoreSubscription();
   return (

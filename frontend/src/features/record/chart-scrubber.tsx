@@ -1,12 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
-import { Text } from '@/components/ui';
+import { ScrubArea, Text } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
-import { createScrubGesture } from '@/lib/scrub-gesture';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type ChartScrubberProps<Column> = {
   label: string;
@@ -26,7 +22,6 @@ export function ChartScrubber<Column>({
   axisLabels,
   children: renderPlot,
 }: ChartScrubberProps<Column>) {
-  const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const lastIndex = columns.length - 1;
   const currentIndex = Math.min(selectedIndex ?? lastIndex, lastIndex);
@@ -38,30 +33,21 @@ export function ChartScrubber<Column>({
     playHaptic('selection');
     setSelectedIndex(clampedIndex);
   };
-  const gesture = createScrubGesture('record-chart-drag', ({ x }) =>
-    selectIndex(Math.floor((x / width) * columns.length)),
-  );
 
   return (
     <View className="gap-1">
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="slider"
-          aria-label={label}
-          aria-valuemin={0}
-          aria-valuemax={lastIndex}
-          aria-valuenow={currentIndex}
-          aria-valuetext={description}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectIndex(currentIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        >
-          {renderPlot({ width, selectedIndex })}
-        </View>
-      </GestureDetector>
+      <ScrubArea
+        dragTestId="record-chart-drag"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={lastIndex}
+        aria-valuenow={currentIndex}
+        aria-valuetext={description}
+        onScrub={(x, width) => selectIndex(Math.floor((x / width) * columns.length))}
+        onStep={(step) => selectIndex(currentIndex + step)}
+      >
+        {(width) => renderPlot({ width, selectedIndex })}
+      </ScrubArea>
       {selectedIndex === null ? (
         <View className="flex-row justify-between gap-2">
           {axisLabels.map((axisLabel) => (

@@ -98,7 +98,7 @@ test('a subtotal of few reads is too few to judge', async () => {
 test('a screen reader steps through the chart', async () => {
   await renderDesk();
 
-  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 

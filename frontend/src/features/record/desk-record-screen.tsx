@@ -7,6 +7,7 @@ import {
   Chip,
   ChipRow,
   DayList,
+  DISCLAIMER,
   EmptyState,
   QueryView,
   Screen,
@@ -111,7 +112,7 @@ function DeskRecordList({ desk }: { desk: Desk }) {
         onRefresh={() =>
           Promise.all([summaryQuery.refetch(), listQuery.refetch({ cancelRefetch: false })])
         }
-        endMessage="Grades are never edited or removed. Information only, not trading advice."
+        endMessage={`Grades are never edited or removed. ${DISCLAIMER}`}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <QueryView query={summaryQuery} skeleton={<DeskRecordSkeleton />}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import {
   Card,
+  Disclaimer,
   Icon,
   ListCard,
   Row,
@@ -77,10 +78,7 @@ export function MethodScreen() {
           </ListCard>
         </View>
       ))}
-      <Text variant="secondary" className="mx-4 mt-4 text-center">
-        Heft weighs news and reports what followed. It promises no hit rate. Information only, not
-        trading advice.
-      </Text>
+      <Disclaimer note="Heft weighs news and reports what followed. It promises no hit rate." />
     </Screen>
   );
 }

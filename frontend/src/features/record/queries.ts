@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { getDeskRecord, type Desk, type GradeResult, type Period } from '@/api/generated';
 import {
@@ -11,8 +12,15 @@ import { CURSOR_PAGING, usePaging } from '@/lib/use-paging';
 
 export type RecordFilter = { period: Period; result?: GradeResult; symbol?: string };
 
+/** Tabs stay mounted, so a stale overview is refetched on each return to its tab. */
 export function useRecordOverview() {
-  return useQuery({ ...getRecordOverviewOptions(), ...PERSISTED_QUERY });
+  const isFocused = useIsFocused();
+  return useQuery({
+    ...getRecordOverviewOptions(),
+    ...PERSISTED_QUERY,
+    // The first load does not wait for a visit, so that the record is saved for offline use.
+    enabled: ({ state }) => isFocused || state.data === undefined,
+  });
 }
 
 /** The desk's figures and graded reads. Only the unfiltered lists are kept for offline use. */

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { advanceTime } from '@tests/timers';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createErrorResponse } from '@tests/api-stub';
 import { createDeskRecord, EMPTY_STATS } from '@tests/record-factory';
@@ -32,4 +34,16 @@ test('loads after a retry', async () => {
   fireEvent.press(retryButton);
 
   expect(await screen.findByText('56%')).toBeOnTheScreen();
+});
+
+test('shows new grades on return to the screen', async () => {
+  const { api } = await renderScreen(<RecordScreen />, { routes: { 'GET /record': OVERVIEW } });
+  await screen.findByText('56%');
+  act(() => router.push('/settings'));
+  api.routes['GET /record'] = { desks: [createDeskRecord({ hitRate: 0.6 })] };
+  await advanceTime(60_000);
+
+  act(() => router.back());
+
+  expect(await screen.findByText('60%')).toBeOnTheScreen();
 });

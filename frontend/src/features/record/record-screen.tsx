@@ -5,6 +5,7 @@ import type { DeskSummary } from '@/api/generated';
 import {
   Badge,
   Card,
+  Disclaimer,
   Icon,
   ListCard,
   ListRow,
@@ -50,9 +51,7 @@ export function RecordScreen() {
           onPress={() => router.push('/record/method')}
         />
       </ListCard>
-      <Text variant="secondary" className="mt-4 text-center">
-        Information only, not trading advice.
-      </Text>
+      <Disclaimer />
     </Screen>
   );
 }
@@ -86,7 +85,7 @@ function DeskCard({ summary }: { summary: DeskSummary }) {
           <Icon name="next" size={18} tone="muted" />
         </View>
         <View className="flex-row items-center gap-4">
-          <View className="min-w-36 items-start gap-0.5">
+          <View className="min-w-36 shrink items-start gap-0.5">
             <View className="flex-row items-baseline gap-1.5">
               <Text variant="title" tone={verdict === 'too_few' ? 'muted' : 'text'} isTabular>
                 {formatRate(hitRate)}

@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
-import { router } from 'expo-router';
 import { Keyboard, Pressable, View } from 'react-native';
 
 import type { MarketSummary } from '@/api/generated';
 import { Badge, Icon, Row, Text } from '@/components/ui';
 import { usePinMarket, useUnpinMarket } from '@/features/board';
 import { DESK_LABELS } from '@/lib/market-labels';
+import { openMarket } from '@/lib/navigation';
 
 type MarketResultRowProps = { market: MarketSummary; isPinned: boolean };
 
@@ -17,7 +17,7 @@ export function MarketResultRow({ market, isPinned }: MarketResultRowProps) {
 
   function openDetail() {
     Keyboard.dismiss();
-    router.push({ pathname: '/markets/[symbol]', params: { symbol } });
+    openMarket(symbol);
   }
 
   function togglePin() {

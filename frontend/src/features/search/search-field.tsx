@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { Pressable, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
-import { Icon } from '@/components/ui';
+import { DismissButton, Icon } from '@/components/ui';
 import { colors, textStyles } from '@/theme/tokens';
 
 const MAX_TEXT_LENGTH = 64;
@@ -41,16 +41,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         className="min-h-11 min-w-0 flex-1 web:outline-none"
         style={{ fontFamily, fontSize, color: colors.text }}
       />
-      {value !== '' && (
-        <Pressable
-          role="button"
-          aria-label="Clear search"
-          className="size-11 items-center justify-center active:opacity-60"
-          onPress={clearText}
-        >
-          <Icon name="close" size={18} tone="muted" />
-        </Pressable>
-      )}
+      {value !== '' && <DismissButton label="Clear search" onPress={clearText} />}
     </View>
   );
 }

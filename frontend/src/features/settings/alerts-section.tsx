@@ -11,9 +11,7 @@ import {
   SwitchRow,
 } from '@/components/ui';
 import { NotificationsBanner } from '@/features/alerts/notifications-banner';
-import { useBoard, type BoardEntry } from '@/features/board';
-
-import { useSetAlerts } from './queries';
+import { useBoard, useSetAlerts, type BoardEntry } from '@/features/board';
 
 /** Keeps the sections below within reach of a full Pro board. */
 const COLLAPSED_ROW_COUNT = 5;

@@ -71,7 +71,7 @@ function IdentityList({ identities }: { identities: LinkedIdentity[] }) {
         subtitle="Not linked"
         trailing={
           pendingProvider === provider ? (
-            <ActivityIndicator aria-label={`Linking ${label}`} color={colors.accent} />
+            <ActivityIndicator accessibilityLabel={`Linking ${label}`} color={colors.accent} />
           ) : (
             <TextButton
               label="Link"

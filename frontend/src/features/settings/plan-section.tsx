@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useIsPro } from '@/api/me';
@@ -9,6 +8,8 @@ import {
   useOpenSubscriptionSettings,
   useRestore,
 } from '@/features/paywall';
+import { openPaywall } from '@/lib/navigation';
+import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';
 import { useTimeFormat } from '@/lib/use-time-format';
 
 export function PlanSection() {
@@ -29,19 +30,14 @@ export function PlanSection() {
       </View>
       <Text tone="muted" className="mt-1">
         {isPro
-          ? 'Live strong reads and alerts on up to 30 markets.'
+          ? `Live strong reads and alerts on up to ${PRO_BOARD_LIMIT} markets.`
           : 'Five markets, with strong reads and alerts an hour after they post.'}
       </Text>
       {isPro && entitlement?.plan === 'pro' && (
         <Text className="mt-1">{describeProStatus(entitlement, timeFormat)}</Text>
       )}
       {!isPro && (
-        <Button
-          variant="pro"
-          label="Upgrade to Pro"
-          className="mt-3"
-          onPress={() => router.push('/paywall')}
-        />
+        <Button variant="pro" label="Upgrade to Pro" className="mt-3" onPress={openPaywall} />
       )}
       {subscription && (
         <Button

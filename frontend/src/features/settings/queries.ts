@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { deleteMe, linkIdentity, signOut, updateBoardEntry } from '@/api/generated';
+import { deleteMe, linkIdentity, signOut } from '@/api/generated';
 import {
   listLinkedIdentitiesOptions,
   unlinkIdentityMutation,
@@ -9,8 +9,6 @@ import { PERSISTED_QUERY } from '@/api/query-cache';
 import { useSocketEvent } from '@/api/socket';
 import { isTransientError } from '@/api/api-error';
 import { confirmAction, showErrorToast, showToast } from '@/components/ui';
-import { storeBoard } from '@/features/board';
-import { receiveBoard } from '@/features/board/queries';
 import { PROVIDER_LABELS } from '@/features/sign-in/providers';
 import { useProviderFlow } from '@/features/sign-in/queries';
 import { useAppDispatch } from '@/store/hooks';
@@ -40,19 +38,6 @@ export function useUnlinkProvider() {
     onSuccess: (data) => queryClient.setQueryData(identitiesQueryOptions.queryKey, data),
     onError: (error) => showErrorToast(error),
   });
-}
-
-export function useSetAlerts(symbol: string) {
-  const queryClient = useQueryClient();
-  const mutation = useMutation({
-    // One at a time, so that an earlier response cannot overwrite a later one.
-    scope: { id: 'board-alerts' },
-    mutationFn: (alertsOn: boolean) =>
-      receiveBoard(updateBoardEntry({ path: { symbol }, body: { alertsOn }, throwOnError: true })),
-    onSuccess: (board) => storeBoard(queryClient, board),
-    onError: (error, alertsOn): void => showErrorToast(error, () => mutation.mutate(alertsOn)),
-  });
-  return mutation;
 }
 
 export function useSignOut() {

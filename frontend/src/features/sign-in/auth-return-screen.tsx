@@ -17,7 +17,7 @@ export function AuthReturnScreen() {
   useFocusEffect(completeAuthorization);
   return (
     <View className="flex-1 items-center justify-center bg-canvas">
-      <ActivityIndicator aria-label="Signing in" color={colors.accent} />
+      <ActivityIndicator accessibilityLabel="Signing in" color={colors.accent} />
     </View>
   );
 }

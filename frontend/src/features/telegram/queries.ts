@@ -22,10 +22,7 @@ export function useTelegramLink() {
 }
 
 export function useCreateInvitation() {
-  return useMutation({
-    ...createTelegramInvitationMutation(),
-    onError: (error) => showErrorToast(error),
-  });
+  return useMutation(createTelegramInvitationMutation());
 }
 
 export function useUnlinkTelegram() {

@@ -113,3 +113,16 @@ test('a server without a bot offers no action', async () => {
   expect(await screen.findByText('Not available')).toBeOnTheScreen();
   expect(screen.queryByRole('button')).toBeNull();
 });
+
+test('a failed renewal closes the sheet, which would cover the message', async () => {
+  const { api } = await renderSection(createLink('unlinked'));
+  await pressButton(/Connect the bot/);
+  await screen.findByText('/start ABCD2345WXYZ');
+  api.routes['POST /me/telegram/invitation'] = NETWORK_FAILURE;
+  act(() => jest.advanceTimersByTime(10 * 60_000));
+
+  await pressButton('Get a new code');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByText('This code has expired.')).toBeNull();
+});

@@ -9,6 +9,7 @@ import {
   ListRow,
   QueryView,
   SectionLabel,
+  showErrorToast,
   SkeletonRows,
 } from '@/components/ui';
 import { colors } from '@/theme/tokens';
@@ -21,7 +22,18 @@ function UnlinkedCard({ botUsername }: { botUsername: string }) {
   const { mutate, isPending } = useCreateInvitation();
   // The mutation's own `data` is cleared during a renewal, which would close the sheet.
   const [invitation, setInvitation] = useState<TelegramInvitation | null>(null);
-  const createInvitation = () => mutate({}, { onSuccess: setInvitation });
+  const createInvitation = () =>
+    mutate(
+      {},
+      {
+        onSuccess: setInvitation,
+        onError: (error) => {
+          // Android draws the sheet in its own window, above the toast.
+          setInvitation(null);
+          showErrorToast(error, createInvitation);
+        },
+      },
+    );
   return (
     <>
       <ListCard>

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import type { VisibleRead } from '@/api/generated';
@@ -17,7 +17,7 @@ import {
   Text,
 } from '@/components/ui';
 import { ImpliedMove } from '@/features/market-detail/strong-read-card';
-import { openHeadline } from '@/features/weigh-in/navigation';
+import { openHeadline, openMarket } from '@/lib/navigation';
 import { useTimeFormat } from '@/lib/use-time-format';
 
 import { useRead } from './queries';
@@ -52,7 +52,7 @@ export function ReadScreen() {
               <ListRow
                 icon="scale"
                 title={`${read.symbol} now`}
-                onPress={() => router.push(`/markets/${read.symbol}`)}
+                onPress={() => openMarket(read.symbol)}
               />
             </ListCard>
           </View>

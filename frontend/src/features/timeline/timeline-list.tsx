@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { DayList, Icon, Text } from '@/components/ui';
+import { DayList, DISCLAIMER, Icon, Text } from '@/components/ui';
 import { formatCount } from '@/lib/number-format';
 
 import { getPostedTime, type TimelineRead } from './live-reads';
@@ -12,6 +12,12 @@ import { TimelineRow } from './timeline-row';
 
 /** Within this scroll offset the list is at its top, where an arrival slides into view. */
 const TOP_OFFSET = 24;
+
+/** A row is recycled for a read with the same layout, which only changes its text. */
+function getRowType(read: TimelineRead): string {
+  if (read.isLocked) return 'locked';
+  return read.supersededAt ? 'superseded' : read.kind;
+}
 
 type TimelineListProps = { timeline: ReturnType<typeof useTimeline>; empty: ReactElement };
 
@@ -33,10 +39,11 @@ export function TimelineList({ timeline, empty }: TimelineListProps) {
         testID="timeline-list"
         items={reads}
         getTime={getPostedTime}
+        getItemType={getRowType}
         renderRow={(read) => <TimelineRow read={read} result={results.get(read.id)} />}
         paging={paging}
         onRefresh={query.refetch}
-        endMessage="No older reads. Information only, not trading advice."
+        endMessage={`No older reads. ${DISCLAIMER}`}
         maintainVisibleContentPosition={{ disabled: lastSeenId === null }}
         onScroll={({ nativeEvent }) => trackScrollOffset(nativeEvent.contentOffset.y)}
         ListEmptyComponent={empty}

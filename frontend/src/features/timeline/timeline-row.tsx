@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { GradeResult, LockedRead, VisibleRead } from '@/api/generated';
 import { Badge, ChaseBadge, Icon, LEAN_STYLES, Row, Text } from '@/components/ui';
 import { RESULT_STYLES } from '@/features/record/record-presenter';
-import { openHeadline } from '@/features/weigh-in/navigation';
+import { openHeadline, openPaywall } from '@/lib/navigation';
 import { formatSignedPercent } from '@/lib/number-format';
 import { useTimeFormat } from '@/lib/use-time-format';
 
@@ -22,11 +22,7 @@ export function TimelineRow({ read, result }: { read: TimelineRead; result?: Gra
 function LockedRow({ read }: { read: LockedRead }) {
   const { formatTime } = useTimeFormat();
   return (
-    <ReadFrame
-      read={read}
-      badge={<Badge label="Strong read" tone="pro" />}
-      onPress={() => router.push('/paywall')}
-    >
+    <ReadFrame read={read} badge={<Badge label="Strong read" tone="pro" />} onPress={openPaywall}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <View className="shrink flex-row items-center gap-1.5">
           <Icon name="lock" size={15} tone="muted" />
@@ -61,12 +57,12 @@ function VisibleRow({ read, result }: { read: VisibleRead; result?: GradeResult 
   const badge = isSuperseded ? (
     <Badge label="Superseded" />
   ) : (
-    <View className="flex-row items-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       <Icon name={direction.icon} size={14} tone={direction.tone} />
       {read.kind === 'strong' ? (
         <Badge label={describeRead(read)} tone={direction.tone} />
       ) : (
-        <Text variant="caption" weight="semibold" tone={direction.tone}>
+        <Text variant="caption" weight="semibold" tone={direction.tone} className="shrink">
           {describeRead(read)}
         </Text>
       )}

@@ -14,10 +14,10 @@ import {
   SkeletonRows,
   StackHeader,
 } from '@/components/ui';
+import { openHeadline, useRouteSymbol } from '@/lib/navigation';
 import { layout } from '@/theme/tokens';
 
 import { HeadlineSummary } from './headline-summary';
-import { openHeadline, useRouteSymbol } from './navigation';
 import { useScale } from './queries';
 
 const DIRECTIONS: Direction[] = ['bull', 'bear', 'neutral'];

@@ -1,15 +1,13 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/error-messages';
 import { useIsPro } from '@/api/me';
-import { Button, Icon, ListCard, ListRow, Sheet, Text } from '@/components/ui';
+import { Button, ListCard, ListRow, SelectionMark, Sheet, Text } from '@/components/ui';
 import { listActiveEntries, type BoardView } from '@/features/board';
+import { openPaywall } from '@/lib/navigation';
+import { PRO_WEIGH_IN_LIMIT } from '@/lib/plan-limits';
 
 import { useSelectWeighInMarkets } from './queries';
-
-export const PRO_WEIGH_IN_LIMIT = 8;
 
 type MarketPickerProps = {
   board: BoardView;
@@ -30,9 +28,9 @@ export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
     else if (symbols.includes(symbol)) setSymbols(symbols.filter((other) => other !== symbol));
     else setSymbols([...symbols, symbol]);
   };
-  const openPaywall = () => {
+  const closeAndOpenPaywall = () => {
     onClose();
-    router.push('/paywall');
+    openPaywall();
   };
 
   const footer = (
@@ -55,7 +53,7 @@ export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
           variant="secondary"
           icon="lock"
           label={`Weigh ${PRO_WEIGH_IN_LIMIT} with Pro`}
-          onPress={openPaywall}
+          onPress={closeAndOpenPaywall}
         />
       )}
     </>
@@ -89,14 +87,5 @@ export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
         })}
       </ListCard>
     </Sheet>
-  );
-}
-
-function SelectionMark({ isSelected }: { isSelected: boolean }) {
-  if (!isSelected) return <View className="size-6 rounded-full border-2 border-axis" />;
-  return (
-    <View className="size-6 items-center justify-center rounded-full bg-accent">
-      <Icon name="check" size={16} tone="on-accent" />
-    </View>
   );
 }

@@ -5,17 +5,14 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import type { ScaleBlock } from '@/api/generated';
 import { LEAN_STYLES, Text } from '@/components/ui';
 import { useTimeFormat } from '@/lib/use-time-format';
-import { colors, getTranslucentColor, textStyles } from '@/theme/tokens';
+import { colors, getTranslucentColor, textStyles, type TextVariant } from '@/theme/tokens';
 
 import { describeBlock, describeBlockSource, formatBlockShare } from './scale-text';
 
-/** Thinner blocks neither animate nor take screen-reader focus; the list holds them all. */
-const MIN_ANIMATED_HEIGHT = 8;
 const MAX_TITLE_LINE_COUNT = 4;
 /** The most fill under which light text keeps a contrast of 4.5. */
 const MAX_FILL_OPACITY = 0.45;
 const MIN_FILL_OPACITY = 0.18;
-const THIN_FILL_OPACITY = 0.32;
 const RESIZE_SPRING = { duration: 450, dampingRatio: 0.85 };
 
 type BlockProps = {
@@ -28,32 +25,13 @@ type BlockProps = {
 };
 
 /** One headline, exactly `height` tall: the gap to its neighbors is drawn inside it. */
-export const Block = memo(function Block(props: BlockProps) {
-  return props.height < MIN_ANIMATED_HEIGHT ? <ThinBlock {...props} /> : <FullBlock {...props} />;
-});
-
-function ThinBlock({ block, height, isPreviewed, onPress }: BlockProps) {
-  const fillColor = getTranslucentColor(LEAN_STYLES[block.direction].tone, THIN_FILL_OPACITY);
-  return (
-    <Pressable
-      aria-hidden
-      tabIndex={-1}
-      testID={`scale-block-${block.direction}`}
-      style={{ height, justifyContent: 'center' }}
-      onPress={() => onPress(block.headlineId)}
-    >
-      <View
-        style={{
-          height: height - Math.min(2, height * 0.4),
-          borderRadius: 3,
-          backgroundColor: isPreviewed ? colors.text : fillColor,
-        }}
-      />
-    </Pressable>
-  );
-}
-
-function FullBlock({ block, height, isNew, isPreviewed, onPress }: BlockProps) {
+export const Block = memo(function Block({
+  block,
+  height,
+  isNew,
+  isPreviewed,
+  onPress,
+}: BlockProps) {
   const animatedHeight = useSharedValue(isNew ? 0 : height);
   const animatedStyle = useAnimatedStyle(() => ({ height: Math.max(0, animatedHeight.get()) }));
   useEffect(() => animatedHeight.set(withSpring(height, RESIZE_SPRING)), [animatedHeight, height]);
@@ -76,12 +54,15 @@ function FullBlock({ block, height, isNew, isPreviewed, onPress }: BlockProps) {
       </Pressable>
     </Animated.View>
   );
-}
+});
 
 function BlockText({ block, height }: Pick<BlockProps, 'block' | 'height'>) {
   const { fontScale } = useWindowDimensions();
   const timeFormat = useTimeFormat();
-  const lineCount = Math.floor((height - 4) / (textStyles.compact.lineHeight * fontScale));
+  const countLines = (variant: TextVariant, padding: number) =>
+    Math.floor((height - padding) / (textStyles[variant].lineHeight * fontScale));
+  const variant = countLines('compact', 4) > 0 ? 'compact' : 'caption';
+  const lineCount = countLines(variant, variant === 'compact' ? 4 : 0);
   if (lineCount < 1) return null;
 
   const hasSourceLine = lineCount >= 3;
@@ -89,7 +70,13 @@ function BlockText({ block, height }: Pick<BlockProps, 'block' | 'height'>) {
   return (
     <>
       <View className="flex-1">
-        <Text variant="compact" weight="medium" numberOfLines={titleLineCount} selectable={false}>
+        <Text
+          variant={variant}
+          tone="text"
+          weight="medium"
+          numberOfLines={titleLineCount}
+          selectable={false}
+        >
           {block.title}
         </Text>
         {hasSourceLine && (
@@ -98,7 +85,7 @@ function BlockText({ block, height }: Pick<BlockProps, 'block' | 'height'>) {
           </Text>
         )}
       </View>
-      <Text variant="compact" isTabular selectable={false}>
+      <Text variant={variant} tone="text" weight="semibold" isTabular selectable={false}>
         {formatBlockShare(block.weightShare)}
       </Text>
     </>

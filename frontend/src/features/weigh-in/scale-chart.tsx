@@ -6,16 +6,21 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { Scale } from '@/api/generated';
 import { LEAN_STYLES, LeanLabel, Text } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
+import { openHeadline } from '@/lib/navigation';
 import { formatShare, formatSigned } from '@/lib/number-format';
 
 import { BlockPreview } from './block-preview';
-import { openHeadline } from './navigation';
 import { Block } from './scale-block';
-import { CENTER_HEIGHT, findNearestBlock, layOutScale, type PositionedBlock } from './scale-layout';
+import {
+  CENTER_HEIGHT,
+  DRAG_THRESHOLD,
+  findNearestBlock,
+  isThinBlock,
+  layOutScale,
+  type PositionedBlock,
+} from './scale-layout';
 import { describeScale } from './scale-text';
-
-/** Less than a scroll view's threshold, so that a drag on the scale previews and does not scroll. */
-const DRAG_THRESHOLD = 6;
+import { ThinBlocks } from './thin-blocks';
 
 type ScaleChartProps = { scale: Scale; scaleHeight: number };
 
@@ -50,16 +55,33 @@ export function ScaleChart({ scale, scaleHeight }: ScaleChartProps) {
     .onUpdate(previewBlock)
     .onEnd(previewBlock);
 
-  const renderBlock = ({ block, height }: PositionedBlock) => (
-    <Block
-      key={block.headlineId}
-      block={block}
-      height={height}
-      isNew={!initialIds.has(block.headlineId)}
-      isPreviewed={block.headlineId === previewedId}
-      onPress={openTappedBlock}
-    />
-  );
+  const openBlockAt = (y: number) => {
+    const nearest = findNearestBlock(layout, y);
+    if (nearest) openBlock(nearest.block.headlineId);
+  };
+
+  const renderThinBlocks = (sideBlocks: PositionedBlock[]) => {
+    const blocks = sideBlocks.filter(isThinBlock);
+    return (
+      blocks.length > 0 && (
+        <ThinBlocks blocks={blocks} previewedId={previewedId} onTap={openBlockAt} />
+      )
+    );
+  };
+
+  const renderFullBlocks = (sideBlocks: PositionedBlock[]) =>
+    sideBlocks
+      .filter((positioned) => !isThinBlock(positioned))
+      .map(({ block, height }) => (
+        <Block
+          key={block.headlineId}
+          block={block}
+          height={height}
+          isNew={!initialIds.has(block.headlineId)}
+          isPreviewed={block.headlineId === previewedId}
+          onPress={openTappedBlock}
+        />
+      ));
 
   return (
     <View className="z-10">
@@ -71,9 +93,11 @@ export function ScaleChart({ scale, scaleHeight }: ScaleChartProps) {
       <View className="z-10">
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} testID="scale">
-            {layout.bullBlocks.map(renderBlock)}
+            {renderThinBlocks(layout.bullBlocks)}
+            {renderFullBlocks(layout.bullBlocks)}
             <CenterLine scale={scale} />
-            {layout.bearBlocks.map(renderBlock)}
+            {renderFullBlocks(layout.bearBlocks)}
+            {renderThinBlocks(layout.bearBlocks)}
           </View>
         </GestureDetector>
         {preview && (

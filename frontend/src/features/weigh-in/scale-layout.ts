@@ -3,6 +3,9 @@ import type { ScaleBlock } from '@/api/generated';
 /** The height of the row that holds the center line and the net weight. */
 export const CENTER_HEIGHT = 64;
 
+/** Less than a scroll view's threshold, so that a drag on the scale previews and does not scroll. */
+export const DRAG_THRESHOLD = 6;
+const MIN_FULL_BLOCK_HEIGHT = 8;
 const MIN_SCALE_HEIGHT = 220;
 const MAX_SCALE_HEIGHT = 560;
 /** The header, market chips, side labels, outlook line and list button together. */
@@ -10,7 +13,7 @@ const SURROUNDING_HEIGHT = 312;
 
 export type PositionedBlock = { block: ScaleBlock; top: number; height: number };
 
-export type ScaleLayout = { bullBlocks: PositionedBlock[]; bearBlocks: PositionedBlock[] };
+type ScaleLayout = { bullBlocks: PositionedBlock[]; bearBlocks: PositionedBlock[] };
 
 /** Returns the height that a share of 1 takes, so that the screen fits `availableHeight`. */
 export function calculateScaleHeight(availableHeight: number): number {
@@ -43,4 +46,8 @@ export function findNearestBlock(layout: ScaleLayout, y: number): PositionedBloc
     if (!nearest || measureDistance(candidate) < measureDistance(nearest)) nearest = candidate;
   }
   return nearest;
+}
+
+export function isThinBlock({ height }: PositionedBlock): boolean {
+  return height < MIN_FULL_BLOCK_HEIGHT;
 }

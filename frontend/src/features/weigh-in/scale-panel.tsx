@@ -3,7 +3,15 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Scale } from '@/api/generated';
-import { Banner, Card, EmptyState, ListRow, QueryView, Skeleton, Text } from '@/components/ui';
+import {
+  Card,
+  DeskStatusBanners,
+  EmptyState,
+  ListRow,
+  QueryView,
+  Skeleton,
+  Text,
+} from '@/components/ui';
 import { formatCount } from '@/lib/number-format';
 import { useTimeFormat } from '@/lib/use-time-format';
 
@@ -13,7 +21,7 @@ import { calculateScaleHeight } from './scale-layout';
 import { describeOutlook } from './scale-text';
 
 /** The room that a two-line banner takes from the scale. */
-const BANNER_HEIGHT = 76;
+const BANNER_HEIGHT = 80;
 
 export function ScalePanel({ symbol }: { symbol: string }) {
   return (
@@ -32,23 +40,7 @@ function ScaleContent({ scale }: { scale: Scale }) {
   const outlook = describeOutlook(scale, timeFormat);
   return (
     <>
-      {scale.resumesAt && (
-        <Banner
-          icon="pause"
-          title="Paused for the weekend"
-          message={`Back ${timeFormat.formatWeekdayTime(scale.resumesAt)}. Showing Friday's last scale.`}
-          className="my-1"
-        />
-      )}
-      {scale.isNewsDelayed && (
-        <Banner
-          icon="clock"
-          tone="warning"
-          title="News is delayed"
-          message="Recent headlines may be missing."
-          className="my-1"
-        />
-      )}
+      <DeskStatusBanners resumesAt={scale.resumesAt} isNewsDelayed={scale.isNewsDelayed} />
       {scale.lean === 'quiet' ? (
         <QuietScale scale={scale} />
       ) : (

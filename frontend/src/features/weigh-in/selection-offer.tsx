@@ -1,12 +1,20 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { Button, EmptyState, ErrorState, showErrorToast, SkeletonGroup } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  QueryView,
+  showErrorToast,
+  SkeletonGroup,
+} from '@/components/ui';
 import { usePinMarket, type BoardView } from '@/features/board';
 import { useCatalog } from '@/features/search/queries';
+import { openPaywall } from '@/lib/navigation';
+import { PRO_WEIGH_IN_LIMIT } from '@/lib/plan-limits';
 import { useIsOnline } from '@/lib/use-is-online';
 
-import { PRO_WEIGH_IN_LIMIT } from './market-picker';
 import { useSelectWeighInMarkets } from './queries';
 import { ScaleSkeleton } from './scale-panel';
 
@@ -42,14 +50,20 @@ function LoadingScale() {
 }
 
 function UpgradeButton() {
-  return <Button variant="pro" label="Upgrade" onPress={() => router.push('/paywall')} />;
+  return <Button variant="pro" label="Upgrade" onPress={openPaywall} />;
 }
 
 function PinOffer({ symbol }: { symbol: string }) {
   const catalog = useCatalog();
   const pinMarket = usePinMarket();
   const market = catalog.data?.find((item) => item.symbol === symbol);
-  if (catalog.isLoading) return <LoadingScale />;
+  if (!catalog.data) {
+    return (
+      <QueryView query={catalog} skeleton={<ScaleSkeleton />}>
+        {() => null}
+      </QueryView>
+    );
+  }
   if (!market) {
     return (
       <EmptyState icon="search" title="Not covered yet." message="Heft has no market by that name.">

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { useUpdateMe } from '@/api/me';
 import { Button, Sheet, Text } from '@/components/ui';
@@ -51,6 +51,14 @@ export function Tour({ onClose }: { onClose: () => void }) {
   const [stepIndex, setStepIndex] = useState(0);
   const { subject, title, text } = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
+
+  const showNextStep = () => {
+    const nextStep = STEPS[stepIndex + 1];
+    setStepIndex(stepIndex + 1);
+    // iOS has no live regions.
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(`${nextStep.title}. ${nextStep.text}`);
+  };
   return (
     <Sheet
       isVisible
@@ -60,7 +68,7 @@ export function Tour({ onClose }: { onClose: () => void }) {
       footer={
         <Button
           label={isLastStep ? 'Got it' : 'Next'}
-          onPress={isLastStep ? onClose : () => setStepIndex(stepIndex + 1)}
+          onPress={isLastStep ? onClose : showNextStep}
         />
       }
     >

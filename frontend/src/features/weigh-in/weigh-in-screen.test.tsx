@@ -1,7 +1,10 @@
-import { SERVER_TIME } from '@tests/api-stub';
+import { createErrorResponse } from '@tests/api-stub';
 import { createBoard, createBoardRow } from '@tests/board-factory';
 import { createUser, renderScreen } from '@tests/render';
+import { createBlock, createScale } from '@tests/scale-factory';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { emitSocketEvent } from '@/api/socket/events';
 
@@ -10,33 +13,6 @@ import { WeighInScreen } from './weigh-in-screen';
 const SCALE_ROUTE = 'GET /markets/XAUUSD/weigh-in';
 const GOLD = createBoardRow();
 const OIL = createBoardRow({ symbol: 'WTI', name: 'US crude oil' });
-
-function createBlock(headlineId, direction, weightShare) {
-  return {
-    headlineId,
-    direction,
-    weightShare,
-    title: `Headline ${headlineId}`,
-    source: 'Sample Wire',
-    sourceCount: 1,
-    publishedAt: SERVER_TIME,
-  };
-}
-
-function createScale(overrides = {}) {
-  return {
-    ...GOLD,
-    netWeight: 60,
-    totalWeight: 100,
-    bullShare: 0.8,
-    bearShare: 0.2,
-    neutralShare: 0,
-    blocks: [createBlock('a', 'bull', 0.8), createBlock('b', 'bear', 0.2)],
-    tippingPoint: { direction: 'bear', weight: 29, resultingLean: 'mixed' },
-    heaviestExpiry: { leavesAt: '2027-01-13T15:14:00Z', resultingLean: 'quiet' },
-    ...overrides,
-  };
-}
 
 function renderWeighIn({ routes, user } = {}) {
   return renderScreen(<WeighInScreen />, {
@@ -71,6 +47,24 @@ test('tapping a block opens its headline', async () => {
   fireEvent.press(await screen.findByRole('button', { name: /Headline b/ }));
 
   expect(screen).toHavePathname('/headlines/b');
+});
+
+test('a tap among 300 thin blocks opens the one under the finger', async () => {
+  const blocks = Array.from({ length: 300 }, (_, index) =>
+    createBlock(`${index}`, 'bear', 1 / 300),
+  );
+  await renderWeighIn({ routes: { [SCALE_ROUTE]: createScale({ blocks }) } });
+  const thinBlocks = await screen.findByTestId('thin-blocks-bear', { includeHiddenElements: true });
+  const y = (thinBlocks.props.style.height * 120.5) / blocks.length;
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('thin-blocks-bear'), [
+      { state: State.BEGAN, y },
+      { state: State.ACTIVE, y },
+    ]),
+  );
+
+  expect(screen).toHavePathname('/headlines/120');
 });
 
 test('a state event reloads the scale', async () => {
@@ -127,4 +121,15 @@ test('the help button replays the tour', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'How the scale works' }));
 
   expect(screen.getByText('Each block is a headline')).toBeOnTheScreen();
+});
+
+test('an unpinned market is not called uncovered when the catalog failed to load', async () => {
+  await renderWeighIn({
+    routes: {
+      'GET /board': createBoard(),
+      'GET /markets': createErrorResponse(400, 'bad_request'),
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

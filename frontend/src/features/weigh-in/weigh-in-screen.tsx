@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { useMe } from '@/api/me';
 import { Chip, ChipRow, IconButton, QueryView, Screen, StackHeader } from '@/components/ui';
 import { useBoard, type BoardView } from '@/features/board';
+import { useRouteSymbol } from '@/lib/navigation';
 import { formatCount } from '@/lib/number-format';
 
 import { MarketPicker } from './market-picker';
-import { useRouteSymbol } from './navigation';
 import { ScalePanel, ScaleSkeleton } from './scale-panel';
 import { SelectionOffer } from './selection-offer';
 import { FirstVisitTour, Tour } from './tour';

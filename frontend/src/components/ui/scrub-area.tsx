@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+/** A drag scrubs once it is this far sideways, and scrolls if it gets this far up or down first. */
+const DRAG_THRESHOLD = 8;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+type ScrubAreaProps = Omit<ViewProps, 'children'> & {
+  dragTestId: string;
+  /** Called for a tap and throughout a sideways drag. */
+  onScrub: (x: number, width: number) => void;
+  /** Called when a screen reader moves to the next or the previous value. */
+  onStep: (step: 1 | -1) => void;
+  children: (width: number) => ReactNode;
+};
+
+/** The touch area of a chart. Set its `aria-label` and `aria-value*` props. */
+export function ScrubArea({
+  dragTestId,
+  onScrub,
+  onStep,
+  children: renderPlot,
+  ...props
+}: ScrubAreaProps) {
+  const [width, setWidth] = useState(0);
+  const handleScrub = ({ x }: { x: number }) => onScrub(x, width);
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .withTestId(dragTestId)
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onStart(handleScrub)
+      .onUpdate(handleScrub),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(handleScrub),
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        // iOS maps role="slider" to no trait, so VoiceOver could not adjust the value.
+        accessibilityRole="adjustable"
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        {...props}
+      >
+        {renderPlot(width)}
+      </View>
+    </GestureDetector>
+  );
+}
