@@ -1,7 +1,6 @@
 """Builds and runs the API."""
 
 import asyncio
-import gc
 from typing import Any
 
 import uvicorn
@@ -12,15 +11,13 @@ from starlette.middleware.errors import ServerErrorMiddleware
 from app.core.error_handlers import handle_unexpected_error, register_error_handlers
 from app.core.errors import ErrorResponse
 from app.core.middleware import SERVER_TIME_HEADER, RequestSizeMiddleware, ServerTimeMiddleware
+from app.core.runtime import tune_interpreter
 from app.realtime.schemas import SocketProtocol
 from app.routers import ROUTERS
 from app.services import Services
 
 MAX_SOCKET_MESSAGE_BYTES = 8 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 5
-# One event allocates a few short-lived objects per socket. Under the default first threshold of
-# 700 they survive into the oldest generation, whose collections then stall every socket.
-GC_THRESHOLDS = (25_000, 5, 5)
 
 
 class HeftApi(FastAPI):
@@ -70,7 +67,7 @@ def create_app(services: Services) -> FastAPI:
 
 
 def run_api(app: FastAPI, host: str, port: int, trusted_proxies: list[str] | None = None) -> None:
-    gc.set_threshold(*GC_THRESHOLDS)
+    tune_interpreter()
     uvicorn.run(
         app,
         host=host,

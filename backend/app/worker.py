@@ -5,6 +5,7 @@ from threading import Timer
 
 from celery import Celery, signals
 
+from app.core.runtime import tune_interpreter
 from app.core.task_queue import TaskArgument, create_celery
 from app.core.tasks import TaskFunction
 from app.services import Services
@@ -56,6 +57,7 @@ def create_worker(services: Services) -> Celery:
 
 
 def run_worker(services: Services, queues: list[str], concurrency: int) -> None:
+    tune_interpreter()
     # Threads share one scorer and one connection pool, and tasks mostly wait on the network.
     create_worker(services).Worker(
         queues=queues,

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from app.accounts.service import load_user
@@ -12,6 +13,12 @@ from app.board.rules import list_selected_symbols, list_weigh_in_symbols
 from app.core.errors import ForbiddenError, NotFoundError
 from app.realtime.topics import publish_board_change
 from app.services import Services
+
+_SYMBOLS_QUERY = (
+    select(BoardEntry.market_id)
+    .where(col(BoardEntry.user_id) == bindparam("user_id"))
+    .order_by(col(BoardEntry.position))
+)
 
 
 def load_entries(session: Session, user_id: UUID) -> list[BoardEntry]:
@@ -26,8 +33,8 @@ def load_entries(session: Session, user_id: UUID) -> list[BoardEntry]:
 
 
 def list_active_symbols(session: Session, viewer: Viewer) -> list[str]:
-    entries = load_entries(session, viewer.user_id)
-    return [entry.market_id for entry in entries[: viewer.limits.board_limit]]
+    symbols = session.exec(_SYMBOLS_QUERY, params={"user_id": viewer.user_id}).all()
+    return list(symbols[: viewer.limits.board_limit])
 
 
 def pin_markets(

@@ -19,10 +19,12 @@ MIN_STALL_DURATION = timedelta(minutes=5)
 MAX_BACKOFF = timedelta(minutes=15)
 MAX_BACKOFF_EXPONENT = 10
 
+_STALL_TIMES_QUERY = select(SourceHealth.desks, SourceHealth.delayed_at)
+
 
 def find_delayed_markets(session: Session, now: datetime) -> set[str]:
     """Return the markets of each desk whose feeds are stalled; see `is_desk_delayed`."""
-    rows = session.exec(select(SourceHealth.desks, SourceHealth.delayed_at)).all()
+    rows = session.connection().execute(_STALL_TIMES_QUERY).all()
     return {
         symbol
         for desk in Desk

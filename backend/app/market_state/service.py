@@ -15,10 +15,11 @@ from app.market_state.weights import Balance, Lean, calculate_balance
 from app.market_state.window import WeighedHeadline, load_windows
 from app.markets.catalog import get_catalog
 
+_STATES_QUERY = select(MarketState).where(
+    col(MarketState.market_id) == any_(bindparam("market_ids"))
+)
 _LOCK_QUERY = (
-    select(MarketState)
-    .where(col(MarketState.market_id) == any_(bindparam("market_ids")))
-    .order_by(MarketState.market_id)
+    _STATES_QUERY.order_by(MarketState.market_id)
     .with_for_update()
     .execution_options(populate_existing=True)
 )
@@ -54,6 +55,10 @@ class Evaluation:
 def create_missing_states(session: Session) -> None:
     rows = [MarketState(market_id=symbol).model_dump() for symbol in get_catalog()]
     session.connection().execute(insert(MarketState).on_conflict_do_nothing(), rows)
+
+
+def load_states(session: Session, market_ids: Collection[str]) -> Sequence[MarketState]:
+    return session.exec(_STATES_QUERY, params={"market_ids": list(market_ids)}).all()
 
 
 def lock_states(session: Session, market_ids: Collection[str]) -> Sequence[MarketState]:

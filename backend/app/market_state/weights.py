@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum
+from functools import lru_cache
 from math import ceil, floor
 from typing import Protocol
 
@@ -30,6 +31,8 @@ class Weighted(Protocol):
     def weight(self) -> Decimal: ...
 
 
+# Covers every pair of a whole strength and a relevance with two decimals.
+@lru_cache(maxsize=101 * 101)
 def calculate_weight(strength: int, relevance: float) -> Decimal:
     return strength * Decimal(str(relevance))
 

@@ -21,14 +21,14 @@ WINDOW_DURATION = timedelta(hours=24)
 
 class WeighedHeadline(NamedTuple):
     weight: Decimal
+    strength: int
+    relevance: float
     headline_id: UUID
     title: str
     source: str
     source_count: int
     published_at: datetime
     direction: Direction
-    strength: int
-    relevance: float
     driver: str | None
     is_evaluated: bool
 
@@ -36,14 +36,14 @@ class WeighedHeadline(NamedTuple):
 _WINDOW_QUERY = (
     select(
         col(HeadlineScore.market_id),
+        col(HeadlineScore.strength),
+        col(HeadlineScore.relevance),
         col(HeadlineScore.headline_id),
         col(Headline.title),
         col(Headline.source),
         col(Headline.source_count),
         col(HeadlineScore.published_at),
         col(HeadlineScore.direction),
-        col(HeadlineScore.strength),
-        col(HeadlineScore.relevance),
         col(HeadlineScore.driver),
         col(HeadlineScore.is_evaluated),
     )
@@ -68,10 +68,10 @@ def load_windows(
     windows: dict[str, list[WeighedHeadline]] = {market_id: [] for market_id in market_ids}
     parameters = {"market_ids": list(market_ids), "start": end - WINDOW_DURATION, "end": end}
     for row in session.connection().execute(_WINDOW_QUERY, parameters).all():
-        weight = calculate_weight(row.strength, row.relevance)
-        windows[row.market_id].append(WeighedHeadline(weight, *row[1:]))
+        market_id, strength, relevance = row[:3]
+        windows[market_id].append(WeighedHeadline(calculate_weight(strength, relevance), *row[1:]))
     for window in windows.values():
-        window.sort(key=lambda headline: (headline.weight, headline.headline_id), reverse=True)
+        window.sort(key=lambda headline: (headline.weight, headline.headline_id.int), reverse=True)
     return windows
 
 

@@ -30,6 +30,15 @@ _LATEST_READS_QUERY = select(Read).where(
         )
     )
 )
+_STRONG_READS_QUERY = (
+    select(Read)
+    .where(
+        col(Read.market_id) == any_(bindparam("market_ids")),
+        Read.kind == ReadKind.STRONG,
+        col(Read.posted_at) >= bindparam("start"),
+    )
+    .order_by(*NEWEST_FIRST)
+)
 
 
 def load_latest_reads(
@@ -43,12 +52,5 @@ def load_latest_reads(
 def load_strong_reads_since(
     session: Session, market_ids: Collection[str], start: datetime
 ) -> Sequence[Read]:
-    return session.exec(
-        select(Read)
-        .where(
-            col(Read.market_id).in_(market_ids),
-            Read.kind == ReadKind.STRONG,
-            Read.posted_at >= start,
-        )
-        .order_by(*NEWEST_FIRST)
-    ).all()
+    parameters = {"market_ids": list(market_ids), "start": start}
+    return session.exec(_STRONG_READS_QUERY, params=parameters).all()

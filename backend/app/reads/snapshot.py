@@ -4,10 +4,11 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
 from app.ingest.health import find_delayed_markets
 from app.market_state.models import MarketState
+from app.market_state.service import load_states
 from app.market_state.window import get_desk_time
 from app.markets.catalog import CatalogMarket, get_catalog
 from app.prices.models import StockSplit
@@ -45,9 +46,7 @@ def load_snapshots(
         market_id: get_desk_time(catalog[market_id], now) - READ_LIFETIME
         for market_id in market_ids
     }
-    states = session.exec(
-        select(MarketState).where(col(MarketState.market_id).in_(market_ids))
-    ).all()
+    states = load_states(session, market_ids)
     quotes = load_latest_quotes(session, market_ids, now)
     splits = load_splits(session, market_ids)
     delayed_market_ids = find_delayed_markets(session, now)

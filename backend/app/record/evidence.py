@@ -1,10 +1,12 @@
 """Everything that a visitor needs to check one grade."""
 
+from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import Session, col, func, select
+from sqlalchemy import func, select
+from sqlmodel import Session, col
 
 from app.core.errors import NotFoundError
 from app.headlines.models import Headline, HeadlineScore
@@ -23,9 +25,13 @@ MAX_HEADLINE_COUNT = 100
 
 
 class WindowEntry(NamedTuple):
-    headline: Headline
-    direction: Direction
     weight: Decimal
+    direction: Direction
+    id: UUID
+    title: str
+    source: str
+    url: str
+    published_at: datetime
 
 
 def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
@@ -77,11 +83,11 @@ def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
                 source=headline.source,
                 url=headline.url,
                 published_at=headline.published_at,
-                direction=direction,
-                weight=float(weight),
-                weight_share=balance.calculate_share(weight),
+                direction=headline.direction,
+                weight=float(headline.weight),
+                weight_share=balance.calculate_share(headline.weight),
             )
-            for headline, direction, weight in window[:MAX_HEADLINE_COUNT]
+            for headline in window[:MAX_HEADLINE_COUNT]
         ],
     )
 
@@ -89,21 +95,27 @@ def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
 def _load_posting_window(session: Session, read: Read) -> list[WindowEntry]:
     """Return the headlines that weighed when `read` posted, heaviest first."""
     headline_ids = select(func.unnest(ReadEvidence.headline_ids)).where(
-        ReadEvidence.read_id == read.id
+        col(ReadEvidence.read_id) == read.id
     )
-    rows = session.exec(
-        select(Headline, HeadlineScore)
-        .join(HeadlineScore)
+    rows = session.connection().execute(
+        select(
+            col(HeadlineScore.strength),
+            col(HeadlineScore.relevance),
+            col(HeadlineScore.direction),
+            col(Headline.id),
+            col(Headline.title),
+            col(Headline.source),
+            col(Headline.url),
+            col(Headline.published_at),
+        )
+        .join_from(HeadlineScore, Headline)
         .where(
-            HeadlineScore.market_id == read.market_id,
+            col(HeadlineScore.market_id) == read.market_id,
             col(HeadlineScore.headline_id).in_(headline_ids),
         )
     )
-    window = [
-        WindowEntry(headline, score.direction, calculate_weight(score.strength, score.relevance))
-        for headline, score in rows
-    ]
-    return sorted(window, key=lambda entry: (entry.weight, entry.headline.id), reverse=True)
+    window = [WindowEntry(calculate_weight(row.strength, row.relevance), *row[2:]) for row in rows]
+    return sorted(window, key=lambda entry: (entry.weight, entry.id.int), reverse=True)
 
 
 def _build_price_path(grade: Grade, market: CatalogMarket) -> list[PathPoint]:

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
 from app.accounts.sessions import Viewer
 from app.analysis.focus.chart_cache import ChartKey, load_charts
@@ -17,7 +17,7 @@ from app.analysis.shifts.reasons import describe_reason
 from app.analysis.shifts.shift import SHIFT_DURATION, ExplainedShift
 from app.board.service import list_active_symbols
 from app.ingest.health import find_delayed_markets
-from app.market_state.models import MarketState
+from app.market_state.service import load_states
 from app.market_state.weights import Lean, is_thin_news
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
@@ -53,8 +53,7 @@ def _build_items(
     if not shifts:
         return []
     market_ids = [shift.market_id for shift in shifts]
-    statement = select(MarketState).where(col(MarketState.market_id).in_(market_ids))
-    states = {state.market_id: state for state in session.exec(statement)}
+    states = {state.market_id: state for state in load_states(session, market_ids)}
     chart_keys = {
         shift.market_id: ChartKey(states[shift.market_id].revision, shift.after.changed_at or now)
         for shift in shifts
