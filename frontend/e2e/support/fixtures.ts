@@ -10,6 +10,8 @@ const NETWORK_FAILURE_PATTERN = /^(Failed to load resource|WebSocket connection 
 type WorkerFixtures = { apiUrl: string; webUrl: string };
 
 type TestFixtures = {
+  /** The console errors and warnings so far. Any left at the end fail the test. */
+  consoleProblems: string[];
   backend: BackendClient;
   /** Creates a user and saves its session in the browser. Call `page.goto` afterwards. */
   signIn: (plan?: Plan) => Promise<void>;
@@ -46,8 +48,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { auto: true },
   ],
 
-  context: async ({ context, apiUrl }, provide) => {
-    const consoleProblems: string[] = [];
+  consoleProblems: ({}, provide) => provide([]),
+
+  context: async ({ context, apiUrl, consoleProblems }, provide) => {
     context.on('weberror', (webError) => consoleProblems.push(String(webError.error().stack)));
     context.on('console', (message) => {
       const isProblem = ['error', 'warning'].includes(message.type());
