@@ -197,6 +197,15 @@ test.describe('after the tour', () => {
     await expect(page).toHaveURL(/weigh-in\/EURUSD/);
   });
 
+  test('the chip of the open market is in view', async ({ page, backend }) => {
+    await backend.setPlan('pro');
+    await backend.pin('EURUSD', 'GBPUSD', 'USDJPY', 'BTCUSD', 'NVDA');
+
+    await page.goto('/weigh-in/NVDA');
+
+    await expect(page.getByRole('radio', { name: 'NVDA' })).toBeInViewport({ ratio: 1 });
+  });
+
   test('an unpinned market is pinned and weighed', async ({ page, backend, captureScreen }) => {
     await backend.setPlan('pro');
     await page.goto('/weigh-in/NVDA');

@@ -1,6 +1,15 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View, type PressableProps } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type PressableProps,
+} from 'react-native';
+
+import { layout } from '@/theme/tokens';
 
 import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
@@ -65,9 +74,16 @@ export function ChipRow<Value extends string | number | null>({
   onChange,
   children,
 }: ChipRowProps<Value>) {
+  const scrollView = useRef<ScrollView>(null);
+  const rowWidth = Math.min(useWindowDimensions().width, layout.maxContentWidth);
+  const scrollChipIntoView = ({ nativeEvent: { layout: chip } }: LayoutChangeEvent) => {
+    const overflowWidth = chip.x + chip.width + 2 * layout.gutter - rowWidth;
+    if (overflowWidth > 0) scrollView.current?.scrollTo({ x: overflowWidth, animated: false });
+  };
   return (
     <View className="-mx-4">
       <ScrollView
+        ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -81,6 +97,7 @@ export function ChipRow<Value extends string | number | null>({
               label={option.label}
               icon={option.icon}
               isSelected={option.value === value}
+              onLayout={option.value === value ? scrollChipIntoView : undefined}
               onPress={() => onChange(option.value)}
             />
           ))}

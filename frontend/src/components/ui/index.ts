@@ -19,6 +19,7 @@ export { Logo } from './logo';
 export { Meter } from './meter';
 export { QueryView } from './query-view';
 export { Screen } from './screen';
+export { SectionQueryView } from './section-query-view';
 export { ScrubArea } from './scrub-area';
 export { SelectionMark } from './selection-mark';
 export { Sheet } from './sheet';

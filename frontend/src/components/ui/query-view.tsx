@@ -4,7 +4,7 @@ import { EmptyState, ErrorState } from './empty-state';
 import { LastUpdatedBanner, type QueryStatus } from './last-updated-banner';
 import { SkeletonGroup } from './skeleton';
 
-type QueryViewProps<Data> = {
+export type QueryViewProps<Data> = {
   query: QueryStatus & { data: Data | undefined };
   /** Placeholders in the final layout. */
   skeleton: ReactNode;

@@ -5,7 +5,7 @@ import {
   Icon,
   ListCard,
   ListRow,
-  QueryView,
+  SectionQueryView,
   SectionLabel,
   SkeletonRows,
   SwitchRow,
@@ -72,13 +72,9 @@ export function AlertsSection() {
     <>
       <SectionLabel>Strong read alerts</SectionLabel>
       <NotificationsBanner />
-      <QueryView
-        query={boardQuery}
-        skeleton={<SkeletonRows rowCount={3} />}
-        bannerClassName="hidden"
-      >
+      <SectionQueryView query={boardQuery} skeleton={<SkeletonRows rowCount={3} />}>
         {(board) => <AlertList entries={board.entries} />}
-      </QueryView>
+      </SectionQueryView>
     </>
   );
 }

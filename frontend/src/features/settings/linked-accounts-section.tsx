@@ -6,7 +6,7 @@ import {
   Icon,
   ListCard,
   ListRow,
-  QueryView,
+  SectionQueryView,
   SectionLabel,
   SkeletonRows,
   TextButton,
@@ -94,13 +94,12 @@ export function LinkedAccountsSection() {
   return (
     <>
       <SectionLabel>Linked accounts</SectionLabel>
-      <QueryView
+      <SectionQueryView
         query={identitiesQuery}
         skeleton={<SkeletonRows rowCount={PROVIDERS.length} />}
-        bannerClassName="hidden"
       >
         {({ items }) => <IdentityList identities={items} />}
-      </QueryView>
+      </SectionQueryView>
     </>
   );
 }

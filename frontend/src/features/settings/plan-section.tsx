@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { useIsPro } from '@/api/me';
-import { Badge, Button, Card, Text, TextButton } from '@/components/ui';
+import { useMe } from '@/api/me';
+import { Badge, Button, Card, SectionQueryView, Skeleton, Text, TextButton } from '@/components/ui';
 import {
   describeProStatus,
   useEntitlement,
@@ -13,7 +13,14 @@ import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';
 import { useTimeFormat } from '@/lib/use-time-format';
 
 export function PlanSection() {
-  const isPro = useIsPro();
+  return (
+    <SectionQueryView query={useMe()} skeleton={<Skeleton className="mt-1 h-48" />}>
+      {(user) => <PlanCard isPro={user.plan === 'pro'} />}
+    </SectionQueryView>
+  );
+}
+
+function PlanCard({ isPro }: { isPro: boolean }) {
   const { data: entitlement } = useEntitlement();
   const timeFormat = useTimeFormat();
   const { restorePurchase, isRestoring } = useRestore();

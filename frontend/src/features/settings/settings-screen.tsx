@@ -19,7 +19,6 @@ export function SettingsScreen() {
       header={<StackHeader title="Settings" />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      {/* One banner for the whole screen; the sections hide theirs. */}
       <LastUpdatedBanner query={boardQuery} />
       <PlanSection />
       <AlertsSection />

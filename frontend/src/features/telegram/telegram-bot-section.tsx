@@ -7,7 +7,7 @@ import {
   Icon,
   ListCard,
   ListRow,
-  QueryView,
+  SectionQueryView,
   SectionLabel,
   showErrorToast,
   SkeletonRows,
@@ -119,13 +119,9 @@ export function TelegramBotSection() {
     <>
       <SectionLabel>Telegram bot</SectionLabel>
       {/* Settings shows one "Last updated" banner for the whole screen. */}
-      <QueryView
-        query={linkQuery}
-        skeleton={<SkeletonRows rowCount={1} />}
-        bannerClassName="hidden"
-      >
+      <SectionQueryView query={linkQuery} skeleton={<SkeletonRows rowCount={1} />}>
         {(link) => <LinkCard link={link} />}
-      </QueryView>
+      </SectionQueryView>
     </>
   );
 }
