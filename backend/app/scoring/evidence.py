@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from itertools import pairwise
+from operator import attrgetter
 
 from app.scoring.classifier import Classifier
 from app.scoring.clauses import BACKGROUND_RELATIONS
@@ -54,22 +55,26 @@ def collect_evidence(headline: ParsedHeadline, classifier: Classifier) -> list[E
     """Return the evidence in order of precedence: the first that names a market decides it."""
     facts = extract_facts(headline)
     mentions = find_mentions(headline, facts)
-    readings = [_read_mention(headline, mention, classifier) for mention in mentions]
-    direct = [item for item in readings if item.sign or _has_market_context(item, headline)]
-    direct.sort(key=lambda item: -item.relevance)
-    spillovers = [spillover for item in direct if (spillover := _derive_spillover(item))]
+    direct, spillovers = [], []
+    for mention in mentions:
+        item = _read_mention(headline, mention, classifier)
+        if item.sign or _has_market_context(mention, headline):
+            direct.append(item)
+        if spillover := _derive_spillover(mention, item):
+            spillovers.append(spillover)
+    direct.sort(key=attrgetter("relevance"), reverse=True)
     if "preview" in headline.markers or "question" in headline.markers:
         evidence = direct
+    elif not facts:
+        evidence = direct + spillovers
     elif _has_market_subject(headline, mentions):
-        qualified = [
-            fact for fact in facts if fact.has_commodity_owner or _moves_stocks(fact, direct)
-        ]
-        evidence = [*direct, *spillovers, *_read_facts(qualified, BACKGROUND_FACT_RELEVANCE)]
+        facts = [fact for fact in facts if fact.has_commodity_owner or _moves_stocks(fact, direct)]
+        evidence = direct + spillovers + _read_facts(facts, BACKGROUND_FACT_RELEVANCE)
     else:
-        evidence = [*_read_facts(facts, 1.0), *direct, *spillovers]
-    discount = min([MARKER_RELEVANCES.get(marker, 1.0) for marker in headline.markers], default=1.0)
-    for item in evidence:
-        item.relevance *= discount
+        evidence = _read_facts(facts, 1.0) + direct + spillovers
+    if markers := headline.markers & MARKER_RELEVANCES.keys():
+        for item in evidence:
+            item.relevance *= min(MARKER_RELEVANCES[marker] for marker in markers)
     return evidence
 
 
@@ -84,10 +89,9 @@ def _moves_stocks(fact: Fact, direct: list[Evidence]) -> bool:
     )
 
 
-def _has_market_context(evidence: Evidence, headline: ParsedHeadline) -> bool:
+def _has_market_context(mention: Mention, headline: ParsedHeadline) -> bool:
     """Tell a directionless market story from a headline that only uses a word such as "gold"."""
-    mention = evidence.mention
-    if mention is None or mention.asset.family == "pair":
+    if mention.asset.family == "pair":
         return True
     if mention.asset.family == "company" and mention.subject.term.entry.casing in ("any", "proper"):
         return True
@@ -203,10 +207,11 @@ def _select_default_driver(
         return drivers["technical"]
     if not sign:
         return None
+    if is_company and not any(signal.is_move for signal in signals):
+        return None
     if _is_forecast(mention, signals):
         return None if is_company else drivers["outlook"]
-    is_move = any(signal.is_move or not is_company for signal in signals)
-    return drivers["price_move"] if is_move else None
+    return drivers["price_move"] if signals else None
 
 
 def _is_forecast(mention: Mention, signals: list[Signal]) -> bool:
@@ -222,10 +227,9 @@ def _is_forecast(mention: Mention, signals: list[Signal]) -> bool:
     return is_infinitive or any(term.entry.role == "forecast" for term in terms)
 
 
-def _derive_spillover(evidence: Evidence) -> Evidence | None:
+def _derive_spillover(mention: Mention, evidence: Evidence) -> Evidence | None:
     """Pass the move of a leading asset on to the markets that it drives (the dollar to gold)."""
-    mention = evidence.mention
-    if mention is None or mention.asset.driver is None or not evidence.sign:
+    if mention.asset.driver is None or not evidence.sign:
         return None
     if evidence.markets is not mention.asset.markets or mention.is_background:
         return None

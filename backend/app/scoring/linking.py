@@ -14,6 +14,7 @@ PRICE_LOSS = Entry("cue", "noun", sign=-1, size=2)
 MAX_SOURCE_TERM_COUNT = 8
 MIN_HEADLINE_TERM_COUNT = 3
 BRACKETED_TICKER_PATTERN = re.compile(r"\( *([A-Z]{1,5})\)")
+DASH_PATTERN = re.compile(r"[|—–]| -")
 VERB_ENDINGS = ("s", "ed", "ing", "ly")
 FUNCTION_WORDS = frozenset({"to", "at", "in", "can", "are", "have", "now", "still", "set", "just"})
 COMPANY_TOPICS = frozenset({"earnings", "rating", "payouts"})
@@ -32,7 +33,8 @@ STOCK_MARKETS = {
 
 def link_terms(title: str, terms: list[Term]) -> list[Term]:
     """Return `terms` without a trailing source, each with the entry that fits its context."""
-    terms = _remove_source(title, terms)
+    if DASH_PATTERN.search(title):
+        terms = _remove_source(title, terms)
     for index, term in enumerate(terms):
         if term.entry.asset is not None:
             term.reassign_entry(_resolve_asset(title, terms, index, term.entry.asset))

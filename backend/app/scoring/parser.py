@@ -40,9 +40,13 @@ def parse_headline(title: str) -> ParsedHeadline:
         fallback = inherited if clause.relation in INHERITING_RELATIONS else []
         for signal in compose_signals(clause.terms):
             attach_signal(signal, clause, clause_subjects, fallback)
+        if not clause_subjects:
+            continue
         assign_topics(clause_subjects, fallback)
         subjects += clause_subjects
-        if clause_subjects and (clause.relation not in BACKGROUND_RELATIONS or not inherited):
+        if clause is not clauses[-1] and (
+            clause.relation not in BACKGROUND_RELATIONS or not inherited
+        ):
             inherited = _select_inherited(clause_subjects, inherited)
     markers = {term.entry.role for term in terms if term.kind == "marker"}
     return ParsedHeadline(terms, clauses, subjects, markers)

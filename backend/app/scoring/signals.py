@@ -8,6 +8,7 @@ from app.scoring.terms import Term
 
 MAX_MODIFIER_DISTANCE = 6
 MAX_FADE_DISTANCE = 4
+SIGNAL_KINDS = frozenset({"cue", "number", "negation", "shortfall", "comparator"})
 FADING_ROLES = frozenset({"verb", "noun", "tone", "adjective"})
 PREPOSITIONS = frozenset({"to", "at", "near", "with", "in", "on", "around", "for"})
 # Verbs that describe a price, but act on a move that directly precedes them ("rally falters").
@@ -48,45 +49,62 @@ def compose_signals(terms: list[Term]) -> list[Signal]:
     signals: list[Signal] = []
     pending: Signal | None = None
     for index, term in enumerate(terms):
-        entry = term.entry
         kind = term.kind
+        if kind not in SIGNAL_KINDS:
+            continue
         if kind == "cue":
-            signal = Signal(entry.sign, entry.size, entry.role, index, [term])
-            if signals and _modifies_previous(signals[-1], signal, terms):
-                if signal.sign <= 0:
-                    signals[-1].reverse_sign(term)
-                continue
-            if pending is not None and _is_modified_by(pending, signal, terms):
-                signals.remove(pending)
-                signal.reverse_sign(pending.terms[0])
-            if entry.role == "stopper" and _is_beside_event(terms, index):
-                signal.sign, signal.role = -1, "fade"
-            signals.append(signal)
-            pending = signal if entry.role in REVERSING_ROLES else None
+            pending = _add_cue(signals, pending, terms, index)
+        elif kind == "number":
+            _add_amount(signals, terms, index)
         elif kind == "negation":
             pending = Signal(-1, 1, "negation", index, [term])
             signals.append(pending)
         elif kind == "shortfall":
             pending = _apply_shortfall(signals, term, index)
-        elif (
-            kind == "number"
-            and entry.sign
-            and term.text.endswith("%")
-            and terms[index - 1].text != "at"
-        ):
-            signals.append(Signal(entry.sign, 1, "level", index, [term]))
-        elif kind == "number" and pending is not None and _is_amount_off(pending, term, terms):
-            pending.sign, pending.role, pending = -1, "verb", None
-        elif entry.role == "comparison" and signals:
+        elif term.entry.role == "comparison" and signals:
             signals[-1].role = "surprise"
-        elif entry.role in ("versus", "reference") and (
-            comparison := compare_figures(terms, index)
-        ):
-            sign, actual, reference = comparison
-            # Bare integers may have lost a sign or a decimal point, so a verb outranks them.
-            role = "level" if actual.text.isdigit() and reference.text.isdigit() else "figure"
-            signals.append(Signal(sign, 2, role, index, [actual, term, reference]))
+        elif term.entry.role in ("versus", "reference"):
+            _add_figures(signals, terms, index)
     return [signal for signal in signals if signal.role not in ("origin", "stopper")]
+
+
+def _add_cue(
+    signals: list[Signal], pending: Signal | None, terms: list[Term], index: int
+) -> Signal | None:
+    """Add the cue at `index` to `signals`, and return the modifier that is pending after it."""
+    term = terms[index]
+    entry = term.entry
+    signal = Signal(entry.sign, entry.size, entry.role, index, [term])
+    if signals and _modifies_previous(signals[-1], signal, terms):
+        if signal.sign <= 0:
+            signals[-1].reverse_sign(term)
+        return pending
+    if pending is not None and _is_modified_by(pending, signal, terms):
+        signals.remove(pending)
+        signal.reverse_sign(pending.terms[0])
+    if entry.role == "stopper" and _is_beside_event(terms, index):
+        signal.sign, signal.role = -1, "fade"
+    signals.append(signal)
+    return signal if entry.role in REVERSING_ROLES else None
+
+
+def _add_amount(signals: list[Signal], terms: list[Term], index: int) -> None:
+    """Read "-0.3%" and "off $3" as moves, but not "at -0.5%"."""
+    number = terms[index]
+    previous_text = terms[index - 1].text if index else ""
+    is_percent = number.text.endswith("%")
+    if is_percent and number.entry.sign and previous_text != "at":
+        signals.append(Signal(number.entry.sign, 1, "level", index, [number]))
+    elif previous_text == "off" and (is_percent or number.text.startswith("$")):
+        signals.append(Signal(-1, 1, "verb", index, [terms[index - 1]]))
+
+
+def _add_figures(signals: list[Signal], terms: list[Term], index: int) -> None:
+    if comparison := compare_figures(terms, index):
+        sign, actual, reference = comparison
+        # Bare integers may have lost a sign or a decimal point, so a verb outranks them.
+        role = "level" if actual.text.isdigit() and reference.text.isdigit() else "figure"
+        signals.append(Signal(sign, 2, role, index, [actual, terms[index], reference]))
 
 
 def _is_beside_event(terms: list[Term], index: int) -> bool:
@@ -95,12 +113,6 @@ def _is_beside_event(terms: list[Term], index: int) -> bool:
     return any(term.entry.is_event for term in neighbours[:3]) and not any(
         term.text in PREPOSITIONS for term in terms[index + 1 : index + 2]
     )
-
-
-def _is_amount_off(modifier: Signal, number: Term, terms: list[Term]) -> bool:
-    """Detect "off 0.5%" and "off $3", which state a fall."""
-    is_amount = number.text.endswith("%") or number.text.startswith("$")
-    return is_amount and modifier.terms[0].text == "off" and terms[modifier.index + 1] is number
 
 
 def _modifies_previous(previous: Signal, signal: Signal, terms: list[Term]) -> bool:

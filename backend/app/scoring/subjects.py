@@ -73,9 +73,12 @@ def _is_object(terms: list[Term], index: int) -> bool:
 
 
 def assign_topics(subjects: list[Subject], inherited: list[Subject]) -> None:
-    holders = [subject for subject in subjects if subject.term.kind not in ("topic", "bank")]
+    """Record which subjects own each topic among `subjects`."""
     for topic in subjects:
-        if topic.term.kind == "topic" and (owner := _find_owner(topic, holders, inherited)):
+        if topic.term.kind != "topic":
+            continue
+        holders = [subject for subject in subjects if subject.term.kind not in ("topic", "bank")]
+        if owner := _find_owner(topic, holders, inherited):
             group = holders if owner.clause is topic.clause else inherited
             topic.owners = [other for other in group if other.signals is owner.signals]
             for other in topic.owners:

@@ -10,7 +10,7 @@ from app.scoring.resources import DATA_DIRECTORY, expand_phrase, read_table, spl
 
 Kind = Literal[
     "asset", "uncovered", "name", "region", "bank", "topic", "cue", "negation", "shortfall",
-    "connector", "marker", "filler", "number", "word",
+    "comparator", "connector", "marker", "filler", "number", "word",
 ]  # fmt: skip
 Casing = Literal["any", "proper", "common", "upper"]
 
