@@ -34,6 +34,8 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
     return create_engine(
         parse_database_url(settings.database_url),
         pool_size=settings.database_pool_size,
+        # The last connection used has the warmest plans and prepared statements.
+        pool_use_lifo=True,
         # A restarted database or a dropped connection must not fail the next request.
         pool_pre_ping=True,
         # Errors are logged, and parameters hold tokens and email addresses.

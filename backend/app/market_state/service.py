@@ -58,6 +58,8 @@ def create_missing_states(session: Session) -> None:
 
 
 def load_states(session: Session, market_ids: Collection[str]) -> Sequence[MarketState]:
+    if not market_ids:
+        return []
     return session.exec(_STATES_QUERY, params={"market_ids": list(market_ids)}).all()
 
 

@@ -19,7 +19,7 @@ from app.markets.pause import find_pause
 from app.markets.types import Desk
 from app.pipeline.evaluation import EvaluationResult
 from app.reads.models import Read
-from app.reads.snapshot import MarketSnapshot, load_snapshots
+from app.reads.snapshot import MarketSnapshot, build_snapshots, load_snapshots
 from app.reads.visibility import get_visibility_cutoff, present_market_row, present_read
 from app.realtime.schemas import PauseEvent, PriceEvent, ReadEvent, StateEvent
 from app.realtime.topics import BROADCAST_TOPIC, build_message, get_market_topic
@@ -70,8 +70,8 @@ def claim_evaluation_messages(
 def claim_price_messages(
     session: Session, market_ids: Collection[str], clock: Clock
 ) -> list[Message]:
-    lock_states(session, market_ids)
-    return build_row_messages(PriceEvent, load_snapshots(session, market_ids, clock.now()).values())
+    states = lock_states(session, market_ids)
+    return build_row_messages(PriceEvent, build_snapshots(session, states, clock.now()).values())
 
 
 def claim_lost_messages(session: Session, desk: Desk, clock: Clock) -> list[Message]:
@@ -104,7 +104,7 @@ def _claim_states(
     if not market_ids:
         return {}
     states = lock_states(session, market_ids)
-    snapshots = load_snapshots(session, market_ids, clock.now())
+    snapshots = build_snapshots(session, states, clock.now())
     for state in states:
         state.is_announcement_pending = False
     return snapshots

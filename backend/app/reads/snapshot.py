@@ -1,6 +1,6 @@
 """Loads what is needed to show a set of markets and their reads, in a fixed number of queries."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -39,14 +39,21 @@ class MarketSnapshot:
 def load_snapshots(
     session: Session, market_ids: Collection[str], now: datetime
 ) -> dict[str, MarketSnapshot]:
-    if not market_ids:
+    return build_snapshots(session, load_states(session, market_ids), now)
+
+
+def build_snapshots(
+    session: Session, states: Sequence[MarketState], now: datetime
+) -> dict[str, MarketSnapshot]:
+    """For a caller that has already loaded or locked the `states`."""
+    if not states:
         return {}
+    market_ids = [state.market_id for state in states]
     catalog = get_catalog()
     cutoffs = {
         market_id: get_desk_time(catalog[market_id], now) - READ_LIFETIME
         for market_id in market_ids
     }
-    states = load_states(session, market_ids)
     quotes = load_latest_quotes(session, market_ids, now)
     splits = load_splits(session, market_ids)
     delayed_market_ids = find_delayed_markets(session, now)
