@@ -177,3 +177,12 @@ test('with 5,000 reads loaded, only a screenful is mounted', async () => {
 
   expect((await screen.findAllByText('Loaded')).length).toBeLessThan(30);
 });
+
+test('a page of reads makes no request per row', async () => {
+  const reads = Array.from({ length: 50 }, (_, index) => createRead({ id: `read-${index}` }));
+  const { api } = await renderTimeline(createTimelinePage(reads));
+
+  await screen.findAllByText(READ.title);
+
+  expect(api.requests.map(({ route }) => route).sort()).toEqual(['GET /board', 'GET /timeline']);
+});
