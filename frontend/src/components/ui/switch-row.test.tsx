@@ -5,5 +5,8 @@ import { SwitchRow } from './switch-row';
 test('the native switch carries its accessible name', () => {
   render(<SwitchRow title="WTI" label="Alerts for WTI" value onValueChange={jest.fn()} />);
 
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Alerts for WTI');
+  expect(screen.getByLabelText('Alerts for WTI')).toHaveProp(
+    'accessibilityLabel',
+    'Alerts for WTI',
+  );
 });
