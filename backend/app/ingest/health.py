@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, update
+from sqlalchemy import bindparam, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
@@ -20,6 +20,7 @@ MAX_BACKOFF = timedelta(minutes=15)
 MAX_BACKOFF_EXPONENT = 10
 
 _STALL_TIMES_QUERY = select(SourceHealth.desks, SourceHealth.delayed_at)
+_SAVE_STATEMENT = update(SourceHealth).where(col(SourceHealth.name) == bindparam("source_name"))
 
 
 def find_delayed_markets(session: Session, now: datetime) -> set[str]:
@@ -84,7 +85,7 @@ def claim_source(
 def save_health(session: Session, health: SourceHealth) -> None:
     """Write the outcome of a fetch and commit. A source removed in the meantime stays removed."""
     values = health.model_dump(exclude={"name", "desks"}) | {"is_fetching": False}
-    session.exec(update(SourceHealth).where(col(SourceHealth.name) == health.name).values(values))
+    session.connection().execute(_SAVE_STATEMENT, {"source_name": health.name, **values})
     session.commit()
 
 

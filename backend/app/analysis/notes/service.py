@@ -21,6 +21,10 @@ MAX_NOTE_LAG = timedelta(hours=1)
 # A lean that has held for longer is not dated in the note.
 TURN_LOOKBACK = timedelta(days=7)
 
+_STORE_STATEMENT = insert(Note).on_conflict_do_update(
+    index_elements=["market_id"], index_where=IS_DESK_NOTE, set_=insert(Note).excluded
+)
+
 
 def is_note_outdated(note: Note | None, state: MarketState) -> bool:
     if state.updated_at is None:
@@ -47,7 +51,8 @@ def refresh_notes(session: Session, market_ids: Collection[str]) -> None:
     ).all()
     for state, note in rows:
         if state.updated_at and is_note_outdated(note, state):
-            _store_note(session, _build_note(session, state, state.updated_at))
+            new_note = _build_note(session, state, state.updated_at)
+            session.connection().execute(_STORE_STATEMENT, new_note.model_dump())
             session.commit()
 
 
@@ -96,12 +101,3 @@ def _find_turn(session: Session, state: MarketState, time: datetime) -> LeanTurn
         .limit(1)
     ).first()
     return LeanTurn(turn.changed_at, previous.lean) if turn else None
-
-
-def _store_note(session: Session, note: Note) -> None:
-    values = note.model_dump()
-    session.connection().execute(
-        insert(Note)
-        .values(values)
-        .on_conflict_do_update(index_elements=["market_id"], index_where=IS_DESK_NOTE, set_=values)
-    )
