@@ -22,6 +22,8 @@ SIGN_SYMBOLS = {1: "+", 0: "=", -1: "-"}
 SUFFIXES = ("ing", "ed", "es", "s", "e")
 MIN_STEM_LENGTH = 3
 PREFIX_LENGTH = 4
+# In characters after the target. Without a limit, a long title's filler words outvote its news.
+MAX_WORD_DISTANCE = 70
 
 
 def extract_features(headline: ParsedHeadline, mention: Mention) -> list[str]:
@@ -68,6 +70,7 @@ def _extract_words(headline: ParsedHeadline, mention: Mention) -> list[str]:
     """Describe the wording, with names masked. Single words count only in the mention's clauses."""
     target = mention.subject.term
     is_company = mention.asset.family == "company"
+    window_end = max(target.end, mention.start) + MAX_WORD_DISTANCE
     features: list[str] = []
     words = ["^", "^"]
     classes = ["^"]
@@ -82,7 +85,7 @@ def _extract_words(headline: ParsedHeadline, mention: Mention) -> list[str]:
             if term is target:
                 words.append(TARGET)
                 classes.append(TARGET)
-            elif term.start >= mention.start:
+            elif mention.start <= term.start <= window_end:
                 word, word_class, term_features = _describe_term(term.text, term.entry, is_company)
                 if is_own:
                     features += term_features
