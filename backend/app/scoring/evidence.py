@@ -165,7 +165,7 @@ def _select_cue_terms(mention: Mention, signals: list[Signal], sign: int) -> lis
     """Return the terms that state `sign`, or failing that, those of the clause that hint at it."""
     if signals or not sign:
         return [term for signal in signals for term in signal.terms]
-    stated = [term for fact in mention.own_facts if fact.sign == sign for term in fact.terms]
+    stated = [term for fact in mention.own_facts if fact.owner_sign == sign for term in fact.terms]
     polarities = get_word_polarities()
     return stated or [
         term
@@ -188,7 +188,7 @@ def _measure_size(mention: Mention, signals: list[Signal]) -> int:
 def _find_explaining_fact(mention: Mention, sign: int) -> Fact | None:
     if mention.asset.family != "company":
         return mention.cause if sign and mention.implied_sign == sign else None
-    facts = [fact for fact in mention.own_facts if fact.driver and fact.sign in (sign, 0)]
+    facts = [fact for fact in mention.own_facts if fact.driver and fact.owner_sign in (sign, 0)]
     cause = mention.cause if mention.cause and sign and mention.cause.sign in (sign, 0) else None
     return max(facts, key=lambda fact: abs(fact.sign), default=cause)
 

@@ -24,6 +24,10 @@ RELATION_PRIORITIES = {"contrast": 3, "cause": 1, "concession": 0, "preview": 0,
 DEFAULT_PRIORITY = 2
 MACRO_TOPICS = REGIONAL_TOPICS | {"geopolitics", "risk_appetite", "banking_stress", "trade"}
 COMMODITY_SCOPES = frozenset({"oil", "gold", "silver", "crypto"})
+# A release on these topics that misses or beats expectations is a large event.
+MAJOR_RELEASE_TOPICS = frozenset({"inflation", "jobs", "rates"})
+EXPECTATION_ROLES = frozenset({"figure", "surprise", "shortfall"})
+LARGE_SIZE = 3
 
 
 @dataclass(slots=True)
@@ -36,6 +40,11 @@ class Fact:
     size: int
     terms: list[Term]
     driver: Driver | None = None
+
+    @property
+    def owner_sign(self) -> int:
+        """The direction for the asset that the fact describes: more trade barriers harm it."""
+        return -self.sign if self.topic == "trade" else self.sign
 
     @property
     def is_background(self) -> bool:
@@ -84,7 +93,9 @@ def _read_fact(subject: Subject, topic: str) -> Fact:
         sign = -signal.sign
     else:
         sign = signal.sign if signal.role in QUALITY_ROLES else signal.sign * polarity
-    return Fact(subject, topic, sign, signal.size, [subject.term, *signal.terms])
+    is_major_surprise = topic in MAJOR_RELEASE_TOPICS and signal.role in EXPECTATION_ROLES
+    size = LARGE_SIZE if is_major_surprise else signal.size
+    return Fact(subject, topic, sign, size, [subject.term, *signal.terms])
 
 
 def _states_direction(signal: Signal, topic: str) -> bool:

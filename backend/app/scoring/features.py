@@ -46,7 +46,7 @@ def _extract_structure(headline: ParsedHeadline, mention: Mention) -> list[str]:
     for fact in mention.own_facts:
         features.append(f"/topic{fact.topic}{fact.sign}")
         if fact.sign:
-            readings.append((fact.subject.term.start, SIGN_SYMBOLS[fact.sign]))
+            readings.append((fact.subject.term.start, SIGN_SYMBOLS[fact.owner_sign]))
     sequence = "".join([sign for _, sign in sorted(readings)])
     first = sequence[:1]
     other_sign = ""

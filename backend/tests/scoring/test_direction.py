@@ -79,3 +79,11 @@ def test_figure_that_matches_expectations_links_nothing():
 )
 def test_headline_without_direction_is_neutral(title, symbol):
     assert get_directions(title) == {symbol: "neutral"}
+
+
+@pytest.mark.parametrize(
+    ("title", "expected"),
+    [("Nvidia faces new export restrictions", "bear"), ("Nvidia wins a tariff exemption", "bull")],
+)
+def test_trade_barriers_weigh_on_the_company_they_hit(title, expected):
+    assert get_directions(title)["NVDA"] == expected

@@ -10,6 +10,8 @@ from tests.scoring.lookup import get_score
         ("Gold falls", "Gold edges lower", "XAUUSD"),
         ("Tesla falls 9%", "Tesla falls 0.5%", "TSLA"),
         ("US inflation unexpectedly rises", "US inflation rises slightly", "DXY"),
+        ("US inflation cools more than expected", "US inflation cools", "XAUUSD"),
+        ("US CPI 3.4% vs 3.1% expected", "US CPI rises", "XAUUSD"),
     ],
 )
 def test_larger_event_has_greater_strength(larger, smaller, symbol):
