@@ -5,5 +5,7 @@ const config = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../asset
 
 module.exports = {
   ...config,
+  // Expo resolves this one against the working directory.
+  web: { ...config.web, favicon: require.resolve('../assets/favicon.png') },
   experiments: { ...config.experiments, typedRoutes: false },
 };

@@ -80,7 +80,7 @@ function BriefRow({ brief }: { brief: BriefListItem }) {
             {brief.movers.map(({ symbol, netChange }) => (
               <Badge
                 key={symbol}
-                label={`${symbol} ${formatSigned(netChange)}`}
+                label={`${symbol} ${formatSigned(netChange)} pts`}
                 tone={getSignTone(netChange)}
               />
             ))}

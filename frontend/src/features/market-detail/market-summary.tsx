@@ -45,7 +45,9 @@ function Price({ market: { price, pricePrecision, priceQuotedAt } }: { market: M
       <Text variant="heading" isTabular>
         {formatNumber(price, pricePrecision)}
       </Text>
-      <Text variant="secondary">as of {formatRecentTime(priceQuotedAt)}</Text>
+      <Text variant="secondary">
+        as of {formatRecentTime(priceQuotedAt).replace('Yesterday', 'yesterday')}
+      </Text>
     </View>
   );
 }
