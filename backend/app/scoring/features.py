@@ -6,7 +6,7 @@ from itertools import pairwise
 from app.scoring.clauses import BACKGROUND_RELATIONS
 from app.scoring.mentions import Mention
 from app.scoring.parser import ParsedHeadline
-from app.scoring.vocabulary import Entry, get_word_polarities
+from app.scoring.vocabulary import Entry, Kind, get_word_polarities
 
 DOMAINS = {
     "company": "company",
@@ -27,27 +27,36 @@ MAX_WORD_DISTANCE = 70
 
 
 def extract_features(headline: ParsedHeadline, mention: Mention) -> list[str]:
-    return _extract_structure(headline, mention) + _extract_words(headline, mention)
+    sequence = _get_sign_sequence(mention)
+    features = _extract_structure(headline, mention, sequence) + _extract_words(headline, mention)
+    if DOMAINS[mention.asset.family] == "fx":
+        for term in headline.terms:
+            features += _extract_title_words(term.text, term.kind, sequence[:1])
+    return features
 
 
-def _extract_structure(headline: ParsedHeadline, mention: Mention) -> list[str]:
+def _get_sign_sequence(mention: Mention) -> str:
+    """Return the signs of the mention's signals and facts in title order, such as "+=-"."""
+    readings = [(signal.terms[0].start, SIGN_SYMBOLS[signal.sign]) for signal in mention.signals]
+    for fact in mention.own_facts:
+        if fact.sign:
+            readings.append((fact.subject.term.start, SIGN_SYMBOLS[fact.owner_sign]))
+    return "".join([sign for _, sign in sorted(readings)])
+
+
+def _extract_structure(headline: ParsedHeadline, mention: Mention, sequence: str) -> list[str]:
     """Describe what the rules read for the mention and for the other subjects."""
     subject = mention.subject
     features: list[str] = []
-    readings: list[tuple[int, str]] = []
-    for signal in mention.signals:
+    for index, signal in enumerate(mention.signals):
         sign = SIGN_SYMBOLS[signal.sign]
         features += (
-            f"/role{signal.role}{sign}{signal.is_reversed}{len(readings) > 0}",
+            f"/role{signal.role}{sign}{signal.is_reversed}{index > 0}",
             f"/size{signal.size}{sign}{signal.relation}",
             f"/cue{signal.terms[0].text[:6]}{sign}",
         )
-        readings.append((signal.terms[0].start, sign))
     for fact in mention.own_facts:
         features.append(f"/topic{fact.topic}{fact.sign}")
-        if fact.sign:
-            readings.append((fact.subject.term.start, SIGN_SYMBOLS[fact.owner_sign]))
-    sequence = "".join([sign for _, sign in sorted(readings)])
     first = sequence[:1]
     other_sign = ""
     for other in headline.subjects:
@@ -127,6 +136,20 @@ def _describe_term(text: str, entry: Entry, is_company: bool) -> tuple[str, str,
         word_class = f"polarity{SIGN_SYMBOLS[polarity]}"
         return stem, word_class, (*features, word_class)
     return stem, "" if kind in ("word", "filler") else entry.role or kind, features
+
+
+@lru_cache(maxsize=100_000)
+def _extract_title_words(text: str, kind: Kind, first_sign: str) -> tuple[str, ...]:
+    """Return each word of a term, alone and paired with the mention's `first_sign`.
+
+    A currency headline often qualifies its move in another clause ("..., lacks follow-through"),
+    so these features cover the whole title. Names, numbers and topics are excluded.
+    """
+    if kind in MASKS or kind == "topic":
+        return ()
+    return tuple(
+        feature for word in text.split() for feature in (f"~{word}", f"~{word}/{first_sign}")
+    )
 
 
 def _stem_word(text: str) -> str:

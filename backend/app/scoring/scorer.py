@@ -11,7 +11,7 @@ from app.scoring.terms import Term
 from app.scoring.types import Direction, MarketScore
 
 # Increase when a change to the code, the data files or the weights changes scores.
-SCORER_VERSION = "5"
+SCORER_VERSION = "6"
 
 DIRECTIONS = {1: Direction.BULL, 0: Direction.NEUTRAL, -1: Direction.BEAR}
 SIZE_STRENGTHS = {0: 45, 1: 55, 2: 75, 3: 95, 4: 100}

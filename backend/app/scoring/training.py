@@ -22,7 +22,9 @@ MAX_ITERATION_COUNT = 500
 MIN_FEATURE_COUNT = 2
 MIN_WEIGHT = 30
 DOMAIN_SEPARATOR = "\t"
-INVERTED_DATASETS = frozenset({"forex", "sentfin", "sentfin_prices"})
+# A scale below 1 regularizes a domain's own weights more. The forex labels are few and noisy.
+DOMAIN_SCALES = {"fx": 0.6}
+INVERTED_DATASETS = frozenset({"forex", "forex_examples", "sentfin", "sentfin_prices"})
 INVERTED_WEIGHT = 0.6
 DATASET_WEIGHTS = {
     "finentity": 0.4,
@@ -45,8 +47,10 @@ def train_weights(examples: list[Example]) -> Weights:
     rows = [row for example in examples for row in _build_rows(example)]
     vectorizer = CountVectorizer(analyzer=list, min_df=MIN_FEATURE_COUNT, binary=True)
     matrix = vectorizer.fit_transform([row.features for row in rows])
+    keys = [name.split(DOMAIN_SEPARATOR) for name in vectorizer.get_feature_names_out()]
     # Scaling by inverse document frequency regularizes rare features less than common ones.
     scales = TfidfTransformer().fit(matrix).idf_ ** 0.5
+    scales *= [DOMAIN_SCALES.get(domain, 1.0) for domain, _ in keys]
     model = LogisticRegression(
         C=INVERSE_REGULARIZATION, max_iter=MAX_ITERATION_COUNT, fit_intercept=False
     )
@@ -57,11 +61,9 @@ def train_weights(examples: list[Example]) -> Weights:
     )
     weights: Weights = {domain: {} for domain in (SHARED_DOMAIN, *DOMAINS.values())}
     coefficients = model.coef_ * scales * WEIGHT_SCALE / TEMPERATURE
-    columns = zip(vectorizer.get_feature_names_out(), *coefficients, strict=True)
-    for name, bear, neutral, bull in columns:
+    for (domain, feature), bear, neutral, bull in zip(keys, *coefficients, strict=True):
         pair = (round(bull - neutral), round(bear - neutral))
         if max(map(abs, pair)) >= MIN_WEIGHT:
-            domain, feature = name.split(DOMAIN_SEPARATOR)
             weights[domain][feature] = pair
     return weights
 
