@@ -109,6 +109,7 @@ class Settings(DatabaseSettings):
     # Per client address, which thousands of a mobile carrier's users can share.
     sign_in_rate_limit: RateLimit = "600/minute"
     public_rate_limit: RateLimit = "6000/minute"
+    export_rate_limit: RateLimit = "20/minute"
     # Per user.
     write_rate_limit: RateLimit = "600/minute"
     upload_rate_limit: RateLimit = "120/minute"

@@ -106,7 +106,7 @@ def add_headline(request: HeadlineRequest, services: ServicesDep) -> CreatedHead
         request.strength,
         request.relevance,
     )
-    refresh_desk_notes(services, market.desk)
+    refresh_desk_notes(services)
     return CreatedHeadline(headline_id=headline_id)
 
 

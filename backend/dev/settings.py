@@ -31,6 +31,7 @@ class DevSettings(Settings):
     sign_in_return_uri_pattern: re.Pattern[str] | None = DEV_RETURN_URI_PATTERN
     sign_in_rate_limit: str = DEV_RATE_LIMIT
     public_rate_limit: str = DEV_RATE_LIMIT
+    export_rate_limit: str = DEV_RATE_LIMIT
     write_rate_limit: str = DEV_RATE_LIMIT
     # Holds what the stand-ins share between processes, such as the fixed time.
     state_directory: Path = Path("var/dev")

@@ -3,15 +3,14 @@ from datetime import datetime, timedelta
 from app.analysis.briefs.posting import post_briefs_since, post_due_briefs
 from app.analysis.notes.service import refresh_notes
 from app.core.task_queue import MAINTENANCE_QUEUE
-from app.core.tasks import Schedule, schedule_per_desk
-from app.markets.catalog import get_catalog, list_desk_symbols
-from app.markets.types import Desk
+from app.core.tasks import Schedule
+from app.markets.catalog import get_catalog
 from app.services import Services
 
 
-def refresh_desk_notes(services: Services, desk_name: str) -> None:
+def refresh_desk_notes(services: Services) -> None:
     with services.open_session() as session:
-        refresh_notes(session, list_desk_symbols(Desk(desk_name)))
+        refresh_notes(session, get_catalog())
 
 
 def post_briefs(services: Services) -> None:
@@ -27,6 +26,6 @@ def backfill_analysis(services: Services, since: datetime) -> None:
 
 
 SCHEDULES = [
-    *schedule_per_desk(refresh_desk_notes, timedelta(seconds=5)),
+    Schedule(refresh_desk_notes, timedelta(seconds=15), MAINTENANCE_QUEUE),
     Schedule(post_briefs, timedelta(seconds=15), MAINTENANCE_QUEUE),
 ]

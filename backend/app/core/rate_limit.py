@@ -25,6 +25,7 @@ class RateLimitScope(StrEnum):
     WRITE = "write"
     BOT = "bot"
     UPLOAD = "upload"
+    EXPORT = "export"
 
 
 class RateLimiter:
@@ -37,6 +38,7 @@ class RateLimiter:
             RateLimitScope.WRITE: limits.parse(settings.write_rate_limit),
             RateLimitScope.BOT: limits.parse(settings.bot_rate_limit),
             RateLimitScope.UPLOAD: limits.parse(settings.upload_rate_limit),
+            RateLimitScope.EXPORT: limits.parse(settings.export_rate_limit),
         }
         self._shared_limiter = FixedWindowRateLimiter(
             RedisStorage(

@@ -45,3 +45,7 @@ def limit_public_requests(request: Request, services: ServicesDep) -> None:
 
 def limit_sign_in_requests(request: Request, services: ServicesDep) -> None:
     count_by_address(request, services, RateLimitScope.SIGN_IN)
+
+
+def limit_export_requests(request: Request, services: ServicesDep) -> None:
+    count_by_address(request, services, RateLimitScope.EXPORT)

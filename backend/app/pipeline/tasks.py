@@ -1,4 +1,4 @@
-"""The tasks of each desk's queue."""
+"""The tasks that evaluate markets and announce the results."""
 
 from collections import defaultdict
 from collections.abc import Iterable
@@ -8,7 +8,8 @@ from sqlmodel import Session
 
 from app.alerts.tasks import enqueue_alerts
 from app.core.events import Message
-from app.core.tasks import TaskFunction, schedule_per_desk
+from app.core.task_queue import MAINTENANCE_QUEUE
+from app.core.tasks import Schedule, TaskFunction, schedule_per_desk
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk
 from app.pipeline.announcements import (
@@ -64,10 +65,18 @@ def sweep_desk(services: Services, desk_name: str) -> None:
 
 
 def announce_timed_changes(services: Services, desk_name: str) -> None:
-    """Tell sockets of lost events, unlocked reads, pause boundaries, opens, closes and delays."""
-    for claim_messages in (claim_lost_messages, claim_unlock_messages, claim_status_messages):
+    """Tell sockets of lost events and unlocked reads."""
+    for claim_messages in (claim_lost_messages, claim_unlock_messages):
         with services.open_session() as session:
             messages = claim_messages(session, Desk(desk_name), services.clock)
+            publish_claimed_messages(services, session, messages)
+
+
+def announce_status_changes(services: Services) -> None:
+    """Tell sockets of pause boundaries, opens, closes and delays."""
+    for desk in Desk:
+        with services.open_session() as session:
+            messages = claim_status_messages(session, desk, services.clock)
             publish_claimed_messages(services, session, messages)
 
 
@@ -75,4 +84,6 @@ QUEUED_TASKS: list[TaskFunction] = [evaluate_markets, apply_prices]
 SCHEDULES = [
     *schedule_per_desk(sweep_desk, timedelta(minutes=1)),
     *schedule_per_desk(announce_timed_changes, timedelta(seconds=5)),
+    # It loads every market, which on the desks' queues would delay their evaluations.
+    Schedule(announce_status_changes, timedelta(seconds=15), MAINTENANCE_QUEUE),
 ]

@@ -8,7 +8,7 @@ from fastapi.responses import StreamingResponse
 
 from app.core.dependencies import NowDep, ServicesDep, SessionDep
 from app.core.pagination import CursorDep
-from app.core.rate_limit_dependencies import limit_public_requests
+from app.core.rate_limit_dependencies import limit_export_requests, limit_public_requests
 from app.markets.dependencies import require_market
 from app.markets.types import Desk
 from app.record.evidence import load_evidence
@@ -75,7 +75,9 @@ def get_desk_record(
     )
 
 
-@router.get("/{desk}/export", response_class=CsvResponse)
+@router.get(
+    "/{desk}/export", response_class=CsvResponse, dependencies=[Depends(limit_export_requests)]
+)
 def export_desk_record(
     grade_filter: GradeFilterDep, services: ServicesDep, now: NowDep
 ) -> CsvResponse:

@@ -11,7 +11,7 @@ from app.analysis.tasks import refresh_desk_notes
 @pytest.fixture
 def refresh_note(services):
     def refresh():
-        refresh_desk_notes(services, "macro")
+        refresh_desk_notes(services)
         with services.open_session() as session:
             return find_desk_note(session, "XAUUSD")
 
@@ -113,7 +113,7 @@ def test_task_takes_one_query_when_nothing_changed(
     refresh_note()
 
     with record_queries() as statements:
-        refresh_desk_notes(services, "macro")
+        refresh_desk_notes(services)
 
     assert len(statements) == 1
 

@@ -26,6 +26,15 @@ def test_public_route_answers_429_with_retry_after(client, method, path):
     assert 1 <= int(response.headers["Retry-After"]) <= 3600
 
 
+def test_export_has_a_lower_limit_than_the_record(client, settings):
+    limits = {"public_rate_limit": "100/hour", "export_rate_limit": "1/hour"}
+    replace_services(client, rate_limiter=RateLimiter(settings.model_copy(update=limits)))
+
+    statuses = [client.get("/record/stocks/export").status_code for _ in range(2)]
+
+    assert statuses == [200, 429]
+
+
 def test_each_address_has_its_own_limit(client):
     for _ in range(3):
         client.get("/auth/providers")
