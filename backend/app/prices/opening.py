@@ -7,7 +7,7 @@ from sqlmodel import Session, col, select
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_last_close, find_session_start
 from app.prices.models import PriceQuote
-from app.prices.quotes import Quote, find_quotes_at
+from app.prices.quotes import Quote
 from app.prices.staleness import calculate_max_age
 
 
@@ -32,12 +32,12 @@ def find_opening_quote(session: Session, last_quote: Quote, time: datetime) -> P
     ).first()
 
 
-def find_previous_close(session: Session, market_id: str, time: datetime) -> Quote | None:
-    """Return the previous session's close, if history shows it is the last price at `time`."""
-    [quote] = find_quotes_at(session, [(market_id, time)])
-    opened_at = find_session_start(get_catalog()[market_id], time)
-    if quote is None or opened_at is None or find_opening_quote(session, quote, time) is None:
-        return None
-    closed_at = find_last_close(get_catalog()[market_id], opened_at - timedelta(seconds=1))
-    is_close = closed_at is not None and quote.quoted_at >= closed_at - calculate_max_age(quote)
-    return quote if is_close else None
+def is_previous_close(session: Session, last_quote: Quote, time: datetime) -> bool:
+    """Whether `last_quote` is the previous close, and history shows no later price by `time`."""
+    market = get_catalog()[last_quote.market_id]
+    opened_at = find_session_start(market, time)
+    if opened_at is None or find_opening_quote(session, last_quote, time) is None:
+        return False
+    closed_at = find_last_close(market, opened_at - timedelta(seconds=1))
+    max_age = calculate_max_age(last_quote)
+    return closed_at is not None and last_quote.quoted_at >= closed_at - max_age

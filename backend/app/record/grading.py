@@ -10,9 +10,9 @@ from app.markets.hours import find_session_start
 from app.markets.types import Desk
 from app.prices.models import StockSplit
 from app.prices.moves import calculate_move_pct, calculate_split_ratio, load_splits
-from app.prices.opening import find_previous_close
-from app.prices.quotes import Quote, load_latest_quotes
-from app.prices.staleness import find_usable_quotes, is_quote_final
+from app.prices.opening import is_previous_close
+from app.prices.quotes import Quote, find_quotes_at, load_latest_quotes
+from app.prices.staleness import find_usable_quotes, is_quote_final, is_quote_usable
 from app.reads.models import Read
 from app.reads.rules import READ_LIFETIME
 from app.record.models import Grade, PendingGrade
@@ -60,20 +60,16 @@ def _lock_due_reads(
 
 def _build_grades(session: Session, reads: Sequence[Read], now: datetime) -> list[Grade]:
     marks = [(read.market_id, read.posted_at + READ_LIFETIME) for read in reads]
-    quotes = [
-        quote or find_previous_close(session, *mark)
-        for mark, quote in zip(marks, find_usable_quotes(session, marks), strict=True)
-    ]
+    quotes = find_quotes_at(session, marks)
     market_ids = {read.market_id for read in reads}
     splits = load_splits(session, market_ids)
     newest_quotes = load_latest_quotes(session, market_ids, datetime.max.replace(tzinfo=UTC))
     return [
         _build_grade(session, read, quote, splits[read.market_id], now)
-        for read, quote in zip(reads, quotes, strict=True)
+        for read, (_, mark), quote in zip(reads, marks, quotes, strict=True)
         if quote
-        and is_quote_final(
-            quote, newest_quotes[read.market_id], read.posted_at + READ_LIFETIME, now
-        )
+        and (is_quote_usable(quote, mark) or is_previous_close(session, quote, mark))
+        and is_quote_final(quote, newest_quotes[read.market_id], mark, now)
     ]
 
 
