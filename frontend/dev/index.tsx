@@ -1,20 +1,22 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createApp } from '@/create-app';
+import { devicePushService } from '@/services/device-push-service';
 
 import { apiUrl } from './api-url';
 import { fakeBillingService } from './fake-billing-service';
-import { devPushService } from './push-service';
+import { fakePushService } from './fake-push-service';
 import { SampleDataMarker } from './sample-data-marker';
 import { StoreSheetHost } from './store-sheet';
 
 const App = createApp({
   apiUrl,
   billing: fakeBillingService,
-  push: devPushService,
+  // A phone has real permissions. The fake that logs sends is the server's, at GET /dev/pushes.
+  push: Platform.OS === 'web' ? fakePushService : devicePushService,
 });
 
 function DevApp() {

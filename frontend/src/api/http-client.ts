@@ -3,7 +3,7 @@ import { create, isAxiosError, type AxiosResponse } from 'axios';
 import { syncServerClock } from '@/lib/server-clock';
 
 import { convertToApiError } from './api-error';
-import { client } from './generated/client.gen';
+import { client } from '@/generated/client.gen';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 

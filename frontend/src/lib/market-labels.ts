@@ -1,4 +1,4 @@
-import type { AssetClass, Desk } from '@/api/generated';
+import type { AssetClass, Desk } from '@/generated';
 
 const ASSET_CLASS_LABELS: Record<AssetClass, string> = {
   fx: 'FX',

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays, format } from 'date-fns';
 
-import type { TimeZoneChoice } from '@/api/generated';
+import type { TimeZoneChoice } from '@/generated';
 
 import { convertToEasternClock } from './eastern-time';
 

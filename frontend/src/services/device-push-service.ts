@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import { registerDeviceToken } from '@/api/generated';
+import { registerDeviceToken } from '@/generated';
 
 import type { PushPermission, PushService, ReadAlert } from './push-service';
 

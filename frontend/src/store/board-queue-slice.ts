@@ -1,6 +1,6 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { MarketRow } from '@/api/generated';
+import type { MarketRow } from '@/generated';
 
 import { sessionEnded, sessionStarted } from './session-slice';
 

@@ -3,7 +3,7 @@ import { createErrorResponse, NETWORK_FAILURE } from '@tests/api-stub';
 import { createBoard, createBoardRow } from '@tests/board-factory';
 import { createUser, startRuntime, TEST_TOKEN } from '@tests/render';
 
-import { getMe } from '@/api/generated';
+import { getMe } from '@/generated';
 import { boardQueryOptions } from '@/features/board';
 
 import { operationQueued, selectBoardQueue } from './board-queue-slice';

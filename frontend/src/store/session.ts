@@ -1,5 +1,5 @@
-import type { Me } from '@/api/generated';
-import { meQueryOptions } from '@/api/me';
+import type { Me } from '@/generated';
+import { meQueryOptions } from '@/api/me-query';
 import { openPersistedCache } from '@/api/query-cache';
 
 import {

@@ -1,4 +1,4 @@
-import type { SocketProtocol } from '@/api/generated';
+import type { SocketProtocol } from '@/generated';
 import { calculateBackoffDelay } from '@/lib/backoff';
 
 export type ServerEvent = SocketProtocol['serverEvent'];

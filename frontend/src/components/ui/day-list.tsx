@@ -4,7 +4,7 @@ import { ActivityIndicator, RefreshControl, View } from 'react-native';
 
 import type { Paging } from '@/lib/use-paging';
 import { useRefresh } from '@/lib/use-refresh';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import { colors, layout } from '@/theme/tokens';
 
 import { TextButton } from './button';

@@ -1,5 +1,5 @@
 import { formatCount } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { Banner } from './banner';
 

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { convertToServerTime } from '@/lib/server-clock';
 import { useIsOnline } from '@/lib/use-is-online';
 import { useIsSustained } from '@/lib/use-is-sustained';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { Banner } from './banner';
 

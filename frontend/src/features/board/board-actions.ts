@@ -1,4 +1,4 @@
-import { meQueryOptions } from '@/api/me';
+import { meQueryOptions } from '@/api/me-query';
 import { confirmAction, hideToast, showToast } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { openPaywall } from '@/lib/navigation';

@@ -1,4 +1,4 @@
-import { useIsPro } from '@/api/me';
+import { useIsPro } from '@/hooks/me';
 import { Banner, DeskStatusBanners, LockCard } from '@/components/ui';
 import { formatCount } from '@/lib/number-format';
 import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { ListCard, SectionLabel, Text } from '@/components/ui';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { BoardRow } from './board-row';
 import { listActiveEntries, type BoardEntry } from './board-view';

@@ -1,4 +1,4 @@
-import type { ActiveBoardRow, Board, FrozenBoardRow, MarketRow } from '@/api/generated';
+import type { ActiveBoardRow, Board, FrozenBoardRow, MarketRow } from '@/generated';
 import type { BoardOperation, PinnableMarket } from '@/store/board-queue-slice';
 
 export type ActiveEntry = ActiveBoardRow & { status: 'active' };

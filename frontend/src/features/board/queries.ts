@@ -6,8 +6,8 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 
-import { getBoard, updateBoardEntry, type Board, type MarketRow } from '@/api/generated';
-import { getBoardOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { getBoard, updateBoardEntry, type Board, type MarketRow } from '@/generated';
+import { getBoardOptions } from '@/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY } from '@/api/query-cache';
 import { addSocketListener } from '@/api/socket';
 import { showErrorToast } from '@/components/ui';

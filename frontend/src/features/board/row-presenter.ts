@@ -1,4 +1,4 @@
-import type { MarketRow } from '@/api/generated';
+import type { MarketRow } from '@/generated';
 import { CHASE_BADGES, LEAN_STYLES } from '@/components/ui';
 import { formatSignedPercent } from '@/lib/number-format';
 import type { Tone } from '@/theme/tokens';

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Board } from '@/api/generated';
+import type { Board } from '@/generated';
 import { useMarketSubscription, useSocketEvent } from '@/api/socket';
 
 import { applyMarketRow } from './board-view';

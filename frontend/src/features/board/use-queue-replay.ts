@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { isTransientError } from '@/api/api-error';
 import { getErrorMessage } from '@/api/error-messages';
-import { pinMarket, unpinMarket, type Board } from '@/api/generated';
+import { pinMarket, unpinMarket, type Board } from '@/generated';
 import { hideToast, showToast } from '@/components/ui';
 import { calculateBackoffDelay } from '@/lib/backoff';
 import { useIsForeground } from '@/lib/use-is-foreground';

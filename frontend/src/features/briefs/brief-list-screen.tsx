@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { BriefListItem } from '@/api/generated';
+import type { BriefListItem } from '@/generated';
 import {
   Badge,
   DayList,
@@ -17,7 +17,7 @@ import {
   Text,
 } from '@/components/ui';
 import { formatSigned } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { formatPeriod } from './period-text';
 import { ProGate } from './pro-gate';

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { getErrorCode } from '@/api/api-error';
-import type { BriefDetail, ShiftSummary } from '@/api/generated';
+import type { BriefDetail, ShiftSummary } from '@/generated';
 import {
   Button,
   Card,
@@ -17,7 +17,7 @@ import {
   Text,
 } from '@/components/ui';
 import { LeadHeadlineRow, ShiftHeading } from '@/features/focus/shift-parts';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { formatPeriod } from './period-text';
 import { ProGate } from './pro-gate';

@@ -1,4 +1,4 @@
-import type { BriefListItem } from '@/api/generated';
+import type { BriefListItem } from '@/generated';
 import type { TimeFormat } from '@/lib/time-format';
 
 /** "08:00–12:00 ET" */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useMe } from '@/api/me';
+import { useMe } from '@/hooks/me';
 import { ListCard, ListRow, LockCard, Screen, SectionLabel, StackHeader } from '@/components/ui';
 
 const BRIEF_CONTENTS = [

@@ -1,10 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { listBriefs } from '@/api/generated';
-import {
-  getBriefOptions,
-  listBriefsInfiniteQueryKey,
-} from '@/api/generated/@tanstack/react-query.gen';
+import { listBriefs } from '@/generated';
+import { getBriefOptions, listBriefsInfiniteQueryKey } from '@/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGING, usePaging } from '@/lib/use-paging';
 
 /** No socket event announces a brief. */

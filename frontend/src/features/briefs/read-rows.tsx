@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { MaturedRead, VisibleRead } from '@/api/generated';
+import type { MaturedRead, VisibleRead } from '@/generated';
 import { Badge, LeanLabel, Row, Text } from '@/components/ui';
 import { formatMove, RESULT_STYLES } from '@/features/record/record-presenter';
 import { openHeadline } from '@/lib/navigation';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 function ReadIdentity({ read }: { read: VisibleRead }) {
   return (

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { ChartPoint, DayChart } from '@/api/generated';
+import type { ChartPoint, DayChart } from '@/generated';
 
 export const CHART_HEIGHT = 124;
 /** Room for the session names above the plot, and for the end marker below it. */

@@ -1,4 +1,4 @@
-import type { ChartPoint, FocusItem } from '@/api/generated';
+import type { ChartPoint, FocusItem } from '@/generated';
 import { formatCount, formatNumber, formatSigned } from '@/lib/number-format';
 import type { TimeFormat } from '@/lib/time-format';
 

@@ -1,6 +1,6 @@
 import Svg, { Circle, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import type { ChartPoint, DayChart, SessionBand, TradingSession } from '@/api/generated';
+import type { ChartPoint, DayChart, SessionBand, TradingSession } from '@/generated';
 import { colors, fonts, textStyles, type Tone } from '@/theme/tokens';
 
 import { buildStepPath, calculateX, calculateY, CHART_HEIGHT } from './chart-geometry';

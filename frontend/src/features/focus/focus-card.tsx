@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { ChartPoint, FocusItem } from '@/api/generated';
+import type { ChartPoint, FocusItem } from '@/generated';
 import { Badge, Card } from '@/components/ui';
 import { formatSigned } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { findStepBehind } from './chart-geometry';
 import { EXPIRY_STEP_TITLE } from './chart-text';

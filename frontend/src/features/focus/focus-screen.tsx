@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { Focus } from '@/api/generated';
+import type { Focus } from '@/generated';
 import {
   Banner,
   Button,

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { getFocusOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { getFocusOptions } from '@/generated/@tanstack/react-query.gen';
 import { useSocketEvent } from '@/api/socket';
 
 /** The four-hour comparison moves with the clock, without a socket event. */

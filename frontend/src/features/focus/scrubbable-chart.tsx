@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import type { ChartPoint, DayChart, FocusItem } from '@/api/generated';
+import type { ChartPoint, DayChart, FocusItem } from '@/generated';
 import { getSignTone, ScrubArea, Text } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import {
   calculateX,

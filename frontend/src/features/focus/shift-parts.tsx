@@ -1,10 +1,10 @@
 import { Pressable, View } from 'react-native';
 
-import type { HeadlineLink, ShiftSummary } from '@/api/generated';
+import type { HeadlineLink, ShiftSummary } from '@/generated';
 import { getSignTone, Icon, LeanLabel, Row, Text } from '@/components/ui';
 import { openHeadline, openMarket } from '@/lib/navigation';
 import { formatSigned } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 /** A market's change and its reason. It opens Market Detail. */
 export function ShiftHeading({ shift }: { shift: ShiftSummary }) {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { HeadlineDetail, MarketWeighing } from '@/api/generated';
+import type { HeadlineDetail, MarketWeighing } from '@/generated';
 import {
   Banner,
   Card,
@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { formatBlockShare } from '@/features/weigh-in/scale-text';
 import { formatCount, formatNumber, formatShare } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import { getTranslucentColor } from '@/theme/tokens';
 
 export function HeadlineContent({ headline }: { headline: HeadlineDetail }) {

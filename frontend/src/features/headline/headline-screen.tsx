@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import { getHeadlineOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { getHeadlineOptions } from '@/generated/@tanstack/react-query.gen';
 import {
   Button,
   IconButton,
@@ -12,8 +12,8 @@ import {
   Skeleton,
   StackHeader,
 } from '@/components/ui';
-import { openOriginal } from '@/lib/open-original';
-import { shareLink } from '@/lib/share';
+import { openOriginal } from '@/actions/open-original';
+import { shareLink } from '@/actions/share';
 
 import { HeadlineContent } from './headline-content';
 

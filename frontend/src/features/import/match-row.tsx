@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { WatchlistMatch } from '@/api/generated';
+import type { WatchlistMatch } from '@/generated';
 import { Badge, Row, SelectionMark, Text } from '@/components/ui';
 
 type MatchRowProps = {

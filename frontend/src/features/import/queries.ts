@@ -4,7 +4,7 @@ import {
   deleteWatchlistMutation,
   getWatchlistOptions,
   pinWatchlistMarketsMutation,
-} from '@/api/generated/@tanstack/react-query.gen';
+} from '@/generated/@tanstack/react-query.gen';
 import { usePermissionPrompt } from '@/features/alerts/use-permission-prompt';
 import { boardQueryOptions } from '@/features/board';
 

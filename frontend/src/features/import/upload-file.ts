@@ -1,7 +1,7 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 
 import { ApiError } from '@/api/api-error';
-import { uploadWatchlist, type WatchlistResponse } from '@/api/generated';
+import { uploadWatchlist, type WatchlistResponse } from '@/generated';
 
 export const MAX_FILE_BYTES = 256 * 1024;
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { WatchlistMatch } from '@/api/generated';
+import type { WatchlistMatch } from '@/generated';
 import { showToast } from '@/components/ui';
 import type { BoardView } from '@/features/board';
 import { playHaptic } from '@/lib/haptics';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import type { Watchlist } from '@/api/generated';
-import { useIsPro } from '@/api/me';
+import type { Watchlist } from '@/generated';
+import { useIsPro } from '@/hooks/me';
 import {
   Banner,
   Button,

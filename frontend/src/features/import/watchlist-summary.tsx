@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { Watchlist } from '@/api/generated';
+import type { Watchlist } from '@/generated';
 import {
   Badge,
   Card,
@@ -11,7 +11,7 @@ import {
   Text,
 } from '@/components/ui';
 import { formatNumber } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { useDeleteWatchlist } from './queries';
 

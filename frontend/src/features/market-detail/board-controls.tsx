@@ -1,4 +1,4 @@
-import type { MarketRow } from '@/api/generated';
+import type { MarketRow } from '@/generated';
 import { Banner, IconButton, LockCard, showToast } from '@/components/ui';
 import { usePinMarket, useSetAlerts } from '@/features/board';
 import { playHaptic } from '@/lib/haptics';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { Conflict, ConflictSide } from '@/api/generated';
+import type { Conflict, ConflictSide } from '@/generated';
 import { Icon, LEAN_STYLES, ListCard, LockCard, Row, SectionLabel, Text } from '@/components/ui';
 import { HeadlineSummary } from '@/features/weigh-in/headline-summary';
 import { formatBlockShare } from '@/features/weigh-in/scale-text';

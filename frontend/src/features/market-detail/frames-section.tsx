@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import type { Frame, FrameName } from '@/api/generated';
+import type { Frame, FrameName } from '@/generated';
 import {
   Card,
   ChipRow,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorCode } from '@/api/api-error';
-import type { FrameName } from '@/api/generated';
+import type { FrameName } from '@/generated';
 import {
   Button,
   DeskStatusBanners,

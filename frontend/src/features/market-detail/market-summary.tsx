@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import type { MarketRow } from '@/api/generated';
+import type { MarketRow } from '@/generated';
 import { Badge, LeanLabel, Text } from '@/components/ui';
 import { isLeanUnknown } from '@/features/board/row-presenter';
 import { formatCount, formatNumber, formatSigned } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 export function MarketSummary({ market }: { market: MarketRow }) {
   return (

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import type { MarketDetail } from '@/api/generated';
+import type { MarketDetail } from '@/generated';
 import { Card, LockCard, SectionLabel, Text } from '@/components/ui';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 export function NoteSection({ detail: { note, isNotePending } }: { detail: MarketDetail }) {
   const { formatRecentTime } = useTimeFormat();

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import type { FrameName } from '@/api/generated';
-import { getMarketDetailOptions } from '@/api/generated/@tanstack/react-query.gen';
+import type { FrameName } from '@/generated';
+import { getMarketDetailOptions } from '@/generated/@tanstack/react-query.gen';
 import { useMarketSubscription, useSocketEvent } from '@/api/socket';
 import { useBoard } from '@/features/board';
 import { useServerDeadline } from '@/lib/server-clock';

@@ -1,4 +1,4 @@
-import type { MarketRow, VisibleRead } from '@/api/generated';
+import type { MarketRow, VisibleRead } from '@/generated';
 import { formatNumber } from '@/lib/number-format';
 
 const STRETCHED_PCT = 75;

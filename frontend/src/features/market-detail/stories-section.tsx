@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { VisibleRead } from '@/api/generated';
+import type { VisibleRead } from '@/generated';
 import { LeanLabel, ListCard, ListRow, Row, SectionLabel, Text } from '@/components/ui';
 import { openHeadline } from '@/lib/navigation';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { useBoardEntry } from './queries';
 

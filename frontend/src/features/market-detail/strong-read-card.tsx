@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns';
 import { Pressable, View } from 'react-native';
 
-import type { LockedRead, MarketDetail, MarketRow, VisibleRead } from '@/api/generated';
+import type { LockedRead, MarketDetail, MarketRow, VisibleRead } from '@/generated';
 import {
   Badge,
   Card,
@@ -18,7 +18,7 @@ import { openHeadline, openPaywall } from '@/lib/navigation';
 import { formatSignedPercent } from '@/lib/number-format';
 import { useServerNow } from '@/lib/server-clock';
 import { useIsLargeText } from '@/lib/use-is-large-text';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { describeImpliedMove, explainChaseStatus, listReadCaveats } from './read-presenter';
 

@@ -1,5 +1,5 @@
-import { usePlanSync } from '@/api/me';
-import { useSocketConnection } from '@/api/socket';
+import { usePlanSync } from '@/hooks/me';
+import { useSocketConnection } from '@/hooks/use-socket-connection';
 import { usePushSetup } from '@/features/alerts/use-push-setup';
 import { useBoardSync } from '@/features/board/use-board-sync';
 import { useQueueReplay } from '@/features/board/use-queue-replay';

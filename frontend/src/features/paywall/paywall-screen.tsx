@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { useIsPro } from '@/api/me';
+import { useIsPro } from '@/hooks/me';
 import { Badge, Banner, Screen, StackHeader, Text, ToastClearance } from '@/components/ui';
 import { useIsLargeText } from '@/lib/use-is-large-text';
 

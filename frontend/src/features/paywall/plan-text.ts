@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns';
 
-import type { Entitlement } from '@/api/generated';
+import type { Entitlement } from '@/generated';
 import type { TimeFormat } from '@/lib/time-format';
 import type { Offer } from '@/services/billing-service';
 

@@ -2,11 +2,11 @@ import { useNavigation } from 'expo-router';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/error-messages';
-import type { Entitlement } from '@/api/generated';
+import type { Entitlement } from '@/generated';
 import { Banner, Button, Skeleton, SkeletonGroup, Text, TextButton } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 import { useServerNow } from '@/lib/server-clock';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import type { Offer } from '@/services/billing-service';
 
 import { describeOffer, describeProStatus, selectOffer } from './plan-text';

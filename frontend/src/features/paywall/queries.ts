@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { isTransientError } from '@/api/api-error';
-import { submitPurchase, type Entitlement } from '@/api/generated';
-import { getEntitlementOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { meQueryOptions } from '@/api/me';
+import { submitPurchase, type Entitlement } from '@/generated';
+import { getEntitlementOptions } from '@/generated/@tanstack/react-query.gen';
+import { meQueryOptions } from '@/api/me-query';
 import { PERSISTED_QUERY } from '@/api/query-cache';
 import { useSocketEvent } from '@/api/socket';
 import { hideToast, showErrorToast, showToast } from '@/components/ui';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { RecordBreakdown, RecordStats } from '@/api/generated';
+import type { RecordBreakdown, RecordStats } from '@/generated';
 import { ListCard, Row, SectionLabel, Text } from '@/components/ui';
 
 import { RateGauge } from './rate-gauge';

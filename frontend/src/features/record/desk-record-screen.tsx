@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { Desk, DeskRecord } from '@/api/generated';
+import type { Desk, DeskRecord } from '@/generated';
 import {
   Chip,
   ChipRow,

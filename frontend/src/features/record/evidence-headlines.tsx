@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { EvidenceHeadline, GradeEvidence } from '@/api/generated';
+import type { EvidenceHeadline, GradeEvidence } from '@/generated';
 import {
   Icon,
   LEAN_STYLES,
@@ -12,8 +12,8 @@ import {
   Text,
 } from '@/components/ui';
 import { formatCount, formatShare, formatSigned } from '@/lib/number-format';
-import { openOriginal } from '@/lib/open-original';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { openOriginal } from '@/actions/open-original';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 export function EvidenceHeadlines({ evidence }: { evidence: GradeEvidence }) {
   const { headlines, headlineCount, netWeight, bullShare, bearShare, neutralShare } = evidence;

@@ -1,4 +1,4 @@
-import type { GradeEvidence } from '@/api/generated';
+import type { GradeEvidence } from '@/generated';
 import { LEAN_STYLES } from '@/components/ui';
 import { formatNumber } from '@/lib/number-format';
 

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { getErrorCode } from '@/api/api-error';
-import type { EvidencePrice, GradeEvidence } from '@/api/generated';
+import type { EvidencePrice, GradeEvidence } from '@/generated';
 import {
   Button,
   Card,
@@ -21,7 +21,7 @@ import {
 } from '@/components/ui';
 import { DESK_LABELS } from '@/lib/market-labels';
 import { formatNumber } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { EvidenceHeadlines } from './evidence-headlines';
 import { describeOutcome, listCaveats } from './evidence-presenter';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { GradedRead } from '@/api/generated';
+import type { GradedRead } from '@/generated';
 import { Badge, Icon, LEAN_STYLES, Row, Text } from '@/components/ui';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { formatMove, listReadMarks, RESULT_STYLES } from './record-presenter';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
-import type { GradeEvidence } from '@/api/generated';
+import type { GradeEvidence } from '@/generated';
 import { Text } from '@/components/ui';
 import { formatNumber } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import { colors, getTranslucentColor, type Tone } from '@/theme/tokens';
 
 import { ChartScrubber } from './chart-scrubber';

@@ -1,4 +1,4 @@
-import type { PathPoint } from '@/api/generated';
+import type { PathPoint } from '@/generated';
 
 /** Keeps the ends of the line and its markers inside the chart. */
 const INSET = 6;

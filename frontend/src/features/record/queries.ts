@@ -1,12 +1,12 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import { getDeskRecord, type Desk, type GradeResult, type Period } from '@/api/generated';
+import { getDeskRecord, type Desk, type GradeResult, type Period } from '@/generated';
 import {
   getDeskRecordInfiniteQueryKey,
   getGradeEvidenceOptions,
   getRecordOverviewOptions,
-} from '@/api/generated/@tanstack/react-query.gen';
+} from '@/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY } from '@/api/query-cache';
 import { CURSOR_PAGING, usePaging } from '@/lib/use-paging';
 

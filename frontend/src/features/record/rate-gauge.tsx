@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { RecordStats } from '@/api/generated';
+import type { RecordStats } from '@/generated';
 import { colors, getTranslucentColor } from '@/theme/tokens';
 
 const convertToPercent = (rate: number) => `${rate * 100}%` as const;

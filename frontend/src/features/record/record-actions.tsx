@@ -4,9 +4,9 @@ import { createURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { Desk, Period } from '@/api/generated';
+import type { Desk, Period } from '@/generated';
 import { Chip, IconButton, showErrorToast, showToast } from '@/components/ui';
-import { shareLink } from '@/lib/share';
+import { shareLink } from '@/actions/share';
 import { useServices } from '@/services/services';
 
 import { shareCsvFile } from './share-csv-file';

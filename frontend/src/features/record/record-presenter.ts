@@ -1,6 +1,6 @@
 import { format, isSameYear, parseISO } from 'date-fns';
 
-import type { ChartBucket, DeskSummary, GradedRead, RecordStats } from '@/api/generated';
+import type { ChartBucket, DeskSummary, GradedRead, RecordStats } from '@/generated';
 import {
   formatCount,
   formatNumber,

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
-import type { DeskSummary } from '@/api/generated';
+import type { DeskSummary } from '@/generated';
 import {
   Badge,
   Card,

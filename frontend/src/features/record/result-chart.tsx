@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import type { ChartBucket } from '@/api/generated';
+import type { ChartBucket } from '@/generated';
 
 import { ChartScrubber } from './chart-scrubber';
 import { describeResultCounts, formatBucketDays, formatRecordDay } from './record-presenter';

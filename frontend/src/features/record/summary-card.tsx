@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { DeskSummary } from '@/api/generated';
+import type { DeskSummary } from '@/generated';
 import { Badge, Card, Divider, Text } from '@/components/ui';
 import { formatNumber, formatSignedPercent } from '@/lib/number-format';
 

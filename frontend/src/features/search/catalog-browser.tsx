@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { Desk } from '@/api/generated';
+import type { Desk } from '@/generated';
 import { ChipRow, ListCard, ListRow, QueryView, SkeletonRows } from '@/components/ui';
 import { DESK_LABELS, groupByAssetClass } from '@/lib/market-labels';
 

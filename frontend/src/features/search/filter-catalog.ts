@@ -1,4 +1,4 @@
-import type { CatalogEntry } from '@/api/generated';
+import type { CatalogEntry } from '@/generated';
 
 function normalizeText(text: string): string {
   return text.toUpperCase().replace(/[\s./_,&'’-]/g, '');

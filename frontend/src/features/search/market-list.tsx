@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import type { MarketSummary } from '@/api/generated';
+import type { MarketSummary } from '@/generated';
 import { ListCell, SectionLabel } from '@/components/ui';
 import { useBoard } from '@/features/board';
 import { layout } from '@/theme/tokens';

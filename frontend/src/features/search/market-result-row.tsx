@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { Keyboard, Pressable, View } from 'react-native';
 
-import type { MarketSummary } from '@/api/generated';
+import type { MarketSummary } from '@/generated';
 import { Badge, Icon, Row, Text } from '@/components/ui';
 import { usePinMarket, useUnpinMarket } from '@/features/board';
 import { DESK_LABELS } from '@/lib/market-labels';

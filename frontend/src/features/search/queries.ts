@@ -1,10 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import {
-  listMarketsOptions,
-  searchCatalogOptions,
-} from '@/api/generated/@tanstack/react-query.gen';
+import { listMarketsOptions, searchCatalogOptions } from '@/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY } from '@/api/query-cache';
 
 /** The catalog changes only with a server release. */

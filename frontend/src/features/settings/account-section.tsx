@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 
-import { useMe } from '@/api/me';
+import { useMe } from '@/hooks/me';
 import { confirmAction, Icon, ListCard, ListRow, SectionLabel, showToast } from '@/components/ui';
 
 import { useDeleteAccount, useSignOut } from './queries';

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
-import type { LinkedIdentity, Provider } from '@/api/generated';
+import type { LinkedIdentity, Provider } from '@/generated';
 import {
   confirmAction,
   Icon,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useMe } from '@/api/me';
+import { useMe } from '@/hooks/me';
 import { Badge, Button, Card, SectionQueryView, Skeleton, Text, TextButton } from '@/components/ui';
 import {
   describeProStatus,
@@ -10,7 +10,7 @@ import {
 } from '@/features/paywall';
 import { openPaywall } from '@/lib/navigation';
 import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 export function PlanSection() {
   return (

@@ -1,10 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { deleteMe, linkIdentity, signOut } from '@/api/generated';
+import { deleteMe, linkIdentity, signOut } from '@/generated';
 import {
   listLinkedIdentitiesOptions,
   unlinkIdentityMutation,
-} from '@/api/generated/@tanstack/react-query.gen';
+} from '@/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY } from '@/api/query-cache';
 import { useSocketEvent } from '@/api/socket';
 import { isTransientError } from '@/api/api-error';

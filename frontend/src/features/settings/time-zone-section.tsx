@@ -1,8 +1,8 @@
-import type { TimeZoneChoice } from '@/api/generated';
+import type { TimeZoneChoice } from '@/generated';
 import { Icon, ListCard, ListRow, SectionLabel } from '@/components/ui';
 import { useServerNow } from '@/lib/server-clock';
 import { createTimeFormat } from '@/lib/time-format';
-import { useTimeZoneChoice } from '@/lib/use-time-zone-choice';
+import { useTimeZoneChoice } from '@/actions/use-time-zone-choice';
 
 const TIME_ZONES: { value: TimeZoneChoice; title: string }[] = [
   { value: 'ET', title: 'US Eastern time' },

@@ -3,7 +3,7 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypt
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { ApiError } from '@/api/api-error';
-import type { ProviderCredential, ProviderOption } from '@/api/generated';
+import type { ProviderCredential, ProviderOption } from '@/generated';
 
 /** The OAuth errors with which a provider reports that the user declined. */
 const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];

@@ -1,4 +1,4 @@
-import type { Provider } from '@/api/generated';
+import type { Provider } from '@/generated';
 
 export const PROVIDERS: Provider[] = ['apple', 'google', 'telegram'];
 

@@ -1,8 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '@/api/api-error';
-import { signIn, type Provider, type ProviderCredential } from '@/api/generated';
-import { listProvidersOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { signIn, type Provider, type ProviderCredential } from '@/generated';
+import { listProvidersOptions } from '@/generated/@tanstack/react-query.gen';
 import { hideToast, showErrorToast } from '@/components/ui';
 import { useAppDispatch } from '@/store/hooks';
 import { startSession } from '@/store/session';

@@ -2,11 +2,11 @@ import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { TelegramInvitation } from '@/api/generated';
+import type { TelegramInvitation } from '@/generated';
 import { Button, Card, IconButton, Sheet, Text } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { useServerDeadline } from '@/lib/server-clock';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { openTelegram } from './open-telegram';
 

@@ -4,7 +4,7 @@ import {
   createTelegramInvitationMutation,
   deleteTelegramLinkMutation,
   getTelegramLinkOptions,
-} from '@/api/generated/@tanstack/react-query.gen';
+} from '@/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY } from '@/api/query-cache';
 import { useSocketEvent } from '@/api/socket';
 import { showErrorToast } from '@/components/ui';

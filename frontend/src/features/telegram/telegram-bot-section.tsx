@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import type { TelegramInvitation, TelegramLink } from '@/api/generated';
+import type { TelegramInvitation, TelegramLink } from '@/generated';
 import {
   confirmAction,
   Icon,

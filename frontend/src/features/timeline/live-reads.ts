@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns';
 
-import type { GetReadResponse, TimelineKind, VisibleRead } from '@/api/generated';
+import type { GetReadResponse, TimelineKind, VisibleRead } from '@/generated';
 
 export type TimelineRead = GetReadResponse;
 

@@ -2,11 +2,8 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import { getTimeline } from '@/api/generated';
-import {
-  getReadOptions,
-  getTimelineInfiniteQueryKey,
-} from '@/api/generated/@tanstack/react-query.gen';
+import { getTimeline } from '@/generated';
+import { getReadOptions, getTimelineInfiniteQueryKey } from '@/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY } from '@/api/query-cache';
 import { useSocketEvent } from '@/api/socket';
 import { useServerDeadline } from '@/lib/server-clock';

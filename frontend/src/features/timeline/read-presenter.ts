@@ -1,4 +1,4 @@
-import type { VisibleRead } from '@/api/generated';
+import type { VisibleRead } from '@/generated';
 import { LEAN_STYLES } from '@/components/ui';
 
 const KIND_LABELS = { strong: 'Strong', story: 'Story' };

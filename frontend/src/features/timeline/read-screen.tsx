@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import type { VisibleRead } from '@/api/generated';
+import type { VisibleRead } from '@/generated';
 import {
   Badge,
   Card,
@@ -18,7 +18,7 @@ import {
 } from '@/components/ui';
 import { ImpliedMove } from '@/features/market-detail/strong-read-card';
 import { openHeadline, openMarket } from '@/lib/navigation';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { useRead } from './queries';
 import { listReadNotes } from './read-presenter';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
-import type { VisibleRead } from '@/api/generated';
+import type { VisibleRead } from '@/generated';
 import { Text } from '@/components/ui';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 /** Leads to the read that superseded `read`. Renders nothing for a current read. */
 export function SupersededLink({ read }: { read: VisibleRead }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Chip, ChipRow, Icon, ListCard, ListRow, Sheet } from '@/components/ui';
-import { useTimeZoneChoice } from '@/lib/use-time-zone-choice';
+import { useTimeZoneChoice } from '@/actions/use-time-zone-choice';
 
 import type { TimelineFilter } from './live-reads';
 

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { GradeResult, LockedRead, VisibleRead } from '@/api/generated';
+import type { GradeResult, LockedRead, VisibleRead } from '@/generated';
 import { Badge, ChaseBadge, Icon, LEAN_STYLES, Row, Text } from '@/components/ui';
 import { RESULT_STYLES } from '@/features/record/record-presenter';
 import { openHeadline, openPaywall } from '@/lib/navigation';
 import { formatSignedPercent } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { getPostedTime, type TimelineRead } from './live-reads';
 import { describeRead, listReadNotes } from './read-presenter';

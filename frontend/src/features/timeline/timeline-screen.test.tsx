@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { getTimelineInfiniteQueryKey } from '@/api/generated/@tanstack/react-query.gen';
-import { meQueryOptions } from '@/api/me';
+import { getTimelineInfiniteQueryKey } from '@/generated/@tanstack/react-query.gen';
+import { meQueryOptions } from '@/api/me-query';
 import { emitSocketEvent } from '@/api/socket/events';
 import { createErrorResponse } from '@tests/api-stub';
 import { createBoard, createBoardRow } from '@tests/board-factory';

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import type { TimelineKind } from '@/api/generated';
-import { useIsPro } from '@/api/me';
+import type { TimelineKind } from '@/generated';
+import { useIsPro } from '@/hooks/me';
 import { useMarketSubscription } from '@/api/socket';
 import {
   Button,

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { Direction, Scale } from '@/api/generated';
+import type { Direction, Scale } from '@/generated';
 import {
   ChipRow,
   EmptyState,

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import type { ScaleBlock } from '@/api/generated';
+import type { ScaleBlock } from '@/generated';
 import { LeanLabel, Text } from '@/components/ui';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { describeBlockSource, formatBlockShare } from './scale-text';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/error-messages';
-import { useIsPro } from '@/api/me';
+import { useIsPro } from '@/hooks/me';
 import { Button, ListCard, ListRow, SelectionMark, Sheet, Text } from '@/components/ui';
 import { listActiveEntries, type BoardView } from '@/features/board';
 import { openPaywall } from '@/lib/navigation';

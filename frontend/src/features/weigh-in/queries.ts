@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   getScaleOptions,
   selectWeighInMarketsMutation,
-} from '@/api/generated/@tanstack/react-query.gen';
+} from '@/generated/@tanstack/react-query.gen';
 import { useSocketEvent } from '@/api/socket';
 import { storeBoard } from '@/features/board';
 

@@ -2,9 +2,9 @@ import { memo, useEffect } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import type { ScaleBlock } from '@/api/generated';
+import type { ScaleBlock } from '@/generated';
 import { LEAN_STYLES, Text } from '@/components/ui';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 import { colors, getTranslucentColor, textStyles, type TextVariant } from '@/theme/tokens';
 
 import { describeBlock, describeBlockSource, formatBlockShare } from './scale-text';

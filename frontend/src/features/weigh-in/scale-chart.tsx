@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import type { Scale } from '@/api/generated';
+import type { Scale } from '@/generated';
 import { LEAN_STYLES, LeanLabel, Text } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { openHeadline } from '@/lib/navigation';

@@ -1,4 +1,4 @@
-import type { ScaleBlock } from '@/api/generated';
+import type { ScaleBlock } from '@/generated';
 
 /** The height of the row that holds the center line and the net weight. */
 export const CENTER_HEIGHT = 64;

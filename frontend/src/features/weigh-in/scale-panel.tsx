@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Scale } from '@/api/generated';
+import type { Scale } from '@/generated';
 import {
   Card,
   DeskStatusBanners,
@@ -13,7 +13,7 @@ import {
   Text,
 } from '@/components/ui';
 import { formatCount } from '@/lib/number-format';
-import { useTimeFormat } from '@/lib/use-time-format';
+import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { useScale } from './queries';
 import { ScaleChart } from './scale-chart';

@@ -1,4 +1,4 @@
-import type { Scale, ScaleBlock } from '@/api/generated';
+import type { Scale, ScaleBlock } from '@/generated';
 import { LEAN_STYLES } from '@/components/ui';
 import { formatCount, formatNumber, formatShare, formatSigned } from '@/lib/number-format';
 import type { TimeFormat } from '@/lib/time-format';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 
-import { useUpdateMe } from '@/api/me';
+import { useUpdateMe } from '@/hooks/me';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsTourSeen, tourSeen } from '@/store/tour-slice';

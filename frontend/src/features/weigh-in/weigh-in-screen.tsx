@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { useMe } from '@/api/me';
+import { useMe } from '@/hooks/me';
 import { Chip, ChipRow, IconButton, QueryView, Screen, StackHeader } from '@/components/ui';
 import { useBoard, type BoardView } from '@/features/board';
 import { useRouteSymbol } from '@/lib/navigation';

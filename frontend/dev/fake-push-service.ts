@@ -1,11 +1,11 @@
-import { registerDeviceToken } from '@/api/generated';
+import { registerDeviceToken } from '@/generated';
 import { unsupportedPushService, type PushService } from '@/services/push-service';
 
 /** Set this localStorage item to "denied" to see the banner in Settings. */
 const PERMISSION_KEY = 'heft.dev.pushPermission';
 
-/** Plays a phone whose user allows notifications, at the prompt or in the system settings. */
-export const devPushService: PushService = {
+/** Simulates notification permissions in a browser; the prompt and the system settings grant them. */
+export const fakePushService: PushService = {
   ...unsupportedPushService,
 
   async getPermission() {

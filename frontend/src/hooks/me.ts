@@ -1,13 +1,10 @@
 import { hashKey, useMutation, useQuery, useQueryClient, type Query } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { meQueryOptions } from '@/api/me-query';
+import { updateMeMutation } from '@/generated/@tanstack/react-query.gen';
 import { useServerDeadline } from '@/lib/server-clock';
 import { useIsSignedIn } from '@/store/hooks';
-
-import { getMeOptions, updateMeMutation } from './generated/@tanstack/react-query.gen';
-import { PERSISTED_QUERY } from './query-cache';
-
-export const meQueryOptions = { ...getMeOptions(), ...PERSISTED_QUERY };
 
 /** The signed-in user. `data` is undefined for a visitor. */
 export function useMe() {

@@ -1,7 +1,8 @@
 import { createUser, renderScreen } from '@tests/render';
 import { advanceTime } from '@tests/timers';
 
-import { meQueryOptions, usePlanSync } from './me';
+import { meQueryOptions } from '@/api/me-query';
+import { usePlanSync } from './me';
 
 const CACHED_QUERY_KEY = ['cached'];
 

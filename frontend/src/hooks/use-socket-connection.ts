@@ -1,16 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { meQueryOptions } from '@/api/me';
+import { meQueryOptions } from '@/api/me-query';
 import { useIsForeground } from '@/lib/use-is-foreground';
 import { useIsOnline } from '@/lib/use-is-online';
 import { useServices } from '@/services/services';
 import { useAppSelector } from '@/store/hooks';
 import { selectToken } from '@/store/session-slice';
 
-import { SocketConnection } from './connection';
-import { emitSocketEvent, useSocketEvent } from './events';
-import { listSubscribedSymbols, subscriptions } from './subscriptions';
+import { SocketConnection } from '@/api/socket/connection';
+import { emitSocketEvent, useSocketEvent } from '@/api/socket/events';
+import { listSubscribedSymbols, subscriptions } from '@/api/socket/subscriptions';
 
 export const POLL_INTERVAL_MS = 60_000;
 

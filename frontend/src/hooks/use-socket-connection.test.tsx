@@ -4,10 +4,10 @@ import { createUser, renderScreen } from '@tests/render';
 import { advanceTime } from '@tests/timers';
 import { act, screen } from 'expo-router/testing-library';
 
-import { useMe } from '@/api/me';
+import { useMe } from '@/hooks/me';
 import { Text } from '@/components/ui';
 
-import { useMarketSubscription } from './subscriptions';
+import { useMarketSubscription } from '@/api/socket/subscriptions';
 import { POLL_INTERVAL_MS, useSocketConnection } from './use-socket-connection';
 
 function LiveScreen() {

@@ -1,7 +1,7 @@
-import { useMe } from '@/api/me';
+import { useMe } from '@/hooks/me';
 
-import { useServerNow } from './server-clock';
-import { createTimeFormat, type TimeFormat } from './time-format';
+import { useServerNow } from '@/lib/server-clock';
+import { createTimeFormat, type TimeFormat } from '@/lib/time-format';
 
 /** Returns time formatters in the account's time zone. Visitors get Eastern time. */
 export function useTimeFormat(): TimeFormat {

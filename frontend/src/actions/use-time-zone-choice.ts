@@ -1,5 +1,5 @@
-import type { TimeZoneChoice } from '@/api/generated';
-import { useMe, useUpdateMe } from '@/api/me';
+import type { TimeZoneChoice } from '@/generated';
+import { useMe, useUpdateMe } from '@/hooks/me';
 import { showErrorToast } from '@/components/ui';
 
 /** The account's time zone, showing a new choice while it is being saved. */
