@@ -9,11 +9,11 @@ import typer
 COMMAND_NAMES_BY_MODULE = {
     "app.scoring.commands": ("score", "train", "evaluate"),
     "app.markets.commands": ("resolve",),
-    "app.replay.commands": ("replay",),
-    "app.operations": ("migrate", "api", "worker", "beat", "openapi"),
-    "app.prices.commands": ("split",),
-    "app.billing.commands": ("grant-pro", "revoke-pro"),
-    "app.bot.commands": ("set-webhook",),
+    "app.commands.replay": ("replay",),
+    "app.commands.operations": ("migrate", "api", "worker", "beat", "openapi"),
+    "app.commands.split": ("split",),
+    "app.commands.plans": ("grant-pro", "revoke-pro"),
+    "app.commands.webhook": ("set-webhook",),
 }
 
 

@@ -12,9 +12,9 @@ from app.core.error_handlers import handle_unexpected_error, register_error_hand
 from app.core.errors import ErrorResponse
 from app.core.middleware import SERVER_TIME_HEADER, RequestSizeMiddleware, ServerTimeMiddleware
 from app.core.runtime import tune_interpreter
-from app.realtime.schemas import SocketProtocol
-from app.routers import ROUTERS
-from app.services import Services
+from app.delivery.realtime.schemas import SocketProtocol
+from app.services.container import Services
+from app.wiring.routers import ROUTERS
 
 MAX_SOCKET_MESSAGE_BYTES = 8 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 5

@@ -6,10 +6,10 @@ from threading import Timer
 from celery import Celery, signals
 
 from app.core.runtime import tune_interpreter
-from app.core.task_queue import TaskArgument, create_celery
-from app.core.tasks import TaskFunction
-from app.services import Services
-from app.task_registry import SCHEDULES, TASKS_BY_NAME
+from app.services.container import Services
+from app.services.task_queue import TaskArgument, create_celery
+from app.services.tasks import TaskFunction
+from app.wiring.task_registry import SCHEDULES, TASKS_BY_NAME
 
 # A periodic task that waited this long is dropped, so that a stopped queue builds no backlog.
 MIN_SCHEDULE_EXPIRY_SECONDS = 60

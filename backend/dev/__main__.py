@@ -10,13 +10,13 @@ from structlog.dev import ConsoleRenderer
 
 from app.core.database import create_temporary_database
 from app.core.logging import configure_logging
-from app.core.task_queue import ALL_QUEUES
 from app.main import run_api
-from app.schema_setup import prepare_database
-from app.services import Services
-from app.task_registry import use_inline_tasks
+from app.services.container import Services
+from app.services.task_queue import ALL_QUEUES
+from app.wiring.schema_setup import prepare_database
 from app.worker import run_beat, run_worker
 from dev.api import create_dev_app
+from dev.inline_tasks import use_inline_tasks
 from dev.processes import require_prerequisites, run_dev_command
 from dev.samples.history import require_matching_data, seed_history
 from dev.services import create_dev_clock, create_dev_services

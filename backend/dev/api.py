@@ -3,7 +3,7 @@
 from fastapi import APIRouter, FastAPI
 
 from app.main import create_app
-from app.services import Services
+from app.services.container import Services
 from dev.oidc.routes import router as oidc_router
 from dev.push_routes import router as push_router
 from dev.routes import router as scenario_router

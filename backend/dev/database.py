@@ -5,8 +5,8 @@ from sqlalchemy import Engine, text
 from sqlmodel import Session
 
 from app.core.database import connect_to_server, parse_database_url
-from app.market_state.service import create_missing_states
-from app.models import metadata
+from app.domain.market_state.service import create_missing_states
+from app.wiring.models import metadata
 
 
 def create_missing_database(database_url: str) -> None:

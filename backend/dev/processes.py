@@ -8,8 +8,8 @@ from contextlib import contextmanager
 from sqlalchemy.exc import OperationalError
 
 from app.core.database import parse_database_url
-from app.health.router import check_redis
-from app.services import Services
+from app.services.container import Services
+from app.workflows.health.router import check_redis
 from dev.database import create_missing_database
 
 SHUTDOWN_TIMEOUT_SECONDS = 5

@@ -4,8 +4,8 @@ from uuid import UUID
 
 import structlog
 
-from app.alerts.push import DevicePlatform, PushPayload
 from app.core.schemas import ApiModel
+from app.services.push import DevicePlatform, PushPayload
 from dev.json_log import JsonLog
 from dev.settings import DevSettings
 

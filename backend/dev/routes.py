@@ -6,16 +6,16 @@ from uuid import UUID
 from fastapi import APIRouter
 from pydantic import AwareDatetime, Field
 
-from app.accounts.dependencies import ViewerDep
-from app.accounts.plans import Plan
-from app.analysis.tasks import refresh_desk_notes
-from app.core.dependencies import ServicesDep
 from app.core.schemas import ApiModel, StorableText
+from app.domain.accounts.dependencies import ViewerDep
+from app.domain.accounts.plans import Plan
+from app.features.analysis.tasks import refresh_desk_notes
 from app.markets.dependencies import require_market
 from app.scoring.types import Direction
-from app.task_registry import run_scheduled_tasks, use_inline_tasks
+from app.services.dependencies import ServicesDep
 from dev import scenario
 from dev.database import clear_database
+from dev.inline_tasks import run_scheduled_tasks, use_inline_tasks
 from dev.oidc.tokens import ProviderState
 from dev.push import DevPushService
 from dev.services import DevSettingsDep, create_dev_clock

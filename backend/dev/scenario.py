@@ -7,19 +7,19 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session
 
-from app.accounts.models import User
-from app.accounts.plans import Plan
-from app.accounts.sessions import issue_session_token
-from app.billing.entitlement import grant_pro, revoke_pro
-from app.billing.models import ProGrant
-from app.headlines.models import Headline
-from app.headlines.storage import store_scored_headlines
-from app.pipeline.tasks import apply_prices, evaluate_markets
-from app.prices.models import PriceQuote
-from app.prices.quotes import Quote
+from app.domain.accounts.models import User
+from app.domain.accounts.plans import Plan
+from app.domain.accounts.sessions import issue_session_token
+from app.domain.headlines.models import Headline
+from app.domain.headlines.storage import store_scored_headlines
+from app.domain.prices.models import PriceQuote
+from app.domain.prices.quotes import Quote
+from app.features.billing.entitlement import grant_pro, revoke_pro
+from app.features.billing.models import ProGrant
 from app.scoring.scorer import score_headline
 from app.scoring.types import Direction, MarketScore
-from app.services import Services
+from app.services.container import Services
+from app.workflows.pipeline.tasks import apply_prices, evaluate_markets
 
 QUOTE_INTERVAL_SECONDS = 60
 

@@ -5,8 +5,9 @@ from typing import Annotated
 
 from fastapi import Depends
 
-from app.core.dependencies import ServicesDep
-from app.services import Services, create_services
+from app.services.container import Services
+from app.services.dependencies import ServicesDep
+from app.wiring.production import create_services
 from dev.clock import DevClock
 from dev.oidc.clients import create_dev_identity_providers
 from dev.push import DevPushService

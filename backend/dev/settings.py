@@ -4,8 +4,8 @@ from typing import Self
 
 from pydantic import Field, SecretStr, model_validator
 
-from app.bot.settings import TelegramBotSettings
-from app.settings import Settings
+from app.core.bot_settings import TelegramBotSettings
+from app.core.settings import Settings
 
 # The app in Expo Go, and the web app on a loopback or private address.
 DEV_RETURN_URI_PATTERN = re.compile(

@@ -8,8 +8,8 @@ from pathlib import Path
 
 from pydantic import BaseModel
 
-from app.billing.verifier import InvalidReceiptError, VerifiedPurchase
 from app.core.clock import Clock
+from app.services.purchase_verifier import InvalidReceiptError, VerifiedPurchase
 from dev.settings import DevSettings
 
 TRIAL_LENGTH = timedelta(days=7)

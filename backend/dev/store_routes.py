@@ -5,10 +5,10 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 from sqlmodel import col, update
 
-from app.billing.models import Subscription
-from app.billing.tasks import verify_due_subscriptions
-from app.core.dependencies import NowDep, ServicesDep
 from app.core.schemas import ApiModel
+from app.features.billing.models import Subscription
+from app.features.billing.tasks import verify_due_subscriptions
+from app.services.dependencies import NowDep, ServicesDep
 from dev.services import DevSettingsDep
 from dev.store import DevStore
 

@@ -2,8 +2,8 @@ from alembic import context
 from sqlalchemy import Connection
 
 from app.core.database import create_database_engine
-from app.models import metadata
-from app.settings import DatabaseSettings
+from app.core.settings import DatabaseSettings
+from app.wiring.models import metadata
 
 
 def apply_migrations(connection: Connection) -> None:

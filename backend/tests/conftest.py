@@ -7,11 +7,11 @@ from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 
 from app.core.database import create_database_engine, create_temporary_database
-from app.schema_setup import prepare_database
-from app.settings import DatabaseSettings
-from app.task_registry import use_inline_tasks
+from app.core.settings import DatabaseSettings
+from app.wiring.schema_setup import prepare_database
 from dev.api import create_dev_app
 from dev.database import clear_database
+from dev.inline_tasks import use_inline_tasks
 from dev.services import create_dev_clock, create_dev_services
 from dev.settings import DevSettings, build_isolated_settings
 from tests.support.scenario import START_TIME, RecordingPublisher, Scenario

@@ -2,9 +2,9 @@ import json
 
 from alembic import command
 
+from app.commands.operations import OPENAPI_PATH
 from app.core.database import create_alembic_config
 from app.main import create_api
-from app.operations import OPENAPI_PATH
 
 
 def test_openapi_file_is_current():

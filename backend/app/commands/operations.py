@@ -8,37 +8,19 @@ import structlog
 import typer
 from sqlalchemy.exc import OperationalError
 
-from app.core.database import create_database_engine, has_pending_migrations
-from app.core.logging import configure_logging
-from app.core.task_queue import ALL_QUEUES
-from app.ingest.sources import SourceListError
+from app.core.database import create_database_engine
+from app.core.settings import DatabaseSettings, load_settings
 from app.main import create_api, create_app, run_api
-from app.schema_setup import prepare_database
-from app.services import Services, create_services
-from app.settings import DatabaseSettings, Settings, load_settings
+from app.services.task_queue import ALL_QUEUES
+from app.wiring.production import start_production_services
+from app.wiring.schema_setup import prepare_database
 from app.worker import run_beat, run_worker
 
 logger = structlog.get_logger()
 
-OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 
 commands = typer.Typer()
-
-
-def start_production_services() -> Services:
-    settings = load_settings(Settings)
-    configure_logging(settings.log_level)
-    try:
-        services = create_services(settings)
-    except SourceListError as error:
-        raise SystemExit(f"SOURCES_FILE: {error}") from None
-    try:
-        if has_pending_migrations(services.engine):
-            raise SystemExit("The database schema is out of date. Run `python -m app.cli migrate`.")
-    except OperationalError as error:
-        # Every process outlives a database outage, so one at startup is no reason to exit.
-        logger.error("database_unavailable", error=str(error.orig))
-    return services
 
 
 @commands.command("migrate")

@@ -8,10 +8,10 @@ import typer
 from sqlalchemy import String
 from sqlmodel import cast, col, func, or_, select
 
-from app.accounts.models import Identity, User
-from app.billing.entitlement import grant_pro, revoke_pro
-from app.operations import start_production_services
-from app.services import Services
+from app.domain.accounts.models import Identity, User
+from app.features.billing.entitlement import grant_pro, revoke_pro
+from app.services.container import Services
+from app.wiring.production import start_production_services
 
 MAX_GRANT_DAYS = 3650
 

@@ -13,11 +13,11 @@ from sqlalchemy import Engine, inspect
 from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from app.core.database import create_database_engine, create_temporary_database
-from app.replay.inputs import read_headlines, read_prices
-from app.replay.service import replay_history
-from app.replay.tables import InputError, TimeFormat
-from app.schema_setup import prepare_database
-from app.settings import DatabaseSettings
+from app.core.settings import DatabaseSettings
+from app.wiring.schema_setup import prepare_database
+from app.workflows.replay.inputs import read_headlines, read_prices
+from app.workflows.replay.service import replay_history
+from app.workflows.replay.tables import InputError, TimeFormat
 
 commands = typer.Typer()
 

@@ -8,11 +8,11 @@ import typer
 from sqlmodel import Session
 
 from app.core.database import create_database_engine
+from app.core.settings import DatabaseSettings, load_settings
+from app.domain.prices.splits import build_split, store_splits
 from app.markets.catalog import list_desk_symbols
 from app.markets.types import Desk
-from app.pipeline.evaluation import apply_stored_prices
-from app.prices.splits import build_split, store_splits
-from app.settings import DatabaseSettings, load_settings
+from app.workflows.pipeline.evaluation import apply_stored_prices
 
 commands = typer.Typer()
 

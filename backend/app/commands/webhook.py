@@ -2,10 +2,10 @@
 
 import typer
 
-from app.bot.client import call_telegram
-from app.bot.replies import COMMAND_DESCRIPTIONS
-from app.bot.router import WEBHOOK_PATH
-from app.operations import start_production_services
+from app.delivery.bot.client import call_telegram
+from app.delivery.bot.replies import COMMAND_DESCRIPTIONS
+from app.delivery.bot.router import WEBHOOK_PATH
+from app.wiring.production import start_production_services
 
 commands = typer.Typer()
 

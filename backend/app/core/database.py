@@ -11,7 +11,7 @@ from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from sqlalchemy import URL, Connection, Engine, NullPool, create_engine, make_url, text
 
-from app.settings import DatabaseSettings
+from app.core.settings import DatabaseSettings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 CONNECT_TIMEOUT_SECONDS = 5

@@ -21,9 +21,9 @@ from redis import ConnectionPool
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
-from app.auth.settings import AppleClientSettings, OAuthClientSettings
-from app.bot.settings import TelegramBotSettings
-from app.mail.settings import SmtpSettings
+from app.core.bot_settings import TelegramBotSettings
+from app.core.mail_settings import SmtpSettings
+from app.core.sign_in_settings import AppleClientSettings, OAuthClientSettings
 
 MIN_SESSION_SECRET_LENGTH = 32
 MIN_SESSION_SECRET_DISTINCT_CHARACTERS = 10

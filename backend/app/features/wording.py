@@ -3,8 +3,8 @@
 from datetime import datetime
 from textwrap import shorten
 
+from app.domain.reads.rules import ChaseStatus
 from app.markets.pause import NEW_YORK
-from app.reads.rules import ChaseStatus
 from app.scoring.types import Direction
 
 # Keeps a push payload well under the 4 KB that APNs and FCM allow.

@@ -6,10 +6,10 @@ from ipaddress import ip_address
 import structlog
 from fastapi import Request
 
-from app.core.dependencies import ServicesDep
-from app.core.rate_limit import RateLimitScope
-from app.services import Services
-from app.settings import Settings
+from app.core.settings import Settings
+from app.services.container import Services
+from app.services.dependencies import ServicesDep
+from app.services.rate_limit import RateLimitScope
 
 logger = structlog.get_logger()
 

@@ -8,20 +8,16 @@ from redis import Redis
 from sqlalchemy import Engine
 from sqlmodel import Session
 
-from app.accounts.models import Provider
-from app.alerts.push import NullPushService, PushService
-from app.auth.providers import IdentityProvider, create_identity_providers
-from app.billing.verifier import PurchaseVerifier, UnavailablePurchaseVerifier
-from app.core.clock import Clock, SystemClock
-from app.core.database import create_database_engine
-from app.core.events import EventPublisher, RedisEventPublisher
-from app.core.rate_limit import RateLimiter
-from app.core.task_queue import CeleryTaskQueue, TaskQueue, create_celery
-from app.ingest.sources import SourceList, load_source_list
-from app.settings import Settings
-
-REDIS_TIMEOUT_SECONDS = 1.0
-HTTP_TIMEOUT_SECONDS = 10.0
+from app.core.clock import Clock
+from app.core.enums import Provider
+from app.core.settings import Settings
+from app.services.identity_providers import IdentityProvider
+from app.services.publisher import EventPublisher
+from app.services.purchase_verifier import PurchaseVerifier
+from app.services.push import PushService
+from app.services.rate_limit import RateLimiter
+from app.services.sources import SourceList
+from app.services.task_queue import TaskQueue
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -41,27 +37,3 @@ class Services:
 
     def open_session(self) -> Session:
         return Session(self.engine, expire_on_commit=False)
-
-
-def create_services(settings: Settings) -> Services:
-    """Build the production services. No connection opens until first use."""
-    redis = Redis.from_url(
-        settings.redis_url,
-        socket_timeout=REDIS_TIMEOUT_SECONDS,
-        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-    )
-    sources = load_source_list(settings.sources_file) if settings.sources_file else SourceList()
-    return Services(
-        settings=settings,
-        engine=create_database_engine(settings),
-        redis=redis,
-        clock=SystemClock(),
-        http_client=httpx.Client(timeout=HTTP_TIMEOUT_SECONDS),
-        events=RedisEventPublisher(redis, settings.redis_namespace),
-        get_sources=lambda: sources,
-        task_queue=CeleryTaskQueue(create_celery(settings)),
-        rate_limiter=RateLimiter(settings),
-        identity_providers=create_identity_providers(settings),
-        purchase_verifier=UnavailablePurchaseVerifier(),
-        push=NullPushService(),
-    )

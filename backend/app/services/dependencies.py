@@ -12,7 +12,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlmodel import Session
 
-from app.services import Services
+from app.services.container import Services
 
 
 async def get_services(connection: HTTPConnection) -> Services:

@@ -7,10 +7,10 @@ from datetime import datetime, timedelta
 from joserfc import jwt
 from joserfc.jwk import ECKey
 
-from app.accounts.models import Provider
-from app.auth.key_cache import KeyCache
-from app.auth.settings import AppleClientSettings, OAuthClientSettings
-from app.settings import Settings
+from app.core.enums import Provider
+from app.core.settings import Settings
+from app.core.sign_in_settings import AppleClientSettings, OAuthClientSettings
+from app.services.key_cache import KeyCache
 
 APPLE_ISSUER = "https://appleid.apple.com"
 APPLE_SECRET_LIFETIME = timedelta(minutes=5)

@@ -6,7 +6,11 @@ from typing import NamedTuple, Protocol
 import structlog
 from redis import Redis, RedisError
 
+from app.core.schemas import ApiModel
+
 logger = structlog.get_logger()
+
+REDIS_TIMEOUT_SECONDS = 1.0
 
 
 class Message(NamedTuple):
@@ -48,3 +52,7 @@ class RedisEventPublisher:
             logger.warning("publish_failed", message_count=len(messages), error=str(error))
             return False
         return True
+
+
+def build_message(topic: str, event: ApiModel) -> Message:
+    return Message(topic, event.model_dump_json())

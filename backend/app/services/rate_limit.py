@@ -11,7 +11,7 @@ from limits.strategies import FixedWindowRateLimiter
 from redis import RedisError
 
 from app.core.errors import RateLimitedError
-from app.settings import Settings
+from app.core.settings import Settings
 
 logger = structlog.get_logger()
 

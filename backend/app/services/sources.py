@@ -21,11 +21,9 @@ from pydantic import (
     model_validator,
 )
 
-from app.headlines.links import is_web_url
+from app.core.urls import is_web_url
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk
-
-EXAMPLE_SOURCES_PATH = Path(__file__).parents[2] / "sources.example.toml"
 
 
 class SourceListError(ValueError):

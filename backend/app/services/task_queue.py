@@ -6,8 +6,8 @@ import structlog
 from celery import Celery
 from kombu.exceptions import OperationalError
 
+from app.core.settings import Settings
 from app.markets.types import Desk
-from app.settings import Settings
 
 logger = structlog.get_logger()
 

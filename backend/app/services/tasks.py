@@ -1,13 +1,13 @@
-"""How a domain declares its background work. `app.task_registry` collects the declarations."""
+"""How a package declares its background work. `wiring.task_registry` collects the declarations."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Concatenate
 
-from app.core.task_queue import TaskArgument
 from app.markets.types import Desk
-from app.services import Services
+from app.services.container import Services
+from app.services.task_queue import TaskArgument
 
 # A task is an idempotent function of the services and JSON arguments, named by its `__name__`.
 TaskFunction = Callable[Concatenate[Services, ...], None]

@@ -2,21 +2,21 @@
 
 from sqlmodel import SQLModel
 
-from app.accounts import models as accounts_models
-from app.alerts import models as alerts_models
-from app.analysis import models as analysis_models
-from app.auth import models as auth_models
-from app.billing import models as billing_models
-from app.board import models as board_models
-from app.bot import models as bot_models
-from app.headlines import models as headlines_models
-from app.ingest import models as ingest_models
-from app.mail import models as mail_models
-from app.market_state import models as market_state_models
+from app.delivery.alerts import models as alerts_models
+from app.delivery.bot import models as bot_models
+from app.domain.accounts import models as accounts_models
+from app.domain.headlines import models as headlines_models
+from app.domain.market_state import models as market_state_models
+from app.domain.prices import models as prices_models
+from app.domain.reads import models as reads_models
+from app.domain.record import models as record_models
+from app.domain.source_health import models as source_health_models
+from app.features.analysis import models as analysis_models
+from app.features.auth import models as auth_models
+from app.features.billing import models as billing_models
+from app.features.board import models as board_models
+from app.features.mail import models as mail_models
 from app.markets import models as markets_models
-from app.prices import models as prices_models
-from app.reads import models as reads_models
-from app.record import models as record_models
 
 MODEL_MODULES = [
     accounts_models,
@@ -27,7 +27,7 @@ MODEL_MODULES = [
     board_models,
     bot_models,
     headlines_models,
-    ingest_models,
+    source_health_models,
     mail_models,
     market_state_models,
     markets_models,

@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session
 
 from app.core.database import run_migrations
-from app.market_state.service import create_missing_states
+from app.domain.market_state.service import create_missing_states
 from app.markets.catalog import get_catalog
 from app.markets.models import Market
 

@@ -1,22 +1,18 @@
-"""Every background task, and a queue that runs them without Celery."""
+"""Every background task."""
 
-from dataclasses import replace
+from app.delivery.alerts import tasks as alerts_tasks
+from app.delivery.bot import tasks as bot_tasks
+from app.domain.record import tasks as record_tasks
+from app.features.analysis import tasks as analysis_tasks
+from app.features.auth import tasks as auth_tasks
+from app.features.billing import tasks as billing_tasks
+from app.features.mail import tasks as mail_tasks
+from app.services.tasks import Schedule, TaskFunction
+from app.workflows.ingest import tasks as ingest_tasks
+from app.workflows.pipeline import tasks as pipeline_tasks
+from app.workflows.retention import tasks as retention_tasks
 
-from app.alerts import tasks as alerts_tasks
-from app.analysis import tasks as analysis_tasks
-from app.auth import tasks as auth_tasks
-from app.billing import tasks as billing_tasks
-from app.bot import tasks as bot_tasks
-from app.core.task_queue import TaskArgument
-from app.core.tasks import Schedule, TaskFunction
-from app.ingest import tasks as ingest_tasks
-from app.mail import tasks as mail_tasks
-from app.pipeline import tasks as pipeline_tasks
-from app.record import tasks as record_tasks
-from app.retention import tasks as retention_tasks
-from app.services import Services
-
-# In dependency order, which `run_scheduled_tasks` follows.
+# In dependency order.
 SCHEDULES: list[Schedule] = [
     *auth_tasks.SCHEDULES,
     *billing_tasks.SCHEDULES,
@@ -40,22 +36,3 @@ QUEUED_TASKS: list[TaskFunction] = [
 TASKS_BY_NAME = {
     task.__name__: task for task in [*QUEUED_TASKS, *(schedule.task for schedule in SCHEDULES)]
 }
-
-
-class InlineTaskQueue:
-    """Runs each task at once in the calling thread, with `self.services`."""
-
-    def __init__(self, services: Services) -> None:
-        self.services = replace(services, task_queue=self)
-
-    def enqueue(self, task_name: str, *arguments: TaskArgument, queue: str) -> None:
-        TASKS_BY_NAME[task_name](self.services, *arguments)
-
-
-def use_inline_tasks(services: Services) -> Services:
-    return InlineTaskQueue(services).services
-
-
-def run_scheduled_tasks(services: Services) -> None:
-    for schedule in SCHEDULES:
-        schedule.task(services, *schedule.arguments)

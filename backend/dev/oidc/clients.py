@@ -6,15 +6,15 @@ from cryptography.hazmat.primitives.asymmetric import ec
 from joserfc.jwk import ECKey
 from pydantic import SecretStr
 
-from app.accounts.models import Provider
-from app.auth.key_cache import KeyCache
-from app.auth.providers import (
+from app.core.enums import Provider
+from app.core.sign_in_settings import AppleClientSettings, OAuthClientSettings
+from app.services.identity_providers import (
     IdentityProvider,
     create_apple_provider,
     create_google_provider,
     create_telegram_provider,
 )
-from app.auth.settings import AppleClientSettings, OAuthClientSettings
+from app.services.key_cache import KeyCache
 from dev.settings import DevSettings
 
 CLIENT_SECRET = "development-only-client-secret"

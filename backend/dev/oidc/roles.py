@@ -3,14 +3,15 @@
 import secrets
 from dataclasses import dataclass
 
-from app.accounts.models import Identity, Provider
-from app.accounts.plans import Plan
-from app.accounts.sessions import Viewer
-from app.auth.identities import find_or_create_user, link_account
-from app.auth.oidc import ProviderAccount
-from app.billing.entitlement import grant_pro
-from app.board.service import pin_markets
-from app.services import Services
+from app.core.enums import Provider
+from app.domain.accounts.models import Identity
+from app.domain.accounts.plans import Plan
+from app.domain.accounts.sessions import Viewer
+from app.features.auth.identities import find_or_create_user, link_account
+from app.features.auth.oidc import ProviderAccount
+from app.features.billing.entitlement import grant_pro
+from app.features.board.service import pin_markets
+from app.services.container import Services
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -16,10 +16,10 @@ from joserfc.errors import JoseError
 from joserfc.jwk import KeySet
 from pydantic import BaseModel
 
-from app.accounts.models import Provider
-from app.auth.providers import IdentityProvider
-from app.core.dependencies import NowDep, ServicesDep
+from app.core.enums import Provider
 from app.core.errors import AppError, UnauthorizedError
+from app.services.dependencies import NowDep, ServicesDep
+from app.services.identity_providers import IdentityProvider
 from dev.oidc import tokens
 from dev.oidc.clients import APPLE_CLIENT_KEY, CLIENT_SECRET
 from dev.oidc.roles import ROLES, prepare_account

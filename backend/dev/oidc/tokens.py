@@ -11,8 +11,8 @@ from joserfc import jwt
 from joserfc.jwk import RSAKey
 from pydantic import BaseModel
 
-from app.auth.oidc import ProviderAccount
-from app.auth.providers import IdentityProvider
+from app.features.auth.oidc import ProviderAccount
+from app.services.identity_providers import IdentityProvider
 from dev.settings import DevSettings
 
 CODE_LIFETIME = timedelta(minutes=5)

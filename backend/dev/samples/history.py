@@ -1,26 +1,28 @@
 """Seeds the sample history by running the sample news through the real pipeline."""
 
 import sys
+from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import delete, func
 from sqlmodel import Session, col, select
 
-from app.alerts.models import Alert
-from app.analysis.tasks import backfill_analysis
-from app.headlines.models import Headline
-from app.ingest.prices.backfill import INITIAL_HISTORY
-from app.market_state.models import MarketState
+from app.delivery.alerts.models import Alert
+from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.market_state.models import MarketState
+from app.domain.market_state.window import WINDOW_DURATION
+from app.domain.prices.quotes import add_quotes, build_quote_series
+from app.domain.reads.models import Read
+from app.domain.reads.rules import READ_LIFETIME
+from app.domain.record.grading import grade_due_reads
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_next_open
 from app.markets.types import Desk
-from app.pipeline.evaluation import apply_stored_prices, run_evaluation
-from app.prices.quotes import add_quotes, build_quote_series
-from app.reads.models import Read
-from app.reads.rules import READ_LIFETIME
-from app.record.grading import grade_due_reads
-from app.replay.simulation import Simulation
-from app.services import Services
+from app.services.container import Services
+from app.workflows.ingest.prices.backfill import INITIAL_HISTORY
+from app.workflows.pipeline.evaluation import apply_stored_prices, run_evaluation
+from app.workflows.replay.simulation import Simulation
+from dev.samples.analysis import backfill_analysis
 from dev.samples.news import list_sample_items
 from dev.samples.noise import calculate_noise
 from dev.samples.prices import build_prices, list_grid_times
@@ -48,7 +50,7 @@ def seed_history(services: Services) -> None:
             return
         _store_prices(session, last_activity, start, now)
         simulation = Simulation(session, lambda time: _find_step_time(time, now))
-        simulation.schedule_stored_expiries(start)
+        simulation.schedule_expiries(_list_weighing_scores(session, start))
         simulation.schedule_items(list_sample_items(start, now))
         for _ in simulation.run_steps(end=now):
             pass
@@ -114,3 +116,12 @@ def _store_prices(
             quotes += build_quote_series(market.symbol, prices, interval_seconds, span_end)
         add_quotes(session, quotes)
     session.commit()
+
+
+def _list_weighing_scores(session: Session, time: datetime) -> Sequence[tuple[str, datetime]]:
+    """Return the market and publication time of each score that has not expired at `time`."""
+    return session.exec(
+        select(HeadlineScore.market_id, HeadlineScore.published_at).where(
+            HeadlineScore.published_at > time - WINDOW_DURATION
+        )
+    ).all()

@@ -9,7 +9,7 @@ from random import Random
 
 from pydantic import BaseModel
 
-from app.headlines.items import NewsItem, build_news_item
+from app.domain.headlines.items import NewsItem, build_news_item
 from app.markets.calendars import TRADING_WEEKDAYS
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk

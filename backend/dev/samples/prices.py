@@ -8,9 +8,9 @@ from functools import cache
 from math import exp, prod, sqrt
 from pathlib import Path
 
+from app.domain.reads.rules import DEFAULT_DAILY_MOVE_PCT
 from app.markets.catalog import CatalogMarket
 from app.markets.hours import find_last_close
-from app.reads.rules import DEFAULT_DAILY_MOVE_PCT
 from dev.samples.noise import calculate_noise
 
 SECONDS_PER_DAY = 86_400

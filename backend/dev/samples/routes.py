@@ -10,10 +10,10 @@ from fastapi import APIRouter, Depends, Header, Response
 from jinja2 import Template
 from pydantic import AwareDatetime
 
-from app.core.dependencies import NowDep, ServicesDep
 from app.core.errors import NotFoundError, UnavailableError
 from app.core.schemas import ApiModel
 from app.markets.dependencies import MarketDep, require_market
+from app.services.dependencies import NowDep, ServicesDep
 from dev.samples.history import seed_history
 from dev.samples.news import PUBLISHERS, list_sample_items
 from dev.samples.prices import build_prices, list_grid_times

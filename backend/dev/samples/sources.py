@@ -2,8 +2,9 @@
 
 from collections.abc import Callable
 
-from app.ingest.sources import (
-    EXAMPLE_SOURCES_PATH,
+from app.markets.catalog import get_catalog
+from app.markets.types import Desk
+from app.services.sources import (
     FeedSource,
     IntradayEndpoint,
     LatestEndpoint,
@@ -11,9 +12,8 @@ from app.ingest.sources import (
     SourceList,
     load_source_list,
 )
-from app.markets.catalog import get_catalog
-from app.markets.types import Desk
 from dev.clock import DevClock
+from dev.example_sources import EXAMPLE_SOURCES_PATH
 from dev.samples.news import PUBLISHERS
 from dev.settings import DevSettings
 

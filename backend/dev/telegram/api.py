@@ -8,7 +8,7 @@ from fastapi import APIRouter
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel
 
-from app.bot.outbox import MAX_MESSAGE_LENGTH, count_utf16_units
+from app.delivery.bot.outbox import MAX_MESSAGE_LENGTH, count_utf16_units
 from dev.services import DevSettingsDep
 from dev.settings import DEV_BOT_TOKEN
 from dev.telegram.state import ChatMessage, TelegramState

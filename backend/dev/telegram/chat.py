@@ -8,10 +8,10 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.templating import Jinja2Templates
 
-from app.bot.router import SECRET_HEADER, WEBHOOK_PATH
-from app.core.dependencies import ServicesDep
 from app.core.schemas import ApiModel
-from app.services import Services
+from app.delivery.bot.router import SECRET_HEADER, WEBHOOK_PATH
+from app.services.container import Services
+from app.services.dependencies import ServicesDep
 from dev.services import DevSettingsDep
 from dev.settings import DEV_BOT_USERNAME, DEV_WEBHOOK_SECRET, DevSettings
 from dev.telegram.state import ChatMessage, TelegramState

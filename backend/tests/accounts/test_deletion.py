@@ -1,8 +1,8 @@
 from sqlalchemy import text
 
-from app.accounts.models import User
-from app.models import metadata
-from app.realtime.topics import get_user_topic
+from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.models import User
+from app.wiring.models import metadata
 from tests.support.sign_in import SignInDriver
 from tests.support.store import subscribe
 

@@ -7,10 +7,10 @@ import pytest
 from fastapi.testclient import TestClient
 from pydantic import ValidationError
 
-from app.auth.providers import create_identity_providers
+from app.core.settings import Settings
 from app.main import create_app
-from app.services import create_services
-from app.settings import Settings
+from app.services.identity_providers import create_identity_providers
+from app.wiring.production import create_services
 from dev.api import create_dev_app
 from tests.support.store import create_receipt, get_plan, submit_receipt
 

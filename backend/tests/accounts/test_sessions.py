@@ -2,10 +2,10 @@ import jwt
 import pytest
 from sqlmodel import select
 
-from app.accounts.models import UserSession
-from app.accounts.sessions import issue_session_token
-from app.auth.tasks import delete_expired_sessions
-from app.realtime.topics import get_user_topic
+from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.models import UserSession
+from app.domain.accounts.sessions import issue_session_token
+from app.features.auth.tasks import delete_expired_sessions
 
 
 def get_status(client, token):

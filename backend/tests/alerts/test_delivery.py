@@ -5,10 +5,10 @@ from dataclasses import replace
 import pytest
 from sqlmodel import select
 
-from app.alerts import delivery
-from app.alerts.models import Alert
-from app.alerts.tasks import deliver_alert, enqueue_due_alerts
-from app.pipeline import tasks as pipeline_tasks
+from app.delivery.alerts import delivery
+from app.delivery.alerts.models import Alert
+from app.delivery.alerts.tasks import deliver_alert, enqueue_due_alerts
+from app.workflows.pipeline import tasks as pipeline_tasks
 
 USER_COUNT = 7
 BATCH_SIZE = 3

@@ -3,8 +3,8 @@ from unittest.mock import Mock
 import pytest
 from sqlmodel import delete, select
 
-from app.accounts.models import UserSession
-from app.alerts.models import DeviceToken
+from app.delivery.alerts.models import DeviceToken
+from app.domain.accounts.models import UserSession
 
 
 def register_token(client, user, token, platform="ios"):

@@ -3,11 +3,11 @@ from datetime import timedelta
 import pytest
 from sqlmodel import select
 
-from app.accounts.models import User
-from app.accounts.plans import PLAN_LIMITS, Plan
-from app.alerts.models import Alert, AlertReceipt
-from app.alerts.outbox import MIN_ALERT_INTERVAL
-from app.realtime.topics import get_user_topic
+from app.delivery.alerts.models import Alert, AlertReceipt
+from app.delivery.alerts.outbox import MIN_ALERT_INTERVAL
+from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.models import User
+from app.domain.accounts.plans import PLAN_LIMITS, Plan
 
 SIX_MARKETS = ["EURUSD", "GBPUSD", "USDJPY", "XAUUSD", "BTCUSD", "WTI"]
 

@@ -3,10 +3,10 @@ from contextlib import contextmanager
 import pytest
 from sqlalchemy import event
 
-from app.headlines.models import Headline
-from app.headlines.storage import store_scored_headlines
-from app.pipeline.tasks import evaluate_markets
+from app.domain.headlines.models import Headline
+from app.domain.headlines.storage import store_scored_headlines
 from app.scoring.types import Direction, MarketScore
+from app.workflows.pipeline.tasks import evaluate_markets
 
 
 @pytest.fixture

@@ -5,10 +5,11 @@ from uuid import uuid4
 import pytest
 from sqlmodel import select
 
-from app.analysis.briefs.periods import list_ended_periods
-from app.analysis.models import Brief, Note, NoteKind
-from app.analysis.tasks import backfill_analysis, post_briefs
+from app.features.analysis.briefs.periods import list_ended_periods
+from app.features.analysis.models import Brief, Note, NoteKind
+from app.features.analysis.tasks import post_briefs
 from app.markets.pause import NEW_YORK
+from dev.samples.analysis import backfill_analysis
 
 # 12:00 ET, the first period end after the tests' start time.
 NOON = datetime(2027, 1, 12, 17, tzinfo=UTC)

@@ -4,10 +4,10 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.analysis.focus.chart import MAX_STEP_COUNT, build_charts
-from app.analysis.focus.trading_day import find_trading_day
-from app.market_state.models import StateChange
-from app.market_state.weights import Lean
+from app.domain.market_state.models import StateChange
+from app.domain.market_state.weights import Lean
+from app.features.analysis.focus.chart import MAX_STEP_COUNT, build_charts
+from app.features.analysis.focus.trading_day import find_trading_day
 from app.markets.pause import NEW_YORK
 
 DAY_START = datetime(2027, 1, 11, 22, tzinfo=UTC)

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import update
 
-from app.reads.models import Read, ReadKind
+from app.domain.reads.models import Read, ReadKind
 from app.scoring.types import Direction
 
 SATURDAY = datetime(2027, 1, 16, 15, tzinfo=UTC)

@@ -3,9 +3,9 @@ from datetime import UTC, datetime
 import pytest
 from sqlmodel import select
 
-from app.analysis.models import Note, NoteKind
-from app.analysis.notes.service import find_desk_note
-from app.analysis.tasks import refresh_desk_notes
+from app.features.analysis.models import Note, NoteKind
+from app.features.analysis.notes.service import find_desk_note
+from app.features.analysis.tasks import refresh_desk_notes
 
 
 @pytest.fixture

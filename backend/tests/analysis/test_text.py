@@ -9,15 +9,19 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.analysis.briefs.text import compose_section_title, describe_coverage, describe_grades
-from app.analysis.notes.text import NoteFacts, compose_body, compose_preview
-from app.analysis.shifts.reasons import describe_reason
-from app.analysis.shifts.shift import DriverFlow, ExplainedShift, StatePoint
-from app.analysis.wording import format_eastern_time, format_share, get_market_label
-from app.market_state.weights import calculate_balance
-from app.market_state.window import WeighedHeadline
+from app.domain.market_state.weights import calculate_balance
+from app.domain.market_state.window import WeighedHeadline
+from app.domain.record.rules import GradeResult
+from app.features.analysis.briefs.text import (
+    compose_section_title,
+    describe_coverage,
+    describe_grades,
+)
+from app.features.analysis.notes.text import NoteFacts, compose_body, compose_preview
+from app.features.analysis.shifts.reasons import describe_reason
+from app.features.analysis.shifts.shift import DriverFlow, ExplainedShift, StatePoint
+from app.features.analysis.wording import format_eastern_time, format_share, get_market_label
 from app.markets.catalog import get_catalog
-from app.record.rules import GradeResult
 from app.scoring.drivers import get_drivers
 from app.scoring.types import Direction
 from tests.support.scenario import START_TIME

@@ -7,7 +7,7 @@ from joserfc import jwt
 from joserfc.jwk import OctKey, RSAKey
 from sqlmodel import select
 
-from app.accounts.models import User
+from app.domain.accounts.models import User
 from dev.oidc import tokens
 from tests.support.scenario import START_TIME
 from tests.support.sign_in import NONCE

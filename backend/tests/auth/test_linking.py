@@ -1,9 +1,9 @@
 from sqlmodel import select
 
-from app.accounts.models import Identity
-from app.auth.models import PendingRevocation
-from app.auth.tasks import revoke_refresh_tokens
-from app.realtime.topics import get_user_topic
+from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.models import Identity
+from app.features.auth.models import PendingRevocation
+from app.features.auth.tasks import revoke_refresh_tokens
 from dev.oidc.tokens import ProviderState
 
 

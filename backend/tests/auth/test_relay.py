@@ -1,8 +1,8 @@
 import httpx
 import pytest
 
-from app.auth.relay import is_return_uri_allowed
-from app.settings import Settings
+from app.core.settings import Settings
+from app.features.auth.relay import is_return_uri_allowed
 
 
 @pytest.mark.parametrize(("method", "argument"), [("GET", "params"), ("POST", "data")])

@@ -3,7 +3,8 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from sqlmodel import select
 
-from app.accounts.models import Identity, Provider, User
+from app.core.enums import Provider
+from app.domain.accounts.models import Identity, User
 from tests.support.sign_in import replace_services
 
 PROVIDERS = ["apple", "google", "telegram"]

@@ -14,10 +14,10 @@ from hypothesis import settings as hypothesis_settings
 from hypothesis import strategies as st
 from schemathesis import GenerationMode
 
-from app.analysis.tasks import backfill_analysis
-from app.bot.router import SECRET_HEADER
+from app.delivery.bot.router import SECRET_HEADER
 from app.main import create_api
 from dev.api import create_dev_app
+from dev.samples.analysis import backfill_analysis
 from dev.settings import DEV_WEBHOOK_SECRET, build_isolated_settings
 from tests.support.processes import find_free_port, wait_until
 from tests.support.scenario import START_TIME

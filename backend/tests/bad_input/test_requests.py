@@ -6,9 +6,9 @@ from uuid import UUID
 import pytest
 from fastapi.testclient import TestClient
 
-from app.board import router as board_router
 from app.core.error_handlers import MAX_BODY_BYTES
 from app.core.middleware import MAX_URL_BYTES
+from app.features.board import router as board_router
 
 ORIGIN_HEADERS = {"Origin": "http://localhost:8081"}
 JSON_HEADERS = {"Content-Type": "application/json"}

@@ -1,8 +1,8 @@
 import pytest
 from fastapi.testclient import TestClient
 
-from app.core.rate_limit import RateLimiter
-from app.settings import Settings, load_settings
+from app.core.settings import Settings, load_settings
+from app.services.rate_limit import RateLimiter
 from tests.support.sign_in import replace_services
 
 VALID_VARIABLES = {

@@ -7,7 +7,7 @@ from fastapi import WebSocketDisconnect
 from hypothesis import HealthCheck, example, given, settings
 from hypothesis import strategies as st
 
-from app.realtime.limits import CloseCode
+from app.delivery.realtime.limits import CloseCode
 from tests.support.sockets import open_socket, receive_close_code
 
 json_values = st.recursive(

@@ -1,8 +1,8 @@
 import pytest
 from typer.testing import CliRunner
 
-from app.billing import commands
 from app.cli import create_cli
+from app.commands import plans as commands
 from tests.support.sign_in import SignInDriver
 from tests.support.store import get_plan, submit_receipt, subscribe
 

@@ -3,7 +3,7 @@ from threading import Barrier
 
 import pytest
 
-from app.realtime.topics import get_user_topic
+from app.domain.accounts.changes import get_user_topic
 from tests.support.store import (
     create_receipt,
     end_subscription,

@@ -5,10 +5,10 @@ from hypothesis import given
 from hypothesis import strategies as st
 from sqlmodel import select
 
-from app.billing.models import Subscription
-from app.billing.rules import calculate_next_check
-from app.billing.tasks import verify_due_subscriptions
-from app.billing.verifier import UnavailablePurchaseVerifier, VerifiedPurchase
+from app.features.billing.models import Subscription
+from app.features.billing.rules import calculate_next_check
+from app.features.billing.tasks import verify_due_subscriptions
+from app.services.purchase_verifier import UnavailablePurchaseVerifier, VerifiedPurchase
 from tests.support.scenario import START_TIME
 from tests.support.store import end_subscription, get_plan, subscribe
 

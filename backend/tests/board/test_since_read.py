@@ -2,7 +2,7 @@ from decimal import Decimal
 
 import pytest
 
-from app.prices.models import StockSplit
+from app.domain.prices.models import StockSplit
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from app.realtime.topics import BROADCAST_TOPIC
+from app.delivery.realtime.topics import BROADCAST_TOPIC
 
 PAUSE_START = datetime(2027, 1, 15, 22, tzinfo=UTC)
 SATURDAY = PAUSE_START + timedelta(days=1)

@@ -6,9 +6,9 @@ import pytest
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 
-from app.bot import sender
-from app.bot.router import SECRET_HEADER, WEBHOOK_PATH
-from app.task_registry import use_inline_tasks
+from app.delivery.bot import sender
+from app.delivery.bot.router import SECRET_HEADER, WEBHOOK_PATH
+from dev.inline_tasks import use_inline_tasks
 from dev.settings import DEV_WEBHOOK_SECRET
 from dev.telegram.api import router as telegram_api_router
 from dev.telegram.state import ChatFault, TelegramState

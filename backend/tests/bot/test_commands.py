@@ -3,9 +3,9 @@ from datetime import UTC, datetime
 import pytest
 from sqlmodel import update
 
-from app.bot import replies
-from app.reads.models import Read, ReadKind
-from app.realtime.topics import get_user_topic
+from app.delivery.bot import replies
+from app.domain.accounts.changes import get_user_topic
+from app.domain.reads.models import Read, ReadKind
 
 FIVE_MARKETS = ["EURUSD", "GBPUSD", "USDJPY", "XAUUSD", "BTCUSD"]
 

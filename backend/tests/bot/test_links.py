@@ -1,9 +1,10 @@
 from sqlmodel import select
 
-from app.accounts.models import Identity, Provider
-from app.bot import replies
-from app.bot.models import TelegramLinkCode
-from app.realtime.topics import get_user_topic
+from app.core.enums import Provider
+from app.delivery.bot import replies
+from app.delivery.bot.models import TelegramLinkCode
+from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.models import Identity
 
 
 def get_status(client, user):

@@ -7,10 +7,10 @@ from hypothesis import given
 from hypothesis import strategies as st
 from sqlmodel import select
 
-from app.bot import replies
-from app.bot.models import BotMessage
-from app.bot.outbox import MAX_MESSAGE_LENGTH, add_reply, count_utf16_units, split_message
-from app.bot.tasks import send_bot_messages
+from app.delivery.bot import replies
+from app.delivery.bot.models import BotMessage
+from app.delivery.bot.outbox import MAX_MESSAGE_LENGTH, add_reply, count_utf16_units, split_message
+from app.delivery.bot.tasks import send_bot_messages
 
 
 def list_alerts(chat):

@@ -9,10 +9,10 @@ from hypothesis import strategies as st
 from sqlmodel import select
 from typer.testing import CliRunner
 
-from app.bot import commands
-from app.bot.models import TelegramUpdate
-from app.bot.router import SECRET_HEADER, WEBHOOK_PATH
-from app.core.rate_limit import RateLimiter
+from app.commands import webhook as commands
+from app.delivery.bot.models import TelegramUpdate
+from app.delivery.bot.router import SECRET_HEADER, WEBHOOK_PATH
+from app.services.rate_limit import RateLimiter
 from dev.settings import DEV_WEBHOOK_SECRET
 
 

@@ -2,7 +2,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from app.core.errors import RateLimitedError
-from app.core.rate_limit import RateLimiter, RateLimitScope
+from app.services.rate_limit import RateLimiter, RateLimitScope
 from tests.support.processes import find_free_port
 from tests.support.sign_in import replace_services
 

@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 from sqlmodel import select
 
-from app.headlines.models import Headline
+from app.domain.headlines.models import Headline
 from dev.task_lock import hold_task_lock
 from tests.support.processes import wait_until
 from tests.support.scenario import START_TIME

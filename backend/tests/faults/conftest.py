@@ -1,6 +1,6 @@
 import pytest
 
-from app.core.task_queue import CeleryTaskQueue, create_celery
+from app.services.task_queue import CeleryTaskQueue, create_celery
 from tests.faults.deployment import Deployment
 from tests.faults.redis_server import RedisServer
 

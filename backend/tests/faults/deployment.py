@@ -5,11 +5,11 @@ from contextlib import ExitStack, closing
 
 from sqlmodel import select
 
-from app.alerts.tasks import enqueue_due_alerts
-from app.headlines.models import Headline
-from app.reads.models import Read
-from app.record.models import Grade
-from app.task_registry import SCHEDULES
+from app.delivery.alerts.tasks import enqueue_due_alerts
+from app.domain.headlines.models import Headline
+from app.domain.reads.models import Read
+from app.domain.record.models import Grade
+from app.wiring.task_registry import SCHEDULES
 from tests.faults.live_board import LiveBoard
 from tests.support.processes import find_free_port, is_api_ready, run_dev_process, wait_until
 from tests.support.sources import build_feed_reply

@@ -2,7 +2,7 @@ import subprocess
 
 from redis import Redis
 
-from app.health.router import check_redis
+from app.workflows.health.router import check_redis
 from tests.support.processes import find_free_port, wait_until
 
 

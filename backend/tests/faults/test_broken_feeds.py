@@ -2,8 +2,8 @@ from threading import Event
 
 import pytest
 
-from app.ingest.sources import FeedSource
-from app.ingest.tasks import dispatch_sources
+from app.services.sources import FeedSource
+from app.workflows.ingest.tasks import dispatch_sources
 from tests.faults.deployment import TITLES
 from tests.support.sources import Reply, build_feed_reply, load_health, use_sources
 

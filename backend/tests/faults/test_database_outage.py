@@ -1,7 +1,7 @@
 import pytest
 
 from app.core.database import create_database_engine
-from app.settings import DatabaseSettings
+from app.core.settings import DatabaseSettings
 from tests.support.processes import find_free_port
 from tests.support.sign_in import replace_services
 

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from sqlmodel import select
 
-from app.record.models import Grade
-from app.record.tasks import grade_desk
+from app.domain.record.models import Grade
+from app.domain.record.tasks import grade_desk
 from tests.faults.deployment import GRADED_SYMBOL, TITLES
 from tests.support.processes import wait_until
 from tests.support.scenario import START_TIME

@@ -5,10 +5,10 @@ from contextlib import contextmanager
 import pytest
 from sqlalchemy import text
 
-from app.alerts.tasks import enqueue_due_alerts
-from app.ingest.tasks import dispatch_sources
-from app.pipeline.tasks import sweep_desk
-from app.record.tasks import grade_desk
+from app.delivery.alerts.tasks import enqueue_due_alerts
+from app.domain.record.tasks import grade_desk
+from app.workflows.ingest.tasks import dispatch_sources
+from app.workflows.pipeline.tasks import sweep_desk
 from tests.support.processes import wait_until
 
 # In pipeline order: the scheduled task, and the table and lock mode that hold it.

@@ -1,7 +1,7 @@
 import httpx
 
-from app.pipeline.tasks import announce_timed_changes
-from app.realtime.topics import get_market_topic
+from app.delivery.realtime.topics import get_market_topic
+from app.workflows.pipeline.tasks import announce_timed_changes
 from tests.support.processes import is_api_ready, wait_until
 
 

@@ -8,14 +8,14 @@ from hypothesis import given
 from hypothesis import strategies as st
 from sqlmodel import select
 
-from app.headlines.items import build_news_item, mark_shared_identifiers
-from app.headlines.links import normalize_url
-from app.headlines.models import Headline, HeadlineScore
-from app.headlines.wording import analyze_wording, is_rewording
-from app.ingest.news import ingest_items
-from app.market_state.models import MarketState
+from app.core.urls import normalize_url
+from app.domain.headlines.items import build_news_item, mark_shared_identifiers
+from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.headlines.wording import analyze_wording, is_rewording
+from app.domain.market_state.models import MarketState
 from app.markets.pause import find_pause
 from app.markets.types import Desk
+from app.workflows.ingest.news import ingest_items
 from tests.support.scenario import START_TIME
 
 TITLE = "Gold surges 2% as central banks add to reserves"

@@ -5,9 +5,9 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.ingest.feeds import parse_feed
-from app.ingest.http import Document, FetchError
-from app.ingest.sources import FeedSource
+from app.services.sources import FeedSource
+from app.workflows.ingest.feeds import parse_feed
+from app.workflows.ingest.http import Document, FetchError
 
 NOW = datetime(2027, 1, 12, 15, tzinfo=UTC)
 FEED = FeedSource(name="Wire", url="https://wire.example/rss")

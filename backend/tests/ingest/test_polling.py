@@ -6,12 +6,12 @@ from datetime import timedelta
 import pytest
 from sqlmodel import select
 
-from app.headlines.models import Headline
-from app.ingest import news
-from app.ingest.health import find_delayed_markets, is_desk_delayed
-from app.ingest.http import MAX_RESPONSE_BYTES
-from app.ingest.sources import FeedSource
-from app.ingest.tasks import dispatch_sources
+from app.domain.headlines.models import Headline
+from app.domain.source_health.delays import find_delayed_markets, is_desk_delayed
+from app.services.sources import FeedSource
+from app.workflows.ingest import news
+from app.workflows.ingest.http import MAX_RESPONSE_BYTES
+from app.workflows.ingest.tasks import dispatch_sources
 from tests.support.scenario import START_TIME
 from tests.support.sources import Reply, build_feed_reply, load_health, use_sources
 

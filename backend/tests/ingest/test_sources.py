@@ -1,8 +1,9 @@
 import pytest
 
-from app.ingest.sources import EXAMPLE_SOURCES_PATH, SourceListError, load_source_list
 from app.markets.catalog import get_catalog
 from app.markets.types import Desk
+from app.services.sources import SourceListError, load_source_list
+from dev.example_sources import EXAMPLE_SOURCES_PATH
 
 FEED = '[[feeds]]\nname = "Wire"\nurl = "https://wire.example/rss"\n'
 

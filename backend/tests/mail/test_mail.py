@@ -4,11 +4,12 @@ import pytest
 from aiosmtpd.controller import Controller
 from sqlmodel import select
 
-from app.accounts.models import Identity, Provider
-from app.mail.models import MailKind, OutgoingMail
-from app.mail.outbox import queue_mail
-from app.mail.settings import SmtpSettings
-from app.mail.tasks import send_pending_mail
+from app.core.enums import Provider
+from app.core.mail_settings import SmtpSettings
+from app.domain.accounts.models import Identity
+from app.features.mail.models import MailKind, OutgoingMail
+from app.features.mail.outbox import queue_mail
+from app.features.mail.tasks import send_pending_mail
 from tests.support.processes import find_free_port
 from tests.support.sign_in import replace_services
 from tests.support.store import end_subscription, submit_receipt, subscribe

@@ -5,7 +5,7 @@ import pytest
 from hypothesis import assume, given
 from hypothesis import strategies as st
 
-from app.market_state.weights import (
+from app.domain.market_state.weights import (
     Lean,
     calculate_balance,
     calculate_tipping_weight,

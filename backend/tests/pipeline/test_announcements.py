@@ -1,7 +1,7 @@
 import pytest
 
-from app.accounts.plans import Plan
-from app.realtime.topics import get_market_topic
+from app.delivery.realtime.topics import get_market_topic
+from app.domain.accounts.plans import Plan
 
 
 @pytest.fixture

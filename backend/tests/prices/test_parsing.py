@@ -5,10 +5,16 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.ingest.http import FetchError
-from app.ingest.prices.parsing import PriceDocument, parse_daily_closes, parse_quotes, parse_splits
-from app.ingest.sources import EXAMPLE_SOURCES_PATH, PriceEndpoint, load_source_list
 from app.markets.catalog import get_catalog
+from app.services.sources import PriceEndpoint, load_source_list
+from app.workflows.ingest.http import FetchError
+from app.workflows.ingest.prices.parsing import (
+    PriceDocument,
+    parse_daily_closes,
+    parse_quotes,
+    parse_splits,
+)
+from dev.example_sources import EXAMPLE_SOURCES_PATH
 
 NOW = datetime(2027, 1, 12, 15, 14, tzinfo=UTC)
 EARLIER = NOW - timedelta(minutes=10)

@@ -6,11 +6,11 @@ from sqlmodel import select
 from typer.testing import CliRunner
 
 from app.cli import create_cli
-from app.ingest.sources import PriceSource
-from app.ingest.tasks import dispatch_sources
-from app.prices.models import PriceGap, PriceQuote
-from app.prices.moves import calculate_mean_daily_moves
-from app.prices.staleness import find_usable_quotes
+from app.domain.prices.models import PriceGap, PriceQuote
+from app.domain.prices.moves import calculate_mean_daily_moves
+from app.domain.prices.staleness import find_usable_quotes
+from app.services.sources import PriceSource
+from app.workflows.ingest.tasks import dispatch_sources
 from tests.support.scenario import START_TIME
 from tests.support.sources import Reply, build_json_reply, load_health, use_sources
 

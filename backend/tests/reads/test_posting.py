@@ -2,10 +2,10 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from decimal import Decimal
 
-from app.headlines.models import Headline, HeadlineScore
-from app.pipeline.tasks import apply_prices, evaluate_markets
-from app.prices.quotes import Quote
-from app.reads.models import ReadEvidence
+from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.prices.quotes import Quote
+from app.domain.reads.models import ReadEvidence
+from app.workflows.pipeline.tasks import apply_prices, evaluate_markets
 from dev.scenario import store_quotes
 
 

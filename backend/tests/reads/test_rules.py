@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.reads.rules import (
+from app.domain.reads.rules import (
     calculate_target_move_pct,
     calculate_used_pct,
     find_chase_status,

@@ -6,9 +6,10 @@ from decimal import Decimal
 import pytest
 from sqlalchemy import event
 
-from app.accounts.plans import Plan
-from app.reads.models import Read, ReadKind, TriggerType
-from app.realtime.topics import get_market_topic, get_user_topic
+from app.delivery.realtime.topics import get_market_topic
+from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.plans import Plan
+from app.domain.reads.models import Read, ReadKind, TriggerType
 from app.scoring.types import Direction
 from dev.database import clear_database
 from tests.support.scenario import START_TIME

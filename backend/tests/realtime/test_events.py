@@ -3,10 +3,10 @@ from unittest.mock import Mock
 
 from sqlmodel import delete
 
-from app.accounts.models import User, UserSession
-from app.accounts.plans import Plan
-from app.realtime import authentication
-from app.realtime.topics import publish_account_change
+from app.delivery.realtime import authentication
+from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.models import User, UserSession
+from app.domain.accounts.plans import Plan
 from tests.support.sockets import open_socket, receive_close_code, receive_events
 
 

@@ -3,7 +3,7 @@ import asyncio
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.realtime.flushing import FlushScheduler
+from app.delivery.realtime.flushing import FlushScheduler
 
 
 @given(st.lists(st.lists(st.booleans(), max_size=5), max_size=4))

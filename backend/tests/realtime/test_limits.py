@@ -6,8 +6,9 @@ from fastapi import WebSocket
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from app.core.events import Message
-from app.realtime.topics import BROADCAST_TOPIC, get_user_topic
+from app.delivery.realtime.topics import BROADCAST_TOPIC
+from app.domain.accounts.changes import get_user_topic
+from app.services.publisher import Message
 from tests.support.processes import wait_until
 from tests.support.sockets import open_socket, receive_close_code, receive_events
 

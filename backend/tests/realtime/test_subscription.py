@@ -3,8 +3,8 @@ from dataclasses import replace
 import pytest
 from fastapi.testclient import TestClient
 
+from app.delivery.realtime import subscription
 from app.main import create_app
-from app.realtime import subscription
 from tests.support.processes import find_free_port, wait_until
 from tests.support.sockets import open_socket, receive_close_code, receive_events
 

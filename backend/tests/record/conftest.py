@@ -1,7 +1,7 @@
 import pytest
 from sqlmodel import select
 
-from app.record.models import Grade
+from app.domain.record.models import Grade
 
 
 @pytest.fixture

@@ -1,14 +1,14 @@
 from datetime import timedelta
 from decimal import Decimal
 
-from app.core.task_queue import CeleryTaskQueue, create_celery
-from app.headlines.models import Headline
-from app.headlines.storage import store_scored_headlines
-from app.pipeline.tasks import sweep_desk
-from app.prices.quotes import Quote
-from app.record.tasks import grade_desk
+from app.domain.headlines.models import Headline
+from app.domain.headlines.storage import store_scored_headlines
+from app.domain.prices.quotes import Quote
+from app.domain.record.tasks import grade_desk
 from app.scoring.types import Direction, MarketScore
-from app.task_registry import SCHEDULES
+from app.services.task_queue import CeleryTaskQueue, create_celery
+from app.wiring.task_registry import SCHEDULES
+from app.workflows.pipeline.tasks import sweep_desk
 from dev.scenario import store_quotes
 from tests.support.processes import run_dev_process, wait_until
 

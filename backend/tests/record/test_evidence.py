@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
-from app.record import evidence as evidence_module
+from app.domain.record import evidence as evidence_module
 
 
 @pytest.fixture

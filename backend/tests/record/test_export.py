@@ -6,8 +6,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.record import export
-from app.record.export import escape_formulas
+from app.domain.record import export
+from app.domain.record.export import escape_formulas
 from tests.support.reads import store_graded_read
 
 

@@ -5,11 +5,11 @@ from threading import Barrier
 
 import pytest
 
+from app.domain.prices.models import StockSplit
+from app.domain.prices.quotes import Quote, add_quotes
+from app.domain.record import grading
+from app.domain.record.grading import grade_due_reads
 from app.markets.types import Desk
-from app.prices.models import StockSplit
-from app.prices.quotes import Quote, add_quotes
-from app.record import grading
-from app.record.grading import grade_due_reads
 from dev.scenario import store_quotes
 from tests.support.reads import DAY, store_read
 from tests.support.scenario import START_TIME

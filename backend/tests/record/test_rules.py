@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.record.rules import Z_95, calculate_wilson_interval, find_grade_result, find_verdict
+from app.domain.record.rules import Z_95, calculate_wilson_interval, find_grade_result, find_verdict
 from app.scoring.types import Direction
 
 samples = st.integers(1, 1_000_000).flatmap(

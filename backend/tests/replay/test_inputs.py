@@ -4,8 +4,8 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from app.replay.inputs import read_headlines, read_prices
-from app.replay.tables import InputError, TimeFormat
+from app.workflows.replay.inputs import read_headlines, read_prices
+from app.workflows.replay.tables import InputError, TimeFormat
 
 HEADER = "quoted_at,symbol,price\n"
 PRICES = f"{HEADER}2027-01-12T14:00:00Z,XAUUSD,1850.25\n"

@@ -5,9 +5,9 @@ from decimal import Decimal
 from typer.testing import CliRunner
 
 from app.cli import create_cli
-from app.headlines.items import build_news_item
-from app.prices.quotes import build_quote_series
-from app.replay.service import replay_history
+from app.domain.headlines.items import build_news_item
+from app.domain.prices.quotes import build_quote_series
+from app.workflows.replay.service import replay_history
 
 HEADLINES = """published_at,title,source,url
 2027-01-12T10:30:00Z,Apple surges on record sales,Wire,https://wire.example/1

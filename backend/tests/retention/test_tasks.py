@@ -3,10 +3,10 @@ from decimal import Decimal
 
 from sqlmodel import select
 
-from app.market_state.models import StateChange
-from app.prices.models import PriceQuote
-from app.prices.quotes import Quote
-from app.retention.tasks import prune_history
+from app.domain.market_state.models import StateChange
+from app.domain.prices.models import PriceQuote
+from app.domain.prices.quotes import Quote
+from app.workflows.retention.tasks import prune_history
 from dev.scenario import store_quotes
 from tests.support.scenario import START_TIME
 

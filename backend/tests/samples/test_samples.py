@@ -6,17 +6,17 @@ import httpx
 import pytest
 from sqlmodel import func, select
 
-from app.alerts.models import Alert
-from app.analysis.models import Brief
-from app.headlines.items import build_news_item
-from app.headlines.models import Headline
-from app.ingest.models import SourceHealth
-from app.ingest.news import ingest_items
-from app.ingest.tasks import dispatch_sources
+from app.delivery.alerts.models import Alert
+from app.domain.headlines.items import build_news_item
+from app.domain.headlines.models import Headline
+from app.domain.prices.quotes import load_latest_quotes
+from app.domain.record.models import Grade
+from app.domain.source_health.models import SourceHealth
+from app.features.analysis.models import Brief
 from app.markets.catalog import get_catalog
-from app.prices.quotes import load_latest_quotes
-from app.record.models import Grade
 from app.scoring.scorer import score_headline
+from app.workflows.ingest.news import ingest_items
+from app.workflows.ingest.tasks import dispatch_sources
 from dev.samples import history
 from dev.samples.news import list_sample_items
 from dev.samples.sources import build_sample_sources
@@ -55,7 +55,7 @@ def test_history_is_seeded_and_topped_up(client, session, scenario, monkeypatch)
 
 
 def test_sample_sources_pass_through_the_real_ingest_code(services, client, session, monkeypatch):
-    monkeypatch.setattr("app.ingest.prices.polling.BACKFILL_SECONDS", 0)
+    monkeypatch.setattr("app.workflows.ingest.prices.polling.BACKFILL_SECONDS", 0)
     sources = build_sample_sources(str(client.base_url))
     client.app.state.services = use_sources(services, sources.feeds, sources.prices)
 

@@ -3,11 +3,11 @@
 from datetime import timedelta
 from decimal import Decimal
 
-from app.headlines.models import Headline
+from app.domain.headlines.models import Headline
+from app.domain.reads.models import Read, ReadKind, TriggerType
+from app.domain.record.models import Grade
+from app.domain.record.rules import find_grade_result
 from app.markets.catalog import get_catalog
-from app.reads.models import Read, ReadKind, TriggerType
-from app.record.models import Grade
-from app.record.rules import find_grade_result
 from app.scoring.types import Direction
 from tests.support.scenario import START_TIME
 

@@ -8,13 +8,13 @@ from uuid import UUID
 
 from sqlmodel import select
 
-from app.accounts.plans import Plan
-from app.accounts.sessions import Viewer
-from app.board.service import pin_markets
-from app.reads.models import Read, ReadKind
+from app.domain.accounts.plans import Plan
+from app.domain.accounts.sessions import Viewer
+from app.domain.reads.models import Read, ReadKind
+from app.features.board.service import pin_markets
 from app.scoring.types import Direction
-from app.task_registry import run_scheduled_tasks
 from dev import scenario as dev_scenario
+from dev.inline_tasks import run_scheduled_tasks
 
 # Tuesday 10:14 in New York, when every desk runs and US exchanges are open.
 START_TIME = datetime(2027, 1, 12, 15, 14, tzinfo=UTC)

@@ -8,8 +8,8 @@ from hashlib import sha256
 import httpx
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
-from app.accounts.models import Provider
-from app.auth.oidc import ProviderAccount
+from app.core.enums import Provider
+from app.features.auth.oidc import ProviderAccount
 from dev.oidc import tokens
 
 NONCE = "the-random-value-that-the-app-keeps"

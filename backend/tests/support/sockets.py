@@ -5,8 +5,9 @@ from contextlib import contextmanager
 import pytest
 from fastapi import WebSocketDisconnect
 
-from app.realtime.schemas import PongEvent
-from app.realtime.topics import BROADCAST_TOPIC, build_message
+from app.delivery.realtime.schemas import PongEvent
+from app.delivery.realtime.topics import BROADCAST_TOPIC
+from app.services.publisher import build_message
 
 
 @contextmanager

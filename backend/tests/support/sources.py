@@ -10,9 +10,9 @@ from urllib.parse import urlsplit
 from xml.sax.saxutils import escape
 from zlib import crc32
 
-from app.ingest.models import SourceHealth
-from app.ingest.sources import SourceList
-from app.task_registry import use_inline_tasks
+from app.domain.source_health.models import SourceHealth
+from app.services.sources import SourceList
+from dev.inline_tasks import use_inline_tasks
 
 
 @dataclass

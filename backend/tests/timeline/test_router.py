@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import event
 
 from app.core.pagination import PAGE_SIZE
-from app.reads.models import ReadKind
+from app.domain.reads.models import ReadKind
 from tests.support.reads import store_graded_read, store_read
 from tests.support.scenario import START_TIME
 

@@ -3,7 +3,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from app.core.errors import InvalidInputError
-from app.watchlists.parser import MAX_SYMBOL_COUNT, parse_watchlist
+from app.features.watchlists.parser import MAX_SYMBOL_COUNT, parse_watchlist
 
 SPELLINGS = ["AAPL", "ETHUSD", "XAUUSDm"]
 TABLE = [

@@ -1,8 +1,8 @@
 import limits
 import pytest
 
-from app.core.rate_limit import RateLimitScope
-from app.watchlists.service import MAX_FILE_BYTES, build_watchlist
+from app.features.watchlists.service import MAX_FILE_BYTES, build_watchlist
+from app.services.rate_limit import RateLimitScope
 
 CONTENT = b"###Metals,OANDA:XAUUSD,TVC:GOLD,BINANCE:ETHUSDT,NASDAQ:AAPL"
 SEVEN_SYMBOLS = ["EURUSD", "XAUUSD", "WTI", "SPX", "AAPL", "NVDA", "TSLA"]
@@ -133,7 +133,7 @@ def test_account_deleted_during_an_upload_leaves_no_file(client, settings, user,
         client.delete("/me", headers=user.headers).raise_for_status()
         return build_watchlist(*arguments)
 
-    monkeypatch.setattr("app.watchlists.router.build_watchlist", build_after_deletion)
+    monkeypatch.setattr("app.features.watchlists.router.build_watchlist", build_after_deletion)
 
     assert upload_file(client, user).status_code == 401
     assert list(settings.upload_directory.glob("*")) == []

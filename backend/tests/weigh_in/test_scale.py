@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.weigh_in.headline_detail import split_title
+from app.features.weigh_in.headline_detail import split_title
 
 
 @pytest.fixture

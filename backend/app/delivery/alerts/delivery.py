@@ -8,21 +8,21 @@ import structlog
 from sqlalchemy import ARRAY, Uuid, func, insert, literal
 from sqlmodel import Session, select
 
-from app.accounts.plans import PLAN_LIMITS, Plan
-from app.alerts.models import Alert, AlertReceipt
-from app.alerts.push import PushPayload
-from app.alerts.recipients import Candidate, load_candidates
-from app.alerts.wording import AlertText, build_alert_text
-from app.bot.outbox import add_alert_messages
-from app.core.events import Message
-from app.reads.models import Read
-from app.reads.rules import READ_LIFETIME
-from app.reads.schemas import VisibleRead
-from app.reads.snapshot import load_snapshots
-from app.reads.visibility import present_read
-from app.realtime.schemas import AlertEvent
-from app.realtime.topics import get_user_topic
-from app.services import Services
+from app.delivery.alerts.models import Alert, AlertReceipt
+from app.delivery.alerts.recipients import Candidate, load_candidates
+from app.delivery.alerts.wording import AlertText, build_alert_text
+from app.delivery.bot.outbox import add_alert_messages
+from app.delivery.realtime.schemas import AlertEvent
+from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.plans import PLAN_LIMITS, Plan
+from app.domain.reads.models import Read
+from app.domain.reads.rules import READ_LIFETIME
+from app.domain.reads.schemas import VisibleRead
+from app.domain.reads.snapshot import load_snapshots
+from app.domain.reads.visibility import present_read
+from app.services.container import Services
+from app.services.publisher import Message
+from app.services.push import PushPayload
 
 logger = structlog.get_logger()
 

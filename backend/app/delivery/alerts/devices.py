@@ -1,11 +1,11 @@
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete
 
-from app.accounts.models import UserSession
-from app.accounts.service import load_user
-from app.accounts.sessions import SessionViewer, build_unauthorized_error
-from app.alerts.models import DeviceToken
-from app.alerts.push import DevicePlatform
+from app.delivery.alerts.models import DeviceToken
+from app.domain.accounts.models import UserSession
+from app.domain.accounts.service import load_user
+from app.domain.accounts.sessions import SessionViewer, build_unauthorized_error
+from app.services.push import DevicePlatform
 
 
 def store_device_token(

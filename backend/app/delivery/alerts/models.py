@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
-from app.alerts.push import DevicePlatform
+from app.services.push import DevicePlatform
 
 
 class Alert(SQLModel, table=True):

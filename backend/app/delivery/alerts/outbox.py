@@ -6,8 +6,8 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
-from app.alerts.models import Alert
-from app.reads.models import Read, ReadKind, TriggerType
+from app.delivery.alerts.models import Alert
+from app.domain.reads.models import Read, ReadKind, TriggerType
 
 # Must not exceed the free plan's delay, after which an alert's row is deleted.
 MIN_ALERT_INTERVAL = timedelta(hours=1)

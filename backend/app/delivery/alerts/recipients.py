@@ -7,11 +7,11 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlmodel import Session, col
 
-from app.accounts.models import User
-from app.accounts.plans import PLAN_LIMITS, Plan, get_current_plan
-from app.alerts.models import AlertReceipt
-from app.board.models import BoardEntry
-from app.reads.models import Read
+from app.delivery.alerts.models import AlertReceipt
+from app.domain.accounts.models import User
+from app.domain.accounts.plans import PLAN_LIMITS, Plan, get_current_plan
+from app.domain.reads.models import Read
+from app.features.board.models import BoardEntry
 
 
 class Candidate(NamedTuple):

@@ -3,11 +3,11 @@ from http import HTTPStatus
 from fastapi import APIRouter
 from pydantic import Field
 
-from app.accounts.dependencies import ViewerDep
-from app.alerts.devices import store_device_token
-from app.alerts.push import DevicePlatform
-from app.core.dependencies import ServicesDep, SessionDep
 from app.core.schemas import ApiModel
+from app.delivery.alerts.devices import store_device_token
+from app.domain.accounts.dependencies import ViewerDep
+from app.services.dependencies import ServicesDep, SessionDep
+from app.services.push import DevicePlatform
 
 MAX_TOKEN_LENGTH = 2048
 

@@ -2,12 +2,12 @@ from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID
 
-from app.alerts.delivery import deliver_batch
-from app.alerts.outbox import list_due_read_ids
-from app.bot.tasks import enqueue_bot_messages
-from app.core.task_queue import DELIVERY_QUEUE
-from app.core.tasks import Schedule, TaskFunction
-from app.services import Services
+from app.delivery.alerts.delivery import deliver_batch
+from app.delivery.alerts.outbox import list_due_read_ids
+from app.delivery.bot.tasks import enqueue_bot_messages
+from app.services.container import Services
+from app.services.task_queue import DELIVERY_QUEUE
+from app.services.tasks import Schedule, TaskFunction
 
 
 def enqueue_alerts(services: Services, read_ids: Iterable[UUID]) -> None:

@@ -2,10 +2,15 @@
 
 from dataclasses import dataclass
 
+from app.domain.reads.models import TriggerType
+from app.domain.reads.schemas import VisibleRead
+from app.features.wording import (
+    CHASE_LABELS,
+    DIRECTION_LABELS,
+    format_weekday_time,
+    shorten_headline,
+)
 from app.markets.catalog import get_catalog
-from app.reads.models import TriggerType
-from app.reads.schemas import VisibleRead
-from app.wording import CHASE_LABELS, DIRECTION_LABELS, format_weekday_time, shorten_headline
 
 
 @dataclass(frozen=True)

@@ -5,18 +5,18 @@ from dataclasses import dataclass
 
 from sqlmodel import Session
 
-from app.accounts.sessions import Viewer
-from app.board import service as board_service
-from app.board.rules import list_weigh_in_symbols
-from app.board.view import build_board
-from app.bot import replies
+from app.delivery.bot import replies
+from app.domain.accounts.sessions import Viewer
+from app.domain.reads.snapshot import load_snapshots
+from app.domain.reads.visibility import present_read
+from app.features.board import service as board_service
+from app.features.board.rules import list_weigh_in_symbols
+from app.features.board.view import build_board
+from app.features.weigh_in.scale import build_scale
 from app.markets.catalog import CatalogMarket
 from app.markets.resolver import resolve_symbol
 from app.markets.search import search_markets
-from app.reads.snapshot import load_snapshots
-from app.reads.visibility import present_read
-from app.services import Services
-from app.weigh_in.scale import build_scale
+from app.services.container import Services
 
 MAX_QUERY_LENGTH = 100
 MAX_SUGGESTION_COUNT = 5

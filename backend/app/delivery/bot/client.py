@@ -6,7 +6,7 @@ from http import HTTPStatus
 import httpx
 from pydantic import BaseModel, ValidationError
 
-from app.bot.settings import TelegramBotSettings
+from app.core.bot_settings import TelegramBotSettings
 
 
 class ResponseParameters(BaseModel):

@@ -7,10 +7,10 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, or_, select, update
 
-from app.accounts.models import Identity
-from app.accounts.service import load_user
-from app.bot.models import TelegramChat, TelegramLinkCode
-from app.bot.outbox import discard_messages
+from app.delivery.bot.models import TelegramChat, TelegramLinkCode
+from app.delivery.bot.outbox import discard_messages
+from app.domain.accounts.models import Identity
+from app.domain.accounts.service import load_user
 
 LINK_CODE_LIFETIME = timedelta(minutes=10)
 # 12 of 32 characters give 60 bits. 0, 1, I and O are left out, since people may type the code.

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select, true
 from sqlmodel import Session, col, delete
 
-from app.bot.models import BotMessage, TelegramChat
+from app.delivery.bot.models import BotMessage, TelegramChat
 
 MAX_MESSAGE_LENGTH = 4096
 # Telegram stamps a message with its delivery time, so older text would mislead.

@@ -3,21 +3,21 @@
 from collections.abc import Sequence
 from html import escape
 
-from app.accounts.plans import PLAN_LIMITS, Plan
-from app.accounts.sessions import Viewer
-from app.board.schemas import ActiveBoardRow, Board, FrozenBoardRow
-from app.market_state.weights import Lean
-from app.markets.catalog import CatalogMarket
-from app.reads.schemas import AnyRead, LockedRead
-from app.scoring.types import Direction
-from app.weigh_in.schemas import Scale
-from app.wording import (
+from app.domain.accounts.plans import PLAN_LIMITS, Plan
+from app.domain.accounts.sessions import Viewer
+from app.domain.market_state.weights import Lean
+from app.domain.reads.schemas import AnyRead, LockedRead
+from app.features.board.schemas import ActiveBoardRow, Board, FrozenBoardRow
+from app.features.weigh_in.schemas import Scale
+from app.features.wording import (
     CHASE_LABELS,
     DIRECTION_LABELS,
     format_signed,
     format_weekday_time,
     shorten_headline,
 )
+from app.markets.catalog import CatalogMarket
+from app.scoring.types import Direction
 
 MAX_BLOCKS_PER_SIDE = 3
 MAX_QUOTED_LENGTH = 40

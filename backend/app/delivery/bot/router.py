@@ -7,15 +7,15 @@ from fastapi import APIRouter, Depends
 from fastapi.security import APIKeyHeader
 from sqlmodel import Session
 
-from app.accounts.dependencies import ViewerDep
-from app.bot import links
-from app.bot.models import TelegramChat
-from app.bot.schemas import BotUpdate, TelegramInvitation, TelegramLink, TelegramLinkStatus
-from app.bot.settings import TelegramBotSettings
-from app.bot.updates import handle_update
-from app.core.dependencies import NowDep, ServicesDep, SessionDep
+from app.core.bot_settings import TelegramBotSettings
 from app.core.errors import NotFoundError, UnauthorizedError
-from app.realtime.topics import publish_account_change
+from app.delivery.bot import links
+from app.delivery.bot.models import TelegramChat
+from app.delivery.bot.schemas import BotUpdate, TelegramInvitation, TelegramLink, TelegramLinkStatus
+from app.delivery.bot.updates import handle_update
+from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.dependencies import ViewerDep
+from app.services.dependencies import NowDep, ServicesDep, SessionDep
 
 WEBHOOK_PATH = "/bot/webhook"
 SECRET_HEADER = "X-Telegram-Bot-Api-Secret-Token"

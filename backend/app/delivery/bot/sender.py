@@ -8,12 +8,12 @@ import structlog
 from sqlalchemy import func
 from sqlmodel import Session, col, select
 
-from app.bot.client import call_telegram
-from app.bot.links import stop_alerts
-from app.bot.models import BotMessage
-from app.bot.settings import TelegramBotSettings
-from app.realtime.topics import publish_account_change
-from app.services import Services
+from app.core.bot_settings import TelegramBotSettings
+from app.delivery.bot.client import call_telegram
+from app.delivery.bot.links import stop_alerts
+from app.delivery.bot.models import BotMessage
+from app.domain.accounts.changes import publish_account_change
+from app.services.container import Services
 
 logger = structlog.get_logger()
 

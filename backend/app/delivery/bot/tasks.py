@@ -2,11 +2,11 @@ from datetime import timedelta
 
 from sqlmodel import col, delete
 
-from app.bot.models import BotMessage, TelegramLinkCode, TelegramUpdate
-from app.bot.sender import send_next_message
-from app.core.task_queue import DELIVERY_QUEUE, MAINTENANCE_QUEUE
-from app.core.tasks import Schedule
-from app.services import Services
+from app.delivery.bot.models import BotMessage, TelegramLinkCode, TelegramUpdate
+from app.delivery.bot.sender import send_next_message
+from app.services.container import Services
+from app.services.task_queue import DELIVERY_QUEUE, MAINTENANCE_QUEUE
+from app.services.tasks import Schedule
 
 # Bounds a task's duration, so that a worker can shut down.
 MAX_MESSAGES_PER_TASK = 250

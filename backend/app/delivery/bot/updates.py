@@ -9,19 +9,19 @@ from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
-from app.accounts.plans import get_current_plan
-from app.accounts.service import load_user
-from app.accounts.sessions import Viewer
-from app.bot import links, replies
-from app.bot.board_commands import BOARD_COMMANDS, CommandContext, run_board_command
-from app.bot.models import TelegramUpdate
-from app.bot.outbox import add_reply
-from app.bot.schemas import BotUpdate
-from app.bot.tasks import enqueue_bot_messages
 from app.core.errors import RateLimitedError
-from app.core.rate_limit import RateLimitScope
-from app.realtime.topics import publish_account_change
-from app.services import Services
+from app.delivery.bot import links, replies
+from app.delivery.bot.board_commands import BOARD_COMMANDS, CommandContext, run_board_command
+from app.delivery.bot.models import TelegramUpdate
+from app.delivery.bot.outbox import add_reply
+from app.delivery.bot.schemas import BotUpdate
+from app.delivery.bot.tasks import enqueue_bot_messages
+from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.plans import get_current_plan
+from app.domain.accounts.service import load_user
+from app.domain.accounts.sessions import Viewer
+from app.services.container import Services
+from app.services.rate_limit import RateLimitScope
 
 PRIVATE_CHAT_TYPE = "private"
 BLOCKED_STATUS = "kicked"

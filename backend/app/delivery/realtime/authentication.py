@@ -3,10 +3,10 @@ import asyncio
 import structlog
 from anyio import to_thread
 
-from app.accounts.sessions import SessionViewer, authenticate_token
 from app.core.errors import UnauthorizedError
-from app.realtime.limits import CloseCode, SocketCloseError
-from app.services import Services
+from app.delivery.realtime.limits import CloseCode, SocketCloseError
+from app.domain.accounts.sessions import SessionViewer, authenticate_token
+from app.services.container import Services
 
 logger = structlog.get_logger()
 

@@ -8,16 +8,12 @@ from typing import NoReturn
 
 from fastapi import WebSocket, WebSocketDisconnect
 
-from app.accounts.sessions import SessionViewer
 from app.core.clock import Clock
-from app.core.events import Message
-from app.markets.catalog import get_catalog
-from app.realtime.authentication import SocketAuthenticator
-from app.realtime.hub import ACCOUNT_PAYLOAD, SocketHub
-from app.realtime.limits import CloseCode, SocketCloseError
-from app.realtime.receiver import MessageReceiver
-from app.realtime.schemas import (
-    AccountEvent,
+from app.delivery.realtime.authentication import SocketAuthenticator
+from app.delivery.realtime.hub import ACCOUNT_PAYLOAD, SocketHub
+from app.delivery.realtime.limits import CloseCode, SocketCloseError
+from app.delivery.realtime.receiver import MessageReceiver
+from app.delivery.realtime.schemas import (
     AuthMessage,
     PingMessage,
     PongEvent,
@@ -26,7 +22,11 @@ from app.realtime.schemas import (
     SubscribedEvent,
     SubscribeMessage,
 )
-from app.realtime.topics import BROADCAST_TOPIC, build_message, get_market_topic, get_user_topic
+from app.delivery.realtime.topics import BROADCAST_TOPIC, get_market_topic
+from app.domain.accounts.changes import AccountEvent, get_user_topic
+from app.domain.accounts.sessions import SessionViewer
+from app.markets.catalog import get_catalog
+from app.services.publisher import Message, build_message
 
 
 class SocketConnection:

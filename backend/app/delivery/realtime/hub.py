@@ -5,10 +5,10 @@ from datetime import datetime
 from typing import Protocol
 
 from app.core.clock import Clock
-from app.core.events import Message
-from app.realtime.flushing import FlushScheduler
-from app.realtime.limits import CloseCode, SocketCloseError, SocketLimits
-from app.realtime.schemas import AccountEvent
+from app.delivery.realtime.flushing import FlushScheduler
+from app.delivery.realtime.limits import CloseCode, SocketCloseError, SocketLimits
+from app.domain.accounts.changes import AccountEvent
+from app.services.publisher import Message
 
 ACCOUNT_PAYLOAD = AccountEvent().model_dump_json()
 

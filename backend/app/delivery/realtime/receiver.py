@@ -4,8 +4,8 @@ import time
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import TypeAdapter, ValidationError
 
-from app.realtime.limits import CloseCode, SocketCloseError, SocketLimits
-from app.realtime.schemas import ClientMessage
+from app.delivery.realtime.limits import CloseCode, SocketCloseError, SocketLimits
+from app.delivery.realtime.schemas import ClientMessage
 
 _MESSAGE_ADAPTER: TypeAdapter[ClientMessage] = TypeAdapter(ClientMessage)
 

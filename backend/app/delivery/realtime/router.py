@@ -4,12 +4,12 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI, WebSocket
 
-from app.core.dependencies import ServicesDep
-from app.realtime.authentication import SocketAuthenticator
-from app.realtime.connection import SocketConnection
-from app.realtime.hub import SocketHub
-from app.realtime.limits import SocketLimits
-from app.realtime.subscription import EventSubscription
+from app.delivery.realtime.authentication import SocketAuthenticator
+from app.delivery.realtime.connection import SocketConnection
+from app.delivery.realtime.hub import SocketHub
+from app.delivery.realtime.limits import SocketLimits
+from app.delivery.realtime.subscription import EventSubscription
+from app.services.dependencies import ServicesDep
 
 EXPIRY_CHECK_INTERVAL_SECONDS = 1.0
 

@@ -7,8 +7,9 @@ from uuid import UUID
 from pydantic import Field
 
 from app.core.schemas import ApiModel
+from app.domain.accounts.changes import AccountEvent, BoardEvent
+from app.domain.reads.schemas import AnyRead, MarketRow
 from app.markets.types import Desk
-from app.reads.schemas import AnyRead, MarketRow
 
 MAX_SUBSCRIPTION_COUNT = 50
 
@@ -72,18 +73,6 @@ class PauseEvent(ApiModel):
     desk: Desk
     is_paused: bool
     resumes_at: datetime | None
-
-
-class BoardEvent(ApiModel):
-    """The user's board changed, on any device or in the bot."""
-
-    type: Literal["board"] = "board"
-
-
-class AccountEvent(ApiModel):
-    """The user's plan, settings or linked accounts changed."""
-
-    type: Literal["account"] = "account"
 
 
 class AlertEvent(ApiModel):

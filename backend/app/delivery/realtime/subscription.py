@@ -9,10 +9,9 @@ from redis.asyncio.client import PubSub
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 
-from app.core.events import decode_messages, get_event_channel
-from app.realtime.hub import SocketHub
-from app.services import REDIS_TIMEOUT_SECONDS
-from app.settings import Settings
+from app.core.settings import Settings
+from app.delivery.realtime.hub import SocketHub
+from app.services.publisher import REDIS_TIMEOUT_SECONDS, decode_messages, get_event_channel
 
 logger = structlog.get_logger()
 

@@ -3,11 +3,11 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from app.accounts.plans import Plan
-from app.accounts.sessions import SessionViewer, authenticate_token, build_unauthorized_error
-from app.core.dependencies import ServicesDep, SessionDep
 from app.core.errors import ForbiddenError
-from app.core.rate_limit import RateLimitScope
+from app.domain.accounts.plans import Plan
+from app.domain.accounts.sessions import SessionViewer, authenticate_token, build_unauthorized_error
+from app.services.dependencies import ServicesDep, SessionDep
+from app.services.rate_limit import RateLimitScope
 
 CredentialsDep = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))

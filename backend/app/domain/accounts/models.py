@@ -5,18 +5,13 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
-from app.accounts.plans import Plan
+from app.core.enums import Provider
+from app.domain.accounts.plans import Plan
 
 
 class TimeZoneChoice(StrEnum):
     ET = "ET"
     LOCAL = "local"
-
-
-class Provider(StrEnum):
-    APPLE = "apple"
-    GOOGLE = "google"
-    TELEGRAM = "telegram"
 
 
 class User(SQLModel, table=True):

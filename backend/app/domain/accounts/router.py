@@ -2,12 +2,12 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from app.accounts.dependencies import ViewerDep
-from app.accounts.schemas import Me, MeUpdate
-from app.accounts.service import load_user, present_user
-from app.accounts.sessions import revoke_session
-from app.core.dependencies import NowDep, ServicesDep, SessionDep
-from app.realtime.topics import publish_account_change
+from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.dependencies import ViewerDep
+from app.domain.accounts.schemas import Me, MeUpdate
+from app.domain.accounts.service import load_user, present_user
+from app.domain.accounts.sessions import revoke_session
+from app.services.dependencies import NowDep, ServicesDep, SessionDep
 
 router = APIRouter(tags=["account"])
 

@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from app.accounts.models import TimeZoneChoice
-from app.accounts.plans import Plan
 from app.core.schemas import ApiModel
+from app.domain.accounts.models import TimeZoneChoice
+from app.domain.accounts.plans import Plan
 
 
 class Me(ApiModel):

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
-from app.accounts.models import Identity, User
-from app.accounts.plans import get_current_plan
-from app.accounts.schemas import Me
-from app.accounts.sessions import build_unauthorized_error
+from app.domain.accounts.models import Identity, User
+from app.domain.accounts.plans import get_current_plan
+from app.domain.accounts.schemas import Me
+from app.domain.accounts.sessions import build_unauthorized_error
 
 
 def load_user(session: Session, user_id: UUID, *, for_update: bool = False) -> User:

@@ -8,10 +8,10 @@ import jwt
 from sqlalchemy import bindparam, delete, select, update
 from sqlmodel import Session, col
 
-from app.accounts.models import User, UserSession
-from app.accounts.plans import PLAN_LIMITS, Plan, PlanLimits, get_current_plan
 from app.core.errors import UnauthorizedError
-from app.settings import Settings
+from app.core.settings import Settings
+from app.domain.accounts.models import User, UserSession
+from app.domain.accounts.plans import PLAN_LIMITS, Plan, PlanLimits, get_current_plan
 
 SESSION_LIFETIME = timedelta(days=90)
 # Using a session with less than this left renews it, so only an idle session expires.

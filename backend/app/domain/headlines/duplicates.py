@@ -10,9 +10,14 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import Session
 
-from app.headlines import keys
-from app.headlines.items import NewsItem
-from app.headlines.wording import analyze_wording, calculate_overlap, is_consistent, is_rewording
+from app.domain.headlines import keys
+from app.domain.headlines.items import NewsItem
+from app.domain.headlines.wording import (
+    analyze_wording,
+    calculate_overlap,
+    is_consistent,
+    is_rewording,
+)
 from app.scoring.scorer import score_headline
 from app.scoring.types import Direction, MarketScore
 

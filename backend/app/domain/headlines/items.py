@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
 
-from app.headlines.links import normalize_url
+from app.core.urls import normalize_url
 
 MAX_TITLE_LENGTH = 500
 MAX_SOURCE_LENGTH = 100

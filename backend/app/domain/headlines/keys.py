@@ -9,9 +9,9 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import Session
 
-from app.headlines.items import NewsItem
-from app.headlines.links import normalize_url
-from app.headlines.wording import analyze_wording
+from app.core.urls import normalize_url
+from app.domain.headlines.items import NewsItem
+from app.domain.headlines.wording import analyze_wording
 from app.scoring.types import MarketScore
 
 # Bounds the comparisons per item, however much news a market has.

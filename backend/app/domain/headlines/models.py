@@ -27,7 +27,7 @@ class Headline(SQLModel, table=True):
 
 
 class HeadlineKey(SQLModel, table=True):
-    """A hash from `app.headlines.keys`, under which later copies and corrections find a story."""
+    """A hash from `keys.py`, under which later copies and corrections find a story."""
 
     __tablename__ = "headline_key"
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import insert
 from sqlmodel import Session
 
-from app.headlines.models import Headline, HeadlineScore
+from app.domain.headlines.models import Headline, HeadlineScore
 from app.scoring.scorer import SCORER_VERSION
 from app.scoring.types import MarketScore
 

@@ -5,7 +5,7 @@ from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 from uuid_utils.compat import uuid7
 
-from app.market_state.weights import Lean
+from app.domain.market_state.weights import Lean
 
 
 class MarketState(SQLModel, table=True):

@@ -10,9 +10,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 from uuid_utils.compat import uuid7
 
-from app.market_state.models import MarketState, StateChange
-from app.market_state.weights import Balance, Lean, calculate_balance
-from app.market_state.window import WeighedHeadline, load_windows
+from app.domain.market_state.models import MarketState, StateChange
+from app.domain.market_state.weights import Balance, Lean, calculate_balance
+from app.domain.market_state.window import WeighedHeadline, load_windows
 from app.markets.catalog import get_catalog
 
 _STATES_QUERY = select(MarketState).where(

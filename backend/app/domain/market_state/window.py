@@ -9,9 +9,9 @@ from uuid import UUID
 from sqlalchemy import any_, bindparam, or_, select
 from sqlmodel import Session, col
 
-from app.headlines.models import Headline, HeadlineScore
-from app.market_state.models import MarketState
-from app.market_state.weights import calculate_weight
+from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.market_state.models import MarketState
+from app.domain.market_state.weights import calculate_weight
 from app.markets.catalog import CatalogMarket
 from app.markets.pause import find_pause
 from app.scoring.types import Direction

@@ -10,8 +10,8 @@ from math import prod
 from sqlalchemy import any_, bindparam, text
 from sqlmodel import Session, col, select
 
+from app.domain.prices.models import StockSplit
 from app.markets.pause import FX_ROLLOVER_TIME, NEW_YORK
-from app.prices.models import StockSplit
 
 DAILY_MOVE_COUNT = 20
 MIN_DAILY_MOVE_COUNT = 5

@@ -4,11 +4,11 @@ from datetime import datetime, timedelta
 
 from sqlmodel import Session, col, select
 
+from app.domain.prices.models import PriceQuote
+from app.domain.prices.quotes import Quote
+from app.domain.prices.staleness import calculate_max_age
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_last_close, find_session_start
-from app.prices.models import PriceQuote
-from app.prices.quotes import Quote
-from app.prices.staleness import calculate_max_age
 
 
 def find_opening_quote(session: Session, last_quote: Quote, time: datetime) -> PriceQuote | None:

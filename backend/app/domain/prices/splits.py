@@ -7,8 +7,8 @@ from decimal import Decimal
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session
 
+from app.domain.prices.models import StockSplit
 from app.markets.pause import NEW_YORK
-from app.prices.models import StockSplit
 
 
 def build_split(market_id: str, first_trading_day: date, ratio: Decimal) -> StockSplit:

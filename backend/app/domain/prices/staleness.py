@@ -5,9 +5,9 @@ from datetime import datetime, timedelta
 
 from sqlmodel import Session
 
+from app.domain.prices.quotes import Quote, find_quotes_at
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_last_close, is_market_open
-from app.prices.quotes import Quote, find_quotes_at
 
 STALE_INTERVAL_COUNT = 3
 

@@ -8,24 +8,24 @@ from decimal import Decimal
 from sqlalchemy import any_, bindparam
 from sqlmodel import Session, col, select
 
-from app.headlines.models import Headline
-from app.market_state.service import Evaluation
-from app.market_state.window import WINDOW_DURATION, WeighedHeadline
-from app.markets.catalog import get_catalog
-from app.markets.hours import is_market_open
-from app.prices.moves import calculate_mean_daily_moves
-from app.prices.opening import find_opening_quote
-from app.prices.quotes import find_quotes_at
-from app.prices.staleness import find_usable_quotes, is_quote_usable
-from app.reads.models import Read, ReadEvidence, ReadKind, TriggerType
-from app.reads.queries import load_latest_reads
-from app.reads.rules import (
+from app.domain.headlines.models import Headline
+from app.domain.market_state.service import Evaluation
+from app.domain.market_state.window import WINDOW_DURATION, WeighedHeadline
+from app.domain.prices.moves import calculate_mean_daily_moves
+from app.domain.prices.opening import find_opening_quote
+from app.domain.prices.quotes import find_quotes_at
+from app.domain.prices.staleness import find_usable_quotes, is_quote_usable
+from app.domain.reads.models import Read, ReadEvidence, ReadKind, TriggerType
+from app.domain.reads.queries import load_latest_reads
+from app.domain.reads.rules import (
     DEFAULT_DAILY_MOVE_PCT,
     READ_LIFETIME,
     STORY_MIN_WEIGHT,
     calculate_target_move_pct,
     find_strong_read_direction,
 )
+from app.markets.catalog import get_catalog
+from app.markets.hours import is_market_open
 from app.scoring.types import Direction
 
 _CORRECTED_STORIES_QUERY = (

@@ -6,8 +6,8 @@ from datetime import datetime
 from sqlalchemy import any_, bindparam
 from sqlmodel import Session, col, select
 
+from app.domain.reads.models import Read, ReadKind
 from app.markets.models import Market
-from app.reads.models import Read, ReadKind
 
 NEWEST_FIRST = (col(Read.posted_at).desc(), col(Read.id).desc())
 

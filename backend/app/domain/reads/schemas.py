@@ -3,10 +3,10 @@ from typing import Literal
 from uuid import UUID
 
 from app.core.schemas import ApiModel
-from app.market_state.weights import Lean
+from app.domain.market_state.weights import Lean
+from app.domain.reads.models import ReadKind, TriggerType
+from app.domain.reads.rules import ChaseStatus
 from app.markets.types import AssetClass, Desk
-from app.reads.models import ReadKind, TriggerType
-from app.reads.rules import ChaseStatus
 from app.scoring.types import Direction
 
 

@@ -6,22 +6,22 @@ from datetime import datetime
 
 from sqlmodel import Session
 
-from app.ingest.health import find_delayed_markets
-from app.market_state.models import MarketState
-from app.market_state.service import load_states
-from app.market_state.window import get_desk_time
+from app.domain.market_state.models import MarketState
+from app.domain.market_state.service import load_states
+from app.domain.market_state.window import get_desk_time
+from app.domain.prices.models import StockSplit
+from app.domain.prices.moves import load_splits
+from app.domain.prices.quotes import Quote, load_latest_quotes
+from app.domain.reads.models import Read, ReadKind
+from app.domain.reads.queries import load_latest_reads, load_strong_reads_since
+from app.domain.reads.rules import READ_LIFETIME
+from app.domain.source_health.delays import find_delayed_markets
 from app.markets.catalog import CatalogMarket, get_catalog
-from app.prices.models import StockSplit
-from app.prices.moves import load_splits
-from app.prices.quotes import Quote, load_latest_quotes
-from app.reads.models import Read, ReadKind
-from app.reads.queries import load_latest_reads, load_strong_reads_since
-from app.reads.rules import READ_LIFETIME
 
 
 @dataclass(frozen=True)
 class MarketSnapshot:
-    """A market at `now`. It holds locked reads: only `app.reads.visibility` may show them."""
+    """A market at `now`. It holds locked reads: only `visibility.py` may show them."""
 
     now: datetime
     market: CatalogMarket

@@ -5,16 +5,16 @@ from decimal import Decimal
 from itertools import takewhile
 from math import floor
 
-from app.accounts.plans import PLAN_LIMITS, Plan
-from app.market_state.weights import Lean, is_thin_news
+from app.domain.accounts.plans import PLAN_LIMITS, Plan
+from app.domain.market_state.weights import Lean, is_thin_news
+from app.domain.prices.moves import calculate_move_pct, calculate_split_ratio
+from app.domain.prices.staleness import is_quote_stale
+from app.domain.reads.models import Read, ReadKind
+from app.domain.reads.rules import ChaseStatus, calculate_used_pct, find_chase_status
+from app.domain.reads.schemas import AnyRead, LockedRead, MarketRow, VisibleRead
+from app.domain.reads.snapshot import MarketSnapshot
 from app.markets.hours import find_next_open
 from app.markets.pause import find_pause
-from app.prices.moves import calculate_move_pct, calculate_split_ratio
-from app.prices.staleness import is_quote_stale
-from app.reads.models import Read, ReadKind
-from app.reads.rules import ChaseStatus, calculate_used_pct, find_chase_status
-from app.reads.schemas import AnyRead, LockedRead, MarketRow, VisibleRead
-from app.reads.snapshot import MarketSnapshot
 
 CHANGE_PCT_DIGITS = 4
 

@@ -9,16 +9,16 @@ from sqlalchemy import func, select
 from sqlmodel import Session, col
 
 from app.core.errors import NotFoundError
-from app.headlines.models import Headline, HeadlineScore
-from app.market_state.weights import calculate_balance, calculate_weight, is_thin_news
+from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.market_state.weights import calculate_balance, calculate_weight, is_thin_news
+from app.domain.reads.models import Read, ReadEvidence
+from app.domain.reads.rules import READ_LIFETIME
+from app.domain.record.models import Grade
+from app.domain.record.rules import FLAT_MOVE_PCT, PRICE_PATH_STEP
+from app.domain.record.schemas import EvidenceHeadline, EvidencePrice, GradeEvidence, PathPoint
 from app.markets.catalog import CatalogMarket, get_catalog
 from app.markets.hours import is_market_open
 from app.markets.schemas import MarketSummary
-from app.reads.models import Read, ReadEvidence
-from app.reads.rules import READ_LIFETIME
-from app.record.models import Grade
-from app.record.rules import FLAT_MOVE_PCT, PRICE_PATH_STEP
-from app.record.schemas import EvidenceHeadline, EvidencePrice, GradeEvidence, PathPoint
 from app.scoring.types import Direction
 
 MAX_HEADLINE_COUNT = 100

@@ -10,10 +10,10 @@ from sqlalchemy import SQLColumnExpression, func
 from sqlmodel import col
 
 from app.core.pagination import Cursor
-from app.reads.models import Read
-from app.record.graded_reads import GradeFilter, load_grade_rows
-from app.record.models import Grade
-from app.services import Services
+from app.domain.reads.models import Read
+from app.domain.record.graded_reads import GradeFilter, load_grade_rows
+from app.domain.record.models import Grade
+from app.services.container import Services
 
 BATCH_SIZE = 1000
 # Excel reads a CSV file as UTF-8 only when it starts with this character.

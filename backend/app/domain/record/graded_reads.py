@@ -9,11 +9,11 @@ from sqlalchemy import RowMapping, SQLColumnExpression, select, tuple_
 from sqlmodel import Session, col
 
 from app.core.pagination import PAGE_SIZE, Cursor, split_page
+from app.domain.reads.models import Read
+from app.domain.record.models import Grade
+from app.domain.record.rules import GradeResult
+from app.domain.record.schemas import GradedRead
 from app.markets.types import Desk
-from app.reads.models import Read
-from app.record.models import Grade
-from app.record.rules import GradeResult
-from app.record.schemas import GradedRead
 
 
 @dataclass(frozen=True)

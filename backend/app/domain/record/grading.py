@@ -5,18 +5,18 @@ from datetime import UTC, datetime
 
 from sqlmodel import Session, col, select, tuple_
 
+from app.domain.prices.models import StockSplit
+from app.domain.prices.moves import calculate_move_pct, calculate_split_ratio, load_splits
+from app.domain.prices.opening import is_previous_close
+from app.domain.prices.quotes import Quote, find_quotes_at, load_latest_quotes
+from app.domain.prices.staleness import find_usable_quotes, is_quote_final, is_quote_usable
+from app.domain.reads.models import Read
+from app.domain.reads.rules import READ_LIFETIME
+from app.domain.record.models import Grade, PendingGrade
+from app.domain.record.rules import PRICE_PATH_STEP, find_grade_result
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_session_start
 from app.markets.types import Desk
-from app.prices.models import StockSplit
-from app.prices.moves import calculate_move_pct, calculate_split_ratio, load_splits
-from app.prices.opening import is_previous_close
-from app.prices.quotes import Quote, find_quotes_at, load_latest_quotes
-from app.prices.staleness import find_usable_quotes, is_quote_final, is_quote_usable
-from app.reads.models import Read
-from app.reads.rules import READ_LIFETIME
-from app.record.models import Grade, PendingGrade
-from app.record.rules import PRICE_PATH_STEP, find_grade_result
 
 BATCH_SIZE = 200
 PRICE_PATH_STEP_COUNT = READ_LIFETIME // PRICE_PATH_STEP

@@ -8,8 +8,8 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Column, Float, Index
 from sqlmodel import Field, SQLModel
 
+from app.domain.record.rules import GradeResult
 from app.markets.types import Desk
-from app.record.rules import GradeResult
 
 
 class Grade(SQLModel, table=True):

@@ -6,18 +6,18 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 from fastapi.responses import StreamingResponse
 
-from app.core.dependencies import NowDep, ServicesDep, SessionDep
 from app.core.pagination import CursorDep
-from app.core.rate_limit_dependencies import limit_export_requests, limit_public_requests
+from app.domain.record.evidence import load_evidence
+from app.domain.record.export import stream_csv
+from app.domain.record.graded_reads import GradeFilter, load_graded_page
+from app.domain.record.periods import Period, find_start_time, get_record_day
+from app.domain.record.rules import GradeResult
+from app.domain.record.schemas import DeskRecord, GradeEvidence, RecordOverview
+from app.domain.record.summary import load_breakdown, load_desk_summary
 from app.markets.dependencies import require_market
 from app.markets.types import Desk
-from app.record.evidence import load_evidence
-from app.record.export import stream_csv
-from app.record.graded_reads import GradeFilter, load_graded_page
-from app.record.periods import Period, find_start_time, get_record_day
-from app.record.rules import GradeResult
-from app.record.schemas import DeskRecord, GradeEvidence, RecordOverview
-from app.record.summary import load_breakdown, load_desk_summary
+from app.services.address_limits import limit_export_requests, limit_public_requests
+from app.services.dependencies import NowDep, ServicesDep, SessionDep
 
 router = APIRouter(prefix="/record", tags=["record"], dependencies=[Depends(limit_public_requests)])
 

@@ -6,7 +6,7 @@ from enum import StrEnum
 from math import sqrt
 from statistics import NormalDist
 
-from app.reads.rules import calculate_directional_move
+from app.domain.reads.rules import calculate_directional_move
 from app.scoring.types import Direction
 
 FLAT_MOVE_PCT = Decimal("0.1")

@@ -2,11 +2,11 @@ from datetime import date, datetime
 from uuid import UUID
 
 from app.core.schemas import ApiModel
+from app.domain.reads.models import TriggerType
+from app.domain.record.periods import Period
+from app.domain.record.rules import GradeResult, Verdict
 from app.markets.schemas import MarketSummary
 from app.markets.types import Desk
-from app.reads.models import TriggerType
-from app.record.periods import Period
-from app.record.rules import GradeResult, Verdict
 from app.scoring.types import Direction
 
 

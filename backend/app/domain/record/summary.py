@@ -9,17 +9,21 @@ from typing import TypeVar
 from sqlalchemy import Integer, func, select
 from sqlmodel import Session, col
 
-from app.markets.catalog import get_catalog, list_desk_symbols
-from app.markets.types import Desk
-from app.record.models import DailyGradeTotal, Dimension, GradeCounts, GradeTotal, PendingGrade
-from app.record.periods import Period, find_first_day, find_start_time, get_record_day
-from app.record.rules import (
+from app.domain.record.models import (
+    DailyGradeTotal,
+    Dimension,
+    GradeCounts,
+    GradeTotal,
+    PendingGrade,
+)
+from app.domain.record.periods import Period, find_first_day, find_start_time, get_record_day
+from app.domain.record.rules import (
     MIN_JUDGED_COUNT,
     STRENGTH_BANDS,
     calculate_wilson_interval,
     find_verdict,
 )
-from app.record.schemas import (
+from app.domain.record.schemas import (
     ChartBucket,
     DeskSummary,
     MarketStats,
@@ -28,6 +32,8 @@ from app.record.schemas import (
     RecordStats,
     StrengthStats,
 )
+from app.markets.catalog import get_catalog, list_desk_symbols
+from app.markets.types import Desk
 from app.scoring.types import Direction
 
 MIN_BUCKET_COUNT = 7

@@ -1,9 +1,9 @@
 from datetime import timedelta
 
-from app.core.tasks import schedule_per_desk
+from app.domain.record.grading import grade_due_reads
 from app.markets.types import Desk
-from app.record.grading import grade_due_reads
-from app.services import Services
+from app.services.container import Services
+from app.services.tasks import schedule_per_desk
 
 
 def grade_desk(services: Services, desk_name: str) -> None:

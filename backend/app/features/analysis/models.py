@@ -6,7 +6,7 @@ from sqlalchemy import Index, text
 from sqlmodel import Field, SQLModel
 from uuid_utils.compat import uuid7
 
-from app.market_state.weights import Lean
+from app.domain.market_state.weights import Lean
 
 IS_DESK_NOTE = text("kind = 'ANALYSIS'")
 

@@ -7,11 +7,11 @@ from typing import NamedTuple
 
 from sqlmodel import Session
 
-from app.analysis.wording import format_price
+from app.domain.prices.moves import calculate_move_pct, calculate_split_ratio, load_splits
+from app.domain.prices.quotes import Quote
+from app.domain.prices.staleness import find_usable_quotes
+from app.features.analysis.wording import format_price
 from app.markets.catalog import get_catalog
-from app.prices.moves import calculate_move_pct, calculate_split_ratio, load_splits
-from app.prices.quotes import Quote
-from app.prices.staleness import find_usable_quotes
 
 MIN_REPORTED_MOVE_PCT = Decimal("0.05")
 

@@ -2,16 +2,16 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from app.accounts.dependencies import ProViewerDep, ViewerDep
-from app.analysis.briefs import reading
-from app.analysis.briefs.schemas import BriefDetail, BriefPage
-from app.analysis.detail.schemas import FrameName, MarketDetail
-from app.analysis.detail.service import build_market_detail
-from app.analysis.focus.schemas import Focus
-from app.analysis.focus.service import build_focus
-from app.core.dependencies import NowDep, SessionDep
 from app.core.pagination import CursorDep
+from app.domain.accounts.dependencies import ProViewerDep, ViewerDep
+from app.features.analysis.briefs import reading
+from app.features.analysis.briefs.schemas import BriefDetail, BriefPage
+from app.features.analysis.detail.schemas import FrameName, MarketDetail
+from app.features.analysis.detail.service import build_market_detail
+from app.features.analysis.focus.schemas import Focus
+from app.features.analysis.focus.service import build_focus
 from app.markets.dependencies import MarketDep
+from app.services.dependencies import NowDep, SessionDep
 
 router = APIRouter(tags=["analysis"])
 

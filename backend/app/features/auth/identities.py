@@ -6,11 +6,12 @@ from uuid import UUID
 
 from sqlmodel import Session, func, select
 
-from app.accounts.models import Identity, Provider, User
-from app.accounts.service import list_identities, load_user
-from app.auth.models import PendingRevocation
-from app.auth.oidc import ProviderAccount
+from app.core.enums import Provider
 from app.core.errors import ConflictError
+from app.domain.accounts.models import Identity, User
+from app.domain.accounts.service import list_identities, load_user
+from app.features.auth.models import PendingRevocation
+from app.features.auth.oidc import ProviderAccount
 
 
 def find_or_create_user(session: Session, account: ProviderAccount, now: datetime) -> User:

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlmodel import Field, SQLModel
 
-from app.accounts.models import Provider
+from app.core.enums import Provider
 
 
 class PendingRevocation(SQLModel, table=True):

@@ -12,13 +12,13 @@ from joserfc import jwt
 from joserfc.errors import JoseError
 from pydantic import BaseModel, Field, ValidationError
 
-from app.accounts.models import Provider
-from app.auth.key_cache import build_provider_unavailable_error
-from app.auth.providers import IdentityProvider
-from app.auth.schemas import ProviderCredential
+from app.core.enums import Provider
 from app.core.errors import AppError
 from app.core.schemas import StorableText
-from app.services import Services
+from app.features.auth.schemas import ProviderCredential
+from app.services.container import Services
+from app.services.identity_providers import IdentityProvider
+from app.services.key_cache import build_provider_unavailable_error
 
 logger = structlog.get_logger()
 

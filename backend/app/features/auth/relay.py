@@ -2,9 +2,9 @@
 
 from urllib.parse import urlencode
 
-from app.auth.schemas import CallbackParameters
 from app.core.errors import AppError
-from app.settings import Settings
+from app.core.settings import Settings
+from app.features.auth.schemas import CallbackParameters
 
 
 def is_return_uri_allowed(settings: Settings, return_uri: str) -> bool:

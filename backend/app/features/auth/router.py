@@ -7,14 +7,17 @@ from fastapi import APIRouter, Depends, Form, Query, Request
 from fastapi.responses import RedirectResponse
 from sqlmodel import Session
 
-from app.accounts.dependencies import DetachedViewerDep, ViewerDep
-from app.accounts.models import Provider
-from app.accounts.service import list_identities, present_user
-from app.accounts.sessions import issue_session_token
-from app.auth import identities
-from app.auth.oidc import ProviderAccount, verify_credential
-from app.auth.relay import build_return_url
-from app.auth.schemas import (
+from app.core.enums import Provider
+from app.core.errors import NotFoundError
+from app.core.external_calls import run_external_call
+from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.dependencies import DetachedViewerDep, ViewerDep
+from app.domain.accounts.service import list_identities, present_user
+from app.domain.accounts.sessions import issue_session_token
+from app.features.auth import identities
+from app.features.auth.oidc import ProviderAccount, verify_credential
+from app.features.auth.relay import build_return_url
+from app.features.auth.schemas import (
     CallbackParameters,
     LinkedIdentities,
     LinkedIdentity,
@@ -23,12 +26,9 @@ from app.auth.schemas import (
     ProviderOptions,
     SignInResult,
 )
-from app.core.dependencies import NowDep, ServicesDep, SessionDep
-from app.core.errors import NotFoundError
-from app.core.external_calls import run_external_call
-from app.core.rate_limit_dependencies import limit_public_requests, limit_sign_in_requests
-from app.realtime.topics import publish_account_change
-from app.services import Services
+from app.services.address_limits import limit_public_requests, limit_sign_in_requests
+from app.services.container import Services
+from app.services.dependencies import NowDep, ServicesDep, SessionDep
 
 router = APIRouter(tags=["auth"])
 

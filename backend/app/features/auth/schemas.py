@@ -2,9 +2,9 @@ from typing import Annotated, Self
 
 from pydantic import StringConstraints, model_validator
 
-from app.accounts.models import Provider
-from app.accounts.schemas import Me
+from app.core.enums import Provider
 from app.core.schemas import ApiModel
+from app.domain.accounts.schemas import Me
 
 # OAuth restricts codes, tokens and state to printable ASCII.
 OAuthText = Annotated[str, StringConstraints(pattern=r"^[\x20-\x7e]+$", max_length=8192)]

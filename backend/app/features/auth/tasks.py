@@ -4,12 +4,12 @@ import httpx
 import structlog
 from sqlmodel import col, delete, select
 
-from app.accounts.models import UserSession
-from app.auth.models import PendingRevocation
-from app.auth.oidc import post_as_client
-from app.core.task_queue import MAINTENANCE_QUEUE
-from app.core.tasks import Schedule
-from app.services import Services
+from app.domain.accounts.models import UserSession
+from app.features.auth.models import PendingRevocation
+from app.features.auth.oidc import post_as_client
+from app.services.container import Services
+from app.services.task_queue import MAINTENANCE_QUEUE
+from app.services.tasks import Schedule
 
 logger = structlog.get_logger()
 

@@ -5,14 +5,14 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, select, update
 
-from app.accounts.models import User
-from app.accounts.plans import Plan, get_current_plan
-from app.accounts.service import load_user
-from app.billing.models import ProGrant, Subscription
-from app.billing.rules import is_subscription_active
-from app.billing.schemas import ActiveSubscription, Entitlement
-from app.realtime.topics import publish_account_change
-from app.services import Services
+from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.models import User
+from app.domain.accounts.plans import Plan, get_current_plan
+from app.domain.accounts.service import load_user
+from app.features.billing.models import ProGrant, Subscription
+from app.features.billing.rules import is_subscription_active
+from app.features.billing.schemas import ActiveSubscription, Entitlement
+from app.services.container import Services
 
 
 def find_active_subscription(session: Session, user_id: UUID, now: datetime) -> Subscription | None:

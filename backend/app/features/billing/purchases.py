@@ -6,17 +6,17 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session
 
-from app.accounts.models import User
-from app.accounts.service import load_user
-from app.billing.entitlement import commit_plan
-from app.billing.models import Subscription
-from app.billing.rules import TRIAL_REMINDER_LEAD, calculate_next_check
-from app.billing.verifier import VerifiedPurchase
 from app.core.errors import ConflictError
-from app.mail.models import MailKind
-from app.mail.outbox import queue_mail
+from app.domain.accounts.models import User
+from app.domain.accounts.service import load_user
+from app.features.billing.entitlement import commit_plan
+from app.features.billing.models import Subscription
+from app.features.billing.rules import TRIAL_REMINDER_LEAD, calculate_next_check
+from app.features.mail.models import MailKind
+from app.features.mail.outbox import queue_mail
 from app.markets.pause import NEW_YORK
-from app.services import Services
+from app.services.container import Services
+from app.services.purchase_verifier import VerifiedPurchase
 
 
 def format_trial_end(time: datetime) -> str:

@@ -2,13 +2,13 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends
 
-from app.accounts.dependencies import DetachedViewerDep, ViewerDep
-from app.billing.entitlement import present_entitlement
-from app.billing.purchases import apply_purchase
-from app.billing.schemas import Entitlement, PurchaseRequest
-from app.billing.verifier import VerifiedPurchase
-from app.core.dependencies import ServicesDep, SessionDep
 from app.core.external_calls import run_external_call
+from app.domain.accounts.dependencies import DetachedViewerDep, ViewerDep
+from app.features.billing.entitlement import present_entitlement
+from app.features.billing.purchases import apply_purchase
+from app.features.billing.schemas import Entitlement, PurchaseRequest
+from app.services.dependencies import ServicesDep, SessionDep
+from app.services.purchase_verifier import VerifiedPurchase
 
 router = APIRouter(prefix="/billing", tags=["billing"])
 

@@ -2,8 +2,8 @@
 
 from datetime import datetime, timedelta
 
-from app.billing.models import Subscription
-from app.billing.verifier import VerifiedPurchase
+from app.features.billing.models import Subscription
+from app.services.purchase_verifier import VerifiedPurchase
 
 MIN_CHECK_INTERVAL = timedelta(minutes=1)
 MAX_CHECK_INTERVAL = timedelta(days=1)

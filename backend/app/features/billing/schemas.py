@@ -2,8 +2,8 @@ from datetime import datetime
 
 from pydantic import Field
 
-from app.accounts.plans import Plan
 from app.core.schemas import ApiModel, StorableText
+from app.domain.accounts.plans import Plan
 
 MAX_RECEIPT_LENGTH = 200_000
 

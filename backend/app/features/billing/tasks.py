@@ -3,16 +3,16 @@ from datetime import datetime, timedelta
 import structlog
 from sqlmodel import Session, col, select, update
 
-from app.billing.models import Subscription
-from app.billing.purchases import apply_purchase, format_trial_end
-from app.billing.rules import MAX_CHECK_INTERVAL, is_subscription_active
-from app.billing.verifier import StoreUnavailableError
 from app.core.errors import AppError
-from app.core.task_queue import MAINTENANCE_QUEUE
-from app.core.tasks import Schedule
-from app.mail.models import MailKind
-from app.mail.outbox import queue_mail
-from app.services import Services
+from app.features.billing.models import Subscription
+from app.features.billing.purchases import apply_purchase, format_trial_end
+from app.features.billing.rules import MAX_CHECK_INTERVAL, is_subscription_active
+from app.features.mail.models import MailKind
+from app.features.mail.outbox import queue_mail
+from app.services.container import Services
+from app.services.purchase_verifier import StoreUnavailableError
+from app.services.task_queue import MAINTENANCE_QUEUE
+from app.services.tasks import Schedule
 
 logger = structlog.get_logger()
 

@@ -1,11 +1,11 @@
 from fastapi import APIRouter
 
-from app.accounts.dependencies import ViewerDep
-from app.board import service
-from app.board.schemas import Board, BoardEntryUpdate, WeighInSelection
-from app.board.view import build_board
-from app.core.dependencies import ServicesDep, SessionDep
+from app.domain.accounts.dependencies import ViewerDep
+from app.features.board import service
+from app.features.board.schemas import Board, BoardEntryUpdate, WeighInSelection
+from app.features.board.view import build_board
 from app.markets.dependencies import MarketDep
+from app.services.dependencies import ServicesDep, SessionDep
 
 router = APIRouter(tags=["board"])
 

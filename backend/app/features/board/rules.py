@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Protocol
 
-from app.accounts.plans import PlanLimits
+from app.domain.accounts.plans import PlanLimits
 
 
 class Entry(Protocol):

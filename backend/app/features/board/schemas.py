@@ -2,9 +2,9 @@ from typing import Literal
 
 from pydantic import Field
 
-from app.accounts.plans import PLAN_LIMITS, Plan
 from app.core.schemas import ApiModel
-from app.reads.schemas import MarketIdentity, MarketRow
+from app.domain.accounts.plans import PLAN_LIMITS, Plan
+from app.domain.reads.schemas import MarketIdentity, MarketRow
 
 
 class ActiveBoardRow(MarketRow):

@@ -6,13 +6,13 @@ from uuid import UUID
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
-from app.accounts.service import load_user
-from app.accounts.sessions import Viewer
-from app.board.models import BoardEntry
-from app.board.rules import list_selected_symbols, list_weigh_in_symbols
 from app.core.errors import ForbiddenError, NotFoundError
-from app.realtime.topics import publish_board_change
-from app.services import Services
+from app.domain.accounts.changes import publish_board_change
+from app.domain.accounts.service import load_user
+from app.domain.accounts.sessions import Viewer
+from app.features.board.models import BoardEntry
+from app.features.board.rules import list_selected_symbols, list_weigh_in_symbols
+from app.services.container import Services
 
 _SYMBOLS_QUERY = (
     select(BoardEntry.market_id)

@@ -7,16 +7,16 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlmodel import Session, col
 
-from app.accounts.plans import Plan
-from app.accounts.sessions import Viewer
-from app.board.models import BoardEntry
-from app.board.rules import list_weigh_in_symbols
-from app.board.schemas import ActiveBoardRow, Board, FrozenBoardRow
-from app.market_state.models import MarketState
+from app.domain.accounts.plans import Plan
+from app.domain.accounts.sessions import Viewer
+from app.domain.market_state.models import MarketState
+from app.domain.reads.snapshot import load_snapshots
+from app.domain.reads.visibility import present_market_row
+from app.features.board.models import BoardEntry
+from app.features.board.rules import list_weigh_in_symbols
+from app.features.board.schemas import ActiveBoardRow, Board, FrozenBoardRow
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
-from app.reads.snapshot import load_snapshots
-from app.reads.visibility import present_market_row
 
 
 class EntryRow(NamedTuple):

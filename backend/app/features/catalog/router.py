@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
-from app.accounts.dependencies import authenticate_request
+from app.domain.accounts.dependencies import authenticate_request
 from app.markets.catalog import get_catalog
 from app.markets.dependencies import require_market
 from app.markets.schemas import (

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from sqlmodel import Session
 
-from app.accounts.service import list_identities
-from app.mail.models import MailKind, OutgoingMail
-from app.services import Services
+from app.domain.accounts.service import list_identities
+from app.features.mail.models import MailKind, OutgoingMail
+from app.services.container import Services
 
 
 def queue_mail(

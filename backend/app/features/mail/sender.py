@@ -11,8 +11,8 @@ from fastapi_mail import (
 )
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
-from app.mail.models import MailKind, OutgoingMail
-from app.mail.settings import SmtpSettings
+from app.core.mail_settings import SmtpSettings
+from app.features.mail.models import MailKind, OutgoingMail
 
 SMTP_TIMEOUT_SECONDS = 15
 SUBJECTS = {
@@ -23,7 +23,7 @@ SUBJECTS = {
 
 # fastapi-mail's own environment would HTML-escape the plain-text part too.
 _templates = Environment(
-    loader=PackageLoader("app.mail"),
+    loader=PackageLoader("app.features.mail"),
     autoescape=select_autoescape(["html"]),
     undefined=StrictUndefined,
     trim_blocks=True,

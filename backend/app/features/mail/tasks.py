@@ -6,11 +6,11 @@ from fastapi_mail.errors import ConnectionErrors
 from pydantic import ValidationError
 from sqlmodel import col, select
 
-from app.core.task_queue import MAINTENANCE_QUEUE
-from app.core.tasks import Schedule
-from app.mail.models import OutgoingMail
-from app.mail.sender import build_message, send_message
-from app.services import Services
+from app.features.mail.models import OutgoingMail
+from app.features.mail.sender import build_message, send_message
+from app.services.container import Services
+from app.services.task_queue import MAINTENANCE_QUEUE
+from app.services.tasks import Schedule
 
 logger = structlog.get_logger()
 

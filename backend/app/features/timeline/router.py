@@ -2,14 +2,14 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from app.accounts.dependencies import ViewerDep
-from app.board.service import list_active_symbols
-from app.core.dependencies import NowDep, SessionDep
 from app.core.pagination import CursorDep
+from app.domain.accounts.dependencies import ViewerDep
+from app.domain.reads.schemas import AnyRead
+from app.features.board.service import list_active_symbols
+from app.features.timeline.schemas import TimelineKind, TimelinePage
+from app.features.timeline.service import load_read, load_timeline_page
 from app.markets.dependencies import require_market
-from app.reads.schemas import AnyRead
-from app.timeline.schemas import TimelineKind, TimelinePage
-from app.timeline.service import load_read, load_timeline_page
+from app.services.dependencies import NowDep, SessionDep
 
 router = APIRouter(tags=["timeline"])
 

@@ -2,8 +2,8 @@ from enum import StrEnum
 from uuid import UUID
 
 from app.core.schemas import ApiModel
-from app.reads.schemas import AnyRead
-from app.record.rules import GradeResult
+from app.domain.reads.schemas import AnyRead
+from app.domain.record.rules import GradeResult
 
 
 class TimelineKind(StrEnum):

@@ -8,18 +8,18 @@ from sqlalchemy import ColumnElement, true, tuple_, union_all
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import Select
 
-from app.accounts.plans import Plan
 from app.core.errors import NotFoundError
 from app.core.pagination import PAGE_SIZE, Cursor, split_page
+from app.domain.accounts.plans import Plan
+from app.domain.reads.models import Read, ReadKind
+from app.domain.reads.queries import NEWEST_FIRST
+from app.domain.reads.schemas import AnyRead
+from app.domain.reads.snapshot import load_snapshots
+from app.domain.reads.visibility import get_visibility_cutoff, present_read
+from app.domain.record.models import Grade
+from app.domain.record.rules import GradeResult
+from app.features.timeline.schemas import TimelineKind, TimelinePage
 from app.markets.models import Market
-from app.reads.models import Read, ReadKind
-from app.reads.queries import NEWEST_FIRST
-from app.reads.schemas import AnyRead
-from app.reads.snapshot import load_snapshots
-from app.reads.visibility import get_visibility_cutoff, present_read
-from app.record.models import Grade
-from app.record.rules import GradeResult
-from app.timeline.schemas import TimelineKind, TimelinePage
 
 # One more than a page, which tells whether another page follows.
 FETCH_LIMIT = PAGE_SIZE + 1

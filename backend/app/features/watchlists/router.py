@@ -3,15 +3,19 @@ from http import HTTPStatus
 from anyio import to_thread
 from fastapi import APIRouter, Depends, UploadFile
 
-from app.accounts.dependencies import ViewerDep
-from app.accounts.service import load_user
-from app.board.service import pin_markets
-from app.core.dependencies import NowDep, ServicesDep, SessionDep
-from app.core.rate_limit import RateLimitScope
+from app.domain.accounts.dependencies import ViewerDep
+from app.domain.accounts.service import load_user
+from app.features.board.service import pin_markets
+from app.features.watchlists.schemas import (
+    WatchlistPinRequest,
+    WatchlistPinResponse,
+    WatchlistResponse,
+)
+from app.features.watchlists.service import build_watchlist
+from app.features.watchlists.storage import delete_upload, load_upload, save_upload
 from app.markets.dependencies import require_market
-from app.watchlists.schemas import WatchlistPinRequest, WatchlistPinResponse, WatchlistResponse
-from app.watchlists.service import build_watchlist
-from app.watchlists.storage import delete_upload, load_upload, save_upload
+from app.services.dependencies import NowDep, ServicesDep, SessionDep
+from app.services.rate_limit import RateLimitScope
 
 router = APIRouter(prefix="/watchlist", tags=["watchlist"])
 

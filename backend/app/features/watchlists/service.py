@@ -3,10 +3,10 @@
 from datetime import datetime
 
 from app.core.errors import TooLargeError
+from app.features.watchlists.parser import parse_watchlist
+from app.features.watchlists.schemas import Watchlist, WatchlistMatch
 from app.markets.resolver import resolve_symbol
 from app.markets.schemas import MarketSummary
-from app.watchlists.parser import parse_watchlist
-from app.watchlists.schemas import Watchlist, WatchlistMatch
 
 MAX_FILE_BYTES = 256 * 1024
 MAX_FILE_NAME_LENGTH = 255

@@ -9,8 +9,8 @@ from uuid import UUID, uuid4
 import aiofiles
 import aiofiles.os
 
-from app.settings import Settings
-from app.watchlists.schemas import Watchlist
+from app.core.settings import Settings
+from app.features.watchlists.schemas import Watchlist
 
 
 async def save_upload(settings: Settings, user_id: UUID, watchlist: Watchlist) -> None:

@@ -4,11 +4,11 @@ from uuid import UUID
 from sqlmodel import Session, select
 
 from app.core.errors import NotFoundError
-from app.headlines.models import Headline, HeadlineScore
-from app.market_state.weights import calculate_balance, calculate_weight
-from app.market_state.window import load_current_window
+from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.market_state.weights import calculate_balance, calculate_weight
+from app.domain.market_state.window import load_current_window
+from app.features.weigh_in.schemas import HeadlineDetail, MarketWeighing, Phrase
 from app.markets.catalog import get_catalog
-from app.weigh_in.schemas import HeadlineDetail, MarketWeighing, Phrase
 
 
 def build_headline_detail(

@@ -2,13 +2,13 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from app.accounts.dependencies import ViewerDep
-from app.board.service import require_weigh_in_access
-from app.core.dependencies import NowDep, SessionDep
+from app.domain.accounts.dependencies import ViewerDep
+from app.features.board.service import require_weigh_in_access
+from app.features.weigh_in.headline_detail import build_headline_detail
+from app.features.weigh_in.scale import build_scale
+from app.features.weigh_in.schemas import HeadlineDetail, Scale
 from app.markets.dependencies import MarketDep
-from app.weigh_in.headline_detail import build_headline_detail
-from app.weigh_in.scale import build_scale
-from app.weigh_in.schemas import HeadlineDetail, Scale
+from app.services.dependencies import NowDep, SessionDep
 
 router = APIRouter(tags=["weigh-in"])
 

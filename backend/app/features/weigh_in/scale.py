@@ -2,19 +2,19 @@ from datetime import datetime
 
 from sqlmodel import Session
 
-from app.ingest.health import find_delayed_markets
-from app.market_state.weights import (
+from app.domain.market_state.weights import (
     Balance,
     Lean,
     calculate_balance,
     calculate_tipping_weight,
     is_thin_news,
 )
-from app.market_state.window import WINDOW_DURATION, WeighedHeadline, load_current_window
+from app.domain.market_state.window import WINDOW_DURATION, WeighedHeadline, load_current_window
+from app.domain.source_health.delays import find_delayed_markets
+from app.features.weigh_in.schemas import HeaviestExpiry, Scale, ScaleBlock, TippingPoint
 from app.markets.catalog import CatalogMarket
 from app.markets.pause import find_pause
 from app.scoring.types import Direction
-from app.weigh_in.schemas import HeaviestExpiry, Scale, ScaleBlock, TippingPoint
 
 
 def build_scale(session: Session, market: CatalogMarket, now: datetime) -> Scale:

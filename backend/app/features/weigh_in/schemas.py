@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from app.core.schemas import ApiModel
-from app.market_state.weights import Lean
+from app.domain.market_state.weights import Lean
 from app.scoring.types import Direction
 
 

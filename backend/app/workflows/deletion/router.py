@@ -2,9 +2,9 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from app.accounts.dependencies import ViewerDep
-from app.core.dependencies import ServicesDep, SessionDep
-from app.deletion.service import delete_account
+from app.domain.accounts.dependencies import ViewerDep
+from app.services.dependencies import ServicesDep, SessionDep
+from app.workflows.deletion.service import delete_account
 
 router = APIRouter(tags=["account"])
 

@@ -2,13 +2,13 @@ from uuid import UUID
 
 from sqlmodel import Session
 
-from app.accounts.service import list_identities, load_user
-from app.auth.identities import delete_identities
-from app.mail.models import MailKind
-from app.mail.outbox import queue_mail
-from app.realtime.topics import publish_account_change
-from app.services import Services
-from app.watchlists.storage import delete_upload
+from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.service import list_identities, load_user
+from app.features.auth.identities import delete_identities
+from app.features.mail.models import MailKind
+from app.features.mail.outbox import queue_mail
+from app.features.watchlists.storage import delete_upload
+from app.services.container import Services
 
 
 def delete_account(services: Services, session: Session, user_id: UUID) -> None:

@@ -7,9 +7,9 @@ from redis import Redis, RedisError
 from sqlalchemy.exc import OperationalError
 from sqlmodel import Session, select
 
-from app.core.dependencies import NowDep, ServicesDep, SessionDep
 from app.core.schemas import ApiModel
-from app.ingest.models import SourceHealth
+from app.domain.source_health.models import SourceHealth
+from app.services.dependencies import NowDep, ServicesDep, SessionDep
 
 router = APIRouter(tags=["health"])
 

@@ -11,10 +11,10 @@ from urllib.parse import urljoin
 import feedparser
 from markupsafe import Markup
 
-from app.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
-from app.headlines.links import is_web_url
-from app.ingest.http import Document, FetchError
-from app.ingest.sources import FeedSource
+from app.core.urls import is_web_url
+from app.domain.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
+from app.services.sources import FeedSource
+from app.workflows.ingest.http import Document, FetchError
 
 # feedparser reads the unescaped ampersand of "S&P 500" as an entity, and returns "S&P; 500".
 MISREAD_AMPERSAND_PATTERN = re.compile(r"(?<=[A-Z])(&[A-Z]);")

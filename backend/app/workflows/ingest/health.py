@@ -1,4 +1,4 @@
-"""When each source is fetched next, and which desks a stalled feed delays."""
+"""When each source is fetched next."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -7,42 +7,16 @@ from sqlalchemy import bindparam, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
-from app.ingest.http import FetchError
-from app.ingest.models import SourceHealth
-from app.ingest.sources import FeedSource, Source
-from app.market_state.window import WINDOW_DURATION
-from app.markets.catalog import list_desk_symbols
-from app.markets.types import Desk
+from app.domain.source_health.models import SourceHealth
+from app.services.sources import FeedSource, Source
+from app.workflows.ingest.http import FetchError
 
 STALL_INTERVAL_COUNT = 3
 MIN_STALL_DURATION = timedelta(minutes=5)
 MAX_BACKOFF = timedelta(minutes=15)
 MAX_BACKOFF_EXPONENT = 10
 
-_STALL_TIMES_QUERY = select(SourceHealth.desks, SourceHealth.delayed_at)
 _SAVE_STATEMENT = update(SourceHealth).where(col(SourceHealth.name) == bindparam("source_name"))
-
-
-def find_delayed_markets(session: Session, now: datetime) -> set[str]:
-    """Return the markets of each desk whose feeds are stalled; see `is_desk_delayed`."""
-    rows = session.connection().execute(_STALL_TIMES_QUERY).all()
-    return {
-        symbol
-        for desk in Desk
-        if is_desk_delayed([delayed_at for desks, delayed_at in rows if desk in desks], now)
-        for symbol in list_desk_symbols(desk)
-    }
-
-
-def is_desk_delayed(stall_times: Sequence[datetime], now: datetime) -> bool:
-    """Whether no feed of a desk works, or at least as many stalled in the last day as work.
-
-    `stall_times` holds each feed's `delayed_at`. A feed that stalled more than a day ago no longer
-    counts against the working ones, because the whole window has been built without it.
-    """
-    working_count = sum(time > now for time in stall_times)
-    recently_stalled_count = sum(now - WINDOW_DURATION < time <= now for time in stall_times)
-    return bool(stall_times) and recently_stalled_count >= working_count
 
 
 def register_sources(session: Session, sources: Sequence[Source], now: datetime) -> None:

@@ -8,13 +8,13 @@ from uuid import UUID
 from sqlalchemy import text, update
 from sqlmodel import Session, col, select
 
-from app.headlines.duplicates import ScoredItem, Story, StoryIndex, score_item
-from app.headlines.items import NewsItem
-from app.headlines.keys import build_item_key, find_known_keys, store_keys
-from app.headlines.models import Headline, HeadlineScore
-from app.headlines.storage import store_scored_headlines
-from app.market_state.service import lock_states
-from app.market_state.window import WINDOW_DURATION
+from app.domain.headlines.duplicates import ScoredItem, Story, StoryIndex, score_item
+from app.domain.headlines.items import NewsItem
+from app.domain.headlines.keys import build_item_key, find_known_keys, store_keys
+from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.headlines.storage import store_scored_headlines
+from app.domain.market_state.service import lock_states
+from app.domain.market_state.window import WINDOW_DURATION
 from app.scoring.types import MarketScore
 
 # Held until commit, so that two workers with the same story cannot both store it as new.

@@ -3,14 +3,14 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from app.headlines.items import NewsItem
-from app.ingest.feeds import parse_feed
-from app.ingest.http import FetchError, fetch_document
-from app.ingest.intake import store_news_items
-from app.ingest.models import SourceHealth
-from app.ingest.sources import FeedSource
-from app.pipeline.tasks import enqueue_by_desk, evaluate_markets
-from app.services import Services
+from app.domain.headlines.items import NewsItem
+from app.domain.source_health.models import SourceHealth
+from app.services.container import Services
+from app.services.sources import FeedSource
+from app.workflows.ingest.feeds import parse_feed
+from app.workflows.ingest.http import FetchError, fetch_document
+from app.workflows.ingest.intake import store_news_items
+from app.workflows.pipeline.tasks import enqueue_by_desk, evaluate_markets
 
 # Items per transaction, so that a burst from one feed holds up other feeds only briefly.
 BATCH_SIZE = 200

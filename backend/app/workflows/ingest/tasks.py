@@ -4,14 +4,14 @@ from datetime import timedelta
 
 import structlog
 
-from app.core.task_queue import INGEST_QUEUE
-from app.core.tasks import Schedule, TaskFunction
-from app.ingest import health as source_health
-from app.ingest.http import FetchError
-from app.ingest.news import poll_feed
-from app.ingest.prices.polling import calculate_max_poll_duration, poll_prices
-from app.ingest.sources import FeedSource, PriceSource
-from app.services import Services
+from app.services.container import Services
+from app.services.sources import FeedSource, PriceSource
+from app.services.task_queue import INGEST_QUEUE
+from app.services.tasks import Schedule, TaskFunction
+from app.workflows.ingest import health as source_health
+from app.workflows.ingest.http import FetchError
+from app.workflows.ingest.news import poll_feed
+from app.workflows.ingest.prices.polling import calculate_max_poll_duration, poll_prices
 
 logger = structlog.get_logger()
 

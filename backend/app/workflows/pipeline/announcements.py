@@ -9,20 +9,20 @@ from datetime import datetime
 
 from sqlmodel import Session, col, select
 
-from app.accounts.plans import Plan
 from app.core.clock import Clock
-from app.core.events import Message
-from app.market_state.models import MarketState
-from app.market_state.service import lock_states
+from app.delivery.realtime.schemas import PauseEvent, PriceEvent, ReadEvent, StateEvent
+from app.delivery.realtime.topics import BROADCAST_TOPIC, get_market_topic
+from app.domain.accounts.plans import Plan
+from app.domain.market_state.models import MarketState
+from app.domain.market_state.service import lock_states
+from app.domain.reads.models import Read
+from app.domain.reads.snapshot import MarketSnapshot, build_snapshots, load_snapshots
+from app.domain.reads.visibility import get_visibility_cutoff, present_market_row, present_read
 from app.markets.catalog import list_desk_symbols
 from app.markets.pause import find_pause
 from app.markets.types import Desk
-from app.pipeline.evaluation import EvaluationResult
-from app.reads.models import Read
-from app.reads.snapshot import MarketSnapshot, build_snapshots, load_snapshots
-from app.reads.visibility import get_visibility_cutoff, present_market_row, present_read
-from app.realtime.schemas import PauseEvent, PriceEvent, ReadEvent, StateEvent
-from app.realtime.topics import BROADCAST_TOPIC, build_message, get_market_topic
+from app.services.publisher import Message, build_message
+from app.workflows.pipeline.evaluation import EvaluationResult
 
 PAUSED_FLAG = "paused"
 

@@ -6,13 +6,13 @@ from uuid import UUID, uuid4
 
 from sqlmodel import Session
 
-from app.alerts.outbox import add_alerts
 from app.core.clock import Clock
-from app.market_state.service import lock_states, update_states
+from app.delivery.alerts.outbox import add_alerts
+from app.domain.market_state.service import lock_states, update_states
+from app.domain.reads.models import Read
+from app.domain.reads.posting import fill_missing_prices, post_reads, supersede_corrected_stories
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
-from app.reads.models import Read
-from app.reads.posting import fill_missing_prices, post_reads, supersede_corrected_stories
 
 
 @dataclass(frozen=True)

@@ -6,21 +6,21 @@ from datetime import timedelta
 
 from sqlmodel import Session
 
-from app.alerts.tasks import enqueue_alerts
-from app.core.events import Message
-from app.core.task_queue import MAINTENANCE_QUEUE
-from app.core.tasks import Schedule, TaskFunction, schedule_per_desk
+from app.delivery.alerts.tasks import enqueue_alerts
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk
-from app.pipeline.announcements import (
+from app.services.container import Services
+from app.services.publisher import Message
+from app.services.task_queue import MAINTENANCE_QUEUE
+from app.services.tasks import Schedule, TaskFunction, schedule_per_desk
+from app.workflows.pipeline.announcements import (
     claim_evaluation_messages,
     claim_lost_messages,
     claim_price_messages,
     claim_status_messages,
     claim_unlock_messages,
 )
-from app.pipeline.evaluation import apply_stored_prices, run_evaluation
-from app.services import Services
+from app.workflows.pipeline.evaluation import apply_stored_prices, run_evaluation
 
 
 def enqueue_by_desk(services: Services, task: TaskFunction, market_ids: Iterable[str]) -> None:

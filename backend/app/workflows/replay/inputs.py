@@ -7,11 +7,11 @@ from itertools import pairwise
 from pathlib import Path
 from statistics import median_low
 
-from app.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
-from app.headlines.links import is_web_url
+from app.core.urls import is_web_url
+from app.domain.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
+from app.domain.prices.quotes import Quote, build_quote_series
 from app.markets.resolver import resolve_symbol
-from app.prices.quotes import Quote, build_quote_series
-from app.replay.tables import Row, TimeFormat, find_decimal_separator, read_rows
+from app.workflows.replay.tables import Row, TimeFormat, find_decimal_separator, read_rows
 
 DEFAULT_SOURCE = "Replay"
 # Applies to a market with a single price.

@@ -7,17 +7,17 @@ from sqlalchemy import Engine, func
 from sqlmodel import Session, select
 
 from app.core.schemas import ApiModel
-from app.headlines.items import NewsItem
-from app.headlines.models import Headline
+from app.domain.headlines.items import NewsItem
+from app.domain.headlines.models import Headline
+from app.domain.prices.quotes import Quote, add_quotes
+from app.domain.prices.staleness import calculate_max_age
+from app.domain.reads.models import Read, ReadKind
+from app.domain.reads.rules import READ_LIFETIME
+from app.domain.record.grading import grade_due_reads
+from app.domain.record.models import Grade
+from app.domain.record.rules import GradeResult
 from app.markets.types import Desk
-from app.prices.quotes import Quote, add_quotes
-from app.prices.staleness import calculate_max_age
-from app.reads.models import Read, ReadKind
-from app.reads.rules import READ_LIFETIME
-from app.record.grading import grade_due_reads
-from app.record.models import Grade
-from app.record.rules import GradeResult
-from app.replay.simulation import Simulation
+from app.workflows.replay.simulation import Simulation
 
 
 class ReplayResult(ApiModel):

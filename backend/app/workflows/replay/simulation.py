@@ -7,20 +7,19 @@ from datetime import datetime
 from heapq import heappop, heappush
 
 from sqlalchemy import text
-from sqlmodel import Session, select
+from sqlmodel import Session
 
 from app.core.clock import SimulatedClock
-from app.headlines.items import NewsItem
-from app.headlines.models import HeadlineScore
-from app.ingest.intake import store_news_items
-from app.market_state.window import WINDOW_DURATION
+from app.domain.headlines.items import NewsItem
+from app.domain.market_state.window import WINDOW_DURATION
+from app.domain.reads.models import ReadKind
+from app.domain.reads.rules import READ_LIFETIME
+from app.domain.record.grading import grade_due_reads
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 from app.markets.types import Desk
-from app.pipeline.evaluation import apply_stored_prices, run_evaluation
-from app.reads.models import ReadKind
-from app.reads.rules import READ_LIFETIME
-from app.record.grading import grade_due_reads
+from app.workflows.ingest.intake import store_news_items
+from app.workflows.pipeline.evaluation import apply_stored_prices, run_evaluation
 
 # The tables grow faster than autovacuum refreshes the statistics that the query plans rest on.
 STEPS_PER_ANALYZE = 500
@@ -51,16 +50,6 @@ class Simulation:
         for item in items:
             self._schedule_step(item.published_at).items.append(item)
 
-    def schedule_stored_expiries(self, start: datetime) -> None:
-        """Continue a database whose windows hold news at `start`."""
-        self._schedule_expiries(
-            self._session.exec(
-                select(HeadlineScore.market_id, HeadlineScore.published_at).where(
-                    HeadlineScore.published_at > start - WINDOW_DURATION
-                )
-            )
-        )
-
     def run_steps(self, end: datetime | None = None) -> Iterator[datetime]:
         """Run the steps up to `end`, or until none is left, and yield the time of each."""
         step_count = 0
@@ -76,7 +65,7 @@ class Simulation:
         if step.items:
             result = store_news_items(self._session, step.items, now)
             step.evaluated_market_ids |= result.market_ids
-            self._schedule_expiries(result.score_times)
+            self.schedule_expiries(result.score_times)
         running_market_ids = []
         for market_id in step.evaluated_market_ids:
             if pause := find_pause(get_catalog()[market_id].desk, now):
@@ -98,7 +87,7 @@ class Simulation:
         for desk in sorted(step.graded_desks):
             grade_due_reads(self._session, desk, now)
 
-    def _schedule_expiries(self, score_times: Iterable[tuple[str, datetime]]) -> None:
+    def schedule_expiries(self, score_times: Iterable[tuple[str, datetime]]) -> None:
         for market_id, published_at in score_times:
             self._schedule_step(published_at + WINDOW_DURATION).evaluated_market_ids.add(market_id)
 

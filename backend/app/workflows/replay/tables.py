@@ -13,7 +13,7 @@ from pathlib import Path
 
 import webencodings
 
-from app.ingest.prices.parsing import parse_positive_number
+from app.workflows.ingest.prices.parsing import parse_positive_number
 
 DELIMITERS = ",;\t|"
 MAX_HEADER_LINE_NUMBER = 20

@@ -4,10 +4,10 @@ from datetime import timedelta
 
 from sqlalchemy import text
 
-from app.core.task_queue import MAINTENANCE_QUEUE
-from app.core.tasks import Schedule
-from app.reads.rules import READ_LIFETIME
-from app.services import Services
+from app.domain.reads.rules import READ_LIFETIME
+from app.services.container import Services
+from app.services.task_queue import MAINTENANCE_QUEUE
+from app.services.tasks import Schedule
 
 # Every quote stays this long; after that, the last one of each hour.
 FULL_RESOLUTION_DURATION = timedelta(days=7)

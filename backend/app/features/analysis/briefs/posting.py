@@ -6,11 +6,11 @@ from sqlalchemy import delete, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
-from app.analysis.briefs.periods import Period, find_latest_boundary, list_ended_periods
-from app.analysis.briefs.text import compose_section_body, compose_section_title
-from app.analysis.models import Brief, Note, NoteKind
-from app.analysis.price_moves import load_price_moves
-from app.analysis.shifts.queries import explain_shifts, load_shifts
+from app.features.analysis.briefs.periods import Period, find_latest_boundary, list_ended_periods
+from app.features.analysis.briefs.text import compose_section_body, compose_section_title
+from app.features.analysis.models import Brief, Note, NoteKind
+from app.features.analysis.price_moves import load_price_moves
+from app.features.analysis.shifts.queries import explain_shifts, load_shifts
 from app.markets.catalog import get_catalog
 
 BRIEF_RETENTION = timedelta(days=30)

@@ -8,37 +8,37 @@ from uuid import UUID
 from sqlalchemy import case, func
 from sqlmodel import Session, col, select
 
-from app.accounts.sessions import Viewer
-from app.analysis.briefs.periods import Period, find_next_boundary
-from app.analysis.briefs.schemas import (
+from app.core.errors import NotFoundError
+from app.core.pagination import Cursor, split_page
+from app.domain.accounts.sessions import Viewer
+from app.domain.reads.models import Read, ReadKind
+from app.domain.reads.queries import NEWEST_FIRST
+from app.domain.reads.rules import READ_LIFETIME
+from app.domain.reads.schemas import VisibleRead
+from app.domain.reads.snapshot import load_snapshots
+from app.domain.reads.visibility import present_read
+from app.domain.record.models import Grade
+from app.features.analysis.briefs.periods import Period, find_next_boundary
+from app.features.analysis.briefs.schemas import (
     BriefDetail,
     BriefListItem,
     BriefMover,
     BriefPage,
     MaturedRead,
 )
-from app.analysis.briefs.text import (
+from app.features.analysis.briefs.text import (
     describe_coverage,
     describe_grades,
     describe_pause,
     describe_reads,
 )
-from app.analysis.models import Brief, Note
-from app.analysis.schemas import HeadlineLink, ShiftSummary
-from app.analysis.shifts.queries import load_headline_links
-from app.analysis.wording import join_sentences
-from app.board.service import list_active_symbols
-from app.core.errors import NotFoundError
-from app.core.pagination import Cursor, split_page
+from app.features.analysis.models import Brief, Note
+from app.features.analysis.schemas import HeadlineLink, ShiftSummary
+from app.features.analysis.shifts.queries import load_headline_links
+from app.features.analysis.wording import join_sentences
+from app.features.board.service import list_active_symbols
 from app.markets.catalog import get_catalog
 from app.markets.types import Desk
-from app.reads.models import Read, ReadKind
-from app.reads.queries import NEWEST_FIRST
-from app.reads.rules import READ_LIFETIME
-from app.reads.schemas import VisibleRead
-from app.reads.snapshot import load_snapshots
-from app.reads.visibility import present_read
-from app.record.models import Grade
 
 BRIEF_PAGE_SIZE = 18
 MOVER_COUNT = 3

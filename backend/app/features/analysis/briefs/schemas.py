@@ -1,10 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from app.analysis.schemas import ShiftSummary
 from app.core.schemas import ApiModel
-from app.reads.schemas import VisibleRead
-from app.record.rules import GradeResult
+from app.domain.reads.schemas import VisibleRead
+from app.domain.record.rules import GradeResult
+from app.features.analysis.schemas import ShiftSummary
 
 
 class BriefHeading(ApiModel):

@@ -3,11 +3,13 @@
 from collections import Counter
 from collections.abc import Sequence
 
-from app.analysis.briefs.periods import Period
-from app.analysis.price_moves import PriceMove, describe_price_move
-from app.analysis.shifts.reasons import describe_reason
-from app.analysis.shifts.shift import ExplainedShift, Shift
-from app.analysis.wording import (
+from app.domain.market_state.weights import Lean
+from app.domain.record.rules import GradeResult
+from app.features.analysis.briefs.periods import Period
+from app.features.analysis.price_moves import PriceMove, describe_price_move
+from app.features.analysis.shifts.reasons import describe_reason
+from app.features.analysis.shifts.shift import ExplainedShift, Shift
+from app.features.analysis.wording import (
     build_sentence,
     format_count,
     format_eastern_time,
@@ -16,10 +18,8 @@ from app.analysis.wording import (
     join_phrases,
     join_sentences,
 )
-from app.market_state.weights import Lean
 from app.markets.pause import find_pause
 from app.markets.types import Desk
-from app.record.rules import GradeResult
 
 RESULT_NOUNS: dict[GradeResult | None, tuple[str, str]] = {
     GradeResult.HIT: ("hit", "hits"),

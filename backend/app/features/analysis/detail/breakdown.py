@@ -2,12 +2,18 @@
 
 from datetime import datetime, timedelta
 
-from app.analysis.detail.schemas import Conflict, ConflictSide, DriverShare, Frame, FrameName
-from app.analysis.drivers import rank_drivers
-from app.market_state.weights import Balance, calculate_balance
-from app.market_state.window import WeighedHeadline
+from app.domain.market_state.weights import Balance, calculate_balance
+from app.domain.market_state.window import WeighedHeadline
+from app.features.analysis.detail.schemas import (
+    Conflict,
+    ConflictSide,
+    DriverShare,
+    Frame,
+    FrameName,
+)
+from app.features.analysis.drivers import rank_drivers
+from app.features.weigh_in.scale import build_block
 from app.scoring.types import Direction
-from app.weigh_in.scale import build_block
 
 # The one-day frame is the whole window, which a paused desk holds for longer than 24 hours.
 SHORT_FRAME_DURATIONS = {

@@ -2,9 +2,9 @@ from datetime import datetime
 from enum import StrEnum
 
 from app.core.schemas import ApiModel
-from app.market_state.weights import Lean
-from app.reads.schemas import AnyRead, MarketRow, VisibleRead
-from app.weigh_in.schemas import ScaleBlock
+from app.domain.market_state.weights import Lean
+from app.domain.reads.schemas import AnyRead, MarketRow, VisibleRead
+from app.features.weigh_in.schemas import ScaleBlock
 
 
 class FrameName(StrEnum):

@@ -3,19 +3,19 @@ from datetime import datetime
 
 from sqlmodel import Session, col, select
 
-from app.accounts.plans import Plan
-from app.analysis.detail.breakdown import build_conflict, build_frame
-from app.analysis.detail.schemas import DeskNote, FrameName, MarketDetail
-from app.analysis.models import Note
-from app.analysis.notes.service import find_desk_note, is_note_outdated
-from app.analysis.notes.text import PARAGRAPH_SEPARATOR
-from app.market_state.window import get_desk_time, load_current_window
+from app.domain.accounts.plans import Plan
+from app.domain.market_state.window import get_desk_time, load_current_window
+from app.domain.reads.models import Read, ReadKind
+from app.domain.reads.queries import NEWEST_FIRST, load_latest_reads
+from app.domain.reads.schemas import LockedRead, VisibleRead
+from app.domain.reads.snapshot import MarketSnapshot, load_snapshots
+from app.domain.reads.visibility import present_market_row, present_read
+from app.features.analysis.detail.breakdown import build_conflict, build_frame
+from app.features.analysis.detail.schemas import DeskNote, FrameName, MarketDetail
+from app.features.analysis.models import Note
+from app.features.analysis.notes.service import find_desk_note, is_note_outdated
+from app.features.analysis.notes.text import PARAGRAPH_SEPARATOR
 from app.markets.catalog import CatalogMarket
-from app.reads.models import Read, ReadKind
-from app.reads.queries import NEWEST_FIRST, load_latest_reads
-from app.reads.schemas import LockedRead, VisibleRead
-from app.reads.snapshot import MarketSnapshot, load_snapshots
-from app.reads.visibility import present_market_row, present_read
 
 STORY_COUNT = 3
 

@@ -7,8 +7,8 @@ from datetime import datetime
 from sqlalchemy import text
 from sqlmodel import Session
 
-from app.analysis.focus.schemas import ChartPoint, DayChart
-from app.analysis.focus.trading_day import TradingDay
+from app.features.analysis.focus.schemas import ChartPoint, DayChart
+from app.features.analysis.focus.trading_day import TradingDay
 
 # A busier day keeps its largest steps, so a response has a bounded size.
 MAX_STEP_COUNT = 40

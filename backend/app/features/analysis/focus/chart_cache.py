@@ -7,9 +7,9 @@ from uuid import UUID
 
 from sqlmodel import Session
 
-from app.analysis.focus.chart import build_charts
-from app.analysis.focus.schemas import DayChart
-from app.analysis.focus.trading_day import find_trading_day
+from app.features.analysis.focus.chart import build_charts
+from app.features.analysis.focus.schemas import DayChart
+from app.features.analysis.focus.trading_day import find_trading_day
 
 
 class ChartKey(NamedTuple):

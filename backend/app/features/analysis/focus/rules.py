@@ -4,9 +4,9 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from app.analysis.focus.schemas import SharedDriver
-from app.analysis.schemas import HeadlineLinks
-from app.analysis.shifts.shift import ExplainedShift, Shift
+from app.features.analysis.focus.schemas import SharedDriver
+from app.features.analysis.schemas import HeadlineLinks
+from app.features.analysis.shifts.shift import ExplainedShift, Shift
 from app.scoring.drivers import Driver, get_drivers
 from app.scoring.types import Direction
 

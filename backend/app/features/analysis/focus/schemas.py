@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from app.analysis.schemas import ShiftSummary
 from app.core.schemas import ApiModel
+from app.features.analysis.schemas import ShiftSummary
 
 
 class TradingSession(StrEnum):

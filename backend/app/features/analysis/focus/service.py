@@ -2,23 +2,23 @@ from datetime import datetime
 
 from sqlmodel import Session
 
-from app.accounts.sessions import Viewer
-from app.analysis.focus.chart_cache import ChartKey, load_charts
-from app.analysis.focus.rules import (
+from app.domain.accounts.sessions import Viewer
+from app.domain.market_state.service import load_states
+from app.domain.market_state.weights import Lean, is_thin_news
+from app.domain.source_health.delays import find_delayed_markets
+from app.features.analysis.focus.chart_cache import ChartKey, load_charts
+from app.features.analysis.focus.rules import (
     FOCUS_THRESHOLD,
     find_nearest_shift,
     find_shared_driver,
     list_focus_shifts,
 )
-from app.analysis.focus.schemas import Focus, FocusItem
-from app.analysis.schemas import HeadlineLinks
-from app.analysis.shifts.queries import explain_shifts, load_headline_links, load_shifts
-from app.analysis.shifts.reasons import describe_reason
-from app.analysis.shifts.shift import SHIFT_DURATION, ExplainedShift
-from app.board.service import list_active_symbols
-from app.ingest.health import find_delayed_markets
-from app.market_state.service import load_states
-from app.market_state.weights import Lean, is_thin_news
+from app.features.analysis.focus.schemas import Focus, FocusItem
+from app.features.analysis.schemas import HeadlineLinks
+from app.features.analysis.shifts.queries import explain_shifts, load_headline_links, load_shifts
+from app.features.analysis.shifts.reasons import describe_reason
+from app.features.analysis.shifts.shift import SHIFT_DURATION, ExplainedShift
+from app.features.board.service import list_active_symbols
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 

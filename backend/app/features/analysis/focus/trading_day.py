@@ -4,7 +4,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from app.analysis.focus.schemas import SessionBand, TradingSession
+from app.features.analysis.focus.schemas import SessionBand, TradingSession
 from app.markets.pause import FX_ROLLOVER_TIME, NEW_YORK
 
 # Each session is in its own zone, because the US and the UK change clocks on different dates.

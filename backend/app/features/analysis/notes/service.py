@@ -7,13 +7,13 @@ from sqlalchemy import and_, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
-from app.analysis.models import IS_DESK_NOTE, Note, NoteKind
-from app.analysis.notes.text import LeanTurn, NoteFacts, compose_body, compose_preview
-from app.analysis.price_moves import load_price_moves
-from app.analysis.shifts.queries import explain_shifts, load_shifts
-from app.analysis.shifts.shift import SHIFT_DURATION
-from app.market_state.models import MarketState, StateChange
-from app.market_state.window import load_windows
+from app.domain.market_state.models import MarketState, StateChange
+from app.domain.market_state.window import load_windows
+from app.features.analysis.models import IS_DESK_NOTE, Note, NoteKind
+from app.features.analysis.notes.text import LeanTurn, NoteFacts, compose_body, compose_preview
+from app.features.analysis.price_moves import load_price_moves
+from app.features.analysis.shifts.queries import explain_shifts, load_shifts
+from app.features.analysis.shifts.shift import SHIFT_DURATION
 
 MATERIAL_POINT_CHANGE = 10
 # A smaller change rewrites a note of at least this age.

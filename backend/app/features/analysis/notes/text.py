@@ -7,10 +7,12 @@ from decimal import Decimal
 from functools import cached_property
 from itertools import groupby
 
-from app.analysis.drivers import COMMENTARY_DRIVERS, rank_causes
-from app.analysis.price_moves import PriceMove, describe_price_move
-from app.analysis.shifts.shift import Shift
-from app.analysis.wording import (
+from app.domain.market_state.weights import Balance, Lean, calculate_balance, is_thin_news
+from app.domain.market_state.window import WINDOW_DURATION, WeighedHeadline
+from app.features.analysis.drivers import COMMENTARY_DRIVERS, rank_causes
+from app.features.analysis.price_moves import PriceMove, describe_price_move
+from app.features.analysis.shifts.shift import Shift
+from app.features.analysis.wording import (
     build_sentence,
     format_count,
     format_eastern_time,
@@ -19,12 +21,10 @@ from app.analysis.wording import (
     get_market_label,
     join_sentences,
 )
-from app.market_state.weights import Balance, Lean, calculate_balance, is_thin_news
-from app.market_state.window import WINDOW_DURATION, WeighedHeadline
+from app.features.wording import DIRECTION_LABELS, format_signed
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 from app.scoring.types import Direction
-from app.wording import DIRECTION_LABELS, format_signed
 
 PARAGRAPH_SEPARATOR = "\n\n"
 # A cause leads its side when it has at least this fraction of the side's weight.

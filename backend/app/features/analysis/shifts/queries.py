@@ -8,11 +8,11 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import Session, col, select
 
-from app.analysis.schemas import HeadlineLink, HeadlineLinks
-from app.analysis.shifts.shift import DriverFlow, ExplainedShift, Shift, StatePoint
-from app.headlines.models import Headline
-from app.market_state.weights import Lean
-from app.market_state.window import WINDOW_DURATION, get_desk_time
+from app.domain.headlines.models import Headline
+from app.domain.market_state.weights import Lean
+from app.domain.market_state.window import WINDOW_DURATION, get_desk_time
+from app.features.analysis.schemas import HeadlineLink, HeadlineLinks
+from app.features.analysis.shifts.shift import DriverFlow, ExplainedShift, Shift, StatePoint
 from app.markets.catalog import get_catalog
 from app.scoring.types import Direction
 

@@ -2,17 +2,17 @@
 
 from decimal import Decimal
 
-from app.analysis.drivers import rank_causes
-from app.analysis.shifts.shift import ExplainedShift, Flow, Shift
-from app.analysis.wording import (
+from app.domain.market_state.weights import Lean
+from app.features.analysis.drivers import rank_causes
+from app.features.analysis.shifts.shift import ExplainedShift, Flow, Shift
+from app.features.analysis.wording import (
     build_sentence,
     format_count,
     join_phrases,
     join_sentences,
 )
-from app.market_state.weights import Lean
+from app.features.wording import DIRECTION_LABELS
 from app.scoring.types import Direction
-from app.wording import DIRECTION_LABELS
 
 MAX_NAMED_DRIVER_COUNT = 2
 MIN_NAMED_WEIGHT_RATIO = Decimal("0.25")

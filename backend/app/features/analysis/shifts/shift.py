@@ -8,7 +8,7 @@ from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
 
-from app.market_state.weights import Lean
+from app.domain.market_state.weights import Lean
 from app.scoring.types import Direction
 
 SHIFT_DURATION = timedelta(hours=4)

@@ -7,23 +7,23 @@ from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
-from app.ingest.http import FetchError
-from app.ingest.prices.client import PriceClient
-from app.ingest.prices.parsing import parse_daily_closes, parse_quotes, parse_splits
-from app.ingest.sources import HistoryEndpoint
-from app.markets.catalog import get_catalog
-from app.markets.types import AssetClass
-from app.prices.models import PriceGap, StockSplit
-from app.prices.moves import (
+from app.domain.prices.models import PriceGap, StockSplit
+from app.domain.prices.moves import (
     LOOKBACK_DAY_COUNT,
     calculate_move_pct,
     calculate_split_ratio,
     load_splits,
 )
-from app.prices.quotes import Quote, add_quotes, find_quotes_at
-from app.prices.splits import store_splits
-from app.prices.staleness import calculate_max_age
-from app.services import Services
+from app.domain.prices.quotes import Quote, add_quotes, find_quotes_at
+from app.domain.prices.splits import store_splits
+from app.domain.prices.staleness import calculate_max_age
+from app.markets.catalog import get_catalog
+from app.markets.types import AssetClass
+from app.services.container import Services
+from app.services.sources import HistoryEndpoint
+from app.workflows.ingest.http import FetchError
+from app.workflows.ingest.prices.client import PriceClient
+from app.workflows.ingest.prices.parsing import parse_daily_closes, parse_quotes, parse_splits
 
 INITIAL_HISTORY = timedelta(days=LOOKBACK_DAY_COUNT + 2)
 # History is requested from this long before a gap, to compare it with a stored quote.

@@ -5,11 +5,11 @@ import time
 from collections.abc import Sequence
 from datetime import datetime
 
-from app.ingest.http import FetchError, fetch_document
-from app.ingest.prices.parsing import PriceDocument
-from app.ingest.sources import PriceEndpoint, PriceSource, format_price_url
 from app.markets.catalog import get_catalog
-from app.services import Services
+from app.services.container import Services
+from app.services.sources import PriceEndpoint, PriceSource, format_price_url
+from app.workflows.ingest.http import FetchError, fetch_document
+from app.workflows.ingest.prices.parsing import PriceDocument
 
 
 class PriceClient:

@@ -8,13 +8,13 @@ from typing import NamedTuple
 import jmespath
 from jmespath.exceptions import JMESPathError
 
-from app.ingest.http import FetchError
-from app.ingest.sources import PriceEndpoint
+from app.domain.prices.models import StockSplit
+from app.domain.prices.quotes import Quote, build_quote_series
+from app.domain.prices.splits import build_split
 from app.markets.catalog import CatalogMarket
 from app.markets.hours import find_last_close
-from app.prices.models import StockSplit
-from app.prices.quotes import Quote, build_quote_series
-from app.prices.splits import build_split
+from app.services.sources import PriceEndpoint
+from app.workflows.ingest.http import FetchError
 
 MIN_NUMBER, MAX_NUMBER = Decimal("1e-8"), Decimal("1e12")
 # Digits kept beyond the market's precision; the rest is binary floating point noise.

@@ -6,18 +6,18 @@ from datetime import datetime, timedelta
 
 from sqlmodel import Session
 
-from app.ingest.http import FetchError, SourceUnavailableError
-from app.ingest.prices import backfill
-from app.ingest.prices.client import PriceClient
-from app.ingest.prices.parsing import PriceDocument, parse_quotes, parse_splits
-from app.ingest.sources import PriceSource
+from app.domain.prices.models import PriceGap
+from app.domain.prices.moves import load_splits
+from app.domain.prices.quotes import Quote, add_quotes, load_latest_quotes
+from app.domain.prices.splits import store_splits
 from app.markets.hours import is_market_open
-from app.pipeline.tasks import apply_prices, enqueue_by_desk
-from app.prices.models import PriceGap
-from app.prices.moves import load_splits
-from app.prices.quotes import Quote, add_quotes, load_latest_quotes
-from app.prices.splits import store_splits
-from app.services import Services
+from app.services.container import Services
+from app.services.sources import PriceSource
+from app.workflows.ingest.http import FetchError, SourceUnavailableError
+from app.workflows.ingest.prices import backfill
+from app.workflows.ingest.prices.client import PriceClient
+from app.workflows.ingest.prices.parsing import PriceDocument, parse_quotes, parse_splits
+from app.workflows.pipeline.tasks import apply_prices, enqueue_by_desk
 
 # The range that {start} and {end} span in the `latest` endpoint's URL.
 LATEST_RANGE = timedelta(hours=1)
