@@ -10,6 +10,7 @@ from sqlmodel import Session
 from app.domain.accounts.models import User
 from app.domain.accounts.plans import Plan
 from app.domain.accounts.sessions import issue_session_token
+from app.domain.events.storage import refresh_events
 from app.domain.headlines.models import Headline
 from app.domain.headlines.storage import store_scored_headlines
 from app.domain.prices.models import PriceQuote
@@ -82,6 +83,7 @@ def add_headline(
     )
     with services.open_session() as session:
         store_scored_headlines(session, [(headline, [score])])
+        refresh_events(session, [headline.event_id])
         session.commit()
     evaluate_markets(services, [symbol])
     return headline.id

@@ -5,6 +5,7 @@ from sqlmodel import SQLModel
 from app.delivery.alerts import models as alerts_models
 from app.delivery.bot import models as bot_models
 from app.domain.accounts import models as accounts_models
+from app.domain.events import models as events_models
 from app.domain.headlines import models as headlines_models
 from app.domain.market_state import models as market_state_models
 from app.domain.prices import models as prices_models
@@ -26,6 +27,7 @@ MODEL_MODULES = [
     billing_models,
     board_models,
     bot_models,
+    events_models,
     headlines_models,
     source_health_models,
     mail_models,

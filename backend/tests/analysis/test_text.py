@@ -43,6 +43,7 @@ def build_headline(direction, weight, driver=None, age_minutes=0):
         relevance=1,
         driver=driver,
         is_evaluated=True,
+        event_id=UUID(int=weight),
     )
 
 

@@ -24,6 +24,8 @@ class Headline(SQLModel, table=True):
         default=[], sa_column=Column(ARRAY(String), nullable=False, server_default="{}")
     )
     corrected_by_id: UUID | None = None
+    # The event that the headline reports; by default a new one.
+    event_id: UUID = Field(default_factory=uuid7, index=True)
 
 
 class HeadlineKey(SQLModel, table=True):

@@ -31,6 +31,7 @@ class WeighedHeadline(NamedTuple):
     direction: Direction
     driver: str | None
     is_evaluated: bool
+    event_id: UUID
 
 
 _WINDOW_QUERY = (
@@ -46,6 +47,7 @@ _WINDOW_QUERY = (
         col(HeadlineScore.direction),
         col(HeadlineScore.driver),
         col(HeadlineScore.is_evaluated),
+        col(Headline.event_id),
     )
     .join_from(HeadlineScore, Headline)
     .where(

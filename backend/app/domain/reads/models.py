@@ -19,6 +19,7 @@ class ReadKind(StrEnum):
 class TriggerType(StrEnum):
     HEADLINE = "headline"
     EXPIRY = "expiry"
+    CORRECTION = "correction"
 
 
 class Read(SQLModel, table=True):

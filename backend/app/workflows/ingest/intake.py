@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import text, update
 from sqlmodel import Session, col, select
 
+from app.domain.events.storage import refresh_events
 from app.domain.headlines.duplicates import ScoredItem, Story, StoryIndex, score_item
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.keys import build_item_key, find_known_keys, store_keys
@@ -82,6 +83,9 @@ def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -
         for score in scores
     }
     changed_market_ids = _update_stories(session, changed_stories.values(), now)
+    headline_ids = [*changed_stories, *(headline.id for headline, _ in new_headlines)]
+    event_ids = session.exec(select(Headline.event_id).where(col(Headline.id).in_(headline_ids)))
+    refresh_events(session, set(event_ids))
     return IntakeResult(changed_market_ids | {symbol for symbol, _ in score_times}, score_times)
 
 
