@@ -16,7 +16,7 @@ from app.services.publisher import EventPublisher
 from app.services.purchase_verifier import PurchaseVerifier
 from app.services.push import PushService
 from app.services.rate_limit import RateLimiter
-from app.services.sources import SourceList
+from app.services.sources.source_list import SourceList
 from app.services.task_queue import TaskQueue
 
 

@@ -15,7 +15,7 @@ from app.services.publisher import REDIS_TIMEOUT_SECONDS, RedisEventPublisher
 from app.services.purchase_verifier import UnavailablePurchaseVerifier
 from app.services.push import NullPushService
 from app.services.rate_limit import RateLimiter
-from app.services.sources import SourceList, SourceListError, load_source_list
+from app.services.sources.source_list import SourceList, SourceListError, load_source_list
 from app.services.task_queue import CeleryTaskQueue, create_celery
 
 logger = structlog.get_logger()

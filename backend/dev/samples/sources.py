@@ -4,14 +4,9 @@ from collections.abc import Callable
 
 from app.markets.catalog import get_catalog
 from app.markets.types import Desk
-from app.services.sources import (
-    FeedSource,
-    IntradayEndpoint,
-    LatestEndpoint,
-    PriceSource,
-    SourceList,
-    load_source_list,
-)
+from app.services.sources.feeds import FeedSource
+from app.services.sources.prices import IntradayEndpoint, LatestEndpoint, PriceSource
+from app.services.sources.source_list import SourceList, load_source_list
 from dev.clock import DevClock
 from dev.example_sources import EXAMPLE_SOURCES_PATH
 from dev.samples.news import PUBLISHERS

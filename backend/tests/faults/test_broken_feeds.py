@@ -2,7 +2,7 @@ from threading import Event
 
 import pytest
 
-from app.services.sources import FeedSource
+from app.services.sources.feeds import FeedSource
 from app.workflows.ingest.tasks import dispatch_sources
 from tests.faults.deployment import TITLES
 from tests.support.sources import Reply, build_feed_reply, load_health, use_sources

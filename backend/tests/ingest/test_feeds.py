@@ -5,7 +5,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from app.services.sources import FeedSource
+from app.services.sources.feeds import FeedSource
 from app.workflows.ingest.feeds import parse_feed
 from app.workflows.ingest.http import Document, FetchError
 

@@ -8,7 +8,7 @@ from sqlmodel import select
 
 from app.domain.headlines.models import Headline
 from app.domain.source_health.delays import find_delayed_markets, is_desk_delayed
-from app.services.sources import FeedSource
+from app.services.sources.feeds import FeedSource
 from app.workflows.ingest import news
 from app.workflows.ingest.http import MAX_RESPONSE_BYTES
 from app.workflows.ingest.tasks import dispatch_sources

@@ -2,7 +2,7 @@ import pytest
 
 from app.markets.catalog import get_catalog
 from app.markets.types import Desk
-from app.services.sources import SourceListError, load_source_list
+from app.services.sources.source_list import SourceListError, load_source_list
 from dev.example_sources import EXAMPLE_SOURCES_PATH
 
 FEED = '[[feeds]]\nname = "Wire"\nurl = "https://wire.example/rss"\n'

@@ -6,7 +6,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from app.markets.catalog import get_catalog
-from app.services.sources import PriceEndpoint, load_source_list
+from app.services.sources.prices import PriceEndpoint
+from app.services.sources.source_list import load_source_list
 from app.workflows.ingest.http import FetchError
 from app.workflows.ingest.prices.parsing import (
     PriceDocument,

@@ -9,7 +9,7 @@ from app.cli import create_cli
 from app.domain.prices.models import PriceGap, PriceQuote
 from app.domain.prices.moves import calculate_mean_daily_moves
 from app.domain.prices.staleness import find_usable_quotes
-from app.services.sources import PriceSource
+from app.services.sources.prices import PriceSource
 from app.workflows.ingest.tasks import dispatch_sources
 from tests.support.scenario import START_TIME
 from tests.support.sources import Reply, build_json_reply, load_health, use_sources

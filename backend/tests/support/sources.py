@@ -11,7 +11,7 @@ from xml.sax.saxutils import escape
 from zlib import crc32
 
 from app.domain.source_health.models import SourceHealth
-from app.services.sources import SourceList
+from app.services.sources.source_list import SourceList
 from dev.inline_tasks import use_inline_tasks
 
 

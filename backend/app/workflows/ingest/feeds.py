@@ -13,7 +13,7 @@ from markupsafe import Markup
 
 from app.core.urls import is_web_url
 from app.domain.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
-from app.services.sources import FeedSource
+from app.services.sources.feeds import FeedSource
 from app.workflows.ingest.http import Document, FetchError
 
 # feedparser reads the unescaped ampersand of "S&P 500" as an entity, and returns "S&P; 500".

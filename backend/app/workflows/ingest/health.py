@@ -8,7 +8,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
 from app.domain.source_health.models import SourceHealth
-from app.services.sources import FeedSource, Source
+from app.services.sources.base import Source
+from app.services.sources.feeds import FeedSource
 from app.workflows.ingest.http import FetchError
 
 STALL_INTERVAL_COUNT = 3

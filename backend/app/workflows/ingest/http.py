@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 import httpx
 
-from app.services.sources import Source
+from app.services.sources.base import Source
 
 MAX_RESPONSE_BYTES = 10 * 1024 * 1024
 MAX_REDIRECT_COUNT = 5

@@ -6,7 +6,7 @@ from datetime import timedelta
 from app.domain.headlines.items import NewsItem
 from app.domain.source_health.models import SourceHealth
 from app.services.container import Services
-from app.services.sources import FeedSource
+from app.services.sources.feeds import FeedSource
 from app.workflows.ingest.feeds import parse_feed
 from app.workflows.ingest.http import FetchError, fetch_document
 from app.workflows.ingest.intake import store_news_items

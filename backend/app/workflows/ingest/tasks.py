@@ -5,7 +5,8 @@ from datetime import timedelta
 import structlog
 
 from app.services.container import Services
-from app.services.sources import FeedSource, PriceSource
+from app.services.sources.feeds import FeedSource
+from app.services.sources.prices import PriceSource
 from app.services.task_queue import INGEST_QUEUE
 from app.services.tasks import Schedule, TaskFunction
 from app.workflows.ingest import health as source_health

@@ -20,7 +20,7 @@ from app.domain.prices.staleness import calculate_max_age
 from app.markets.catalog import get_catalog
 from app.markets.types import AssetClass
 from app.services.container import Services
-from app.services.sources import HistoryEndpoint
+from app.services.sources.prices import HistoryEndpoint
 from app.workflows.ingest.http import FetchError
 from app.workflows.ingest.prices.client import PriceClient
 from app.workflows.ingest.prices.parsing import parse_daily_closes, parse_quotes, parse_splits

@@ -7,7 +7,7 @@ from datetime import datetime
 
 from app.markets.catalog import get_catalog
 from app.services.container import Services
-from app.services.sources import PriceEndpoint, PriceSource, format_price_url
+from app.services.sources.prices import PriceEndpoint, PriceSource, format_price_url
 from app.workflows.ingest.http import FetchError, fetch_document
 from app.workflows.ingest.prices.parsing import PriceDocument
 

@@ -13,7 +13,7 @@ from app.domain.prices.quotes import Quote, build_quote_series
 from app.domain.prices.splits import build_split
 from app.markets.catalog import CatalogMarket
 from app.markets.hours import find_last_close
-from app.services.sources import PriceEndpoint
+from app.services.sources.prices import PriceEndpoint
 from app.workflows.ingest.http import FetchError
 
 MIN_NUMBER, MAX_NUMBER = Decimal("1e-8"), Decimal("1e12")

@@ -12,7 +12,7 @@ from app.domain.prices.quotes import Quote, add_quotes, load_latest_quotes
 from app.domain.prices.splits import store_splits
 from app.markets.hours import is_market_open
 from app.services.container import Services
-from app.services.sources import PriceSource
+from app.services.sources.prices import PriceSource
 from app.workflows.ingest.http import FetchError, SourceUnavailableError
 from app.workflows.ingest.prices import backfill
 from app.workflows.ingest.prices.client import PriceClient

@@ -1,10 +1,7 @@
-"""The source list: news feeds and price endpoints, read from a TOML file."""
+"""A `[[prices]]` entry of the source list."""
 
-import tomllib
-from collections import Counter
 from collections.abc import Iterable
-from datetime import UTC, datetime, timedelta
-from pathlib import Path
+from datetime import UTC, datetime
 from typing import Annotated, Literal, Self
 from urllib.parse import quote
 from zoneinfo import ZoneInfo
@@ -12,22 +9,14 @@ from zoneinfo import ZoneInfo
 import jmespath
 from pydantic import (
     AfterValidator,
-    BaseModel,
-    ConfigDict,
     Field,
-    StringConstraints,
-    ValidationError,
     field_validator,
     model_validator,
 )
 
-from app.core.urls import is_web_url
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk
-
-
-class SourceListError(ValueError):
-    """The message names the file and each invalid key, and quotes no URL or header value."""
+from app.services.sources.base import ConfigModel, Source, validate_url
 
 
 def format_price_url(template: str, symbols: Iterable[str], start: datetime, end: datetime) -> str:
@@ -40,12 +29,6 @@ def format_price_url(template: str, symbols: Iterable[str], start: datetime, end
     )
 
 
-def _validate_url(url: str) -> str:
-    if not is_web_url(url):
-        raise ValueError("expected an http or https URL")
-    return url
-
-
 def _validate_url_template(template: str) -> str:
     epoch = datetime.fromtimestamp(0, UTC)
     try:
@@ -55,7 +38,7 @@ def _validate_url_template(template: str) -> str:
             "expected only the placeholders {symbol}, {start:FORMAT}, {end:FORMAT}, "
             "{start_seconds} and {end_seconds}"
         ) from error
-    _validate_url(url)
+    validate_url(url)
     return template
 
 
@@ -64,37 +47,7 @@ def _validate_expression(expression: str) -> str:
     return expression
 
 
-def _list_repeated(values: Iterable[str]) -> list[str]:
-    return [value for value, count in Counter(values).items() if count > 1]
-
-
 Expression = Annotated[str, AfterValidator(_validate_expression)]
-HeaderText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[ -~]+$")]
-
-
-class ConfigModel(BaseModel):
-    model_config = ConfigDict(extra="forbid", frozen=True)
-
-
-class Source(ConfigModel):
-    name: str = Field(min_length=1, max_length=100)
-    interval_seconds: int = Field(default=60, ge=1, le=86_400)
-    timeout_seconds: float = Field(default=10, gt=0, le=60)
-    headers: dict[HeaderText, HeaderText] = Field(default_factory=dict, repr=False)
-
-    @property
-    def interval(self) -> timedelta:
-        return timedelta(seconds=self.interval_seconds)
-
-
-class FeedSource(Source):
-    url: Annotated[str, AfterValidator(_validate_url)] = Field(repr=False)
-    # Shown with each headline; defaults to `name`.
-    publisher: str | None = None
-    # The desks that rely on this feed. Empty for a minor feed, which never delays a desk.
-    desks: list[Desk] = Field(default_factory=lambda: list(Desk))
-    # The feed counts as frozen once its newest item is older. The default spans a long weekend.
-    max_silence_hours: int = Field(default=96, ge=1, le=24 * 366)
 
 
 class SplitExpressions(ConfigModel):
@@ -160,34 +113,3 @@ class PriceSource(Source):
         if not self.spellings:
             raise ValueError("expected at least one market in `symbols` or `desks`")
         return self
-
-
-class SourceList(ConfigModel):
-    feeds: list[FeedSource] = Field(default_factory=list)
-    prices: list[PriceSource] = Field(default_factory=list)
-
-    def list_sources(self) -> list[FeedSource | PriceSource]:
-        return [*self.feeds, *self.prices]
-
-    @model_validator(mode="after")
-    def validate_uniqueness(self) -> Self:
-        if names := _list_repeated(source.name for source in self.list_sources()):
-            raise ValueError(f"source names must be unique; repeated: {names}")
-        # Two sources quote a market at different levels, which would show as price moves.
-        if symbols := _list_repeated(each for source in self.prices for each in source.spellings):
-            raise ValueError(f"a market may have only one price source; repeated: {symbols}")
-        return self
-
-
-def load_source_list(path: Path) -> SourceList:
-    try:
-        return SourceList.model_validate(tomllib.loads(path.read_text(encoding="utf-8-sig")))
-    except ValidationError as error:
-        problems = "; ".join(
-            f"{'.'.join(map(str, detail['loc'])) or 'list'}: {detail['msg']}"
-            for detail in error.errors()
-        )
-        # The cause is dropped, because it quotes values that may hold API keys.
-        raise SourceListError(f"Invalid source list {path}: {problems}") from None
-    except (OSError, ValueError) as error:
-        raise SourceListError(f"Cannot read the source list {path}: {error}") from None
