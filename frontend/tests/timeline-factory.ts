@@ -11,6 +11,8 @@ export function createRead(overrides = {}) {
     isRepeat: false,
     triggerType: 'headline',
     headlineId: 'headline-1',
+    eventId: 'event-1',
+    isLeadWithdrawn: false,
     title: 'US inflation cools',
     postedAt: '2027-01-12T13:31:00Z',
     priceAtRead: 2672.9,

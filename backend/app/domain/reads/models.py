@@ -4,9 +4,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Column, Index, Uuid, text
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Relationship, SQLModel
 from uuid_utils.compat import uuid7
 
+from app.domain.headlines.models import Headline
 from app.markets.types import Desk
 from app.scoring.types import Direction
 
@@ -71,6 +72,9 @@ class Read(SQLModel, table=True):
     superseded_at: datetime | None = None
     # None for a story whose correction produced no story read on this market.
     superseded_by_id: UUID | None = None
+
+    # Loaded on first access. A query for a list of reads to present adds `WITH_HEADLINE`.
+    headline: Headline = Relationship(sa_relationship_kwargs={"viewonly": True})
 
 
 class ReadEvidence(SQLModel, table=True):

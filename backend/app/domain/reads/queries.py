@@ -4,12 +4,14 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 
 from sqlalchemy import any_, bindparam
+from sqlalchemy.orm import joinedload
 from sqlmodel import Session, col, select
 
 from app.domain.reads.models import Read, ReadKind
 from app.markets.models import Market
 
 NEWEST_FIRST = (col(Read.posted_at).desc(), col(Read.id).desc())
+WITH_HEADLINE = joinedload(Read.headline, innerjoin=True)  # type: ignore[arg-type]
 
 _LATEST_ID_QUERY = (
     select(Read.id)

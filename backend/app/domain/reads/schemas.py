@@ -32,6 +32,9 @@ class VisibleRead(ApiModel):
     is_repeat: bool
     trigger_type: TriggerType
     headline_id: UUID
+    event_id: UUID
+    # The headline that titles the read was corrected or retracted afterwards.
+    is_lead_withdrawn: bool
     title: str
     posted_at: datetime
     price_at_read: float | None

@@ -54,6 +54,8 @@ def present_read(read: Read, snapshot: MarketSnapshot, plan: Plan) -> AnyRead:
         is_repeat=read.is_repeat,
         trigger_type=read.trigger_type,
         headline_id=read.headline_id,
+        event_id=read.headline.event_id,
+        is_lead_withdrawn=read.headline.corrected_by_id is not None,
         title=read.title,
         posted_at=read.posted_at,
         price_at_read=None if read.price_at_read is None else float(read.price_at_read),

@@ -12,7 +12,7 @@ from app.core.errors import NotFoundError
 from app.core.pagination import PAGE_SIZE, Cursor, split_page
 from app.domain.accounts.plans import Plan
 from app.domain.reads.models import Read, ReadKind
-from app.domain.reads.queries import NEWEST_FIRST
+from app.domain.reads.queries import NEWEST_FIRST, WITH_HEADLINE
 from app.domain.reads.schemas import AnyRead
 from app.domain.reads.snapshot import load_snapshots
 from app.domain.reads.visibility import get_visibility_cutoff, present_read
@@ -103,6 +103,7 @@ def _load_newest_reads(
     )
     return session.exec(
         select(Read, col(Grade.result))
+        .options(WITH_HEADLINE)
         .outerjoin(Grade)
         .where(col(Read.id).in_(page_ids))
         .order_by(*NEWEST_FIRST)
