@@ -32,4 +32,5 @@ def record_split(
     with Session(create_database_engine(load_settings(DatabaseSettings))) as session:
         store_splits(session, [build_split(symbol, day.date(), Decimal(new_shares) / old_shares)])
         apply_stored_prices(session, [symbol])
+        session.commit()
     typer.echo(f"Recorded a {new_shares}-for-{old_shares} split of {symbol} on {day.date()}.")

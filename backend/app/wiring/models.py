@@ -8,6 +8,7 @@ from app.domain.accounts import models as accounts_models
 from app.domain.events import models as events_models
 from app.domain.headlines import models as headlines_models
 from app.domain.market_state import models as market_state_models
+from app.domain.outbox import models as outbox_models
 from app.domain.prices import models as prices_models
 from app.domain.reads import models as reads_models
 from app.domain.record import models as record_models
@@ -33,6 +34,7 @@ MODEL_MODULES = [
     mail_models,
     market_state_models,
     markets_models,
+    outbox_models,
     prices_models,
     reads_models,
     record_models,

@@ -17,8 +17,8 @@ INTERRUPTION_POINTS = [
     (dispatch_sources, "headline_score", "SHARE"),
     # The reads are inserted and their alert is not.
     (dispatch_sources, "alert", "SHARE"),
-    # The reads are committed and their events are not published.
-    (sweep_desk, "source_health", "ACCESS EXCLUSIVE"),
+    # The reads and their alert are inserted and their events are not.
+    (sweep_desk, "outbox_message", "SHARE"),
     # The push is sent and not recorded.
     (enqueue_due_alerts, "alert_receipt", "SHARE"),
     (grade_desk, "grade", "SHARE"),

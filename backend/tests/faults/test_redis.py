@@ -1,7 +1,7 @@
 import httpx
 
 from app.delivery.realtime.topics import get_market_topic
-from app.workflows.pipeline.tasks import announce_timed_changes
+from app.workflows.pipeline.tasks import publish_outbox
 from tests.support.processes import is_api_ready, wait_until
 
 
@@ -51,7 +51,7 @@ def test_events_that_redis_did_not_take_are_published_once_later(scenario, servi
     services.events.messages.clear()
 
     for _ in range(2):
-        announce_timed_changes(services, "macro")
+        publish_outbox(services)
 
     events = services.events.list_events(get_market_topic("EURGBP", "pro"), "read")
     assert [event["read"]["kind"] for event in events] == ["story", "strong"]

@@ -4,9 +4,10 @@ from unittest.mock import Mock
 from sqlmodel import delete
 
 from app.delivery.realtime import authentication
-from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.models import User, UserSession
 from app.domain.accounts.plans import Plan
+from app.domain.outbox.service import commit_and_publish
 from tests.support.sockets import open_socket, receive_close_code, receive_events
 
 
@@ -18,6 +19,12 @@ def receive_strong_reads(services, socket):
 def revoke_sessions(session, user):
     session.exec(delete(UserSession).where(UserSession.user_id == user.id))
     session.commit()
+
+
+def announce_account_change(services, user):
+    with services.open_session() as session:
+        add_account_event(session, user.id)
+        commit_and_publish(services, session)
 
 
 def set_plan_expiry(session, user, expires_at):
@@ -139,7 +146,7 @@ def test_revoked_session_closes_with_4401(client, services, session, scenario):
     user = scenario.create_user()
     with open_socket(client, user) as socket:
         revoke_sessions(session, user)
-        publish_account_change(services.events, user.id)
+        announce_account_change(services, user)
 
         assert receive_close_code(socket) == 4401
 
@@ -159,6 +166,6 @@ def test_socket_that_cannot_be_verified_again_closes_with_1013(
     user = scenario.create_user("pro")
     with open_socket(client, user) as socket:
         monkeypatch.setattr(authentication, "authenticate_token", Mock(side_effect=TimeoutError))
-        publish_account_change(services.events, user.id)
+        announce_account_change(services, user)
 
         assert receive_close_code(socket) == 1013

@@ -32,7 +32,9 @@ class RecordingPublisher:
         return self._publisher.publish(messages)
 
     def list_events(self, topic, event_type):
-        events = [json.loads(each.payload) for each in self.messages if each.topic == topic]
+        events = [
+            json.loads(message.payload) for message in self.messages if message.topic == topic
+        ]
         return [event for event in events if event["type"] == event_type]
 
 

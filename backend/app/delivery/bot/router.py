@@ -13,8 +13,9 @@ from app.delivery.bot import links
 from app.delivery.bot.models import TelegramChat
 from app.delivery.bot.schemas import BotUpdate, TelegramInvitation, TelegramLink, TelegramLinkStatus
 from app.delivery.bot.updates import handle_update
-from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.dependencies import ViewerDep
+from app.domain.outbox.service import commit_and_publish
 from app.services.dependencies import NowDep, ServicesDep, SessionDep
 
 WEBHOOK_PATH = "/bot/webhook"
@@ -73,8 +74,8 @@ def delete_telegram_link(
 ) -> TelegramLink:
     """Idempotent. Telegram sign-in, if the account has it, is not affected."""
     links.unlink_chat(session, viewer.user_id)
-    session.commit()
-    publish_account_change(services.events, viewer.user_id)
+    add_account_event(session, viewer.user_id)
+    commit_and_publish(services, session)
     return _present_link(session, services.settings.telegram_bot, viewer.user_id)
 
 

@@ -12,7 +12,8 @@ from app.core.bot_settings import TelegramBotSettings
 from app.delivery.bot.client import call_telegram
 from app.delivery.bot.links import stop_alerts
 from app.delivery.bot.models import BotMessage
-from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.changes import add_account_event
+from app.domain.outbox.service import commit_and_publish
 from app.services.container import Services
 
 logger = structlog.get_logger()
@@ -43,9 +44,9 @@ def send_next_message(services: Services, session: Session, settings: TelegramBo
     if response.error_code == HTTPStatus.FORBIDDEN:
         session.delete(message)
         user_id = stop_alerts(session, message.chat_id)
-        session.commit()
         if user_id:
-            publish_account_change(services.events, user_id)
+            add_account_event(session, user_id)
+        commit_and_publish(services, session)
         return True
     if not response.ok:
         logger.warning("bot_send_failed", code=response.error_code, reason=response.description)

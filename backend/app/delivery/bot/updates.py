@@ -16,10 +16,11 @@ from app.delivery.bot.models import TelegramUpdate
 from app.delivery.bot.outbox import add_reply
 from app.delivery.bot.schemas import BotUpdate
 from app.delivery.bot.tasks import enqueue_bot_messages
-from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.plans import get_current_plan
 from app.domain.accounts.service import load_user
 from app.domain.accounts.sessions import Viewer
+from app.domain.outbox.service import commit_and_publish
 from app.services.container import Services
 from app.services.rate_limit import RateLimitScope
 
@@ -73,9 +74,9 @@ def handle_update(services: Services, session: Session, update: BotUpdate) -> No
     if outcome.reply:
         chat = links.find_chat(session, chat_id)
         add_reply(session, chat_id, chat.user_id if chat else None, outcome.reply, now)
-    session.commit()
     for user_id in outcome.changed_user_ids:
-        publish_account_change(services.events, user_id)
+        add_account_event(session, user_id)
+    commit_and_publish(services, session)
     enqueue_bot_messages(services)
 
 

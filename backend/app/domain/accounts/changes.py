@@ -3,8 +3,11 @@
 from typing import Literal
 from uuid import UUID
 
+from sqlmodel import Session
+
 from app.core.schemas import ApiModel
-from app.services.publisher import EventPublisher, build_message
+from app.domain.outbox.service import add_messages
+from app.services.publisher import build_message
 
 
 class BoardEvent(ApiModel):
@@ -23,10 +26,10 @@ def get_user_topic(user_id: UUID) -> str:
     return f"user:{user_id}"
 
 
-def publish_board_change(events: EventPublisher, user_id: UUID) -> None:
-    events.publish([build_message(get_user_topic(user_id), BoardEvent())])
+def add_board_event(session: Session, user_id: UUID) -> None:
+    add_messages(session, [build_message(get_user_topic(user_id), BoardEvent())])
 
 
-def publish_account_change(events: EventPublisher, user_id: UUID) -> None:
-    """Make the user's sockets check their session and plan again: call it after either changes."""
-    events.publish([build_message(get_user_topic(user_id), AccountEvent())])
+def add_account_event(session: Session, user_id: UUID) -> None:
+    """Make the user's sockets check their session and plan again: call it when either changes."""
+    add_messages(session, [build_message(get_user_topic(user_id), AccountEvent())])

@@ -2,11 +2,12 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.dependencies import ViewerDep
 from app.domain.accounts.schemas import Me, MeUpdate
 from app.domain.accounts.service import load_user, present_user
 from app.domain.accounts.sessions import revoke_session
+from app.domain.outbox.service import commit_and_publish
 from app.services.dependencies import NowDep, ServicesDep, SessionDep
 
 router = APIRouter(tags=["account"])
@@ -23,8 +24,8 @@ def update_me(
 ) -> Me:
     user = load_user(session, viewer.user_id, for_update=True)
     user.sqlmodel_update(update.model_dump(exclude_none=True, by_alias=False))
-    session.commit()
-    publish_account_change(services.events, user.id)
+    add_account_event(session, user.id)
+    commit_and_publish(services, session)
     return present_user(user, now)
 
 
@@ -32,5 +33,5 @@ def update_me(
 def sign_out(viewer: ViewerDep, services: ServicesDep, session: SessionDep) -> None:
     """Revokes the calling session with its device token and sockets."""
     revoke_session(session, viewer.session_id)
-    session.commit()
-    publish_account_change(services.events, viewer.user_id)
+    add_account_event(session, viewer.user_id)
+    commit_and_publish(services, session)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index
+from sqlalchemy import ARRAY, Column, Index, String
 from sqlmodel import Field, SQLModel
 from uuid_utils.compat import uuid7
 
@@ -25,10 +25,8 @@ class MarketState(SQLModel, table=True):
     updated_at: datetime | None = None
     # Replaced whenever the state, a read or the price changes; caches compare it.
     revision: UUID = Field(default_factory=uuid4)
-    # The paused, closed, delayed and stale flags that sockets were last told.
-    announced_status: str | None = None
-    # True from a change of the weights until Redis has accepted its event.
-    is_announcement_pending: bool = False
+    # The parts of the market's row that change with time alone, such as "paused" and "stale".
+    status_flags: list[str] = Field(default=[], sa_column=Column(ARRAY(String), nullable=False))
 
 
 class StateChange(SQLModel, table=True):

@@ -125,7 +125,6 @@ def _apply_balance(state: MarketState, balance: Balance, now: datetime) -> None:
     if balance.net_weight or balance.lean == Lean.QUIET:
         state.last_nonzero_net = balance.net_weight
     state.updated_at = now
-    state.is_announcement_pending = True
     state.revision = uuid4()
 
 

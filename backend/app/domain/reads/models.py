@@ -44,7 +44,6 @@ class Read(SQLModel, table=True):
             postgresql_where=text("superseded_at IS NOT NULL"),
         ),
         Index("ix_read_unpriced", "market_id", postgresql_where=text("price_at_read IS NULL")),
-        Index("ix_read_unlock_pending", "desk", postgresql_where=text("is_unlock_pending")),
     )
 
     id: UUID = Field(default_factory=uuid7, primary_key=True)
@@ -67,8 +66,6 @@ class Read(SQLModel, table=True):
     posted_at: datetime
     is_repeat: bool = False
     was_market_closed: bool = False
-    # True from a strong read's posting until sockets on the free plan have been sent it.
-    is_unlock_pending: bool = False
     superseded_at: datetime | None = None
     # None for a story whose correction produced no story read on this market.
     superseded_by_id: UUID | None = None

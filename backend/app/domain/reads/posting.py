@@ -120,7 +120,6 @@ def _build_read(draft: ReadDraft, daily_moves: dict[str, Decimal], now: datetime
         target_move_pct=calculate_target_move_pct(daily_move_pct, draft.strength),
         posted_at=now,
         was_market_closed=not is_market_open(market, now),
-        is_unlock_pending=draft.kind == ReadKind.STRONG,
     )
 
 
@@ -141,8 +140,8 @@ def _supersede_strong_reads(session: Session, new_reads: list[Read]) -> None:
 
 def supersede_corrected_stories(
     session: Session, evaluations: Sequence[Evaluation], now: datetime
-) -> None:
-    """Supersede the stories whose headlines left a window by a correction, by its story."""
+) -> list[Read]:
+    """Supersede the stories that a correction removed from a window, and return them."""
     # After a pause or an outage, the previous window ended long before `now`.
     previous_ends = {
         evaluation.market_id: evaluation.previous_updated_at or now
@@ -150,7 +149,7 @@ def supersede_corrected_stories(
         if evaluation.has_lost_headlines
     }
     if not previous_ends:
-        return
+        return []
     start = min(previous_ends.values()) - WINDOW_DURATION
     parameters = {"market_ids": list(previous_ends), "start": start}
     corrected_stories = session.exec(_CORRECTED_STORIES_QUERY, params=parameters).all()
@@ -163,6 +162,7 @@ def supersede_corrected_stories(
                 Read.kind == ReadKind.STORY,
             )
         ).first()
+    return [story for story, _ in corrected_stories]
 
 
 def fill_missing_prices(session: Session, market_ids: Collection[str]) -> None:

@@ -10,10 +10,11 @@ from sqlmodel import Session
 from app.core.enums import Provider
 from app.core.errors import NotFoundError
 from app.core.external_calls import run_external_call
-from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.dependencies import DetachedViewerDep, ViewerDep
 from app.domain.accounts.service import list_identities, present_user
 from app.domain.accounts.sessions import issue_session_token
+from app.domain.outbox.service import commit_and_publish
 from app.features.auth import identities
 from app.features.auth.oidc import ProviderAccount, verify_credential
 from app.features.auth.relay import build_return_url
@@ -148,8 +149,8 @@ def link_identity(
 ) -> LinkedIdentities:
     """Answers 409 `identity_in_use` when the provider's account signs in to another user."""
     identities.link_account(session, viewer.user_id, account, now)
-    session.commit()
-    publish_account_change(services.events, viewer.user_id)
+    add_account_event(session, viewer.user_id)
+    commit_and_publish(services, session)
     return present_identities(session, viewer.user_id)
 
 
@@ -159,6 +160,6 @@ def unlink_identity(
 ) -> LinkedIdentities:
     """Answers 409 `last_identity` for the user's only provider."""
     identities.unlink_provider(session, viewer.user_id, provider, now)
-    session.commit()
-    publish_account_change(services.events, viewer.user_id)
+    add_account_event(session, viewer.user_id)
+    commit_and_publish(services, session)
     return present_identities(session, viewer.user_id)

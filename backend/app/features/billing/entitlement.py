@@ -5,10 +5,11 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, select, update
 
-from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.models import User
 from app.domain.accounts.plans import Plan, get_current_plan
 from app.domain.accounts.service import load_user
+from app.domain.outbox.service import commit_and_publish
 from app.features.billing.models import ProGrant, Subscription
 from app.features.billing.rules import is_subscription_active
 from app.features.billing.schemas import ActiveSubscription, Entitlement
@@ -33,8 +34,8 @@ def commit_plan(services: Services, session: Session, user: User) -> None:
     end_times = [source.expires_at for source in (grant, subscription) if source]
     user.plan = Plan.PRO if end_times else Plan.FREE
     user.plan_expires_at = None if None in end_times else max(filter(None, end_times), default=None)
-    session.commit()
-    publish_account_change(services.events, user.id)
+    add_account_event(session, user.id)
+    commit_and_publish(services, session)
 
 
 def grant_pro(services: Services, user_id: UUID, expires_at: datetime | None) -> None:

@@ -7,9 +7,10 @@ from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from app.core.errors import ForbiddenError, NotFoundError
-from app.domain.accounts.changes import publish_board_change
+from app.domain.accounts.changes import add_board_event
 from app.domain.accounts.service import load_user
 from app.domain.accounts.sessions import Viewer
+from app.domain.outbox.service import commit_and_publish
 from app.features.board.models import BoardEntry
 from app.features.board.rules import list_selected_symbols, list_weigh_in_symbols
 from app.services.container import Services
@@ -144,5 +145,5 @@ def _rank_selections(entries: list[BoardEntry], selected_symbols: list[str]) -> 
 
 
 def _commit_change(services: Services, session: Session, viewer: Viewer) -> None:
-    session.commit()
-    publish_board_change(services.events, viewer.user_id)
+    add_board_event(session, viewer.user_id)
+    commit_and_publish(services, session)

@@ -2,8 +2,9 @@ from uuid import UUID
 
 from sqlmodel import Session
 
-from app.domain.accounts.changes import publish_account_change
+from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.service import list_identities, load_user
+from app.domain.outbox.service import commit_and_publish
 from app.features.auth.identities import delete_identities
 from app.features.mail.models import MailKind
 from app.features.mail.outbox import queue_mail
@@ -20,5 +21,5 @@ def delete_account(services: Services, session: Session, user_id: UUID) -> None:
     session.delete(user)
     # Before the commit, so that a crash cannot leave a file without an account to delete it from.
     delete_upload(services.settings, user_id)
-    session.commit()
-    publish_account_change(services.events, user_id)
+    add_account_event(session, user_id)
+    commit_and_publish(services, session)

@@ -1,13 +1,14 @@
-"""One transaction from scores to states and reads."""
+"""From scores to states and reads. The caller commits, which releases the markets' locks."""
 
 from collections.abc import Collection
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from sqlmodel import Session
 
 from app.core.clock import Clock
 from app.delivery.alerts.outbox import add_alerts
+from app.domain.market_state.models import MarketState
 from app.domain.market_state.service import lock_states, update_states
 from app.domain.reads.models import Read
 from app.domain.reads.posting import fill_missing_prices, post_reads, supersede_corrected_stories
@@ -17,13 +18,14 @@ from app.markets.pause import find_pause
 
 @dataclass(frozen=True)
 class EvaluationResult:
-    changed_market_ids: list[str] = field(default_factory=list)
-    reads: list[Read] = field(default_factory=list)
-    alert_read_ids: list[UUID] = field(default_factory=list)
+    changed_states: list[MarketState]
+    reads: list[Read]
+    corrected_stories: list[Read]
+    alert_read_ids: list[UUID]
 
 
 def run_evaluation(session: Session, market_ids: Collection[str], clock: Clock) -> EvaluationResult:
-    """Update the states of the markets that are not paused, post reads and alerts, and commit."""
+    """Update the states of the markets that are not paused, and post their reads and alerts."""
     locked_states = lock_states(session, market_ids)
     # Read after the lock is held, so that no read is stamped earlier than the one before it.
     now = clock.now()
@@ -32,17 +34,16 @@ def run_evaluation(session: Session, market_ids: Collection[str], clock: Clock) 
         state for state in locked_states if not find_pause(catalog[state.market_id].desk, now)
     ]
     evaluations = update_states(session, running_states, now)
-    changed_market_ids = [evaluation.market_id for evaluation in evaluations]
+    changed_market_ids = {evaluation.market_id for evaluation in evaluations}
+    changed_states = [state for state in running_states if state.market_id in changed_market_ids]
     reads = post_reads(session, evaluations, now)
     alert_read_ids = add_alerts(session, reads, now)
-    supersede_corrected_stories(session, evaluations, now)
-    session.commit()
-    return EvaluationResult(changed_market_ids, reads, alert_read_ids)
+    corrected_stories = supersede_corrected_stories(session, evaluations, now)
+    return EvaluationResult(changed_states, reads, corrected_stories, alert_read_ids)
 
 
 def apply_stored_prices(session: Session, market_ids: Collection[str]) -> None:
-    """Price the reads that were waiting for history, invalidate cached rows, and commit."""
+    """Price the reads that were waiting for history, and invalidate cached rows."""
     for state in lock_states(session, market_ids):
         state.revision = uuid4()
     fill_missing_prices(session, market_ids)
-    session.commit()

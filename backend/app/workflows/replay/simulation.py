@@ -81,6 +81,7 @@ class Simulation:
             }
             if unpriced_market_ids:
                 apply_stored_prices(self._session, unpriced_market_ids)
+            self._session.commit()
             for read in evaluation.reads:
                 if read.kind == ReadKind.STRONG and read.price_at_read is not None:
                     self._schedule_step(now + READ_LIFETIME).graded_desks.add(read.desk)
