@@ -12,6 +12,7 @@ from app.features.auth.router import router as auth_router
 from app.features.billing.router import router as billing_router
 from app.features.board.router import router as board_router
 from app.features.catalog.router import router as markets_router
+from app.features.headline_detail.router import router as headline_router
 from app.features.timeline.router import router as timeline_router
 from app.features.watchlists.router import router as watchlists_router
 from app.features.weigh_in.router import router as weigh_in_router
@@ -27,6 +28,7 @@ ROUTERS: list[APIRouter] = [
     board_router,
     bot_router,
     deletion_router,
+    headline_router,
     health_router,
     markets_router,
     realtime_router,

@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, or_, select
+from sqlalchemy import ColumnElement, DateTime, and_, any_, bindparam, or_, select
 from sqlmodel import Session, col
 
 from app.domain.headlines.models import Headline, HeadlineScore
@@ -34,6 +34,16 @@ class WeighedHeadline(NamedTuple):
     event_id: UUID
 
 
+def build_window_condition(end: ColumnElement[datetime]) -> ColumnElement[bool]:
+    """Return the condition under which a score is in the window that ends at `end`."""
+    return and_(
+        col(HeadlineScore.published_at) > end - WINDOW_DURATION,
+        col(HeadlineScore.published_at) <= end,
+        col(HeadlineScore.scored_at) <= end,
+        or_(col(HeadlineScore.corrected_at).is_(None), col(HeadlineScore.corrected_at) > end),
+    )
+
+
 _WINDOW_QUERY = (
     select(
         col(HeadlineScore.market_id),
@@ -52,13 +62,7 @@ _WINDOW_QUERY = (
     .join_from(HeadlineScore, Headline)
     .where(
         col(HeadlineScore.market_id) == any_(bindparam("market_ids")),
-        col(HeadlineScore.published_at) > bindparam("start"),
-        col(HeadlineScore.published_at) <= bindparam("end"),
-        col(HeadlineScore.scored_at) <= bindparam("end"),
-        or_(
-            col(HeadlineScore.corrected_at).is_(None),
-            col(HeadlineScore.corrected_at) > bindparam("end"),
-        ),
+        build_window_condition(bindparam("end", type_=DateTime(timezone=True))),
     )
 )
 
@@ -68,7 +72,7 @@ def load_windows(
 ) -> dict[str, list[WeighedHeadline]]:
     """Return each market's headlines of the 24 hours up to `end`, heaviest first."""
     windows: dict[str, list[WeighedHeadline]] = {market_id: [] for market_id in market_ids}
-    parameters = {"market_ids": list(market_ids), "start": end - WINDOW_DURATION, "end": end}
+    parameters = {"market_ids": list(market_ids), "end": end}
     for row in session.connection().execute(_WINDOW_QUERY, parameters).all():
         market_id, strength, relevance = row[:3]
         windows[market_id].append(WeighedHeadline(calculate_weight(strength, relevance), *row[1:]))

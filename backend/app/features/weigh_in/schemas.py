@@ -53,34 +53,3 @@ class Scale(ApiModel):
     # Both are null while the market is quiet or paused.
     tipping_point: TippingPoint | None
     heaviest_expiry: HeaviestExpiry | None
-
-
-class Phrase(ApiModel):
-    text: str
-    is_highlighted: bool
-
-
-class MarketWeighing(ApiModel):
-    symbol: str
-    name: str
-    direction: Direction
-    strength: int
-    relevance: float
-    weight: float
-    explanation: str
-    # The whole title, split where the phrases that decided this score begin and end.
-    phrases: list[Phrase]
-
-
-class HeadlineDetail(ApiModel):
-    id: UUID
-    title: str
-    source: str
-    source_count: int
-    url: str
-    published_at: datetime
-    corrected_by_id: UUID | None
-    # The requested market first, then the others, heaviest first.
-    scores: list[MarketWeighing]
-    # The headline's share of the first market's window; null when it is not in that window.
-    weight_share: float | None
