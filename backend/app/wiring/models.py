@@ -5,6 +5,7 @@ from sqlmodel import SQLModel
 from app.delivery.alerts import models as alerts_models
 from app.delivery.bot import models as bot_models
 from app.domain.accounts import models as accounts_models
+from app.domain.calendar import models as calendar_models
 from app.domain.events import models as events_models
 from app.domain.headlines import models as headlines_models
 from app.domain.market_state import models as market_state_models
@@ -28,6 +29,7 @@ MODEL_MODULES = [
     billing_models,
     board_models,
     bot_models,
+    calendar_models,
     events_models,
     headlines_models,
     source_health_models,

@@ -11,6 +11,7 @@ from app.features.analysis.router import router as analysis_router
 from app.features.auth.router import router as auth_router
 from app.features.billing.router import router as billing_router
 from app.features.board.router import router as board_router
+from app.features.calendar.router import router as calendar_router
 from app.features.catalog.router import router as markets_router
 from app.features.headline_detail.router import router as headline_router
 from app.features.timeline.router import router as timeline_router
@@ -27,6 +28,7 @@ ROUTERS: list[APIRouter] = [
     billing_router,
     board_router,
     bot_router,
+    calendar_router,
     deletion_router,
     headline_router,
     health_router,

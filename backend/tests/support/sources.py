@@ -70,8 +70,8 @@ def build_json_reply(content):
     return Reply(json.dumps(content).encode())
 
 
-def use_sources(services, feeds=(), prices=()):
-    sources = SourceList(feeds=feeds, prices=prices)
+def use_sources(services, feeds=(), prices=(), calendars=()):
+    sources = SourceList(feeds=feeds, prices=prices, calendars=calendars)
     return use_inline_tasks(replace(services, get_sources=lambda: sources))
 
 

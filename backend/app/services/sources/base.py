@@ -29,6 +29,8 @@ class ConfigModel(BaseModel):
 class Source(ConfigModel):
     name: str = Field(min_length=1, max_length=100)
     interval_seconds: int = Field(default=60, ge=1, le=86_400)
+    # Replaces `interval_seconds` just after a high-impact calendar time. None keeps the pace.
+    release_interval_seconds: int | None = Field(default=None, ge=1, le=86_400)
     timeout_seconds: float = Field(default=10, gt=0, le=60)
     headers: dict[HeaderText, HeaderText] = Field(default_factory=dict, repr=False)
 

@@ -13,6 +13,7 @@ from pydantic import (
 )
 
 from app.services.sources.base import ConfigModel
+from app.services.sources.calendars import CalendarSource
 from app.services.sources.feeds import FeedSource
 from app.services.sources.prices import PriceSource
 
@@ -28,9 +29,10 @@ def _list_repeated(values: Iterable[str]) -> list[str]:
 class SourceList(ConfigModel):
     feeds: list[FeedSource] = Field(default_factory=list)
     prices: list[PriceSource] = Field(default_factory=list)
+    calendars: list[CalendarSource] = Field(default_factory=list)
 
-    def list_sources(self) -> list[FeedSource | PriceSource]:
-        return [*self.feeds, *self.prices]
+    def list_sources(self) -> list[CalendarSource | FeedSource | PriceSource]:
+        return [*self.calendars, *self.feeds, *self.prices]
 
     @model_validator(mode="after")
     def validate_uniqueness(self) -> Self:

@@ -5,11 +5,14 @@ from datetime import timedelta
 import structlog
 
 from app.services.container import Services
+from app.services.sources.base import Source
+from app.services.sources.calendars import CalendarSource
 from app.services.sources.feeds import FeedSource
 from app.services.sources.prices import PriceSource
 from app.services.task_queue import INGEST_QUEUE
 from app.services.tasks import Schedule, TaskFunction
 from app.workflows.ingest import health as source_health
+from app.workflows.ingest.calendars import poll_calendar, schedule_release_fetch
 from app.workflows.ingest.http import FetchError
 from app.workflows.ingest.news import poll_feed
 from app.workflows.ingest.prices.polling import calculate_max_poll_duration, poll_prices
@@ -48,6 +51,9 @@ def fetch_source(services: Services, name: str) -> None:
         if isinstance(source, FeedSource):
             poll_feed(services, source, health)
             partial_failure = None
+        elif isinstance(source, CalendarSource):
+            poll_calendar(services, source)
+            partial_failure = None
         else:
             partial_failure = poll_prices(services, source)
     except FetchError as error:
@@ -58,10 +64,11 @@ def fetch_source(services: Services, name: str) -> None:
     if health.last_error:
         logger.warning("source_failed", source=name, error=health.last_error)
     with services.open_session() as session:
+        schedule_release_fetch(session, source, health, started_at)
         source_health.save_health(session, health)
 
 
-def _calculate_lease(source: FeedSource | PriceSource) -> timedelta:
+def _calculate_lease(source: Source) -> timedelta:
     if isinstance(source, PriceSource):
         return calculate_max_poll_duration(source) + LEASE_MARGIN
     return timedelta(seconds=source.timeout_seconds) + LEASE_MARGIN

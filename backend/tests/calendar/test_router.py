@@ -1,0 +1,84 @@
+import pytest
+
+
+@pytest.fixture
+def get_items(client, scenario):
+    def request_items(pins, path="/calendar", **parameters):
+        user = scenario.create_user(pins=pins)
+        return client.get(path, params=parameters, headers=user.headers).json()["items"]
+
+    return request_items
+
+
+def test_a_server_without_a_calendar_says_so(client, scenario):
+    response = client.get("/calendar", headers=scenario.create_user(pins=["EURUSD"]).headers)
+
+    assert response.json() == {"hasSource": False, "items": []}
+
+
+def test_a_board_without_entries_still_has_a_source(client, scenario, calendar):
+    calendar.poll([calendar.build_entry("Trade Balance", "NZD")])
+
+    response = client.get("/calendar", headers=scenario.create_user(pins=["EURUSD"]).headers)
+
+    assert response.json() == {"hasSource": True, "items": []}
+
+
+@pytest.mark.parametrize(
+    ("entry", "expected_symbols"),
+    [
+        ({"title": "CPI y/y"}, ["EURUSD", "WTI", "BTCUSD", "AAPL"]),
+        ({"title": "Factory Orders", "impact": "Medium"}, ["EURUSD"]),
+        ({"title": "GDP q/q", "country": "EUR"}, ["EURUSD", "DAX"]),
+        ({"title": "Crude Oil Inventories", "impact": "Low"}, ["WTI"]),
+        ({"title": "Bank Holiday", "impact": "Holiday"}, ["EURUSD", "WTI", "AAPL"]),
+        ({"title": "Quarterly results", "ticker": "AAPL.US"}, ["AAPL"]),
+    ],
+)
+def test_an_entry_names_the_board_markets_that_it_touches(
+    calendar, get_items, entry, expected_symbols
+):
+    calendar.poll([calendar.build_entry(**entry)])
+
+    [item] = get_items(["EURUSD", "WTI", "BTCUSD", "DAX", "AAPL"])
+
+    assert item["symbols"] == expected_symbols
+
+
+def test_symbol_and_impact_filter_the_entries(calendar, get_items):
+    calendar.poll(
+        [
+            calendar.build_entry("Retail Sales m/m", "GBP"),
+            calendar.build_entry("Car Sales", "GBP", "Low"),
+            calendar.build_entry("Retail Sales m/m", "JPY"),
+        ]
+    )
+
+    items = get_items(["USDJPY"], symbol="cable", impact="medium")
+
+    assert [(item["currency"], item["title"]) for item in items] == [("GBP", "Retail Sales m/m")]
+
+
+def test_the_actual_figure_appears_only_once_the_time_has_come(calendar, scenario, get_items):
+    calendar.poll([calendar.build_entry("CPI y/y", actual="3.4%")])
+    [early_item] = get_items(["EURUSD"])
+
+    scenario.advance_time(hours=2, run_tasks=False)
+    [late_item] = get_items(["EURUSD"])
+
+    assert (early_item["actual"], late_item["actual"]) == (None, "3.4%")
+
+
+def test_next_releases_are_future_and_high_impact(calendar, get_items):
+    calendar.poll(
+        [
+            calendar.build_entry("Retail Sales m/m", hours=-1),
+            calendar.build_entry("Factory Orders", impact="Medium", hours=1),
+            calendar.build_entry("GDP q/q", "EUR", hours=30),
+            calendar.build_entry("CPI y/y", hours=3),
+        ]
+    )
+
+    items = get_items(["EURUSD"], "/calendar/next")
+
+    assert [item["title"] for item in items] == ["CPI y/y", "GDP q/q"]
