@@ -12,6 +12,7 @@ COMMAND_NAMES_BY_MODULE = {
     "app.commands.replay": ("replay",),
     "app.commands.operations": ("migrate", "api", "worker", "beat", "openapi"),
     "app.commands.split": ("split",),
+    "app.commands.totals": ("rebuild-totals",),
     "app.commands.plans": ("grant-pro", "revoke-pro"),
     "app.commands.webhook": ("set-webhook",),
 }

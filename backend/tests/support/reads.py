@@ -7,6 +7,7 @@ from app.domain.headlines.models import Headline
 from app.domain.reads.models import Read, ReadKind, TriggerType
 from app.domain.record.models import Grade
 from app.domain.record.rules import find_grade_result
+from app.domain.record.totals import store_grades
 from app.markets.catalog import get_catalog
 from app.scoring.types import Direction
 from tests.support.scenario import START_TIME
@@ -52,19 +53,18 @@ def store_graded_read(session, move_pct, was_market_closed_at_24h=False, **read_
     """Store and commit a read whose price moved by `move_pct`."""
     read = store_read(session, **read_fields)
     move_pct = Decimal(str(move_pct))
-    session.add(
-        Grade(
-            read_id=read.id,
-            desk=read.desk,
-            market_id=read.market_id,
-            posted_at=read.posted_at,
-            price_at_24h=100 + move_pct,
-            price_quoted_at=read.posted_at + DAY,
-            move_pct=move_pct,
-            result=find_grade_result(read.direction, move_pct),
-            was_market_closed_at_24h=was_market_closed_at_24h,
-            graded_at=read.posted_at + DAY,
-        )
+    grade = Grade(
+        read_id=read.id,
+        desk=read.desk,
+        market_id=read.market_id,
+        posted_at=read.posted_at,
+        price_at_24h=100 + move_pct,
+        price_quoted_at=read.posted_at + DAY,
+        move_pct=move_pct,
+        result=find_grade_result(read.direction, move_pct),
+        was_market_closed_at_24h=was_market_closed_at_24h,
+        graded_at=read.posted_at + DAY,
     )
+    store_grades(session, [grade])
     session.commit()
     return read

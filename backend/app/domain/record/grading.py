@@ -14,6 +14,7 @@ from app.domain.reads.models import Read
 from app.domain.reads.rules import READ_LIFETIME
 from app.domain.record.models import Grade, PendingGrade
 from app.domain.record.rules import PRICE_PATH_STEP, find_grade_result
+from app.domain.record.totals import store_grades
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_session_start
 from app.markets.types import Desk
@@ -28,7 +29,7 @@ def grade_due_reads(session: Session, desk: Desk, now: datetime) -> int:
     last_read = None
     while reads := _lock_due_reads(session, desk, now, last_read):
         grades = _build_grades(session, reads, now)
-        session.add_all(grades)
+        store_grades(session, grades)
         session.commit()
         graded_count += len(grades)
         last_read = reads[-1]

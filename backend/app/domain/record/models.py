@@ -1,4 +1,4 @@
-"""The record's tables. The triggers of migration 0002 fill every one except `grade`."""
+"""The record's tables. `totals.store_grades` keeps the others in step with `grade`."""
 
 from datetime import date, datetime
 from decimal import Decimal
@@ -43,7 +43,7 @@ class Grade(SQLModel, table=True):
 
 
 class PendingGrade(SQLModel, table=True):
-    """One row for each strong read that has no grade yet."""
+    """One row for each strong read that has no grade yet. A trigger on `read` inserts it."""
 
     __tablename__ = "pending_grade"
     __table_args__ = (Index("ix_pending_grade_desk", "desk", "posted_at", "read_id"),)

@@ -5,6 +5,7 @@ from decimal import Decimal
 from enum import StrEnum
 from math import sqrt
 from statistics import NormalDist
+from typing import NamedTuple
 
 from app.domain.reads.rules import calculate_directional_move
 from app.scoring.types import Direction
@@ -14,9 +15,21 @@ PRICE_PATH_STEP = timedelta(minutes=30)
 # Below this many hits and misses, a hit rate is shown as "too few to judge".
 MIN_JUDGED_COUNT = 30
 CHANCE_HIT_RATE = 0.5
-# The bands that migration 0002 groups strengths into.
-STRENGTH_BANDS = [(0, 24), (25, 49), (50, 74), (75, 100)]
 Z_95 = NormalDist().inv_cdf(0.975)
+
+
+class StrengthBand(NamedTuple):
+    min_strength: int
+    max_strength: int
+
+
+# After a change to the bands, `rebuild-totals` regroups the stored grades.
+STRENGTH_BANDS = [
+    StrengthBand(0, 24),
+    StrengthBand(25, 49),
+    StrengthBand(50, 74),
+    StrengthBand(75, 100),
+]
 
 
 class GradeResult(StrEnum):
@@ -39,6 +52,10 @@ def find_grade_result(direction: Direction, move_pct: Decimal) -> GradeResult:
         return GradeResult.FLAT
     is_hit = calculate_directional_move(direction, move_pct) > 0
     return GradeResult.HIT if is_hit else GradeResult.MISS
+
+
+def find_strength_band(strength: int) -> StrengthBand:
+    return next(band for band in STRENGTH_BANDS if strength <= band.max_strength)
 
 
 def calculate_wilson_interval(hit_count: int, judged_count: int) -> tuple[float, float]:

@@ -67,18 +67,15 @@ def load_breakdown(session: Session, desk: Desk, period: Period, now: datetime) 
         if dimension == Dimension.MARKET
     ]
     by_market.sort(
-        key=lambda each: (-(each.hit_count + each.miss_count + each.flat_count), each.symbol)
+        key=lambda stats: (-(stats.hit_count + stats.miss_count + stats.flat_count), stats.symbol)
     )
     return RecordBreakdown(
         by_market=by_market,
         by_strength=[
             _build_stats(
-                StrengthStats,
-                counts[Dimension.STRENGTH, str(low)],
-                min_strength=low,
-                max_strength=high,
+                StrengthStats, counts[Dimension.STRENGTH, str(band.min_strength)], **band._asdict()
             )
-            for low, high in STRENGTH_BANDS
+            for band in STRENGTH_BANDS
         ],
         bullish=_build_stats(RecordStats, counts[Dimension.DIRECTION, Direction.BULL.name]),
         bearish=_build_stats(RecordStats, counts[Dimension.DIRECTION, Direction.BEAR.name]),
@@ -156,26 +153,26 @@ def _load_chart(
     rows = connection.execute(
         select(
             bucket_index,
-            func.sum(DailyGradeTotal.hit_count),
-            func.sum(DailyGradeTotal.miss_count),
-            func.sum(DailyGradeTotal.flat_count),
+            func.sum(DailyGradeTotal.hit_count).label("hit_count"),
+            func.sum(DailyGradeTotal.miss_count).label("miss_count"),
+            func.sum(DailyGradeTotal.flat_count).label("flat_count"),
         )
         .where(*conditions, day >= first_day)
         .group_by(bucket_index)
     )
-    counts_by_index = {index: counts for index, *counts in rows}
+    counts_by_index = {row["bucket_index"]: GradeCounts(**row) for row in rows.mappings()}
 
     buckets = []
     for index in reversed(range(ceil(day_count / days_per_bucket))):
-        hit_count, miss_count, flat_count = counts_by_index.get(index, (0, 0, 0))
+        counts = counts_by_index.get(index) or GradeCounts()
         last_day = yesterday - timedelta(days=index * days_per_bucket)
         buckets.append(
             ChartBucket(
                 first_day=last_day - timedelta(days=days_per_bucket - 1),
                 last_day=last_day,
-                hit_count=hit_count,
-                miss_count=miss_count,
-                flat_count=flat_count,
+                hit_count=counts.hit_count,
+                miss_count=counts.miss_count,
+                flat_count=counts.flat_count,
             )
         )
     return buckets
