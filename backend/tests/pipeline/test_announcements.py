@@ -2,6 +2,7 @@ import pytest
 
 from app.delivery.realtime.topics import get_market_topic
 from app.domain.accounts.plans import Plan
+from app.domain.headlines.models import Headline, HeadlineScore
 
 
 @pytest.fixture
@@ -9,6 +10,12 @@ def list_events(services):
     return lambda plan, event_type: services.events.list_events(
         get_market_topic("XAUUSD", Plan(plan)), event_type
     )
+
+
+def list_successor_ids(events, read):
+    """Return `supersededById` from each event about `read`."""
+    sent_reads = [event["read"] for event in events]
+    return [sent["supersededById"] for sent in sent_reads if sent["id"] == str(read.id)]
 
 
 @pytest.mark.parametrize("plan", ["free", "pro"])
@@ -46,6 +53,37 @@ def test_a_read_unlocks_once_at_exactly_60_minutes(scenario, list_events):
         event_counts.append(len(list_events("free", "read")))
     assert event_counts == [1, 2, 2]
     assert not list_events("free", "read")[-1]["read"]["isLocked"]
+
+
+@pytest.mark.parametrize("plan", ["free", "pro"])
+def test_a_corrected_story_is_sent_again_as_superseded(scenario, session, list_events, plan):
+    original_id = scenario.add_headline("XAUUSD", "bull", 60, title="The original")
+    correction_id = scenario.add_headline("XAUUSD", "bear", 60)
+    session.get(Headline, original_id).corrected_by_id = correction_id
+    session.get(HeadlineScore, (original_id, "XAUUSD")).corrected_at = scenario.now
+    session.commit()
+
+    scenario.advance_time(minutes=1)
+
+    original, correction = scenario.list_reads("XAUUSD", "story")
+    assert list_successor_ids(list_events(plan, "read"), original) == [None, str(correction.id)]
+
+
+@pytest.mark.parametrize(("plan", "delay_minutes"), [("free", 60), ("pro", 0)])
+def test_a_strong_read_is_sent_as_superseded_once_its_successor_is_visible(
+    scenario, services, list_events, plan, delay_minutes
+):
+    scenario.add_headline("XAUUSD", "bull", 20)
+    scenario.advance_time(hours=2)
+    services.events.messages.clear()
+
+    scenario.add_headline("XAUUSD", "bear", 90)
+    first_read, second_read = scenario.list_reads("XAUUSD")
+    live_successor_ids = list_successor_ids(list_events(plan, "read"), first_read)
+    scenario.advance_time(minutes=60)
+
+    assert live_successor_ids == ([] if delay_minutes else [str(second_read.id)])
+    assert list_successor_ids(list_events(plan, "read"), first_read) == [str(second_read.id)]
 
 
 def test_a_price_event_carries_the_change_since_the_read(scenario, list_events):

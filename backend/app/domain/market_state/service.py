@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 from sqlalchemy import any_, bindparam, text
@@ -14,6 +14,11 @@ from app.domain.market_state.models import MarketState, StateChange
 from app.domain.market_state.weights import Balance, Lean, calculate_balance
 from app.domain.market_state.window import WeighedHeadline, load_windows
 from app.markets.catalog import get_catalog
+from app.markets.pause import find_pause
+from app.markets.types import Desk
+
+# By this long after a pause, the minute sweep has evaluated the desk.
+RESUMPTION_DURATION = timedelta(minutes=5)
 
 _STATES_QUERY = select(MarketState).where(
     col(MarketState.market_id) == any_(bindparam("market_ids"))
@@ -96,6 +101,39 @@ def update_states(
         session.connection().execute(_INSERT_CHANGE_STATEMENT, change_rows)
     _mark_scores_evaluated(session, evaluations)
     return evaluations
+
+
+def project_resumed_states(
+    session: Session, states: Sequence[MarketState], now: datetime
+) -> list[MarketState]:
+    """Replace each state from before a pause that just ended with an unsaved copy weighed at `now`.
+
+    The pause ends by the clock, some seconds before a task evaluates the desk.
+    """
+    catalog = get_catalog()
+    pauses = {desk: find_pause(desk, now - RESUMPTION_DURATION) for desk in Desk}
+    resumed_market_ids = [
+        state.market_id
+        for state in states
+        if (pause := pauses[catalog[state.market_id].desk])
+        and (state.updated_at or pause.starts_at) < pause.ends_at <= now
+    ]
+    if not resumed_market_ids:
+        return list(states)
+    windows = load_windows(session, resumed_market_ids, now)
+    return [
+        _project_state(state, windows[state.market_id], now)
+        if state.market_id in windows
+        else state
+        for state in states
+    ]
+
+
+def _project_state(state: MarketState, window: list[WeighedHeadline], now: datetime) -> MarketState:
+    projected_state = MarketState(**state.model_dump())
+    _apply_balance(projected_state, calculate_balance(window), now)
+    projected_state.revision = state.revision
+    return projected_state
 
 
 def _build_change_row(evaluation: Evaluation, now: datetime) -> dict[str, object]:

@@ -7,7 +7,7 @@ from datetime import datetime
 from sqlmodel import Session
 
 from app.domain.market_state.models import MarketState
-from app.domain.market_state.service import load_states
+from app.domain.market_state.service import load_states, project_resumed_states
 from app.domain.market_state.window import get_desk_time
 from app.domain.prices.models import StockSplit
 from app.domain.prices.moves import load_splits
@@ -48,6 +48,7 @@ def build_snapshots(
     """For a caller that has already loaded or locked the `states`."""
     if not states:
         return {}
+    states = project_resumed_states(session, states, now)
     market_ids = [state.market_id for state in states]
     catalog = get_catalog()
     cutoffs = {

@@ -7,7 +7,7 @@ from collections.abc import Collection, Iterable, Sequence
 from datetime import datetime
 
 from sqlalchemy import insert
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, delete, select, tuple_
 
 from app.delivery.realtime.schemas import PriceEvent, ReadEvent, StateEvent
 from app.delivery.realtime.topics import get_market_topic
@@ -15,7 +15,8 @@ from app.domain.accounts.plans import Plan
 from app.domain.market_state.service import lock_states
 from app.domain.outbox.models import OutboxMessage
 from app.domain.outbox.service import add_messages
-from app.domain.reads.models import Read
+from app.domain.reads.models import Read, ReadKind
+from app.domain.reads.queries import NEWEST_FIRST
 from app.domain.reads.snapshot import MarketSnapshot, build_snapshots, load_snapshots
 from app.domain.reads.visibility import (
     get_visibility_cutoff,
@@ -43,19 +44,42 @@ def build_row_messages(
     ]
 
 
-def build_read_messages(
+def _build_read_messages(
+    session: Session,
     reads: Sequence[Read],
     snapshots: dict[str, MarketSnapshot],
     plans: Collection[Plan] = tuple(Plan),
 ) -> list[Message]:
-    return [
-        build_message(
-            get_market_topic(read.market_id, plan),
-            ReadEvent(read=present_read(read, snapshots[read.market_id], plan)),
+    """A plan that may see a strong read first receives the read that it supersedes."""
+    messages = []
+    for read in reads:
+        snapshot = snapshots[read.market_id]
+        superseded_reads = _load_superseded_reads(session, read)
+        for plan in plans:
+            is_visible = is_read_visible(read, plan, snapshot.now)
+            messages += [
+                build_message(
+                    get_market_topic(read.market_id, plan),
+                    ReadEvent(read=present_read(sent_read, snapshot, plan)),
+                )
+                for sent_read in ([*superseded_reads, read] if is_visible else [read])
+            ]
+    return messages
+
+
+def _load_superseded_reads(session: Session, read: Read) -> Sequence[Read]:
+    if read.kind != ReadKind.STRONG:
+        return []
+    return session.exec(
+        select(Read)
+        .where(
+            Read.market_id == read.market_id,
+            Read.kind == ReadKind.STRONG,
+            tuple_(col(Read.posted_at), col(Read.id)) < (read.posted_at, read.id),
         )
-        for read in reads
-        for plan in plans
-    ]
+        .order_by(*NEWEST_FIRST)
+        .limit(1)
+    ).all()
 
 
 def add_evaluation_events(session: Session, result: EvaluationResult, now: datetime) -> None:
@@ -64,7 +88,7 @@ def add_evaluation_events(session: Session, result: EvaluationResult, now: datet
         session,
         [
             *build_row_messages(StateEvent, snapshots.values()),
-            *build_read_messages([*result.reads, *result.corrected_stories], snapshots),
+            *_build_read_messages(session, [*result.corrected_stories, *result.reads], snapshots),
         ],
     )
     unlock_rows = [
@@ -104,7 +128,7 @@ def add_unlock_events(session: Session, desk: Desk, now: datetime) -> None:
     add_messages(
         session,
         [
-            *build_read_messages(reads, snapshots, [Plan.FREE]),
+            *_build_read_messages(session, reads, snapshots, [Plan.FREE]),
             *build_row_messages(StateEvent, snapshots.values(), [Plan.FREE]),
         ],
     )

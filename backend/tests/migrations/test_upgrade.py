@@ -1,0 +1,87 @@
+"""Upgrades a database that release 1.0 filled."""
+
+from pathlib import Path
+from types import SimpleNamespace
+from uuid import UUID
+
+import pytest
+from alembic import command
+from sqlalchemy import MetaData, select, text
+from sqlalchemy.exc import IntegrityError
+
+from app.core.database import (
+    create_alembic_config,
+    create_database_engine,
+    create_temporary_database,
+)
+from app.core.settings import DatabaseSettings
+from app.wiring.schema_setup import prepare_database
+
+RELEASED_REVISION = "0002"
+RELEASED_DATA_PATH = Path(__file__).with_name("released_data.sql")
+PRESERVED_TABLE_NAMES = [
+    "account",
+    "board_entry",
+    "daily_grade_total",
+    "device_token",
+    "grade",
+    "grade_total",
+    "headline",
+    "headline_key",
+    "headline_score",
+    "identity",
+    "pending_grade",
+    "price_quote",
+    "pro_grant",
+    "read",
+    "read_evidence",
+    "state_change",
+    "stock_split",
+    "subscription",
+    "telegram_chat",
+    "user_session",
+]
+# Its value moves to the outbox.
+REPLACED_COLUMN_NAME = "is_unlock_pending"
+
+
+def load_rows(engine, table):
+    """Return the rows of `table`, in the columns that it had when it was reflected."""
+    columns = [column for column in table.columns if column.name != REPLACED_COLUMN_NAME]
+    with engine.connect() as connection:
+        return connection.execute(select(*columns).order_by(*table.primary_key)).mappings().all()
+
+
+@pytest.fixture(scope="module")
+def upgrade(database_url):
+    with create_temporary_database(database_url) as url:
+        engine = create_database_engine(DatabaseSettings(database_url=url))
+        metadata = MetaData()
+        with engine.begin() as connection:
+            command.upgrade(create_alembic_config(connection), RELEASED_REVISION)
+            connection.exec_driver_sql(RELEASED_DATA_PATH.read_text(encoding="utf-8"))
+            metadata.reflect(connection)
+        rows = {name: load_rows(engine, metadata.tables[name]) for name in PRESERVED_TABLE_NAMES}
+        prepare_database(engine)
+        yield SimpleNamespace(engine=engine, released_tables=metadata.tables, released_rows=rows)
+        engine.dispose()
+
+
+@pytest.mark.parametrize("table_name", PRESERVED_TABLE_NAMES)
+def test_upgrade_leaves_every_row_unchanged(upgrade, table_name):
+    expected = upgrade.released_rows[table_name]
+
+    assert expected
+    assert load_rows(upgrade.engine, upgrade.released_tables[table_name]) == expected
+
+
+def test_a_locked_read_still_awaits_its_unlock_event(upgrade):
+    with upgrade.engine.connect() as connection:
+        rows = connection.execute(text("SELECT topic, locked_read_id FROM outbox_message")).all()
+
+    assert rows == [("market:XAUUSD:free", UUID(int=0x33))]
+
+
+def test_a_read_graded_before_the_upgrade_stays_protected(upgrade):
+    with upgrade.engine.connect() as connection, pytest.raises(IntegrityError):
+        connection.execute(text("UPDATE read SET strength = 1 WHERE market_id = 'AAPL'"))
