@@ -7,7 +7,11 @@ import { convertToEasternClock } from './eastern-time';
 /** An ISO string, epoch milliseconds or a Date. */
 type Instant = string | number | Date;
 
-const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = { 0: 'Today', 1: 'Yesterday' };
+const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = {
+  [-1]: 'Tomorrow',
+  0: 'Today',
+  1: 'Yesterday',
+};
 
 /** Returns formatters for `timeZone`, with relative days counted from `now`. */
 export function createTimeFormat(timeZone: TimeZoneChoice, now: Instant) {

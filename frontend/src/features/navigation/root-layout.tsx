@@ -64,6 +64,7 @@ export function RootLayout() {
             <Stack.Screen name="reads/[readId]" />
             <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
             <Stack.Screen name="settings" />
+            <Stack.Screen name="calendar" />
             <Stack.Screen name="briefs/index" />
             <Stack.Screen name="briefs/[briefId]" />
           </Stack.Protected>

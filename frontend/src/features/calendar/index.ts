@@ -1,0 +1,1 @@
+export { UpNextSection, UpNextStrip } from './up-next';
