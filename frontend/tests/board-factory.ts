@@ -15,6 +15,7 @@ export function createBoardRow(overrides = {}) {
     isPaused: false,
     isFrozen: false,
     isNewsDelayed: false,
+    isNewsUnavailable: false,
     isMarketClosed: false,
     opensAt: null,
     resumesAt: null,

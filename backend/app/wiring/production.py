@@ -1,12 +1,12 @@
 """Builds the services of a production process."""
 
-import httpx
 import structlog
 from redis import Redis
 from sqlalchemy.exc import OperationalError
 
 from app.core.clock import SystemClock
 from app.core.database import create_database_engine, has_pending_migrations
+from app.core.http_client import create_http_client
 from app.core.logging import configure_logging
 from app.core.settings import Settings, load_settings
 from app.services.container import Services
@@ -19,9 +19,6 @@ from app.services.sources.source_list import SourceList, SourceListError, load_s
 from app.services.task_queue import CeleryTaskQueue, create_celery
 
 logger = structlog.get_logger()
-
-
-HTTP_TIMEOUT_SECONDS = 10.0
 
 
 def create_services(settings: Settings) -> Services:
@@ -37,7 +34,7 @@ def create_services(settings: Settings) -> Services:
         engine=create_database_engine(settings),
         redis=redis,
         clock=SystemClock(),
-        http_client=httpx.Client(timeout=HTTP_TIMEOUT_SECONDS),
+        http_client=create_http_client(),
         events=RedisEventPublisher(redis, settings.redis_namespace),
         get_sources=lambda: sources,
         task_queue=CeleryTaskQueue(create_celery(settings)),

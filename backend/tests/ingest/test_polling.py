@@ -6,14 +6,20 @@ from datetime import timedelta
 import pytest
 from sqlmodel import select
 
+from app.core.http_client import MAX_RESPONSE_BYTES
 from app.domain.headlines.models import Headline
 from app.domain.source_health.delays import find_delayed_markets, is_desk_delayed
 from app.services.sources.feeds import FeedSource
 from app.workflows.ingest import news
-from app.workflows.ingest.http import MAX_RESPONSE_BYTES
 from app.workflows.ingest.tasks import dispatch_sources
 from tests.support.scenario import START_TIME
-from tests.support.sources import Reply, build_feed_reply, load_health, use_sources
+from tests.support.sources import (
+    Reply,
+    build_feed_reply,
+    load_health,
+    run_source_server,
+    use_sources,
+)
 
 TITLE = "Gold surges as central banks buy"
 
@@ -37,7 +43,7 @@ def list_titles(session):
     return session.exec(select(Headline.title)).all()
 
 
-def drip_bytes():
+def generate_slow_bytes():
     while True:
         yield b" "
         time.sleep(0.01)
@@ -93,6 +99,14 @@ def test_api_key_header_does_not_follow_a_redirect_to_another_host(poll_feeds, s
     assert [request.headers["X-Key"] for request in source_server.requests] == ["SECRET", None]
 
 
+def test_secret_headers_do_not_follow_a_redirect_to_another_port(poll_feeds, source_server):
+    with run_source_server() as other_server:
+        source_server.replies["/old"] = Reply(status=302, headers={"Location": other_server.url})
+        poll_feeds("/old", headers={"Authorization": "SECRET", "Cookie": "SECRET", "Key": "SECRET"})
+    [request] = other_server.requests
+    assert "SECRET" not in str(request.headers)
+
+
 @pytest.mark.parametrize(
     ("build_reply", "expected_error"),
     [
@@ -120,7 +134,7 @@ def test_bad_feed_fails_alone(
 
 
 def test_endless_slow_body_is_abandoned(poll_feeds, services, source_server):
-    source_server.replies["/slow"] = Reply(drip_bytes())
+    source_server.replies["/slow"] = Reply(generate_slow_bytes())
     poll_feeds("/slow", timeout_seconds=0.1)
     assert "timeout" in load_health(services, "/slow").last_error.lower()
 
@@ -135,10 +149,24 @@ def test_backoff_doubles_up_to_the_limit(poll_feeds, scenario, services):
     assert delays == [1, 2, 4, 8, 15, 15]
 
 
-def test_retry_after_is_honoured(poll_feeds, services, source_server):
-    source_server.replies["/feed"] = Reply(status=429, headers={"Retry-After": "600"})
+@pytest.mark.parametrize(
+    ("value", "expected_minutes"),
+    [
+        ("600", 10),
+        ("Tue, 12 Jan 2027 09:10:00 GMT", 10),
+        ("Tuesday, 12-Jan-27 09:10:00 GMT", 10),
+        ("Tue Jan 12 09:10:00 2027", 10),
+        ("Fri, 31 Dec 9999 00:00:00 GMT", 60),
+        ("Tue, 12 Jan 2027 08:00:00 GMT", 1),
+        ("later", 1),
+    ],
+)
+def test_retry_after_sets_the_delay(poll_feeds, services, source_server, value, expected_minutes):
+    headers = {"Retry-After": value, "Date": "Tue, 12 Jan 2027 09:00:00 GMT"}
+    source_server.replies["/feed"] = Reply(status=429, headers=headers)
     poll_feeds()
-    assert load_health(services, "/feed").next_fetch_at == START_TIME + timedelta(minutes=10)
+    delay = load_health(services, "/feed").next_fetch_at - START_TIME
+    assert delay == timedelta(minutes=expected_minutes)
 
 
 def test_health_reports_the_error_without_the_api_key(poll_feeds, client):

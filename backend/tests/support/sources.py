@@ -1,4 +1,4 @@
-"""A loopback HTTP server that plays news and price sources, and builders for its responses."""
+"""A loopback HTTP server that serves news and price sources, and builders for its responses."""
 
 import json
 from contextlib import contextmanager, suppress
@@ -17,10 +17,13 @@ from dev.inline_tasks import use_inline_tasks
 
 @dataclass
 class Reply:
-    """`body` is bytes, or an iterable of chunks that are sent as they are produced."""
+    """`body` is bytes, or an iterable of chunks that are sent as they are produced.
+
+    With `status` None, `body` is the whole response, status line included.
+    """
 
     body: object = b""
-    status: int = 200
+    status: int | None = 200
     headers: dict = field(default_factory=dict)
 
 
@@ -32,12 +35,16 @@ class SourceHandler(BaseHTTPRequestHandler):
             reply = Reply(status=304)
         # The client may close the connection on a slow or oversized reply.
         with suppress(ConnectionError):
-            self.send_response(reply.status)
-            for name, value in reply.headers.items():
-                self.send_header(name, value)
-            self.end_headers()
+            if reply.status:
+                self.send_response_only(reply.status)
+                for name, value in reply.headers.items():
+                    self.send_header(name, value)
+                self.end_headers()
             for chunk in [reply.body] if isinstance(reply.body, bytes) else reply.body:
                 self.wfile.write(chunk)
+
+    def do_POST(self):
+        self.do_GET()
 
     def log_message(self, *_arguments):
         pass

@@ -38,6 +38,8 @@ class NewsItem:
     is_retraction: bool = False
     # Other articles use the same link, so it does not identify this one.
     is_url_shared: bool = False
+    # The source states no time, and `published_at` is the fetch time.
+    is_undated: bool = False
 
 
 def clean_text(text: str, max_length: int) -> str:

@@ -68,6 +68,8 @@ class MarketRow(MarketIdentity):
     # The state rests on little news.
     is_thin: bool
     is_news_delayed: bool
+    # The lean is quiet and no working source reaches the market, so it is not known to be quiet.
+    is_news_unavailable: bool
     is_market_closed: bool
     opens_at: datetime | None
     resumes_at: datetime | None

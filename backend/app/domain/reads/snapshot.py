@@ -15,7 +15,7 @@ from app.domain.prices.quotes import Quote, load_latest_quotes
 from app.domain.reads.models import Read, ReadKind
 from app.domain.reads.queries import load_latest_reads, load_strong_reads_since
 from app.domain.reads.rules import READ_LIFETIME
-from app.domain.source_health.delays import find_delayed_markets
+from app.domain.source_health.delays import load_news_coverage
 from app.markets.catalog import CatalogMarket, get_catalog
 
 
@@ -29,6 +29,7 @@ class MarketSnapshot:
     quote: Quote | None
     splits: list[StockSplit]
     is_news_delayed: bool
+    is_news_unavailable: bool
     # Reads posted before this time no longer drive "since read" or No-Chase.
     read_cutoff: datetime
     # Both since `read_cutoff`; strong reads are newest first.
@@ -57,7 +58,7 @@ def build_snapshots(
     }
     quotes = load_latest_quotes(session, market_ids, now)
     splits = load_splits(session, market_ids)
-    delayed_market_ids = find_delayed_markets(session, now)
+    coverage = load_news_coverage(session, now)
     stories = {
         market_id: story
         for market_id, story in load_latest_reads(session, market_ids, ReadKind.STORY).items()
@@ -74,7 +75,8 @@ def build_snapshots(
             state=state,
             quote=quotes.get(state.market_id),
             splits=splits[state.market_id],
-            is_news_delayed=state.market_id in delayed_market_ids,
+            is_news_delayed=state.market_id in coverage.delayed_symbols,
+            is_news_unavailable=coverage.is_news_unavailable(state.market_id, state.lean),
             read_cutoff=cutoffs[state.market_id],
             strong_reads=strong_reads[state.market_id],
             latest_story=stories.get(state.market_id),

@@ -87,6 +87,7 @@ def present_market_row(snapshot: MarketSnapshot, plan: Plan) -> MarketRow:
         headline_count=state.headline_count,
         is_thin=state.lean != Lean.QUIET and is_thin_news(state.total_weight),
         is_news_delayed=snapshot.is_news_delayed and pause is None,
+        is_news_unavailable=snapshot.is_news_unavailable and pause is None,
         is_market_closed=opens_at is not None,
         opens_at=opens_at,
         resumes_at=pause.ends_at if pause else None,

@@ -1,6 +1,7 @@
 from datetime import datetime
 
 from sqlalchemy import ARRAY, Column, String
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
 from app.markets.types import Desk
@@ -19,7 +20,6 @@ class SourceHealth(SQLModel, table=True):
     delayed_at: datetime
     # None means at once. While a fetch runs, this is the end of its lease.
     next_fetch_at: datetime | None = None
-    is_fetching: bool = False
     # Consecutive failures, which decide the backoff.
     failure_count: int = 0
     # Holds no URL, header or response text, because /health is public.
@@ -27,3 +27,9 @@ class SourceHealth(SQLModel, table=True):
     etag: str | None = None
     last_modified: str | None = None
     newest_item_at: datetime | None = None
+    # For a `{symbol}` feed, the stocks whose last request returned items; otherwise None.
+    reached_symbols: list[str] | None = Field(default=None, sa_column=Column(ARRAY(String)))
+    # For a `{symbol}` feed, the ISO 8601 time of each stock's last request.
+    symbol_request_times: dict[str, str] = Field(
+        default={}, sa_column=Column(JSONB, nullable=False, server_default="{}")
+    )

@@ -10,7 +10,7 @@ from app.domain.market_state.weights import (
     is_thin_news,
 )
 from app.domain.market_state.window import WINDOW_DURATION, WeighedHeadline, load_current_window
-from app.domain.source_health.delays import find_delayed_markets
+from app.domain.source_health.delays import load_news_coverage
 from app.features.weigh_in.schemas import HeaviestExpiry, Scale, ScaleBlock, TippingPoint
 from app.markets.catalog import CatalogMarket
 from app.markets.pause import find_pause
@@ -21,6 +21,7 @@ def build_scale(session: Session, market: CatalogMarket, now: datetime) -> Scale
     window = load_current_window(session, market, now)
     balance = calculate_balance(window)
     pause = find_pause(market.desk, now)
+    coverage = load_news_coverage(session, now)
     return Scale(
         symbol=market.symbol,
         name=market.name,
@@ -29,7 +30,9 @@ def build_scale(session: Session, market: CatalogMarket, now: datetime) -> Scale
         strength=balance.strength,
         total_weight=float(balance.total_weight),
         is_thin=balance.lean != Lean.QUIET and is_thin_news(balance.total_weight),
-        is_news_delayed=pause is None and market.symbol in find_delayed_markets(session, now),
+        is_news_delayed=pause is None and market.symbol in coverage.delayed_symbols,
+        is_news_unavailable=pause is None
+        and coverage.is_news_unavailable(market.symbol, balance.lean),
         is_paused=pause is not None,
         resumes_at=pause.ends_at if pause else None,
         bull_share=balance.calculate_share(balance.bull_weight),

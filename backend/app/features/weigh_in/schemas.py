@@ -43,6 +43,8 @@ class Scale(ApiModel):
     total_weight: float
     is_thin: bool
     is_news_delayed: bool
+    # The lean is quiet and no working source reaches the market, so it is not known to be quiet.
+    is_news_unavailable: bool
     is_paused: bool
     resumes_at: datetime | None
     bull_share: float

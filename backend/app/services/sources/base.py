@@ -11,6 +11,7 @@ from pydantic import (
 )
 
 from app.core.urls import is_web_url
+from app.markets.types import Desk
 
 
 def validate_url(url: str) -> str:
@@ -37,3 +38,13 @@ class Source(ConfigModel):
     @property
     def interval(self) -> timedelta:
         return timedelta(seconds=self.interval_seconds)
+
+    @property
+    def poll_interval(self) -> timedelta:
+        """The time between two polls, for a source that needs several to cover one `interval`."""
+        return self.interval
+
+    @property
+    def dependent_desks(self) -> list[Desk]:
+        """The desks whose news is delayed while the source is stalled."""
+        return []

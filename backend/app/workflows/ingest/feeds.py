@@ -1,68 +1,137 @@
 """Parses RSS and Atom documents into news items."""
 
-import html
 import re
-from calendar import timegm
-from datetime import MAXYEAR, UTC, datetime
-from io import BytesIO
-from typing import Any
-from urllib.parse import urljoin
+from collections import Counter
+from dataclasses import dataclass, replace
+from datetime import datetime
+from urllib.parse import urljoin, urlsplit
 
-import feedparser
-from markupsafe import Markup
+from lxml import etree
 
 from app.core.urls import is_web_url
 from app.domain.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
 from app.services.sources.feeds import FeedSource
-from app.workflows.ingest.http import Document, FetchError
+from app.workflows.ingest.feed_dates import parse_feed_date
+from app.workflows.ingest.feed_markup import decode_entities, read_entries, read_text, strip_html
+from app.workflows.ingest.http import Document
 
-# feedparser reads the unescaped ampersand of "S&P 500" as an entity, and returns "S&P; 500".
-MISREAD_AMPERSAND_PATTERN = re.compile(r"(?<=[A-Z])(&[A-Z]);")
-
-
-def parse_feed(document: Document, feed: FeedSource, now: datetime) -> list[NewsItem]:
-    """Return the items that have a title and a web link. An undated item is stamped `now`."""
-    try:
-        parsed = feedparser.parse(
-            # Given bytes, feedparser would first try them as a file name.
-            BytesIO(document.body or b""),
-            response_headers={"content-type": document.headers.get("Content-Type", "")},
-            # Both apply only to markup in descriptions, which are not stored.
-            sanitize_html=False,
-            resolve_relative_uris=False,
-        )
-    except (ArithmeticError, AssertionError, AttributeError, LookupError, ValueError) as error:
-        # feedparser lets these through for misnested tags and invalid character references.
-        raise FetchError(f"feed parsing failed with {type(error).__name__}") from None
-    if not parsed.get("version"):
-        raise FetchError("response is not an RSS or Atom feed")
-    items = (_parse_entry(entry, document.url, feed, now) for entry in parsed.entries)
-    return mark_shared_identifiers([item for item in items if item and item.title])
+# Element names without their prefix, in order of preference.
+TITLE_NAMES = ("title", "description", "summary", "content", "encoded")
+DATE_NAMES = ("pubdate", "published", "issued", "date", "updated", "modified")
+XML_BASE_ATTRIBUTE = "{http://www.w3.org/XML/1998/namespace}base"
+RDF_ABOUT_ATTRIBUTE = "{http://www.w3.org/1999/02/22-rdf-syntax-ns#}about"
+# An undecodable byte inside a word can change its meaning: "won?t rally".
+GARBLED_WORD_PATTERN = re.compile(r"\w\ufffd+\w")
 
 
-def _parse_entry(
-    entry: dict[str, Any], feed_url: str, feed: FeedSource, now: datetime
-) -> NewsItem | None:
-    url = entry.get("link", "").strip()
-    if url.startswith("/") and not url.startswith("//"):
-        url = urljoin(feed_url, url)
-    if not is_web_url(url) or entry.get("metadata_sponsored") == "true":
-        return None
-    title = MISREAD_AMPERSAND_PATTERN.sub(r"\1", entry.get("title", ""))
-    is_markup = "html" in entry.get("title_detail", {}).get("type", "")
-    return build_news_item(
-        title=Markup(title).striptags() if is_markup else html.unescape(title),
-        # An aggregator names the original publisher in <source>.
-        source=entry.get("source", {}).get("title") or feed.publisher or feed.name,
-        url=url,
-        published_at=_parse_time(entry) or now,
-        guid=f"{feed.name} {entry['id']}" if entry.get("id") else None,
+@dataclass(frozen=True)
+class ParsedFeed:
+    items: list[NewsItem]
+    # The number of entries left out, by reason.
+    skip_counts: Counter[str]
+
+
+class _SkippedEntryError(Exception):
+    """The message is the reason."""
+
+
+class _Entry:
+    """The children of an item or entry by name, those of its own namespace first."""
+
+    def __init__(self, element: etree._Element) -> None:
+        self.element = element
+        self._children: dict[str, list[etree._Element]] = {}
+        for child in sorted(element, key=lambda child: child.prefix != element.prefix):
+            name = str(child.tag).rpartition("}")[2].rpartition(":")[2].lower()
+            self._children.setdefault(name, []).append(child)
+
+    def list_children(self, *names: str) -> list[etree._Element]:
+        return [child for name in names for child in self._children.get(name, ())]
+
+    def find_text(self, *names: str) -> str:
+        return next(filter(None, map(read_text, self.list_children(*names))), "")
+
+
+def parse_feed(document: Document, feed: FeedSource, now: datetime) -> ParsedFeed:
+    """Return the usable items. In a feed that dates none of them, they are stamped `now`."""
+    entries = [_Entry(element) for element in read_entries(document)]
+    is_dated = any(entry.list_children(*DATE_NAMES) for entry in entries)
+    # The feed's credentials and query may hold an API key, which no article link may inherit.
+    parts = urlsplit(document.url)
+    base_url = f"{parts.scheme}://{parts.netloc.rpartition('@')[2]}{parts.path}"
+    items = []
+    skip_counts: Counter[str] = Counter()
+    for entry in entries:
+        try:
+            published_at = _read_date(entry, feed) if is_dated else now
+            item = _build_item(entry, feed, base_url, published_at)
+        except _SkippedEntryError as error:
+            skip_counts[str(error)] += 1
+        else:
+            items.append(item if is_dated else replace(item, is_undated=True))
+    return ParsedFeed(mark_shared_identifiers(items), skip_counts)
+
+
+def _build_item(entry: _Entry, feed: FeedSource, base_url: str, published_at: datetime) -> NewsItem:
+    if entry.find_text("sponsored") == "true":
+        raise _SkippedEntryError("sponsored")
+    guid = entry.find_text("guid", "id") or entry.element.get(RDF_ABOUT_ATTRIBUTE)
+    titles = (strip_html(read_text(child)).strip() for child in entry.list_children(*TITLE_NAMES))
+    item = build_news_item(
+        title=next(filter(None, titles), ""),
+        source=_read_publisher(entry) or feed.publisher or feed.name,
+        url=_read_link(entry, base_url),
+        published_at=published_at,
+        guid=f"{feed.name} {guid}" if guid else None,
     )
+    if not item.title:
+        raise _SkippedEntryError("no title")
+    if GARBLED_WORD_PATTERN.search(item.title):
+        raise _SkippedEntryError("title not in the declared encoding")
+    return item
 
 
-def _parse_time(entry: dict[str, Any]) -> datetime | None:
-    for name in ("published_parsed", "updated_parsed"):
-        if name in entry and (fields := entry[name]) and 0 < fields.tm_year <= MAXYEAR:
-            # A placeholder date such as year 1 becomes the Unix epoch.
-            return datetime.fromtimestamp(max(timegm(fields), 0), UTC)
-    return None
+def _read_date(entry: _Entry, feed: FeedSource) -> datetime:
+    published_at = parse_feed_date(entry.find_text(*DATE_NAMES), feed.time_zone)
+    if published_at is None:
+        raise _SkippedEntryError("no readable date")
+    return published_at
+
+
+def _read_publisher(entry: _Entry) -> str:
+    """An aggregator names the original publisher: as text in RSS, as a title in Atom."""
+    for source in entry.list_children("source"):
+        if source.prefix == entry.element.prefix:
+            return _Entry(source).find_text("title") if len(source) else read_text(source)
+    return ""
+
+
+def _read_link(entry: _Entry, base_url: str) -> str:
+    urls = [
+        _resolve_link(link, base_url)
+        for link in entry.list_children("link")
+        if link.get("rel", "alternate") == "alternate"
+    ]
+    permalinks = [
+        read_text(guid)
+        for guid in entry.list_children("guid", "id")
+        if guid.get("isPermaLink") != "false"
+    ]
+    if url := next(filter(is_web_url, [*urls, *permalinks]), None):
+        return url
+    raise _SkippedEntryError("no web link")
+
+
+def _resolve_link(link: etree._Element, base_url: str) -> str:
+    """Return the link's absolute URL, or an empty string if it has none."""
+    reference = decode_entities(link.get("href", "")).strip() or read_text(link)
+    if not reference or is_web_url(reference):
+        return reference
+    if reference.startswith("www."):
+        reference = f"//{reference}"
+    try:
+        for element in reversed([link, *link.iterancestors()]):
+            base_url = urljoin(base_url, element.get(XML_BASE_ATTRIBUTE, ""))
+        return urljoin(base_url, reference)
+    except ValueError:
+        return ""

@@ -9,7 +9,6 @@ from sqlmodel import Session, col, select
 
 from app.domain.source_health.models import SourceHealth
 from app.services.sources.base import Source
-from app.services.sources.feeds import FeedSource
 from app.workflows.ingest.http import FetchError
 
 STALL_INTERVAL_COUNT = 3
@@ -21,8 +20,8 @@ _SAVE_STATEMENT = update(SourceHealth).where(col(SourceHealth.name) == bindparam
 
 
 def register_sources(session: Session, sources: Sequence[Source], now: datetime) -> None:
-    """Make the health rows match `sources`, and commit."""
-    desks = {each.name: each.desks if isinstance(each, FeedSource) else [] for each in sources}
+    """Make the health rows match `sources`."""
+    desks = {source.name: source.dependent_desks for source in sources}
     if dict(session.exec(select(SourceHealth.name, SourceHealth.desks)).all()) == desks:
         return
     rows = [
@@ -36,7 +35,6 @@ def register_sources(session: Session, sources: Sequence[Source], now: datetime)
         )
     )
     session.exec(delete(SourceHealth).where(col(SourceHealth.name).not_in(desks)))
-    session.commit()
 
 
 def list_due_sources(session: Session, now: datetime) -> Sequence[str]:
@@ -47,36 +45,33 @@ def list_due_sources(session: Session, now: datetime) -> Sequence[str]:
 def claim_source(
     session: Session, name: str, now: datetime, lease: timedelta
 ) -> SourceHealth | None:
-    """Reserve a due source for `lease` and commit; return None if it is not due."""
+    """Reserve a due source for `lease`; return None if it is not due."""
     health = session.get(SourceHealth, name, with_for_update=True)
     if health is None or (health.next_fetch_at and health.next_fetch_at > now):
         return None
     health.next_fetch_at = now + lease
-    health.is_fetching = True
-    session.commit()
     return health
 
 
 def save_health(session: Session, health: SourceHealth) -> None:
-    """Write the outcome of a fetch and commit. A source removed in the meantime stays removed."""
-    values = health.model_dump(exclude={"name", "desks"}) | {"is_fetching": False}
+    """Write the outcome of a fetch. A source removed in the meantime stays removed."""
+    values = health.model_dump(exclude={"name", "desks"})
     session.connection().execute(_SAVE_STATEMENT, {"source_name": health.name, **values})
-    session.commit()
 
 
 def record_success(health: SourceHealth, source: Source, started_at: datetime) -> None:
-    stall_duration = max(STALL_INTERVAL_COUNT * source.interval, MIN_STALL_DURATION)
+    stall_duration = max(STALL_INTERVAL_COUNT * source.poll_interval, MIN_STALL_DURATION)
     health.last_success_at = started_at
     health.delayed_at = started_at + stall_duration
-    health.next_fetch_at = started_at + source.interval
+    health.next_fetch_at = started_at + source.poll_interval
     health.failure_count = 0
     health.last_error = None
 
 
 def record_failure(health: SourceHealth, source: Source, error: FetchError, now: datetime) -> None:
     backoff = min(
-        source.interval * 2 ** min(health.failure_count, MAX_BACKOFF_EXPONENT), MAX_BACKOFF
+        source.poll_interval * 2 ** min(health.failure_count, MAX_BACKOFF_EXPONENT), MAX_BACKOFF
     )
-    health.next_fetch_at = now + max(error.retry_after or backoff, source.interval)
+    health.next_fetch_at = now + max(error.retry_after or backoff, source.poll_interval)
     health.failure_count += 1
     health.last_error = str(error)

@@ -1,7 +1,7 @@
 """Polls one feed and hands its items to the pipeline."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from app.domain.headlines.items import NewsItem
 from app.domain.source_health.models import SourceHealth
@@ -33,15 +33,26 @@ def poll_feed(services: Services, feed: FeedSource, health: SourceHealth) -> Non
     conditions = {name: value for name, value in validators.items() if value and value.isascii()}
     document = fetch_document(services.http_client, feed, feed.url, conditions)
     now = services.clock.now()
+    # Set if the feed's URL had `{symbol}` under the same name.
+    health.reached_symbols = None
     if document.body is not None:
-        items = parse_feed(document, feed, now)
+        items = parse_feed(document, feed, now).items
         ingest_items(services, items)
         # Set only after the commit: a validator saved earlier would hide items that a crash lost.
         health.etag = document.headers.get("ETag")
         health.last_modified = document.headers.get("Last-Modified")
-        if items:
-            health.newest_item_at = min(max(item.published_at for item in items), now)
+        record_newest_item(health, items, now)
+    check_silence(health, feed, now)
+
+
+def record_newest_item(health: SourceHealth, items: Sequence[NewsItem], now: datetime) -> None:
+    times = [min(item.published_at, now) for item in items]
+    health.newest_item_at = max(filter(None, [health.newest_item_at, *times]), default=None)
+
+
+def check_silence(health: SourceHealth, feed: FeedSource, now: datetime) -> None:
+    """Raise FetchError if the feed's newest item is older than its `max_silence_hours`."""
     max_silence = timedelta(hours=feed.max_silence_hours)
     if health.newest_item_at is None or now - health.newest_item_at > max_silence:
-        # The server answers, so there is no backoff, and the next item is seen at once.
-        raise FetchError(f"no item in the last {feed.max_silence_hours} hours", feed.interval)
+        # The server responds, so there is no backoff, and the next item is seen at once.
+        raise FetchError(f"no item in the last {feed.max_silence_hours} hours", feed.poll_interval)

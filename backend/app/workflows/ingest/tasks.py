@@ -16,6 +16,7 @@ from app.workflows.ingest.calendars import poll_calendar, schedule_release_fetch
 from app.workflows.ingest.http import FetchError
 from app.workflows.ingest.news import poll_feed
 from app.workflows.ingest.prices.polling import calculate_max_poll_duration, poll_prices
+from app.workflows.ingest.symbol_feeds import poll_symbol_feed
 
 logger = structlog.get_logger()
 
@@ -32,6 +33,7 @@ def dispatch_sources(services: Services) -> None:
     with services.open_session() as session:
         source_health.register_sources(session, sources, now)
         due_names = source_health.list_due_sources(session, now)
+        session.commit()
     for name in due_names:
         services.task_queue.enqueue(fetch_source.__name__, name, queue=INGEST_QUEUE)
 
@@ -39,17 +41,19 @@ def dispatch_sources(services: Services) -> None:
 def fetch_source(services: Services, name: str) -> None:
     """Poll one source if it is due. If the worker dies, it is due again when the lease ends."""
     sources = services.get_sources().list_sources()
-    source = next((each for each in sources if each.name == name), None)
+    source = next((source for source in sources if source.name == name), None)
     if source is None:
         return
     started_at = services.clock.now()
     with services.open_session() as session:
         health = source_health.claim_source(session, name, started_at, _calculate_lease(source))
+        session.commit()
     if health is None:
         return
     try:
         if isinstance(source, FeedSource):
-            poll_feed(services, source, health)
+            poll = poll_symbol_feed if source.is_per_symbol else poll_feed
+            poll(services, source, health)
             partial_failure = None
         elif isinstance(source, CalendarSource):
             poll_calendar(services, source)
@@ -66,6 +70,7 @@ def fetch_source(services: Services, name: str) -> None:
     with services.open_session() as session:
         schedule_release_fetch(session, source, health, started_at)
         source_health.save_health(session, health)
+        session.commit()
 
 
 def _calculate_lease(source: Source) -> timedelta:

@@ -1,0 +1,104 @@
+"""Reads the dates of feed items."""
+
+import re
+from datetime import UTC, datetime, timedelta, timezone, tzinfo
+from functools import cache, lru_cache, partial
+from zoneinfo import ZoneInfo
+
+from dateutil import parser
+
+MAX_DATE_LENGTH = 100
+UNIX_TIME_PATTERN = re.compile(r"(?P<seconds>[1-9]\d{8,9})(?:\.\d+)?|(?P<milliseconds>\d{13})")
+WEEKDAY_PATTERN = re.compile(r"^(?:MON|TUE|WED|THU|FRI|SAT|SUN)[A-Z]*\.?,? ")
+# dateutil reads "GMT+7" as POSIX does, as seven hours behind UTC; publishers mean ahead.
+NAMED_OFFSET_PATTERN = re.compile(r"\(?(?:GMT|UTC?|\b[A-Z]{1,2}[DES]T) ?([-+])(\d\d?):?(\d\d)?\)?")
+# A name after the offset: "+0800 CST", "+0700 (Indochina Time)", "+01:00[Europe/Paris]"
+OFFSET_COMMENT_PATTERN = re.compile(r"(:[\d.]+ ?(?:[AP]M )?[-+]\d\d:?\d\d) ?[(\[A-Z].*")
+# Fill the fields that a text leaves out. A complete date gives one result with both.
+DEFAULT_TIMES = (datetime(2001, 1, 1), datetime(2002, 3, 3))  # noqa: DTZ001
+
+# The zones whose abbreviations are understood. CST is Chicago's, and IST is India's.
+ABBREVIATED_ZONE_NAMES = (
+    "America/New_York America/Chicago America/Denver America/Los_Angeles America/Anchorage "
+    "America/Halifax Pacific/Honolulu Europe/London Europe/Lisbon Europe/Berlin Europe/Athens "
+    "Europe/Moscow Africa/Johannesburg Africa/Lagos Africa/Nairobi Asia/Karachi Asia/Kolkata "
+    "Asia/Jakarta Asia/Hong_Kong Asia/Tokyo Asia/Seoul Australia/Perth Australia/Adelaide "
+    "Australia/Sydney Pacific/Auckland"
+)
+# Abbreviations that the time zone database does not define.
+ZONE_NAMES_BY_ABBREVIATION = {
+    "UT": "UTC",
+    "ET": "America/New_York",
+    "CT": "America/Chicago",
+    "MT": "America/Denver",
+    "PT": "America/Los_Angeles",
+    "BRT": "America/Sao_Paulo",
+    "TRT": "Europe/Istanbul",
+    "GST": "Asia/Dubai",
+    "ICT": "Asia/Bangkok",
+    "MYT": "Asia/Kuala_Lumpur",
+    "PHT": "Asia/Manila",
+    "SGT": "Asia/Singapore",
+}
+
+
+def parse_feed_date(text: str, default_zone: ZoneInfo) -> datetime | None:
+    """Return the instant in UTC, or None if `text` is not one complete, unambiguous date."""
+    return _parse_date(text, default_zone) if len(text) <= MAX_DATE_LENGTH else None
+
+
+# Each poll repeats most of the previous poll's dates.
+@lru_cache(maxsize=10_000)
+def _parse_date(text: str, default_zone: ZoneInfo) -> datetime | None:
+    if match := UNIX_TIME_PATTERN.fullmatch(text):
+        seconds = int(match["seconds"] or match["milliseconds"][:-3])
+        return datetime.fromtimestamp(seconds, UTC)
+    text = _normalize_date(text)
+    find_zone = partial(_find_zone, default_zone)
+    # The second reading differs for 01/02/2027, which may be January or February.
+    is_year_first = text[:4].isdigit()
+    try:
+        readings = {
+            parser.parse(
+                text, default=default, dayfirst=is_day_first, tzinfos=find_zone
+            ).astimezone(UTC)
+            for default, is_day_first in zip(DEFAULT_TIMES, (False, not is_year_first), strict=True)
+        }
+    except (ArithmeticError, LookupError, ValueError):
+        return None
+    return readings.pop() if len(readings) == 1 else None
+
+
+def _normalize_date(text: str) -> str:
+    text = WEEKDAY_PATTERN.sub("", " ".join(text.upper().replace("−", "-").split()))
+    text = NAMED_OFFSET_PATTERN.sub(
+        lambda match: f"{match[1]}{match[2]:0>2}{match[3] or '00'}", text
+    )
+    text = OFFSET_COMMENT_PATTERN.sub(r"\1", text)
+    return text.replace("A.M.", "AM").replace("P.M.", "PM")
+
+
+def _find_zone(default_zone: ZoneInfo, name: str | None, offset_seconds: int | None) -> tzinfo:
+    """Raise KeyError for an unknown `name`, which dateutil would otherwise ignore."""
+    if offset_seconds is not None:
+        return timezone(timedelta(seconds=offset_seconds))
+    if name is None:
+        return default_zone
+    return (_index_known_zones() | _index_abbreviations(default_zone))[name]
+
+
+@cache
+def _index_known_zones() -> dict[str, tzinfo]:
+    zones: dict[str, tzinfo] = {
+        abbreviation: ZoneInfo(name) for abbreviation, name in ZONE_NAMES_BY_ABBREVIATION.items()
+    }
+    for name in ABBREVIATED_ZONE_NAMES.split():
+        zones |= _index_abbreviations(ZoneInfo(name))
+    return zones
+
+
+@cache
+def _index_abbreviations(zone: ZoneInfo) -> dict[str, tzinfo]:
+    """Return the fixed offsets of the zone's winter and summer time, by abbreviation."""
+    times = (datetime(2026, month, 15, tzinfo=zone) for month in (1, 7))
+    return {str(time.tzname()): timezone(time.utcoffset() or timedelta()) for time in times}
