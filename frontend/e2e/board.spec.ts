@@ -221,7 +221,7 @@ test('a swipe removes a row and Undo restores its position', async ({
   await captureScreen('board-removed');
 });
 
-test('a downgrade freezes the extra rows, and a removal thaws the next one', async ({
+test('a downgrade freezes the extra rows, and a removal unfreezes the next one', async ({
   page,
   backend,
   signIn,

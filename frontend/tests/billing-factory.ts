@@ -2,6 +2,11 @@ import { unavailableBillingService } from '@/services/billing-service';
 
 const TRIAL_END = '2027-01-19T15:14:00Z';
 
+export const PLANS = {
+  free: { boardLimit: 5, weighInLimit: 1, strongReadDelayMinutes: 60 },
+  pro: { boardLimit: 30, weighInLimit: 8, strongReadDelayMinutes: 0 },
+};
+
 export const FREE_ENTITLEMENT = {
   plan: 'free',
   expiresAt: null,

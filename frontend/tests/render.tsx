@@ -11,6 +11,7 @@ import { unsupportedPushService } from '@/services/push-service';
 import { restoreSession, startSession } from '@/store/session';
 
 import { createApiStub, SERVER_TIME } from './api-stub';
+import { PLANS } from './billing-factory';
 import { FakeSocket } from './fake-socket';
 
 export const TEST_TOKEN = 'test-token';
@@ -46,7 +47,7 @@ export async function startRuntime({ routes = {}, user = {}, services = {} } = {
   jest.useFakeTimers();
   syncServerClock(SERVER_TIME);
   hideToast();
-  const api = createApiStub({ 'GET /me': createUser(user), ...routes });
+  const api = createApiStub({ 'GET /me': createUser(user), 'GET /plans': PLANS, ...routes });
   axios.defaults.adapter = api.adapter;
   const runtime = createRuntime(createServices(services));
   await runtime.store.dispatch(

@@ -48,8 +48,11 @@ test('does not poll while the socket is healthy', async () => {
 });
 
 test('polls after 60 seconds without a socket', async () => {
-  await renderConnectedScreen();
+  const { api } = await renderConnectedScreen();
+  api.routes['GET /me'] = createUser();
   act(() => FakeSocket.getLatest().disconnect());
+  await advanceTime();
+  api.routes['GET /me'] = createUser({ plan: 'pro' });
 
   await advanceTime(POLL_INTERVAL_MS - 1);
   expect(screen.getByText('free')).toBeOnTheScreen();

@@ -32,6 +32,8 @@ export function useSocketConnection(): void {
       getMarketIds: listSubscribedSymbols,
       onEvent: emitSocketEvent,
       onConnectedChange: setIsConnected,
+      // If the server is down, the failed refetch shows "Last updated" before the first poll.
+      onConnectionLost: () => void queryClient.invalidateQueries(),
       // A slow `auth` also closes the socket, so only a 401 from the API ends the session.
       onUnauthorized: () => void queryClient.invalidateQueries(meQueryOptions),
     });

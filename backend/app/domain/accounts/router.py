@@ -1,16 +1,23 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from app.domain.accounts.changes import add_account_event
-from app.domain.accounts.dependencies import ViewerDep
-from app.domain.accounts.schemas import Me, MeUpdate
-from app.domain.accounts.service import load_user, present_user
+from app.domain.accounts.dependencies import ViewerDep, authenticate_request
+from app.domain.accounts.plans import Plan
+from app.domain.accounts.schemas import Me, MeUpdate, Plans
+from app.domain.accounts.service import load_user, present_plan, present_user
 from app.domain.accounts.sessions import revoke_session
 from app.domain.outbox.service import commit_and_publish
 from app.services.dependencies import NowDep, ServicesDep, SessionDep
 
 router = APIRouter(tags=["account"])
+
+
+@router.get("/plans", dependencies=[Depends(authenticate_request)])
+async def get_plans() -> Plans:
+    """The limits that the server enforces, for the paywall and upgrade prompts."""
+    return Plans(free=present_plan(Plan.FREE), pro=present_plan(Plan.PRO))
 
 
 @router.get("/me")

@@ -19,3 +19,14 @@ class Me(ApiModel):
 class MeUpdate(ApiModel):
     time_zone: TimeZoneChoice | None = None
     tour_seen: bool | None = None
+
+
+class PlanTerms(ApiModel):
+    board_limit: int
+    weigh_in_limit: int
+    strong_read_delay_minutes: int
+
+
+class Plans(ApiModel):
+    free: PlanTerms
+    pro: PlanTerms

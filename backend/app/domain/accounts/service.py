@@ -1,11 +1,11 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlmodel import Session, col, select
 
 from app.domain.accounts.models import Identity, User
-from app.domain.accounts.plans import get_current_plan
-from app.domain.accounts.schemas import Me
+from app.domain.accounts.plans import PLAN_LIMITS, Plan, get_current_plan
+from app.domain.accounts.schemas import Me, PlanTerms
 from app.domain.accounts.sessions import build_unauthorized_error
 
 
@@ -36,4 +36,13 @@ def present_user(user: User, now: datetime) -> Me:
         time_zone=user.time_zone,
         tour_seen=user.tour_seen,
         created_at=user.created_at,
+    )
+
+
+def present_plan(plan: Plan) -> PlanTerms:
+    limits = PLAN_LIMITS[plan]
+    return PlanTerms(
+        board_limit=limits.board_limit,
+        weigh_in_limit=limits.weigh_in_limit,
+        strong_read_delay_minutes=limits.strong_read_delay // timedelta(minutes=1),
     )

@@ -1,6 +1,11 @@
 import { FakeSocket } from '@tests/fake-socket';
 
-import { PING_INTERVAL_MS, RESPONSE_TIMEOUT_MS, SocketConnection } from './connection';
+import {
+  HANDSHAKE_TIMEOUT_MS,
+  PING_INTERVAL_MS,
+  PONG_TIMEOUT_MS,
+  SocketConnection,
+} from './connection';
 
 function openConnection() {
   const options = {
@@ -9,6 +14,7 @@ function openConnection() {
     getMarketIds: jest.fn(() => ['XAUUSD']),
     onEvent: jest.fn(),
     onConnectedChange: jest.fn(),
+    onConnectionLost: jest.fn(),
     onUnauthorized: jest.fn(),
   };
   const connection = new SocketConnection(options);
@@ -58,7 +64,7 @@ test('stays open while pings are answered', () => {
 
   jest.advanceTimersByTime(PING_INTERVAL_MS);
   socket.receive({ type: 'pong' });
-  jest.advanceTimersByTime(RESPONSE_TIMEOUT_MS);
+  jest.advanceTimersByTime(PONG_TIMEOUT_MS);
 
   expect(socket.sentMessages.at(-1)).toEqual({ type: 'ping' });
   expect(socket.isClosed).toBe(false);
@@ -68,7 +74,7 @@ test('replaces a socket that leaves a ping unanswered, and subscribes again', ()
   const { socket, onConnectedChange } = openConnection();
   socket.completeHandshake();
 
-  jest.advanceTimersByTime(PING_INTERVAL_MS + RESPONSE_TIMEOUT_MS);
+  jest.advanceTimersByTime(PING_INTERVAL_MS + PONG_TIMEOUT_MS);
   expect(socket.isClosed).toBe(true);
   expect(onConnectedChange).toHaveBeenLastCalledWith(false);
 
@@ -81,7 +87,7 @@ test('replaces a socket that leaves a ping unanswered, and subscribes again', ()
 test('abandons a socket that never opens', () => {
   const { socket } = openConnection();
 
-  jest.advanceTimersByTime(RESPONSE_TIMEOUT_MS);
+  jest.advanceTimersByTime(HANDSHAKE_TIMEOUT_MS);
 
   expect(socket.isClosed).toBe(true);
 });

@@ -3,8 +3,9 @@ import { calculateBackoffDelay } from '@/lib/backoff';
 
 export type ServerEvent = SocketProtocol['serverEvent'];
 
-export const PING_INTERVAL_MS = 20_000;
-export const RESPONSE_TIMEOUT_MS = 10_000;
+export const PING_INTERVAL_MS = 10_000;
+export const PONG_TIMEOUT_MS = 5000;
+export const HANDSHAKE_TIMEOUT_MS = 10_000;
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
@@ -14,6 +15,8 @@ type ConnectionOptions = {
   getMarketIds: () => string[];
   onEvent: (event: ServerEvent) => void;
   onConnectedChange: (isConnected: boolean) => void;
+  /** Called when an authenticated socket drops, but not for a failed attempt or for `close`. */
+  onConnectionLost: () => void;
   onUnauthorized: () => void;
 };
 
@@ -38,7 +41,7 @@ export class SocketConnection {
       if (code === UNAUTHORIZED_CLOSE_CODE) this.options.onUnauthorized();
     };
     this.socket = socket;
-    this.startResponseTimer();
+    this.startResponseTimer(HANDSHAKE_TIMEOUT_MS);
   }
 
   close(): void {
@@ -86,15 +89,16 @@ export class SocketConnection {
 
   private sendPing(): void {
     this.send({ type: 'ping' });
-    this.startResponseTimer();
+    this.startResponseTimer(PONG_TIMEOUT_MS);
   }
 
   // A dead connection can take minutes to report `close`, so a missing response counts as one.
-  private startResponseTimer(): void {
-    this.responseTimer = setTimeout(() => this.scheduleReconnect(), RESPONSE_TIMEOUT_MS);
+  private startResponseTimer(timeoutMs: number): void {
+    this.responseTimer = setTimeout(() => this.scheduleReconnect(), timeoutMs);
   }
 
   private scheduleReconnect(): void {
+    if (this.isAuthenticated) this.options.onConnectionLost();
     this.close();
     this.reconnectTimer = setTimeout(() => this.open(), calculateBackoffDelay(this.failureCount));
     this.failureCount += 1;

@@ -1,8 +1,10 @@
 import { meQueryOptions } from '@/api/me-query';
+import { plansQueryOptions } from '@/api/plans-query';
 import { confirmAction, hideToast, showToast } from '@/components/ui';
+import type { Plans } from '@/generated';
+import { formatProLimit } from '@/hooks/plans';
 import { playHaptic } from '@/lib/haptics';
 import { openPaywall } from '@/lib/navigation';
-import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';
 import {
   operationQueued,
   operationReleased,
@@ -13,20 +15,29 @@ import {
 import { useAppDispatch } from '@/store/hooks';
 import type { AppThunk } from '@/store/store';
 
-import { buildBoardView } from './board-view';
+import { buildBoardView, describeRequiredRemovals, type BoardView } from './board-view';
 import { boardQueryOptions } from './queries';
 
-async function promptUpgrade(boardLimit: number, symbol: string): Promise<void> {
+async function promptUpgrade(board: BoardView, symbol: string, plans?: Plans): Promise<void> {
   const isConfirmed = await confirmAction({
     title: 'Your board is full',
-    message: `Free holds ${boardLimit} markets and Pro holds ${PRO_BOARD_LIMIT}. Upgrade to add ${symbol}, or remove a market first.`,
+    message: `Free holds ${board.boardLimit} markets and Pro holds ${formatProLimit(plans, 'boardLimit')}. Upgrade to add ${symbol}, or remove ${describeRequiredRemovals(board)} first.`,
     confirmLabel: 'Upgrade',
     cancelLabel: 'Not now',
   });
   if (isConfirmed) openPaywall();
 }
 
-function queuePin(market: PinnableMarket): AppThunk<boolean> {
+function queuePins(markets: PinnableMarket[]): AppThunk<void> {
+  return (dispatch) => {
+    // Hiding an Undo toast releases its removal, which would otherwise delay these pins.
+    hideToast();
+    markets.forEach((market) => dispatch(operationQueued('pin', market)));
+    playHaptic('success');
+  };
+}
+
+function pinOrPrompt(market: PinnableMarket): AppThunk<boolean> {
   return (dispatch, getState, { queryClient }) => {
     const board = queryClient.getQueryData(boardQueryOptions.queryKey);
     const view = board && buildBoardView(board, selectBoardQueue(getState()));
@@ -35,17 +46,19 @@ function queuePin(market: PinnableMarket): AppThunk<boolean> {
     if (view?.isFull) {
       playHaptic('warning');
       if (queryClient.getQueryData(meQueryOptions.queryKey)?.plan === 'pro') {
-        showToast({ message: `Your board is full. Remove a market to add ${market.symbol}.` });
+        const removals = describeRequiredRemovals(view);
+        showToast({ message: `Your board is full. Remove ${removals} to add ${market.symbol}.` });
       } else {
-        void promptUpgrade(view.boardLimit, market.symbol);
+        void promptUpgrade(
+          view,
+          market.symbol,
+          queryClient.getQueryData(plansQueryOptions.queryKey),
+        );
       }
       return false;
     }
 
-    // Hiding an Undo toast releases its removal, which would otherwise delay this pin.
-    hideToast();
-    dispatch(operationQueued('pin', market));
-    playHaptic('success');
+    dispatch(queuePins([market]));
     return true;
   };
 }
@@ -66,7 +79,13 @@ function queueUnpin(market: PinnableMarket): AppThunk<void> {
 /** Returns a function that pins a market. On a full board it prompts instead and returns false. */
 export function usePinMarket(): (market: PinnableMarket) => boolean {
   const dispatch = useAppDispatch();
-  return (market) => dispatch(queuePin(market));
+  return (market) => dispatch(pinOrPrompt(market));
+}
+
+/** Returns a function that pins several markets. The caller passes no more than fit. */
+export function usePinMarkets(): (markets: PinnableMarket[]) => void {
+  const dispatch = useAppDispatch();
+  return (markets) => dispatch(queuePins(markets));
 }
 
 /** Returns a function that removes a market and offers Undo. */

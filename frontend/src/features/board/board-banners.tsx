@@ -1,7 +1,7 @@
 import { useIsPro } from '@/hooks/me';
 import { Banner, DeskStatusBanners, LockCard } from '@/components/ui';
 import { formatCount } from '@/lib/number-format';
-import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';
+import { useProLimit } from '@/hooks/plans';
 
 import { listActiveEntries, type BoardView } from './board-view';
 
@@ -33,10 +33,9 @@ export function FrozenBanner({ board }: BoardProps) {
 
 export function FullBoardBanner({ board }: BoardProps) {
   const isPro = useIsPro();
+  const proLimit = useProLimit('boardLimit');
   if (board.entries.length !== board.boardLimit) return null;
   const bannerProps = { title: 'Your board is full', className: 'mt-3' };
   if (isPro) return <Banner {...bannerProps} message="Remove a market to add another." />;
-  return (
-    <LockCard {...bannerProps} hasIcon={false} message={`Pro holds ${PRO_BOARD_LIMIT} markets.`} />
-  );
+  return <LockCard {...bannerProps} hasIcon={false} message={`Pro holds ${proLimit} markets.`} />;
 }

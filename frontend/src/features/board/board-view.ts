@@ -3,7 +3,7 @@ import type { BoardOperation, PinnableMarket } from '@/store/board-queue-slice';
 
 export type ActiveEntry = ActiveBoardRow & { status: 'active' };
 type FrozenEntry = FrozenBoardRow & { status: 'frozen' };
-/** An entry that becomes active once the server confirms the queued operations. */
+/** A queued pin, which becomes active once the server confirms it. */
 type PendingEntry = PinnableMarket & { status: 'pending'; isFrozen: false; alertsOn: boolean };
 
 export type BoardEntry = ActiveEntry | FrozenEntry | PendingEntry;
@@ -11,11 +11,8 @@ export type BoardEntry = ActiveEntry | FrozenEntry | PendingEntry;
 /** The server's board with the queued operations applied. */
 export type BoardView = Omit<Board, 'entries'> & { entries: BoardEntry[]; isFull: boolean };
 
-function createPendingEntry(
-  { symbol, name, assetClass }: PinnableMarket,
-  alertsOn = true,
-): PendingEntry {
-  return { symbol, name, assetClass, status: 'pending', isFrozen: false, alertsOn };
+function createPendingEntry(market: PinnableMarket): PendingEntry {
+  return { ...market, status: 'pending', isFrozen: false, alertsOn: true };
 }
 
 function applyOperation(entries: BoardEntry[], { type, market }: BoardOperation): BoardEntry[] {
@@ -28,14 +25,14 @@ export function buildBoardView(board: Board, operations: BoardOperation[]): Boar
   const confirmedEntries = board.entries.map((row): BoardEntry =>
     row.isFrozen ? { ...row, status: 'frozen' } : { ...row, status: 'active' },
   );
-  const entries = operations
-    .reduce(applyOperation, confirmedEntries)
-    .map((entry, index) =>
-      entry.isFrozen && index < board.boardLimit
-        ? createPendingEntry(entry, entry.alertsOn)
-        : entry,
-    );
+  const entries = operations.reduce(applyOperation, confirmedEntries);
   return { ...board, entries, isFull: entries.length >= board.boardLimit };
+}
+
+/** "a market" on a full board, and "8 markets" at 12 of 5: what must go before a pin fits. */
+export function describeRequiredRemovals({ entries, boardLimit }: BoardView): string {
+  const removalCount = entries.length - boardLimit + 1;
+  return removalCount > 1 ? `${removalCount} markets` : 'a market';
 }
 
 /** Returns `board` with the live data of `row`. A frozen entry takes no live data. */

@@ -1,3 +1,8 @@
-export { usePinMarket, useUnpinMarket } from './board-actions';
-export { listActiveEntries, type BoardEntry, type BoardView } from './board-view';
+export { usePinMarket, usePinMarkets, useUnpinMarket } from './board-actions';
+export {
+  describeRequiredRemovals,
+  listActiveEntries,
+  type BoardEntry,
+  type BoardView,
+} from './board-view';
 export { boardQueryOptions, storeBoard, useBoard, useSetAlerts } from './queries';

@@ -3,10 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   deleteWatchlistMutation,
   getWatchlistOptions,
-  pinWatchlistMarketsMutation,
 } from '@/generated/@tanstack/react-query.gen';
-import { usePermissionPrompt } from '@/features/alerts/use-permission-prompt';
-import { boardQueryOptions } from '@/features/board';
 
 import { pickAndUploadFile } from './upload-file';
 
@@ -35,17 +32,5 @@ export function useDeleteWatchlist() {
   return useMutation({
     ...deleteWatchlistMutation(),
     onSuccess: () => queryClient.setQueryData(watchlistQueryOptions.queryKey, { watchlist: null }),
-  });
-}
-
-export function usePinWatchlistMarkets() {
-  const queryClient = useQueryClient();
-  const promptForPush = usePermissionPrompt();
-  return useMutation({
-    ...pinWatchlistMarketsMutation(),
-    onSuccess: () => {
-      void promptForPush();
-      return queryClient.invalidateQueries(boardQueryOptions);
-    },
   });
 }

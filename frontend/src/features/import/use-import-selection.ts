@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { WatchlistMatch } from '@/generated';
 import { showToast } from '@/components/ui';
-import type { BoardView } from '@/features/board';
+import { describeRequiredRemovals, type BoardView } from '@/features/board';
 import { playHaptic } from '@/lib/haptics';
 
 /** Tracks which of `matches` to pin. It starts with as many as fit on `board`, in file order. */
@@ -27,7 +27,8 @@ export function useImportSelection(matches: WatchlistMatch[], board: BoardView) 
       setChosenSymbols([...selectedSymbols, symbol]);
     } else {
       playHaptic('warning');
-      const remedy = freeSlotCount > 0 ? 'Deselect another market' : 'Remove a market';
+      const remedy =
+        freeSlotCount > 0 ? 'Deselect another market' : `Remove ${describeRequiredRemovals(board)}`;
       showToast({ message: `No room on your board for ${symbol}. ${remedy} first.` });
     }
   }

@@ -2,23 +2,13 @@ import { router } from 'expo-router';
 
 import type { Watchlist } from '@/generated';
 import { useIsPro } from '@/hooks/me';
-import {
-  Banner,
-  Button,
-  ListCard,
-  LockCard,
-  SectionLabel,
-  showErrorToast,
-  showToast,
-} from '@/components/ui';
-import { type BoardView } from '@/features/board';
-import { playHaptic } from '@/lib/haptics';
+import { Banner, Button, ListCard, LockCard, SectionLabel, showToast } from '@/components/ui';
+import { usePinMarkets, type BoardView } from '@/features/board';
 import { formatCount } from '@/lib/number-format';
-import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';
+import { useProLimit } from '@/hooks/plans';
 
 import { ImportFrame } from './import-frame';
 import { MatchRow } from './match-row';
-import { usePinWatchlistMarkets } from './queries';
 import { useImportSelection } from './use-import-selection';
 import { NotCoveredSection, WatchlistSummary } from './watchlist-summary';
 
@@ -31,29 +21,19 @@ export function WatchlistPreview({ watchlist, board }: WatchlistPreviewProps) {
     board,
   );
   const hasSelection = selectedSymbols.length > 0;
-  const pinMarkets = usePinWatchlistMarkets();
+  const pinMarkets = usePinMarkets();
 
   function pinSelection() {
-    pinMarkets.mutate(
-      { body: { symbols: selectedSymbols } },
-      {
-        onSuccess: ({ unpinnedSymbols }) => {
-          const pinnedCount = selectedSymbols.length - unpinnedSymbols.length;
-          const overflowNote = unpinnedSymbols.length > 0 ? ' Your board is full.' : '';
-          playHaptic('success');
-          showToast({ message: `${formatCount(pinnedCount, 'market')} pinned.${overflowNote}` });
-          router.dismissTo('/');
-        },
-        onError: (error) => showErrorToast(error),
-      },
-    );
+    const markets = matches.map(({ market }) => market);
+    pinMarkets(markets.filter(({ symbol }) => selectedSymbols.includes(symbol)));
+    showToast({ message: `${formatCount(selectedSymbols.length, 'market')} pinned.` });
+    router.dismissTo('/');
   }
 
   const pinButton = (
     <Button
       icon="pin"
       label={`Pin ${formatCount(selectedSymbols.length, 'market')}`}
-      isLoading={pinMarkets.isPending}
       onPress={pinSelection}
     />
   );
@@ -91,6 +71,7 @@ export function WatchlistPreview({ watchlist, board }: WatchlistPreviewProps) {
 
 function OverflowBanner({ overflowCount }: { overflowCount: number }) {
   const isPro = useIsPro();
+  const proLimit = useProLimit('boardLimit');
   const title = `No room for ${formatCount(overflowCount, 'market')}`;
   const bannerProps = { title, className: 'mt-3' };
   if (isPro) {
@@ -100,7 +81,7 @@ function OverflowBanner({ overflowCount }: { overflowCount: number }) {
     <LockCard
       {...bannerProps}
       hasIcon={false}
-      message={`Pro holds ${PRO_BOARD_LIMIT}. This list stays here for later.`}
+      message={`Pro holds ${proLimit}. This list stays here for later.`}
     />
   );
 }

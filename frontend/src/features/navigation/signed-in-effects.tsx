@@ -1,4 +1,5 @@
 import { usePlanSync } from '@/hooks/me';
+import { usePlans } from '@/hooks/plans';
 import { useSocketConnection } from '@/hooks/use-socket-connection';
 import { usePushSetup } from '@/features/alerts/use-push-setup';
 import { useBoardSync } from '@/features/board/use-board-sync';
@@ -12,7 +13,8 @@ export function SignedInEffects() {
   useBoardSync();
   useQueueReplay();
   usePushSetup();
-  // Saves the catalog before the first search, which may happen offline.
+  // Saved before the first search or upgrade prompt, which may happen offline.
   useCatalog();
+  usePlans();
   return null;
 }

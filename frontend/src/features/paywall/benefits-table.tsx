@@ -1,26 +1,27 @@
 import { View } from 'react-native';
 
-import { Icon, ListCard, Text } from '@/components/ui';
+import { Icon, ListCard, SectionQueryView, SkeletonRows, Text } from '@/components/ui';
+import type { Plans } from '@/generated';
+import { usePlans } from '@/hooks/plans';
 import { MISSING_VALUE } from '@/lib/number-format';
-import {
-  FREE_BOARD_LIMIT,
-  FREE_WEIGH_IN_LIMIT,
-  PRO_BOARD_LIMIT,
-  PRO_WEIGH_IN_LIMIT,
-} from '@/lib/plan-limits';
+
+import { describeDelay } from './plan-text';
 
 /** A boolean says whether the plan includes the feature. */
 type BenefitValue = string | boolean;
+type Benefit = { name: string; free: BenefitValue; pro: BenefitValue };
 
-const BENEFITS: { name: string; free: BenefitValue; pro: BenefitValue }[] = [
-  { name: 'Strong reads and alerts', free: '1h later', pro: 'Live' },
-  { name: 'Markets on your board', free: `${FREE_BOARD_LIMIT}`, pro: `${PRO_BOARD_LIMIT}` },
-  { name: 'Markets in Weigh-In', free: `${FREE_WEIGH_IN_LIMIT}`, pro: `${PRO_WEIGH_IN_LIMIT}` },
-  { name: 'Four frames side by side', free: false, pro: true },
-  { name: 'Conflict breakdown', free: false, pro: true },
-  { name: 'Desk notes', free: 'Excerpt', pro: 'Full' },
-  { name: 'Market Brief every 4 hours', free: false, pro: true },
-];
+function listBenefits({ free, pro }: Plans): Benefit[] {
+  return [
+    { name: 'Strong reads and alerts', free: describeDelay(free), pro: describeDelay(pro) },
+    { name: 'Markets on your board', free: `${free.boardLimit}`, pro: `${pro.boardLimit}` },
+    { name: 'Markets in Weigh-In', free: `${free.weighInLimit}`, pro: `${pro.weighInLimit}` },
+    { name: 'Four frames side by side', free: false, pro: true },
+    { name: 'Conflict breakdown', free: false, pro: true },
+    { name: 'Desk notes', free: 'Excerpt', pro: 'Full' },
+    { name: 'Market Brief every 4 hours', free: false, pro: true },
+  ];
+}
 
 const ROW_CLASSES = 'min-h-11 flex-row items-center py-1.5 pl-3.5 pr-1.5';
 
@@ -50,12 +51,20 @@ function ValueCell({ value, isPro = false }: { value: BenefitValue; isPro?: bool
 
 export function BenefitsTable() {
   return (
+    <SectionQueryView query={usePlans()} skeleton={<SkeletonRows rowCount={6} />}>
+      {(plans) => <BenefitRows benefits={listBenefits(plans)} />}
+    </SectionQueryView>
+  );
+}
+
+function BenefitRows({ benefits }: { benefits: Benefit[] }) {
+  return (
     <ListCard role="list">
       <View aria-hidden className={`${ROW_CLASSES} justify-end`}>
         <ValueCell value="Free" />
         <ValueCell value="Pro" isPro />
       </View>
-      {BENEFITS.map(({ name, free, pro }) => (
+      {benefits.map(({ name, free, pro }) => (
         <View
           key={name}
           accessible

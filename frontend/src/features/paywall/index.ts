@@ -1,2 +1,2 @@
-export { describeProStatus } from './plan-text';
+export { describePlan, describeProStatus } from './plan-text';
 export { useEntitlement, useOpenSubscriptionSettings, useRestore } from './queries';

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns';
+import { minutesInHour } from 'date-fns/constants';
 
-import type { Entitlement } from '@/generated';
+import type { Entitlement, PlanTerms } from '@/generated';
 import type { TimeFormat } from '@/lib/time-format';
 import type { Offer } from '@/services/billing-service';
 
@@ -24,6 +25,18 @@ export function describeOffer(offer: Offer, timeFormat: TimeFormat, now: number 
     actionLabel: `Start ${offer.trialDays}-day free trial`,
     terms: `Free until ${trialEnd}, then ${offer.price} a month.`,
   };
+}
+
+/** "Live", "1h later" or "45m later". */
+export function describeDelay({ strongReadDelayMinutes: minutes }: PlanTerms): string {
+  if (minutes === 0) return 'Live';
+  return minutes % minutesInHour === 0 ? `${minutes / minutesInHour}h later` : `${minutes}m later`;
+}
+
+export function describePlan({ boardLimit, strongReadDelayMinutes: minutes }: PlanTerms): string {
+  return minutes === 0
+    ? `Live strong reads and alerts on up to ${boardLimit} markets.`
+    : `${boardLimit} markets, with strong reads and alerts ${minutes} minutes after they post.`;
 }
 
 /** Says when the Pro plan of `entitlement` renews or ends. */

@@ -6,6 +6,7 @@ import { Badge, Icon, Row, Text } from '@/components/ui';
 import { usePinMarket, useUnpinMarket } from '@/features/board';
 import { DESK_LABELS } from '@/lib/market-labels';
 import { openMarket } from '@/lib/navigation';
+import { useSinglePress } from '@/lib/use-single-press';
 
 type MarketResultRowProps = { market: MarketSummary; isPinned: boolean };
 
@@ -20,12 +21,12 @@ export function MarketResultRow({ market, isPinned }: MarketResultRowProps) {
     openMarket(symbol);
   }
 
-  function togglePin() {
+  const togglePin = useSinglePress(() => {
     // The keyboard would cover the toast that offers Undo or reports a full board.
     Keyboard.dismiss();
     const changePin = isPinned ? unpinMarket : pinMarket;
     changePin({ symbol, name, assetClass });
-  }
+  });
 
   return (
     <View className="flex-row">

@@ -6,6 +6,7 @@ import { createErrorResponse } from '@tests/api-stub';
 import { createBoard, createBoardRow, createStockRows } from '@tests/board-factory';
 import { CATALOG, GOLD } from '@tests/catalog-factory';
 import { renderScreen } from '@tests/render';
+import { advanceTime } from '@tests/timers';
 
 import { SearchScreen } from './search-screen';
 
@@ -73,6 +74,29 @@ test('removes a pinned market', async () => {
   await pressButton('Remove XAUUSD');
 
   expect(await screen.findByText('0 of 5 pinned')).toBeOnTheScreen();
+});
+
+test.each([
+  [0, '1 of 5 pinned'],
+  [200, '1 of 5 pinned'],
+  [1000, '0 of 5 pinned'],
+])('a second tap on + after %i ms leaves %s', async (intervalMs, expectedCount) => {
+  await renderSearch();
+
+  await pressButton('Pin XAUUSD');
+  await advanceTime(intervalMs);
+  await pressButton('Remove XAUUSD');
+
+  expect(screen.getByText(expectedCount)).toBeOnTheScreen();
+});
+
+test('pinning at 12 of 5 says how many markets must go', async () => {
+  const alert = jest.spyOn(Alert, 'alert');
+  await renderSearch({ 'GET /board': createBoard(createStockRows(12)) });
+
+  await pressButton('Pin XAUUSD');
+
+  expect(alert.mock.lastCall[1]).toMatch(/Upgrade to add XAUUSD, or remove 8 markets first/);
 });
 
 test('pinning on a full board prompts to upgrade', async () => {

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import { useMe } from '@/hooks/me';
 import { Badge, Button, Card, SectionQueryView, Skeleton, Text, TextButton } from '@/components/ui';
 import {
+  describePlan,
   describeProStatus,
   useEntitlement,
   useOpenSubscriptionSettings,
   useRestore,
 } from '@/features/paywall';
 import { openPaywall } from '@/lib/navigation';
-import { PRO_BOARD_LIMIT } from '@/lib/plan-limits';
+import { usePlans } from '@/hooks/plans';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
 export function PlanSection() {
@@ -22,6 +23,7 @@ export function PlanSection() {
 
 function PlanCard({ isPro }: { isPro: boolean }) {
   const { data: entitlement } = useEntitlement();
+  const { data: plans } = usePlans();
   const timeFormat = useTimeFormat();
   const { restorePurchase, isRestoring } = useRestore();
   const openSubscriptionSettings = useOpenSubscriptionSettings();
@@ -35,11 +37,11 @@ function PlanCard({ isPro }: { isPro: boolean }) {
         </Text>
         {subscription?.isTrial && <Badge tone="pro" label="Trial" />}
       </View>
-      <Text tone="muted" className="mt-1">
-        {isPro
-          ? `Live strong reads and alerts on up to ${PRO_BOARD_LIMIT} markets.`
-          : 'Five markets, with strong reads and alerts an hour after they post.'}
-      </Text>
+      {plans && (
+        <Text tone="muted" className="mt-1">
+          {describePlan(isPro ? plans.pro : plans.free)}
+        </Text>
+      )}
       {isPro && entitlement?.plan === 'pro' && (
         <Text className="mt-1">{describeProStatus(entitlement, timeFormat)}</Text>
       )}

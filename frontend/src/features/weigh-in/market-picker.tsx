@@ -5,7 +5,7 @@ import { useIsPro } from '@/hooks/me';
 import { Button, ListCard, ListRow, SelectionMark, Sheet, Text } from '@/components/ui';
 import { listActiveEntries, type BoardView } from '@/features/board';
 import { openPaywall } from '@/lib/navigation';
-import { PRO_WEIGH_IN_LIMIT } from '@/lib/plan-limits';
+import { useProLimit } from '@/hooks/plans';
 
 import { useSelectWeighInMarkets } from './queries';
 
@@ -20,6 +20,7 @@ export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
   const [symbols, setSymbols] = useState(board.weighInSymbols);
   const selectMarkets = useSelectWeighInMarkets();
   const isPro = useIsPro();
+  const proLimit = useProLimit('weighInLimit');
   const isSingleChoice = board.weighInLimit === 1;
   const isFull = !isSingleChoice && symbols.length >= board.weighInLimit;
 
@@ -52,7 +53,7 @@ export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
         <Button
           variant="secondary"
           icon="lock"
-          label={`Weigh ${PRO_WEIGH_IN_LIMIT} with Pro`}
+          label={`Weigh ${proLimit} with Pro`}
           onPress={closeAndOpenPaywall}
         />
       )}

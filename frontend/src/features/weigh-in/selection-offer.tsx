@@ -12,7 +12,7 @@ import {
 import { usePinMarket, type BoardView } from '@/features/board';
 import { useCatalog } from '@/features/search/queries';
 import { openPaywall } from '@/lib/navigation';
-import { PRO_WEIGH_IN_LIMIT } from '@/lib/plan-limits';
+import { useProLimit } from '@/hooks/plans';
 import { useIsOnline } from '@/lib/use-is-online';
 
 import { useSelectWeighInMarkets } from './queries';
@@ -117,6 +117,7 @@ function AutomaticSelection({ symbols }: { symbols: string[] }) {
 }
 
 function SwapOffer({ symbol, board }: OfferProps) {
+  const proLimit = useProLimit('weighInLimit');
   const selectMarkets = useSelectWeighInMarkets();
   const swapMarket = () =>
     selectMarkets.mutate(
@@ -128,7 +129,7 @@ function SwapOffer({ symbol, board }: OfferProps) {
       icon="lock"
       tone="pro"
       title="Free weighs one market at a time"
-      message={`You're weighing ${board.weighInSymbols[0]}. Swap as often as you like, or weigh up to ${PRO_WEIGH_IN_LIMIT} with Pro.`}
+      message={`You're weighing ${board.weighInSymbols[0]}. Swap as often as you like, or weigh ${proLimit} with Pro.`}
     >
       <Button
         icon="swap"
