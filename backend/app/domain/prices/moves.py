@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from itertools import pairwise
 from math import prod
@@ -57,18 +57,31 @@ def calculate_move_pct(
 def calculate_mean_daily_moves(
     session: Session, market_ids: Collection[str], now: datetime
 ) -> dict[str, Decimal]:
-    """Return the mean absolute move between daily closes; omit markets with too little history."""
-    today = datetime.combine(now.astimezone(NEW_YORK).date(), FX_ROLLOVER_TIME)
+    """Return the mean absolute move between daily closes; omit markets with too little history.
+
+    The closes end the day before `now`, so the result is cached per day for the life of `session`.
+    """
+    day = now.astimezone(NEW_YORK).date()
+    cache: dict[str, Decimal | None] = session.info.setdefault(("mean_daily_moves", day), {})
+    if missing_ids := [market_id for market_id in market_ids if market_id not in cache]:
+        cache |= dict.fromkeys(missing_ids) | _load_mean_daily_moves(session, missing_ids, day)
+    return {market_id: move for market_id in market_ids if (move := cache[market_id]) is not None}
+
+
+def _load_mean_daily_moves(
+    session: Session, market_ids: Collection[str], day: date
+) -> dict[str, Decimal]:
+    today = datetime.combine(day, FX_ROLLOVER_TIME)
     parameters = {"market_ids": list(market_ids), "today": today, "day_count": LOOKBACK_DAY_COUNT}
     closes = session.connection().execute(_DAILY_CLOSES_QUERY, parameters).all()
     if not closes:
         return {}
     splits = load_splits(session, market_ids)
     moves: dict[str, list[Decimal]] = defaultdict(list)
-    for (market_id, start, start_price), (end_market_id, end, end_price) in pairwise(closes):
-        if market_id == end_market_id:
-            ratio = calculate_split_ratio(splits[market_id], start, end)
-            moves[market_id].append(abs(calculate_move_pct(start_price, end_price, ratio)))
+    for start, end in pairwise(closes):
+        if start.market_id == end.market_id:
+            ratio = calculate_split_ratio(splits[end.market_id], start.quoted_at, end.quoted_at)
+            moves[end.market_id].append(abs(calculate_move_pct(start.price, end.price, ratio)))
     latest_moves = {market_id: values[-DAILY_MOVE_COUNT:] for market_id, values in moves.items()}
     return {
         market_id: sum(values, Decimal(0)) / len(values)
