@@ -14,14 +14,12 @@ from app.domain.market_state.window import WINDOW_DURATION
 from app.domain.prices.quotes import add_quotes, build_quote_series
 from app.domain.reads.models import Read
 from app.domain.reads.rules import READ_LIFETIME
-from app.domain.record.grading import grade_due_reads
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_next_open
-from app.markets.types import Desk
 from app.services.container import Services
 from app.workflows.ingest.prices.backfill import INITIAL_HISTORY
-from app.workflows.pipeline.evaluation import apply_stored_prices, run_evaluation
-from app.workflows.replay.simulation import Simulation
+from app.workflows.pipeline.evaluation import run_evaluation
+from app.workflows.replay.simulation import Simulation, open_simulation_session
 from dev.samples.analysis import backfill_analysis
 from dev.samples.news import list_sample_items
 from dev.samples.noise import calculate_noise
@@ -40,10 +38,7 @@ DAY = timedelta(days=1)
 def seed_history(services: Services) -> None:
     """Fill the time from the database's last activity to now, at most HISTORY_DURATION."""
     now = services.clock.now()
-    with (
-        services.engine.connect() as connection,
-        Session(connection, expire_on_commit=False) as session,
-    ):
+    with open_simulation_session(services.engine) as session:
         last_activity = _find_last_activity(session)
         start = max(now - HISTORY_DURATION, last_activity or now - HISTORY_DURATION)
         if start >= now:
@@ -55,9 +50,7 @@ def seed_history(services: Services) -> None:
         for _ in simulation.run_steps(end=now):
             pass
         run_evaluation(session, get_catalog(), services.clock)
-        apply_stored_prices(session, get_catalog())
-        for desk in Desk:
-            grade_due_reads(session, desk, now)
+        simulation.settle_reads(now)
         seeded_read_ids = select(Read.id).where(Read.posted_at > start)
         session.exec(delete(Alert).where(col(Alert.read_id).in_(seeded_read_ids)))
         session.commit()

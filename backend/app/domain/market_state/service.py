@@ -5,12 +5,14 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import uuid4
 
+from pydantic_core import to_json
 from sqlalchemy import any_, bindparam, text
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm.attributes import set_committed_value
 from sqlmodel import Session, col, select
 from uuid_utils.compat import uuid7
 
-from app.domain.market_state.models import MarketState, StateChange
+from app.domain.market_state.models import MarketState
 from app.domain.market_state.weights import Balance, Lean, calculate_balance
 from app.domain.market_state.window import WeighedHeadline, load_windows
 from app.markets.catalog import get_catalog
@@ -28,12 +30,23 @@ _LOCK_QUERY = (
     .with_for_update()
     .execution_options(populate_existing=True)
 )
-_INSERT_CHANGE_STATEMENT = insert(StateChange)
-_MARK_EVALUATED_STATEMENT = text("""
-    UPDATE headline_score SET is_evaluated = true
-    FROM unnest(CAST(:headline_ids AS uuid[]), CAST(:market_ids AS text[]))
-        AS key (headline, market)
-    WHERE headline_id = key.headline AND market_id = key.market
+# One statement on one JSON parameter takes a third of the time of the ORM's row-by-row writes.
+_SAVE_STATEMENT = text("""
+    WITH new_changes AS (
+        INSERT INTO state_change
+        SELECT * FROM json_populate_recordset(NULL::state_change, CAST(:changes AS json))
+    ), evaluated_scores AS (
+        UPDATE headline_score SET is_evaluated = true
+        FROM json_to_recordset(CAST(:scores AS json)) AS score (headline_id uuid, market_id text)
+        WHERE (headline_score.headline_id, headline_score.market_id)
+            = (score.headline_id, score.market_id)
+    )
+    UPDATE market_state SET lean = new.lean, net_weight = new.net_weight, strength = new.strength,
+        total_weight = new.total_weight, headline_count = new.headline_count,
+        last_nonzero_net = new.last_nonzero_net, updated_at = new.updated_at,
+        revision = new.revision
+    FROM json_populate_recordset(NULL::market_state, CAST(:states AS json)) AS new
+    WHERE market_state.market_id = new.market_id
 """)
 
 
@@ -80,6 +93,7 @@ def update_states(
     windows = load_windows(session, [state.market_id for state in locked_states], now)
     evaluations = []
     change_rows = []
+    state_rows = []
     for state in locked_states:
         window = windows[state.market_id]
         evaluation = Evaluation(
@@ -96,10 +110,11 @@ def update_states(
             evaluations.append(evaluation)
             if _has_visible_change(state, evaluation.balance):
                 change_rows.append(_build_change_row(evaluation, now))
-            _apply_balance(state, evaluation.balance, now)
-    if change_rows:
-        session.connection().execute(_INSERT_CHANGE_STATEMENT, change_rows)
-    _mark_scores_evaluated(session, evaluations)
+            state_rows.append(_apply_balance(state, evaluation.balance, now))
+    if evaluations:
+        rows = {"states": state_rows, "changes": change_rows, "scores": _list_new_keys(evaluations)}
+        parameters = {name: to_json(values).decode() for name, values in rows.items()}
+        session.connection().execute(_SAVE_STATEMENT, parameters)
     return evaluations
 
 
@@ -142,7 +157,7 @@ def _build_change_row(evaluation: Evaluation, now: datetime) -> dict[str, object
         "id": uuid7(),
         "market_id": evaluation.market_id,
         "changed_at": now,
-        "lean": balance.lean,
+        "lean": balance.lean.name,
         "net_weight": balance.net_weight,
         "strength": balance.strength,
         "headline_id": new_headlines[0].headline_id if new_headlines else None,
@@ -154,25 +169,27 @@ def _has_visible_change(state: MarketState, balance: Balance) -> bool:
     return current_values != (state.lean, state.net_weight, state.strength)
 
 
-def _apply_balance(state: MarketState, balance: Balance, now: datetime) -> None:
-    state.lean = balance.lean
-    state.net_weight = balance.net_weight
-    state.strength = balance.strength
-    state.total_weight = float(balance.total_weight)
-    state.headline_count = balance.headline_count
-    if balance.net_weight or balance.lean == Lean.QUIET:
-        state.last_nonzero_net = balance.net_weight
-    state.updated_at = now
-    state.revision = uuid4()
+def _apply_balance(state: MarketState, balance: Balance, now: datetime) -> dict[str, object]:
+    """Update `state` without marking it for an ORM flush, and return its row to save."""
+    is_net_kept = balance.net_weight == 0 and balance.lean != Lean.QUIET
+    values = {
+        "lean": balance.lean,
+        "net_weight": balance.net_weight,
+        "strength": balance.strength,
+        "total_weight": float(balance.total_weight),
+        "headline_count": balance.headline_count,
+        "last_nonzero_net": state.last_nonzero_net if is_net_kept else balance.net_weight,
+        "updated_at": now,
+        "revision": uuid4(),
+    }
+    for name, value in values.items():
+        set_committed_value(state, name, value)
+    return values | {"market_id": state.market_id, "lean": balance.lean.name}
 
 
-def _mark_scores_evaluated(session: Session, evaluations: list[Evaluation]) -> None:
-    keys = [
-        (headline.headline_id, evaluation.market_id)
+def _list_new_keys(evaluations: Sequence[Evaluation]) -> list[dict[str, object]]:
+    return [
+        {"headline_id": headline.headline_id, "market_id": evaluation.market_id}
         for evaluation in evaluations
         for headline in evaluation.new_headlines
     ]
-    if keys:
-        headline_ids, market_ids = map(list, zip(*keys, strict=True))
-        parameters = {"headline_ids": headline_ids, "market_ids": market_ids}
-        session.connection().execute(_MARK_EVALUATED_STATEMENT, parameters)

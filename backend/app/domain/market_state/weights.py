@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from math import ceil, floor
 from typing import Protocol
 
@@ -55,25 +55,25 @@ class Balance:
     headline_count: int
     has_directional_headline: bool
 
-    @property
+    @cached_property
     def total_weight(self) -> Decimal:
         return self.bull_weight + self.bear_weight + self.neutral_weight
 
-    @property
+    @cached_property
     def net_weight(self) -> int:
         if not self.total_weight:
             return 0
         difference = self.bull_weight - self.bear_weight
         return round_half_away_from_zero(difference * 100 / self.total_weight)
 
-    @property
+    @cached_property
     def strength(self) -> int:
         difference = abs(self.bull_weight - self.bear_weight)
         return round_half_away_from_zero(
             difference * 100 / max(self.total_weight, FULL_STRENGTH_WEIGHT)
         )
 
-    @property
+    @cached_property
     def lean(self) -> Lean:
         if not self.has_directional_headline:
             return Lean.QUIET

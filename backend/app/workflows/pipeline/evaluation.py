@@ -1,7 +1,8 @@
 """From scores to states and reads. The caller commits, which releases the markets' locks."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlmodel import Session
@@ -28,7 +29,12 @@ def run_evaluation(session: Session, market_ids: Collection[str], clock: Clock) 
     """Update the states of the markets that are not paused, and post their reads and alerts."""
     locked_states = lock_states(session, market_ids)
     # Read after the lock is held, so that no read is stamped earlier than the one before it.
-    now = clock.now()
+    return evaluate_states(session, locked_states, clock.now())
+
+
+def evaluate_states(
+    session: Session, locked_states: Sequence[MarketState], now: datetime
+) -> EvaluationResult:
     catalog = get_catalog()
     running_states = [
         state for state in locked_states if not find_pause(catalog[state.market_id].desk, now)

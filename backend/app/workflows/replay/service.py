@@ -2,6 +2,7 @@
 
 from bisect import bisect_right
 from collections.abc import Callable, Sequence
+from datetime import timedelta
 
 from sqlalchemy import Engine, func
 from sqlmodel import Session, select
@@ -10,14 +11,13 @@ from app.core.schemas import ApiModel
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.models import Headline
 from app.domain.prices.quotes import Quote, add_quotes
-from app.domain.prices.staleness import calculate_max_age
 from app.domain.reads.models import Read, ReadKind
-from app.domain.reads.rules import READ_LIFETIME
-from app.domain.record.grading import grade_due_reads
 from app.domain.record.models import Grade
 from app.domain.record.rules import GradeResult
-from app.markets.types import Desk
-from app.workflows.replay.simulation import Simulation
+from app.workflows.replay.simulation import Simulation, open_simulation_session
+
+# Covers the last headline's expiry, a weekend pause, a read's 24 hours and the wait for a quote.
+SETTLEMENT_DELAY = timedelta(days=8)
 
 
 class ReplayResult(ApiModel):
@@ -44,25 +44,15 @@ def replay_history(
     `report_progress` receives the number of items processed so far.
     """
     times = sorted(item.published_at for item in items)
-    # One connection for the whole run saves a pool checkout and its ping on each commit.
-    with engine.connect() as connection, Session(connection, expire_on_commit=False) as session:
+    with open_simulation_session(engine) as session:
         add_quotes(session, quotes)
         simulation = Simulation(session)
         simulation.schedule_items(items)
         for now in simulation.run_steps():
             report_progress(bisect_right(times, now))
-        _grade_last_reads(session, quotes)
-        session.commit()
+        if times:
+            simulation.settle_reads(times[-1] + SETTLEMENT_DELAY)
         return _count_results(session, len(items))
-
-
-def _grade_last_reads(session: Session, quotes: Sequence[Quote]) -> None:
-    """Grade the reads that wait for a quote after their market's last one."""
-    last_posted_at = session.exec(select(func.max(Read.posted_at))).one()
-    if last_posted_at and quotes:
-        now = last_posted_at + READ_LIFETIME + max(map(calculate_max_age, quotes))
-        for desk in Desk:
-            grade_due_reads(session, desk, now)
 
 
 def _count_results(session: Session, headline_count: int) -> ReplayResult:
