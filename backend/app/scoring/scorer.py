@@ -1,5 +1,6 @@
 """Scores a headline for each market that it weighs on."""
 
+from functools import lru_cache
 from operator import attrgetter
 
 from app.scoring.assets import get_assets
@@ -19,6 +20,8 @@ NEUTRAL_STRENGTH = 20
 MIN_RELEVANCE = 0.2
 
 
+# Duplicate detection and replay score a title again. Callers must not change the list.
+@lru_cache(maxsize=4096)
 def score_headline(title: str) -> list[MarketScore]:
     """Return one score per linked market, the most relevant first."""
     return score_with_classifier(title, load_classifier())

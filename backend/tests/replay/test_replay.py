@@ -78,3 +78,14 @@ def test_read_is_graded_on_the_last_quote_of_the_file(services):
     item = build_news_item("Bitcoin surges to a record", "Wire", "", start + timedelta(minutes=30))
 
     assert replay_history(services.engine, [item], quotes).hit_count == 1
+
+
+def test_headlines_without_a_market_are_stored(services):
+    titles = ["Village fair opens", "Bitcoin surges to a record", "Choir wins a prize"]
+    start = datetime(2027, 1, 12, 10, tzinfo=UTC)
+    items = [
+        build_news_item(title, "Wire", "", start + timedelta(days=2 * index))
+        for index, title in enumerate(titles)
+    ]
+
+    assert replay_history(services.engine, items, []).story_count == 3

@@ -13,8 +13,9 @@ from sqlmodel import Session, col, select
 from uuid_utils.compat import uuid7
 
 from app.domain.market_state.models import MarketState
-from app.domain.market_state.weights import Balance, Lean, calculate_balance
-from app.domain.market_state.window import WeighedHeadline, load_windows
+from app.domain.market_state.summaries import load_window_summaries
+from app.domain.market_state.weights import Balance, Lean
+from app.domain.market_state.window import WeighedHeadline
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 from app.markets.types import Desk
@@ -60,14 +61,13 @@ class Evaluation:
     previous_headline_count: int
     previous_updated_at: datetime | None
     balance: Balance
-    # Both heaviest first. `new_headlines` are those that no earlier evaluation weighed.
-    window: list[WeighedHeadline]
+    # Those that no earlier evaluation weighed, heaviest first.
     new_headlines: list[WeighedHeadline]
 
     @property
     def has_lost_headlines(self) -> bool:
         """Whether a headline left the window, by expiry or by a correction."""
-        return len(self.window) - len(self.new_headlines) != self.previous_headline_count
+        return self.balance.headline_count - len(self.new_headlines) != self.previous_headline_count
 
 
 def create_missing_states(session: Session) -> None:
@@ -90,21 +90,20 @@ def update_states(
     session: Session, locked_states: Sequence[MarketState], now: datetime
 ) -> list[Evaluation]:
     """Weigh each market's window at `now`, and return the markets whose weights changed."""
-    windows = load_windows(session, [state.market_id for state in locked_states], now)
+    summaries = load_window_summaries(session, [state.market_id for state in locked_states], now)
     evaluations = []
     change_rows = []
     state_rows = []
     for state in locked_states:
-        window = windows[state.market_id]
+        summary = summaries[state.market_id]
         evaluation = Evaluation(
             market_id=state.market_id,
             previous_net=state.net_weight,
             previous_nonzero_net=state.last_nonzero_net,
             previous_headline_count=state.headline_count,
             previous_updated_at=state.updated_at,
-            balance=calculate_balance(window),
-            window=window,
-            new_headlines=[headline for headline in window if not headline.is_evaluated],
+            balance=summary.balance,
+            new_headlines=summary.new_headlines,
         )
         if evaluation.new_headlines or evaluation.has_lost_headlines:
             evaluations.append(evaluation)

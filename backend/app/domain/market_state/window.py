@@ -44,6 +44,11 @@ def build_window_condition(end: ColumnElement[datetime]) -> ColumnElement[bool]:
     )
 
 
+# Takes the parameters `market_ids` and `end`.
+IS_IN_WINDOW = and_(
+    col(HeadlineScore.market_id) == any_(bindparam("market_ids")),
+    build_window_condition(bindparam("end", type_=DateTime(timezone=True))),
+)
 _WINDOW_QUERY = (
     select(
         col(HeadlineScore.market_id),
@@ -60,20 +65,26 @@ _WINDOW_QUERY = (
         col(Headline.event_id),
     )
     .join_from(HeadlineScore, Headline)
-    .where(
-        col(HeadlineScore.market_id) == any_(bindparam("market_ids")),
-        build_window_condition(bindparam("end", type_=DateTime(timezone=True))),
-    )
+    .where(IS_IN_WINDOW)
+)
+_FILTERED_WINDOW_QUERY = _WINDOW_QUERY.where(
+    col(HeadlineScore.is_evaluated) == bindparam("is_evaluated")
 )
 
 
 def load_windows(
-    session: Session, market_ids: Collection[str], end: datetime
+    session: Session, market_ids: Collection[str], end: datetime, is_evaluated: bool | None = None
 ) -> dict[str, list[WeighedHeadline]]:
-    """Return each market's headlines of the 24 hours up to `end`, heaviest first."""
+    """Return each market's headlines of the 24 hours up to `end`, heaviest first.
+
+    `is_evaluated` keeps only those that an evaluation has, or has not, weighed.
+    """
     windows: dict[str, list[WeighedHeadline]] = {market_id: [] for market_id in market_ids}
-    parameters = {"market_ids": list(market_ids), "end": end}
-    for row in session.connection().execute(_WINDOW_QUERY, parameters).all():
+    if not windows:
+        return windows
+    query = _WINDOW_QUERY if is_evaluated is None else _FILTERED_WINDOW_QUERY
+    parameters = {"market_ids": list(market_ids), "end": end, "is_evaluated": is_evaluated}
+    for row in session.connection().execute(query, parameters).all():
         market_id, strength, relevance = row[:3]
         windows[market_id].append(WeighedHeadline(calculate_weight(strength, relevance), *row[1:]))
     for window in windows.values():

@@ -10,7 +10,7 @@ from sqlmodel import Session, col, select
 
 from app.domain.headlines.models import Headline
 from app.domain.market_state.service import Evaluation
-from app.domain.market_state.window import WINDOW_DURATION, WeighedHeadline
+from app.domain.market_state.window import WINDOW_DURATION, WeighedHeadline, load_windows
 from app.domain.prices.moves import calculate_mean_daily_moves
 from app.domain.prices.opening import find_opening_quote
 from app.domain.prices.quotes import find_quotes_at
@@ -52,7 +52,13 @@ class ReadDraft:
 
 def post_reads(session: Session, evaluations: Sequence[Evaluation], now: datetime) -> list[Read]:
     """Post the story reads and strong reads that `evaluations` call for, oldest first."""
-    drafts = [draft for evaluation in evaluations for draft in _draft_reads(evaluation)]
+    strong_market_ids = [item.market_id for item in evaluations if _find_strong_direction(item)]
+    windows = load_windows(session, strong_market_ids, now, is_evaluated=True)
+    drafts = [
+        draft
+        for evaluation in evaluations
+        for draft in _draft_reads(evaluation, windows.get(evaluation.market_id, []))
+    ]
     if not drafts:
         return []
     market_ids = sorted({draft.evaluation.market_id for draft in drafts})
@@ -68,7 +74,7 @@ def post_reads(session: Session, evaluations: Sequence[Evaluation], now: datetim
             read.price_at_read, read.price_quoted_at = quote.price, quote.quoted_at
         reads.append(read)
         if read.kind == ReadKind.STRONG:
-            strong_reads.append((read, draft.evaluation.window))
+            strong_reads.append((read, windows[read.market_id]))
 
     _supersede_strong_reads(session, [read for read, _ in strong_reads])
     session.add_all(reads)
@@ -80,19 +86,23 @@ def post_reads(session: Session, evaluations: Sequence[Evaluation], now: datetim
     return reads
 
 
-def _draft_reads(evaluation: Evaluation) -> list[ReadDraft]:
+def _find_strong_direction(evaluation: Evaluation) -> Direction | None:
+    return find_strong_read_direction(
+        evaluation.previous_net, evaluation.previous_nonzero_net, evaluation.balance.net_weight
+    )
+
+
+def _draft_reads(evaluation: Evaluation, window: list[WeighedHeadline]) -> list[ReadDraft]:
     drafts = [
         ReadDraft(evaluation, ReadKind.STORY, headline, headline.strength)
         for headline in sorted(evaluation.new_headlines, key=lambda new: new.published_at)
         if headline.direction != Direction.NEUTRAL and headline.weight >= STORY_MIN_WEIGHT
     ]
-    direction = find_strong_read_direction(
-        evaluation.previous_net, evaluation.previous_nonzero_net, evaluation.balance.net_weight
-    )
+    direction = _find_strong_direction(evaluation)
     if direction is None:
         return drafts
-    supporting = [headline for headline in evaluation.window if headline.direction == direction]
-    new_supporting = [headline for headline in supporting if not headline.is_evaluated]
+    supporting = [headline for headline in window if headline.direction == direction]
+    new_supporting = [new for new in evaluation.new_headlines if new.direction == direction]
     strong_draft = ReadDraft(
         evaluation,
         ReadKind.STRONG,

@@ -10,6 +10,7 @@ from heapq import heappop, heappush
 from sqlalchemy import Engine, text
 from sqlmodel import Session
 
+from app.core.urls import normalize_url
 from app.domain.headlines.items import NewsItem
 from app.domain.market_state.service import load_states
 from app.domain.market_state.window import WINDOW_DURATION
@@ -17,6 +18,7 @@ from app.domain.record.grading import grade_due_reads
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 from app.markets.types import Desk
+from app.scoring.scorer import score_headline
 from app.workflows.ingest.intake import store_news_items
 from app.workflows.pipeline.evaluation import apply_stored_prices, evaluate_states
 
@@ -65,6 +67,9 @@ class Simulation:
         self._states = {state.market_id: state for state in load_states(session, get_catalog())}
         self._steps: dict[datetime, Step] = defaultdict(Step)
         self._step_times: list[datetime] = []
+        # Items that can change no market are stored in one batch with the next item that can.
+        self._waiting_items: list[NewsItem] = []
+        self._scored_urls: set[str] = set()
 
     def schedule_items(self, items: Sequence[NewsItem]) -> None:
         for item in items:
@@ -78,9 +83,9 @@ class Simulation:
         """Run the steps up to `end`, or until none is left, and yield the time of each."""
         step_count = 0
         settled_at = None
-        while self._step_times and (end is None or self._step_times[0] <= end):
+        while self._has_step(end):
             now = heappop(self._step_times)
-            self._run_step(self._steps.pop(now), now)
+            self._run_step(self._steps.pop(now), now, is_last=not self._has_step(end))
             step_count += 1
             if step_count % STEPS_PER_COMMIT == 0:
                 self._session.commit()
@@ -97,9 +102,23 @@ class Simulation:
             grade_due_reads(self._session, desk, now)
         self._session.commit()
 
-    def _run_step(self, step: Step, now: datetime) -> None:
-        if step.items:
-            result = store_news_items(self._session, step.items, now)
+    def _has_step(self, end: datetime | None) -> bool:
+        return bool(self._step_times) and (end is None or self._step_times[0] <= end)
+
+    def _can_change_market(self, item: NewsItem) -> bool:
+        """Whether `item` has a score, or may correct a story that has one."""
+        url = normalize_url(item.url)
+        has_score = bool(score_headline(item.title))
+        if has_score and url:
+            self._scored_urls.add(url)
+        return has_score or item.is_correction or url in self._scored_urls
+
+    def _run_step(self, step: Step, now: datetime, is_last: bool) -> None:
+        self._waiting_items += step.items
+        urgent_items = [item for item in step.items if self._can_change_market(item)]
+        if urgent_items or (is_last and self._waiting_items):
+            result = store_news_items(self._session, self._waiting_items, now)
+            self._waiting_items = []
             step.evaluated_market_ids |= result.market_ids
             self.schedule_expiries(result.score_times)
         running_states = []
