@@ -134,18 +134,18 @@ def project_resumed_states(
     ]
     if not resumed_market_ids:
         return list(states)
-    windows = load_windows(session, resumed_market_ids, now)
+    summaries = load_window_summaries(session, resumed_market_ids, now)
     return [
-        _project_state(state, windows[state.market_id], now)
-        if state.market_id in windows
+        _project_state(state, summaries[state.market_id].balance, now)
+        if state.market_id in summaries
         else state
         for state in states
     ]
 
 
-def _project_state(state: MarketState, window: list[WeighedHeadline], now: datetime) -> MarketState:
+def _project_state(state: MarketState, balance: Balance, now: datetime) -> MarketState:
     projected_state = MarketState(**state.model_dump())
-    _apply_balance(projected_state, calculate_balance(window), now)
+    _apply_balance(projected_state, balance, now)
     projected_state.revision = state.revision
     return projected_state
 
