@@ -1,5 +1,22 @@
 import { SERVER_TIME } from './api-stub';
 
+/** 08:31 ET on the stub API's day. */
+const EVENT_TIME = '2027-01-12T13:31:00Z';
+
+export function createMarketEvent(overrides = {}) {
+  return {
+    id: 'event-1',
+    headlineId: 'headline-1',
+    title: 'Central banks add to their reserves',
+    firstPublishedAt: EVENT_TIME,
+    isMajor: false,
+    reportCount: 1,
+    direction: 'bull',
+    driverLabel: 'gold demand',
+    ...overrides,
+  };
+}
+
 /** An active Board row, which is also a valid `MarketRow` for socket events. */
 export function createBoardRow(overrides = {}) {
   return {
@@ -23,6 +40,11 @@ export function createBoardRow(overrides = {}) {
     pricePrecision: 2,
     priceQuotedAt: SERVER_TIME,
     isPriceStale: false,
+    previousClose: 2647.56,
+    dayChangePct: 1.38,
+    sparkline: [2647.56, 2660, 2655.2, 2684.1],
+    leadEvent: createMarketEvent(),
+    sinceRead: { id: 'read-1', kind: 'strong', direction: 'bull', postedAt: EVENT_TIME },
     changePct: 0.42,
     chaseStatus: null,
     alertsOn: true,

@@ -9,6 +9,8 @@ from app.scoring.assets import Asset, get_assets
 from app.scoring.resources import read_table
 
 UNKNOWN_DRIVER_LABEL = "market news"
+# These drivers mark headlines that describe or forecast the price, and name no cause.
+COMMENTARY_DRIVERS = frozenset({"price_move", "technical", "outlook"})
 
 
 @dataclass(frozen=True, slots=True)

@@ -28,3 +28,16 @@ class EventSummary(ApiModel):
     publishers: list[str]
     # Heaviest first.
     markets: list[EventEffect]
+
+
+class MarketEvent(ApiModel):
+    """An event as it bears on one market."""
+
+    id: UUID
+    headline_id: UUID
+    title: str
+    first_published_at: datetime
+    is_major: bool
+    report_count: int
+    direction: Direction
+    driver_label: str | None

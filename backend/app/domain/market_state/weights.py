@@ -23,6 +23,9 @@ class Lean(StrEnum):
     QUIET = "quiet"
 
 
+OPPOSING_DIRECTIONS = {Lean.BULLISH: Direction.BEAR, Lean.BEARISH: Direction.BULL}
+
+
 class Weighted(Protocol):
     @property
     def direction(self) -> Direction: ...

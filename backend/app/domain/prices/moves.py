@@ -11,6 +11,7 @@ from sqlalchemy import any_, bindparam, text
 from sqlmodel import Session, col, select
 
 from app.domain.prices.models import StockSplit
+from app.domain.prices.quotes import Quote
 from app.markets.pause import FX_ROLLOVER_TIME, NEW_YORK
 
 DAILY_MOVE_COUNT = 20
@@ -46,6 +47,11 @@ def load_splits(session: Session, market_ids: Collection[str]) -> dict[str, list
 def calculate_split_ratio(splits: Iterable[StockSplit], start: datetime, end: datetime) -> Decimal:
     """Return the number of shares at `end` for each share at `start`."""
     return Decimal(prod(split.ratio for split in splits if start < split.effective_at <= end))
+
+
+def adjust_price(quote: Quote, splits: Iterable[StockSplit], time: datetime) -> Decimal:
+    """Return the price of `quote` for one share as of `time`."""
+    return quote.price / calculate_split_ratio(splits, quote.quoted_at, time)
 
 
 def calculate_move_pct(

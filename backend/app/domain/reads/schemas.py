@@ -3,6 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from app.core.schemas import ApiModel
+from app.domain.events.schemas import MarketEvent
 from app.domain.market_state.weights import Lean
 from app.domain.reads.models import ReadKind, TriggerType
 from app.domain.reads.rules import ChaseStatus
@@ -50,6 +51,13 @@ class VisibleRead(ApiModel):
 AnyRead = LockedRead | VisibleRead
 
 
+class ReadReference(ApiModel):
+    id: UUID
+    kind: ReadKind
+    direction: Direction
+    posted_at: datetime
+
+
 class MarketIdentity(ApiModel):
     symbol: str
     name: str
@@ -77,6 +85,12 @@ class MarketRow(MarketIdentity):
     price_precision: int
     price_quoted_at: datetime | None
     is_price_stale: bool
-    # Both come from the latest read that the plan may see.
+    # Both are null until the previous trading day and the current one have a price.
+    previous_close: float | None
+    day_change_pct: float | None
+    # The event of the last 24 hours that best says what happened.
+    lead_event: MarketEvent | None
+    # The read that the next two are measured from; always one that the plan may see.
+    since_read: ReadReference | None
     change_pct: float | None
     chase_status: ChaseStatus | None

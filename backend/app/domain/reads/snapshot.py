@@ -6,12 +6,16 @@ from datetime import datetime
 
 from sqlmodel import Session
 
+from app.domain.events.prominence import Period, find_lead_events
+from app.domain.events.schemas import MarketEvent
 from app.domain.market_state.models import MarketState
 from app.domain.market_state.service import load_states, project_resumed_states
-from app.domain.market_state.window import get_desk_time
+from app.domain.market_state.weights import OPPOSING_DIRECTIONS
+from app.domain.market_state.window import WINDOW_DURATION, get_desk_time
+from app.domain.prices.daily import load_day_quotes
 from app.domain.prices.models import StockSplit
 from app.domain.prices.moves import load_splits
-from app.domain.prices.quotes import Quote, load_latest_quotes
+from app.domain.prices.quotes import Quote
 from app.domain.reads.models import Read, ReadKind
 from app.domain.reads.queries import load_latest_reads, load_strong_reads_since
 from app.domain.reads.rules import READ_LIFETIME
@@ -26,7 +30,9 @@ class MarketSnapshot:
     now: datetime
     market: CatalogMarket
     state: MarketState
+    # During a pause, both are as of its start.
     quote: Quote | None
+    previous_close: Quote | None
     splits: list[StockSplit]
     is_news_delayed: bool
     is_news_unavailable: bool
@@ -35,6 +41,7 @@ class MarketSnapshot:
     # Both since `read_cutoff`; strong reads are newest first.
     strong_reads: list[Read]
     latest_story: Read | None
+    lead_event: MarketEvent | None
 
 
 def load_snapshots(
@@ -52,11 +59,12 @@ def build_snapshots(
     states = project_resumed_states(session, states, now)
     market_ids = [state.market_id for state in states]
     catalog = get_catalog()
-    cutoffs = {
-        market_id: get_desk_time(catalog[market_id], now) - READ_LIFETIME
-        for market_id in market_ids
-    }
-    quotes = load_latest_quotes(session, market_ids, now)
+    desk_times = {market_id: get_desk_time(catalog[market_id], now) for market_id in market_ids}
+    cutoffs = {market_id: time - READ_LIFETIME for market_id, time in desk_times.items()}
+    quotes = load_day_quotes(session, desk_times)
+    lead_events = find_lead_events(
+        session, [_build_window_period(state, desk_times[state.market_id]) for state in states]
+    )
     splits = load_splits(session, market_ids)
     coverage = load_news_coverage(session, now)
     stories = {
@@ -73,13 +81,19 @@ def build_snapshots(
             now=now,
             market=catalog[state.market_id],
             state=state,
-            quote=quotes.get(state.market_id),
+            quote=quotes[state.market_id].latest,
+            previous_close=quotes[state.market_id].previous_close,
             splits=splits[state.market_id],
             is_news_delayed=state.market_id in coverage.delayed_symbols,
             is_news_unavailable=coverage.is_news_unavailable(state.market_id, state.lean),
             read_cutoff=cutoffs[state.market_id],
             strong_reads=strong_reads[state.market_id],
             latest_story=stories.get(state.market_id),
+            lead_event=lead_events.get(state.market_id),
         )
         for state in states
     }
+
+
+def _build_window_period(state: MarketState, end: datetime) -> Period:
+    return Period(state.market_id, end - WINDOW_DURATION, end, OPPOSING_DIRECTIONS.get(state.lean))

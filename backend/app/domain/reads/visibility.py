@@ -6,12 +6,13 @@ from itertools import takewhile
 from math import floor
 
 from app.domain.accounts.plans import PLAN_LIMITS, Plan
-from app.domain.market_state.weights import Lean, is_thin_news
-from app.domain.prices.moves import calculate_move_pct, calculate_split_ratio
+from app.domain.market_state.weights import OPPOSING_DIRECTIONS, Lean, is_thin_news
+from app.domain.market_state.window import get_desk_time
+from app.domain.prices.moves import adjust_price, calculate_move_pct, calculate_split_ratio
 from app.domain.prices.staleness import is_quote_stale
 from app.domain.reads.models import Read, ReadKind
 from app.domain.reads.rules import ChaseStatus, calculate_used_pct, find_chase_status
-from app.domain.reads.schemas import AnyRead, LockedRead, MarketRow, VisibleRead
+from app.domain.reads.schemas import AnyRead, LockedRead, MarketRow, ReadReference, VisibleRead
 from app.domain.reads.snapshot import MarketSnapshot
 from app.markets.hours import find_next_open
 from app.markets.pause import find_pause
@@ -71,8 +72,9 @@ def present_read(read: Read, snapshot: MarketSnapshot, plan: Plan) -> AnyRead:
 
 def present_market_row(snapshot: MarketSnapshot, plan: Plan) -> MarketRow:
     market, state, quote, now = snapshot.market, snapshot.state, snapshot.quote, snapshot.now
-    visible_reads = (read for read in snapshot.strong_reads if is_read_visible(read, plan, now))
-    read = next(visible_reads, snapshot.latest_story)
+    read = _find_row_read(snapshot, plan)
+    has_badge = read is not None and not _opposes_lean(read, snapshot)
+    previous_close, day_change_pct = _calculate_day_change(snapshot)
     pause = find_pause(market.desk, now)
     opens_at = find_next_open(market, now)
     return MarketRow(
@@ -94,10 +96,45 @@ def present_market_row(snapshot: MarketSnapshot, plan: Plan) -> MarketRow:
         price=float(quote.price) if quote else None,
         price_precision=market.price_precision,
         price_quoted_at=quote.quoted_at if quote else None,
-        is_price_stale=quote is not None and is_quote_stale(quote, now),
+        is_price_stale=_is_price_stale(snapshot),
+        previous_close=previous_close,
+        day_change_pct=day_change_pct,
+        lead_event=snapshot.lead_event,
+        since_read=ReadReference.model_validate(read, from_attributes=True) if read else None,
         change_pct=_present_change_pct(read, snapshot) if read else None,
-        chase_status=_find_chase_status(read, snapshot) if read else None,
+        chase_status=_find_chase_status(read, snapshot) if read and has_badge else None,
     )
+
+
+def _find_row_read(snapshot: MarketSnapshot, plan: Plan) -> Read | None:
+    """Return the latest visible strong read, else the latest story; first among those that agree."""
+    strong_read = next(
+        (read for read in snapshot.strong_reads if is_read_visible(read, plan, snapshot.now)), None
+    )
+    reads = [read for read in (strong_read, snapshot.latest_story) if read]
+    return min(reads, key=lambda read: _opposes_lean(read, snapshot), default=None)
+
+
+def _opposes_lean(read: Read, snapshot: MarketSnapshot) -> bool:
+    # The lean is live on every plan, so this reveals nothing of a locked read.
+    return read.direction == OPPOSING_DIRECTIONS.get(snapshot.state.lean)
+
+
+def _is_price_stale(snapshot: MarketSnapshot) -> bool:
+    desk_time = get_desk_time(snapshot.market, snapshot.now)
+    return snapshot.quote is not None and is_quote_stale(snapshot.quote, desk_time)
+
+
+def _calculate_day_change(snapshot: MarketSnapshot) -> tuple[float, float] | tuple[None, None]:
+    """Return the split-adjusted previous close, and the move from it in percent."""
+    if snapshot.quote is None or snapshot.previous_close is None:
+        return None, None
+    close = adjust_price(snapshot.previous_close, snapshot.splits, snapshot.quote.quoted_at)
+    return float(close), round_change_pct(calculate_move_pct(close, snapshot.quote.price))
+
+
+def round_change_pct(change_pct: Decimal) -> float:
+    return round(float(change_pct), CHANGE_PCT_DIGITS)
 
 
 def _calculate_change_pct(read: Read, snapshot: MarketSnapshot) -> Decimal | None:
@@ -112,7 +149,7 @@ def _calculate_change_pct(read: Read, snapshot: MarketSnapshot) -> Decimal | Non
 
 def _present_change_pct(read: Read, snapshot: MarketSnapshot) -> float | None:
     change_pct = _calculate_change_pct(read, snapshot)
-    return None if change_pct is None else round(float(change_pct), CHANGE_PCT_DIGITS)
+    return None if change_pct is None else round_change_pct(change_pct)
 
 
 def _calculate_used_pct(read: Read, snapshot: MarketSnapshot) -> Decimal | None:
@@ -124,7 +161,7 @@ def _calculate_used_pct(read: Read, snapshot: MarketSnapshot) -> Decimal | None:
 
 def _find_chase_status(read: Read, snapshot: MarketSnapshot) -> ChaseStatus | None:
     """Return the strongest status among `read` and the earlier strong reads that it repeats."""
-    if snapshot.quote is None or is_quote_stale(snapshot.quote, snapshot.now):
+    if _is_price_stale(snapshot):
         return None
     reads = [read]
     if read.is_repeat:
@@ -134,5 +171,9 @@ def _find_chase_status(read: Read, snapshot: MarketSnapshot) -> ChaseStatus | No
             if (other.posted_at, other.id) < (read.posted_at, read.id)
         )
         reads += takewhile(lambda other: other.direction == read.direction, earlier_reads)
-    used_pcts = [pct for each in reads if (pct := _calculate_used_pct(each, snapshot)) is not None]
+    used_pcts = [
+        used_pct
+        for related_read in reads
+        if (used_pct := _calculate_used_pct(related_read, snapshot)) is not None
+    ]
     return find_chase_status(max(used_pcts)) if used_pcts else None

@@ -5,10 +5,7 @@ from collections.abc import Iterable
 from decimal import Decimal
 from typing import NamedTuple, Protocol
 
-from app.scoring.drivers import get_driver_label
-
-# These drivers mark headlines that describe or forecast the price, and name no cause.
-COMMENTARY_DRIVERS = frozenset({"price_move", "technical", "outlook"})
+from app.scoring.drivers import COMMENTARY_DRIVERS, get_driver_label
 
 
 class Driven(Protocol):

@@ -10,6 +10,8 @@ from app.domain.reads.schemas import MarketIdentity, MarketRow
 class ActiveBoardRow(MarketRow):
     is_frozen: Literal[False] = False
     alerts_on: bool
+    # Prices over the last day of trading, oldest first. Socket rows carry only the latest price.
+    sparkline: list[float]
 
 
 class FrozenBoardRow(MarketIdentity):

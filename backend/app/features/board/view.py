@@ -15,6 +15,7 @@ from app.domain.reads.visibility import present_market_row
 from app.features.board.models import BoardEntry
 from app.features.board.rules import list_weigh_in_symbols
 from app.features.board.schemas import ActiveBoardRow, Board, FrozenBoardRow
+from app.features.board.sparklines import load_sparklines
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 
@@ -75,8 +76,13 @@ def _build_active_rows(
         and (cached.revision, cached.second) == (entry.revision, second)
     }
     missing_market_ids = [entry.market_id for entry in entries if entry.market_id not in rows]
+    sparklines = load_sparklines(session, missing_market_ids, now) if missing_market_ids else {}
     for market_id, snapshot in load_snapshots(session, missing_market_ids, now).items():
-        row = ActiveBoardRow(**dict(present_market_row(snapshot, plan)), alerts_on=True)
+        row = ActiveBoardRow(
+            **dict(present_market_row(snapshot, plan)),
+            alerts_on=True,
+            sparkline=sparklines[market_id],
+        )
         _cached_rows[market_id, plan] = CachedRow(snapshot.state.revision, second, row)
         rows[market_id] = row
     return [

@@ -9,7 +9,7 @@ from itertools import groupby
 
 from app.domain.market_state.weights import Balance, Lean, calculate_balance, is_thin_news
 from app.domain.market_state.window import WINDOW_DURATION, WeighedHeadline
-from app.features.analysis.drivers import COMMENTARY_DRIVERS, rank_causes
+from app.features.analysis.drivers import rank_causes
 from app.features.analysis.price_moves import PriceMove, describe_price_move
 from app.features.analysis.shifts.shift import Shift
 from app.features.analysis.wording import (
@@ -24,6 +24,7 @@ from app.features.analysis.wording import (
 from app.features.wording import DIRECTION_LABELS, format_signed
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
+from app.scoring.drivers import COMMENTARY_DRIVERS
 from app.scoring.types import Direction
 
 PARAGRAPH_SEPARATOR = "\n\n"

@@ -1,0 +1,97 @@
+"""Splits a window by side and driver, in whole percentages that add up at every level."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from uuid import UUID
+
+from app.domain.market_state.window import WeighedHeadline
+from app.scoring.drivers import get_driver_label
+from app.scoring.types import Direction
+
+
+@dataclass(frozen=True)
+class DriverGroup:
+    """The headlines of one side that share a driver label."""
+
+    direction: Direction
+    # None for the headlines without a driver.
+    label: str | None
+    weight: Decimal
+    percent: int
+    # Heaviest first.
+    headlines: list[WeighedHeadline]
+
+
+@dataclass(frozen=True)
+class WindowShares:
+    """The sides add up to 100, a side's groups to the side, and a group's headlines to the group."""
+
+    side_percents: dict[Direction, int]
+    # Heaviest first.
+    groups: list[DriverGroup]
+    headline_percents: dict[UUID, int]
+
+
+def round_percents(weights: Sequence[Decimal], total_weight: Decimal, percent_sum: int) -> list[int]:
+    """Round each weight's percentage of `total_weight` so that the results sum to `percent_sum`.
+
+    The largest remainders round up; among equal ones, the heavier weight, then the earlier.
+    """
+    if not total_weight:
+        return [0] * len(weights)
+    percents = [int(weight * 100 // total_weight) for weight in weights]
+    indexes = sorted(
+        range(len(weights)),
+        key=lambda index: (weights[index] * 100 % total_weight, weights[index]),
+        reverse=True,
+    )
+    for index in indexes[: percent_sum - sum(percents)]:
+        percents[index] += 1
+    return percents
+
+
+def find_driver_label(headline: WeighedHeadline) -> str | None:
+    return get_driver_label(headline.driver) if headline.driver else None
+
+
+def calculate_shares(window: Sequence[WeighedHeadline]) -> WindowShares:
+    """`window` is heaviest first."""
+    sides: dict[Direction, dict[str | None, list[WeighedHeadline]]] = {
+        direction: defaultdict(list) for direction in Direction
+    }
+    for headline in window:
+        sides[headline.direction][find_driver_label(headline)].append(headline)
+    group_weights = {
+        direction: [_sum_weights(headlines) for headlines in side.values()]
+        for direction, side in sides.items()
+    }
+    side_weights = [sum(weights, Decimal(0)) for weights in group_weights.values()]
+    total_weight = sum(side_weights, Decimal(0))
+    side_percents = dict(zip(sides, round_percents(side_weights, total_weight, 100), strict=True))
+
+    groups = []
+    headline_percents: dict[UUID, int] = {}
+    for direction, side in sides.items():
+        weights = group_weights[direction]
+        percents = round_percents(weights, total_weight, side_percents[direction])
+        for (label, headlines), weight, percent in zip(side.items(), weights, percents, strict=True):
+            groups.append(DriverGroup(direction, label, weight, percent, headlines))
+            headline_percents.update(_round_headline_percents(headlines, total_weight, percent))
+    groups.sort(key=lambda group: group.weight, reverse=True)
+    return WindowShares(side_percents, groups, headline_percents)
+
+
+def _sum_weights(headlines: Sequence[WeighedHeadline]) -> Decimal:
+    return sum((headline.weight for headline in headlines), Decimal(0))
+
+
+def _round_headline_percents(
+    headlines: Sequence[WeighedHeadline], total_weight: Decimal, percent_sum: int
+) -> dict[UUID, int]:
+    weights = [headline.weight for headline in headlines]
+    percents = round_percents(weights, total_weight, percent_sum)
+    return {
+        headline.headline_id: percent for headline, percent in zip(headlines, percents, strict=True)
+    }
