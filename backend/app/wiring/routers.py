@@ -13,6 +13,7 @@ from app.features.billing.router import router as billing_router
 from app.features.board.router import router as board_router
 from app.features.calendar.router import router as calendar_router
 from app.features.catalog.router import router as markets_router
+from app.features.chart.router import router as chart_router
 from app.features.headline_detail.router import router as headline_router
 from app.features.timeline.router import router as timeline_router
 from app.features.watchlists.router import router as watchlists_router
@@ -29,6 +30,7 @@ ROUTERS: list[APIRouter] = [
     board_router,
     bot_router,
     calendar_router,
+    chart_router,
     deletion_router,
     headline_router,
     health_router,

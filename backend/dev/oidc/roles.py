@@ -7,6 +7,7 @@ from app.core.enums import Provider
 from app.domain.accounts.models import Identity
 from app.domain.accounts.plans import Plan
 from app.domain.accounts.sessions import Viewer
+from app.domain.outbox.service import commit_and_publish
 from app.features.auth.identities import find_or_create_user, link_account
 from app.features.auth.oidc import ProviderAccount
 from app.features.billing.entitlement import grant_pro
@@ -77,6 +78,7 @@ def _create_user(services: Services, role: Role, accounts: list[ProviderAccount]
         user = find_or_create_user(session, accounts[0], now)
         for account in accounts[1:]:
             link_account(session, user.id, account, now)
-        pin_markets(services, session, Viewer(user.id, role.plan), role.symbols)
+        pin_markets(session, Viewer(user.id, role.plan), role.symbols, now)
+        commit_and_publish(services, session)
     if role.plan == Plan.PRO:
         grant_pro(services, user.id, expires_at=None)

@@ -106,7 +106,7 @@ def test_locked_payload_changes_no_byte_of_a_free_response(scenario, client, ses
 def test_pro_plan_gets_four_frames_that_exclude_their_start(scenario, get_detail):
     frames = get_detail(scenario.create_user("pro"))["frames"]
 
-    assert [(each["name"], each["netWeight"], each["headlineCount"]) for each in frames] == [
+    assert [(frame["name"], frame["netWeight"], frame["headlineCount"]) for frame in frames] == [
         ("15m", 0, 0),
         ("1h", 100, 1),
         ("4h", 75, 2),
@@ -126,7 +126,7 @@ def test_conflict_gives_each_side_its_share_drivers_and_headlines(scenario, get_
     conflict = get_detail(scenario.create_user("pro"))["conflict"]
 
     assert conflict["neutralShare"] == 0.2
-    assert conflict["bull"]["drivers"] == [{"label": "US inflation", "share": 0.6}]
+    assert conflict["bull"]["drivers"] == [{"label": "US inflation", "share": 0.6, "sharePct": 60}]
     assert conflict["bear"]["share"] == 0.2
     assert conflict["bear"]["headlines"][0]["title"] == "Fed signals another rate hike"
 
@@ -161,3 +161,30 @@ def test_paused_market_keeps_fridays_frames(scenario, get_detail):
 
     assert detail["market"]["isPaused"]
     assert [frame["netWeight"] for frame in detail["frames"]] == [0, 100, 100, 100]
+
+
+def test_conflict_percentages_add_up_to_100(scenario, get_detail):
+    scenario.add_headline("XAUUSD", "bull", 50)
+    scenario.add_headline("XAUUSD", "bear", 30)
+
+    conflict = get_detail(scenario.create_user("pro"))["conflict"]
+
+    assert (conflict["bull"]["sharePct"], conflict["bear"]["sharePct"]) == (63, 37)
+
+
+def test_lead_event_has_its_share_and_the_move_since(scenario, get_detail):
+    scenario.add_price("XAUUSD", 2000)
+    scenario.add_headline("XAUUSD", "bull", 75, title="Central banks buy more bullion")
+    scenario.add_headline("XAUUSD", "bear", 25)
+    scenario.advance_time(minutes=1)
+    scenario.add_price("XAUUSD", 2010)
+
+    expected = {"title": "Central banks buy more bullion", "sharePct": 75, "changePct": 0.5}
+    assert expected.items() <= get_detail(scenario.create_user())["leadEvent"].items()
+
+
+def test_header_matches_the_frames_before_an_expiry_is_evaluated(scenario, get_detail):
+    scenario.add_headline("XAUUSD", "bull", 60)
+    scenario.advance_time(hours=24, run_tasks=False)
+
+    assert get_detail(scenario.create_user())["market"]["headlineCount"] == 0

@@ -83,3 +83,33 @@ def test_free_row_uses_the_latest_story_until_exactly_60_minutes(scenario, user,
     assert get_row(user, "XAUUSD")["changePct"] == 0
     scenario.advance_time(seconds=1)
     assert get_row(user, "XAUUSD")["changePct"] == 25
+
+
+def test_row_names_the_read_that_its_change_is_measured_from(scenario, user, get_row):
+    [read] = scenario.list_reads("XAUUSD")
+    assert get_row(user, "XAUUSD")["sinceRead"]["id"] == str(read.id)
+
+
+def test_free_row_drops_the_badge_of_a_read_that_opposes_the_lean(scenario, user, get_row):
+    scenario.set_plan(user, "free")
+    scenario.advance_time(hours=1)
+    scenario.add_price("XAUUSD", 2022)
+    assert get_row(user, "XAUUSD")["chaseStatus"] == "no_chase"
+
+    # Too light for story reads, so the bullish reads stay the only visible ones.
+    for _ in range(8):
+        scenario.add_headline("XAUUSD", "bear", 25)
+
+    row = get_row(user, "XAUUSD")
+    assert (row["lean"], row["chaseStatus"]) == ("bearish", None)
+
+
+def test_free_row_prefers_a_story_that_agrees_with_the_lean(scenario, user, get_row):
+    scenario.set_plan(user, "free")
+    scenario.advance_time(hours=1)
+    scenario.add_price("XAUUSD", 2022)
+    scenario.add_headline("XAUUSD", "bear", 100)
+    scenario.add_headline("XAUUSD", "bear", 100)
+
+    row = get_row(user, "XAUUSD")
+    assert (row["sinceRead"]["kind"], row["changePct"], row["chaseStatus"]) == ("story", 0, None)

@@ -72,3 +72,21 @@ def test_pause_event_is_sent_once_at_each_boundary(scenario, services, start, en
     events = services.events.list_events(BROADCAST_TOPIC, "pause")
     assert event_counts == [0, 1, 1, 1, 2, 2]
     assert [event["resumesAt"] for event in events] == [end, None]
+
+
+def test_bitcoin_keeps_fridays_prices_through_the_weekend(scenario, get_row):
+    user = scenario.create_user("pro", ["BTCUSD"])
+    for hours, price in [(25, 80_000), (2, 80_400), (0, 80_800)]:
+        scenario.set_time(PAUSE_START - timedelta(hours=hours, minutes=1))
+        scenario.add_price("BTCUSD", price)
+        scenario.add_headline("BTCUSD")
+    scenario.set_time(PAUSE_START)
+    expected = get_row(user, "BTCUSD")
+
+    scenario.set_time(SATURDAY + timedelta(hours=3))
+    scenario.add_price("BTCUSD", 90_000)
+    scenario.add_headline("BTCUSD", "bear", 100)
+
+    assert get_row(user, "BTCUSD") == expected
+    assert (expected["price"], expected["dayChangePct"]) == (80_800, 1)
+    assert (expected["sparkline"][-1], expected["isPriceStale"]) == (80_800, False)

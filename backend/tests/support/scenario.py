@@ -10,6 +10,7 @@ from sqlmodel import select
 
 from app.domain.accounts.plans import Plan
 from app.domain.accounts.sessions import Viewer
+from app.domain.outbox.service import commit_and_publish
 from app.domain.reads.models import Read, ReadKind
 from app.features.board.service import pin_markets
 from app.scoring.types import Direction
@@ -59,7 +60,8 @@ class Scenario:
     def create_user(self, plan="free", pins=()):
         user_id, token = dev_scenario.create_user(self.services, Plan(plan))
         with self.services.open_session() as session:
-            pin_markets(self.services, session, Viewer(user_id, Plan(plan)), pins)
+            pin_markets(session, Viewer(user_id, Plan(plan)), pins, self.now)
+            commit_and_publish(self.services, session)
         return SignedInUser(user_id, token)
 
     def set_plan(self, user, plan):

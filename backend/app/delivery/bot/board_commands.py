@@ -43,7 +43,7 @@ def show_board(context: CommandContext, _query: str) -> str:
 def add_market(context: CommandContext, query: str) -> str:
     market = _resolve_market("add", query)
     if board_service.pin_markets(
-        context.services, context.session, context.viewer, [market.symbol]
+        context.session, context.viewer, [market.symbol], context.services.clock.now()
     ):
         return replies.format_board_full(context.viewer)
     return f"{replies.format_market(market)} is on your board."
@@ -54,7 +54,7 @@ def remove_market(context: CommandContext, query: str) -> str:
     entries = board_service.load_entries(context.session, context.viewer.user_id)
     if all(entry.market_id != market.symbol for entry in entries):
         return f"{replies.format_market(market)} isn’t on your board."
-    board_service.unpin_market(context.services, context.session, context.viewer, market.symbol)
+    board_service.unpin_market(context.session, context.viewer, market.symbol)
     return f"Removed {replies.format_market(market)}."
 
 

@@ -103,8 +103,8 @@ def format_scale(scale: Scale, strong_read: AnyRead | None) -> str:
         lines.append(_format_strong_read(strong_read))
     if not scale.blocks:
         lines.append("No headlines in the last 24 hours.")
-    lines += _format_side(scale, Direction.BULL, scale.bull_share)
-    lines += _format_side(scale, Direction.BEAR, scale.bear_share)
+    lines += _format_side(scale, Direction.BULL, scale.bull_pct)
+    lines += _format_side(scale, Direction.BEAR, scale.bear_pct)
     return "\n".join([*lines, "", DISCLAIMER])
 
 
@@ -139,15 +139,18 @@ def _format_strong_read(read: AnyRead) -> str:
     return " · ".join(facts)
 
 
-def _format_side(scale: Scale, direction: Direction, share: float) -> list[str]:
+def _format_side(scale: Scale, direction: Direction, share_pct: int) -> list[str]:
     blocks = [block for block in scale.blocks if block.direction == direction]
     if not blocks:
         return []
-    lines = ["", f"<b>{DIRECTION_LABELS[direction].capitalize()} {share:.0%}</b>"]
+    lines = ["", f"<b>{DIRECTION_LABELS[direction].capitalize()} {share_pct}%</b>"]
     lines += (
-        f"{block.weight_share:.0%} {escape(shorten_headline(block.title))}"
+        f"{block.share_pct}% {escape(shorten_headline(block.title))}"
         for block in blocks[:MAX_BLOCKS_PER_SIDE]
     )
-    if len(blocks) > MAX_BLOCKS_PER_SIDE:
-        lines.append(f"and {len(blocks) - MAX_BLOCKS_PER_SIDE} more")
+    headline_count = sum(
+        group.headline_count for group in scale.groups if group.direction == direction
+    )
+    if headline_count > MAX_BLOCKS_PER_SIDE:
+        lines.append(f"and {headline_count - MAX_BLOCKS_PER_SIDE} more")
     return lines

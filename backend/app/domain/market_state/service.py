@@ -136,14 +136,15 @@ def project_resumed_states(
         return list(states)
     summaries = load_window_summaries(session, resumed_market_ids, now)
     return [
-        _project_state(state, summaries[state.market_id].balance, now)
+        project_state(state, summaries[state.market_id].balance, now)
         if state.market_id in summaries
         else state
         for state in states
     ]
 
 
-def _project_state(state: MarketState, balance: Balance, now: datetime) -> MarketState:
+def project_state(state: MarketState, balance: Balance, now: datetime) -> MarketState:
+    """Return an unsaved copy of `state` that holds `balance`."""
     projected_state = MarketState(**state.model_dump())
     _apply_balance(projected_state, balance, now)
     projected_state.revision = state.revision

@@ -29,6 +29,17 @@ class TradingDays(NamedTuple):
         """The quote in force at this time is the previous close."""
         return min(self.previous.closes_at + CLOSING_QUOTE_DELAY, self.current.opens_at)
 
+    @property
+    def duration(self) -> timedelta:
+        return self.current.closes_at - self.current.opens_at
+
+    def subtract_trading_time(self, end: datetime, duration: timedelta) -> datetime:
+        """Subtract `duration` from `end`, skipping the closed hours after either day."""
+        time = min(end, self.current.closes_at) - duration
+        if time >= self.current.opens_at:
+            return time
+        return time - (self.current.opens_at - self.previous.closes_at)
+
 
 class DayQuotes(NamedTuple):
     latest: Quote | None
@@ -39,7 +50,9 @@ class DayQuotes(NamedTuple):
 def load_day_quotes(session: Session, times: Mapping[str, datetime]) -> dict[str, DayQuotes]:
     """Return the quotes behind each market id's day change at its time, in one query."""
     catalog = get_catalog()
-    days = {market_id: find_trading_days(catalog[market_id], time) for market_id, time in times.items()}
+    days = {
+        market_id: find_trading_days(catalog[market_id], time) for market_id, time in times.items()
+    }
     close_lookups = [(market_id, day.previous_close_time) for market_id, day in days.items()]
     quotes = find_quotes_at(session, [*times.items(), *close_lookups])
     day_quotes = {}

@@ -107,7 +107,7 @@ def present_market_row(snapshot: MarketSnapshot, plan: Plan) -> MarketRow:
 
 
 def _find_row_read(snapshot: MarketSnapshot, plan: Plan) -> Read | None:
-    """Return the latest visible strong read, else the latest story; first among those that agree."""
+    """Return the latest visible strong read or else story, preferring one that fits the lean."""
     strong_read = next(
         (read for read in snapshot.strong_reads if is_read_visible(read, plan, snapshot.now)), None
     )

@@ -1,6 +1,7 @@
-"""Changes to a board. The app, the import and the bot all go through these functions."""
+"""Changes to a board. The app, the import and the bot all call these, and then commit."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam
@@ -10,10 +11,8 @@ from app.core.errors import ForbiddenError, NotFoundError
 from app.domain.accounts.changes import add_board_event
 from app.domain.accounts.service import load_user
 from app.domain.accounts.sessions import Viewer
-from app.domain.outbox.service import commit_and_publish
 from app.features.board.models import BoardEntry
 from app.features.board.rules import list_selected_symbols, list_weigh_in_symbols
-from app.services.container import Services
 
 _SYMBOLS_QUERY = (
     select(BoardEntry.market_id)
@@ -39,9 +38,9 @@ def list_active_symbols(session: Session, viewer: Viewer) -> list[str]:
 
 
 def pin_markets(
-    services: Services, session: Session, viewer: Viewer, symbols: Sequence[str]
+    session: Session, viewer: Viewer, symbols: Sequence[str], now: datetime
 ) -> list[str]:
-    """Pin `symbols` in order until the board is full, commit, and return those left unpinned.
+    """Pin `symbols` in order until the board is full, and return those left unpinned.
 
     A new pin joins Weigh-In while the plan has room there.
     """
@@ -51,34 +50,32 @@ def pin_markets(
     free_slot_count = max(viewer.limits.board_limit - len(entries), 0)
     added_symbols = new_symbols[:free_slot_count]
     if not added_symbols:
-        session.commit()
         return new_symbols
 
     selected_symbols = list_selected_symbols(entries) or list_weigh_in_symbols(
         entries, viewer.limits
     )
     weigh_in_slot_count = max(viewer.limits.weigh_in_limit - len(selected_symbols), 0)
-    now = services.clock.now()
     new_entries = [
         BoardEntry(user_id=viewer.user_id, market_id=symbol, position=position, added_at=now)
         for position, symbol in enumerate(added_symbols, start=len(entries))
     ]
     _rank_selections(entries + new_entries, selected_symbols + added_symbols[:weigh_in_slot_count])
     session.add_all(new_entries)
-    _commit_change(services, session, viewer)
+    add_board_event(session, viewer.user_id)
     return new_symbols[free_slot_count:]
 
 
-def pin_market(services: Services, session: Session, viewer: Viewer, symbol: str) -> None:
-    if pin_markets(services, session, viewer, [symbol]):
+def pin_market(session: Session, viewer: Viewer, symbol: str, now: datetime) -> None:
+    if pin_markets(session, viewer, [symbol], now):
         raise ForbiddenError(
             "board_limit_reached",
             f"The {viewer.plan} plan holds {viewer.limits.board_limit} markets.",
         )
 
 
-def unpin_market(services: Services, session: Session, viewer: Viewer, symbol: str) -> None:
-    """Remove the entry, if there is one. Later entries move up, which thaws the first frozen."""
+def unpin_market(session: Session, viewer: Viewer, symbol: str) -> None:
+    """Remove the entry, if there is one. Later entries move up, which unfreezes the next one."""
     position = 0
     for entry in _lock_entries(session, viewer):
         if entry.market_id == symbol:
@@ -86,19 +83,15 @@ def unpin_market(services: Services, session: Session, viewer: Viewer, symbol: s
         else:
             entry.position = position
             position += 1
-    _commit_change(services, session, viewer)
+    add_board_event(session, viewer.user_id)
 
 
-def set_alerts(
-    services: Services, session: Session, viewer: Viewer, symbol: str, *, alerts_on: bool
-) -> None:
+def set_alerts(session: Session, viewer: Viewer, symbol: str, *, alerts_on: bool) -> None:
     _find_entry(_lock_entries(session, viewer), symbol).alerts_on = alerts_on
-    _commit_change(services, session, viewer)
+    add_board_event(session, viewer.user_id)
 
 
-def select_weigh_in_markets(
-    services: Services, session: Session, viewer: Viewer, symbols: Sequence[str]
-) -> None:
+def select_weigh_in_markets(session: Session, viewer: Viewer, symbols: Sequence[str]) -> None:
     """Replace the active selections. Frozen selections stay, and return on upgrade."""
     selected_symbols = list(dict.fromkeys(symbols))
     if len(selected_symbols) > viewer.limits.weigh_in_limit:
@@ -115,7 +108,7 @@ def select_weigh_in_markets(
         symbol for symbol in list_selected_symbols(entries) if symbol not in replaced_symbols
     ]
     _rank_selections(entries, selected_symbols + frozen_symbols)
-    _commit_change(services, session, viewer)
+    add_board_event(session, viewer.user_id)
 
 
 def require_weigh_in_access(session: Session, viewer: Viewer, symbol: str) -> None:
@@ -142,8 +135,3 @@ def _rank_selections(entries: list[BoardEntry], selected_symbols: list[str]) -> 
     ranks = {symbol: rank for rank, symbol in enumerate(selected_symbols)}
     for entry in entries:
         entry.weigh_in_rank = ranks.get(entry.market_id)
-
-
-def _commit_change(services: Services, session: Session, viewer: Viewer) -> None:
-    add_board_event(session, viewer.user_id)
-    commit_and_publish(services, session)

@@ -20,7 +20,9 @@ def load_sparklines(
     """Return up to SAMPLE_COUNT prices by market id, oldest first and ending with the latest."""
     catalog = get_catalog()
     ends = {market_id: get_desk_time(catalog[market_id], now) for market_id in market_ids}
-    days = {market_id: find_trading_days(catalog[market_id], end) for market_id, end in ends.items()}
+    days = {
+        market_id: find_trading_days(catalog[market_id], end) for market_id, end in ends.items()
+    }
     lookups = [
         (market_id, time)
         for market_id, end in ends.items()
@@ -46,9 +48,6 @@ def load_sparklines(
 
 def _list_sample_times(days: TradingDays, end: datetime) -> list[datetime]:
     """Spread the samples over one day's trading hours, completed from the previous day's end."""
-    previous, current = days.previous, days.current
-    step = (current.closes_at - current.opens_at) / (SAMPLE_COUNT - 1)
-    last_traded_at = min(end, current.closes_at)
-    times = (last_traded_at - index * step for index in range(SAMPLE_COUNT - 1, 0, -1))
-    closed_duration = current.opens_at - previous.closes_at
-    return [*(time if time >= current.opens_at else time - closed_duration for time in times), end]
+    step_count = SAMPLE_COUNT - 1
+    durations = (days.duration * index / step_count for index in range(step_count, 0, -1))
+    return [*(days.subtract_trading_time(end, duration) for duration in durations), end]

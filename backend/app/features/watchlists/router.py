@@ -5,6 +5,7 @@ from fastapi import APIRouter, Depends, UploadFile
 
 from app.domain.accounts.dependencies import ViewerDep
 from app.domain.accounts.service import load_user
+from app.domain.outbox.service import commit_and_publish
 from app.features.board.service import pin_markets
 from app.features.watchlists.schemas import (
     WatchlistPinRequest,
@@ -56,4 +57,6 @@ def pin_watchlist_markets(
 ) -> WatchlistPinResponse:
     """Pin `symbols` in order, in one transaction, until the board is full."""
     symbols = [require_market(symbol).symbol for symbol in request.symbols]
-    return WatchlistPinResponse(unpinned_symbols=pin_markets(services, session, viewer, symbols))
+    unpinned_symbols = pin_markets(session, viewer, symbols, services.clock.now())
+    commit_and_publish(services, session)
+    return WatchlistPinResponse(unpinned_symbols=unpinned_symbols)

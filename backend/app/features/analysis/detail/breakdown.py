@@ -2,7 +2,8 @@
 
 from datetime import datetime, timedelta
 
-from app.domain.market_state.weights import Balance, calculate_balance
+from app.domain.market_state.shares import NO_DRIVER_LABEL, WindowShares, sum_weights
+from app.domain.market_state.weights import calculate_balance
 from app.domain.market_state.window import WeighedHeadline
 from app.features.analysis.detail.schemas import (
     Conflict,
@@ -11,8 +12,7 @@ from app.features.analysis.detail.schemas import (
     Frame,
     FrameName,
 )
-from app.features.analysis.drivers import rank_drivers
-from app.features.weigh_in.scale import build_block
+from app.features.weigh_in.blocks import build_blocks
 from app.scoring.types import Direction
 
 # The one-day frame is the whole window, which a paused desk holds for longer than 24 hours.
@@ -39,25 +39,32 @@ def build_frame(name: FrameName, window: list[WeighedHeadline], end: datetime) -
     )
 
 
-def build_conflict(window: list[WeighedHeadline]) -> Conflict:
-    balance = calculate_balance(window)
+def build_conflict(window: list[WeighedHeadline], shares: WindowShares) -> Conflict:
     return Conflict(
-        bull=_build_side(Direction.BULL, window, balance),
-        bear=_build_side(Direction.BEAR, window, balance),
-        neutral_share=balance.calculate_share(balance.neutral_weight),
+        bull=_build_side(Direction.BULL, window, shares),
+        bear=_build_side(Direction.BEAR, window, shares),
+        neutral_share=shares.balance.calculate_share(shares.balance.neutral_weight),
+        neutral_pct=shares.side_percents[Direction.NEUTRAL],
     )
 
 
 def _build_side(
-    direction: Direction, window: list[WeighedHeadline], balance: Balance
+    direction: Direction, window: list[WeighedHeadline], shares: WindowShares
 ) -> ConflictSide:
     headlines = [headline for headline in window if headline.direction == direction]
+    drivers = [
+        DriverShare(
+            label=group.label,
+            share=shares.balance.calculate_share(group.weight),
+            share_pct=group.percent,
+        )
+        for group in shares.groups
+        if group.direction == direction and group.label != NO_DRIVER_LABEL
+    ]
     return ConflictSide(
-        share=balance.calculate_share(calculate_balance(headlines).total_weight),
+        share=shares.balance.calculate_share(sum_weights(headlines)),
+        share_pct=shares.side_percents[direction],
         headline_count=len(headlines),
-        drivers=[
-            DriverShare(label=driver.label, share=balance.calculate_share(driver.weight))
-            for driver in rank_drivers(headlines)[:SIDE_DRIVER_COUNT]
-        ],
-        headlines=[build_block(each, balance) for each in headlines[:SIDE_HEADLINE_COUNT]],
+        drivers=drivers[:SIDE_DRIVER_COUNT],
+        headlines=build_blocks(headlines[:SIDE_HEADLINE_COUNT], shares),
     )

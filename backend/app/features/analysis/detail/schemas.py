@@ -4,6 +4,7 @@ from enum import StrEnum
 from app.core.schemas import ApiModel
 from app.domain.market_state.weights import Lean
 from app.domain.reads.schemas import AnyRead, MarketRow, VisibleRead
+from app.features.chart.schemas import PricedEvent
 from app.features.weigh_in.schemas import ScaleBlock
 
 
@@ -25,10 +26,13 @@ class DriverShare(ApiModel):
     label: str
     # A fraction of the market's total weight, from 0 to 1.
     share: float
+    # Rounded as on the scale.
+    share_pct: int
 
 
 class ConflictSide(ApiModel):
     share: float
+    share_pct: int
     headline_count: int
     # Both heaviest first.
     drivers: list[DriverShare]
@@ -39,6 +43,12 @@ class Conflict(ApiModel):
     bull: ConflictSide
     bear: ConflictSide
     neutral_share: float
+    neutral_pct: int
+
+
+class LeadEventDetail(PricedEvent):
+    # The share of the scale that the event's reports hold on its side.
+    share_pct: int
 
 
 class DeskNote(ApiModel):
@@ -50,6 +60,7 @@ class DeskNote(ApiModel):
 
 class MarketDetail(ApiModel):
     market: MarketRow
+    lead_event: LeadEventDetail | None
     # The latest strong read, whatever its age.
     strong_read: AnyRead | None
     # While `strong_read` is locked, the latest one of the last 24 hours that the plan may see.

@@ -4,17 +4,21 @@ from datetime import datetime
 from sqlmodel import Session, col, select
 
 from app.domain.accounts.plans import Plan
-from app.domain.market_state.window import get_desk_time, load_current_window
+from app.domain.market_state.models import MarketState
+from app.domain.market_state.shares import WindowShares, calculate_shares
+from app.domain.market_state.service import project_state
+from app.domain.market_state.window import WeighedHeadline, get_desk_time, load_current_window
 from app.domain.reads.models import Read, ReadKind
 from app.domain.reads.queries import NEWEST_FIRST, load_latest_reads
 from app.domain.reads.schemas import LockedRead, VisibleRead
-from app.domain.reads.snapshot import MarketSnapshot, load_snapshots
+from app.domain.reads.snapshot import MarketSnapshot, build_snapshots
 from app.domain.reads.visibility import present_market_row, present_read
 from app.features.analysis.detail.breakdown import build_conflict, build_frame
-from app.features.analysis.detail.schemas import DeskNote, FrameName, MarketDetail
+from app.features.analysis.detail.schemas import DeskNote, FrameName, LeadEventDetail, MarketDetail
 from app.features.analysis.models import Note
 from app.features.analysis.notes.service import find_desk_note, is_note_outdated
 from app.features.analysis.notes.text import PARAGRAPH_SEPARATOR
+from app.features.chart.service import price_events
 from app.markets.catalog import CatalogMarket
 
 STORY_COUNT = 3
@@ -25,8 +29,11 @@ def build_market_detail(
 ) -> MarketDetail:
     symbol = market.symbol
     is_pro = plan == Plan.PRO
-    snapshot = load_snapshots(session, [symbol], now)[symbol]
     window = load_current_window(session, market, now)
+    shares = calculate_shares(window)
+    # The stored state can trail an expiry by a minute, and the screen's figures must agree.
+    state = project_state(session.get_one(MarketState, symbol), shares.balance, now)
+    snapshot = build_snapshots(session, [state], now)[symbol]
     note = find_desk_note(session, symbol)
 
     latest_read = load_latest_reads(session, [symbol], ReadKind.STRONG).get(symbol)
@@ -35,14 +42,32 @@ def build_market_detail(
     frame_names = list(FrameName) if is_pro else [frame_name]
     return MarketDetail(
         market=present_market_row(snapshot, plan),
+        lead_event=_build_lead_event(session, snapshot, window, shares),
         strong_read=strong_read,
         earlier_strong_read=next(iter(_list_visible_reads(earlier_reads, snapshot, plan)), None),
         stories=_list_visible_reads(_load_stories(session, snapshot), snapshot, plan),
         frames=[build_frame(name, window, get_desk_time(market, now)) for name in frame_names],
-        conflict=build_conflict(window) if is_pro else None,
+        conflict=build_conflict(window, shares) if is_pro else None,
         note=_present_note(note, is_excerpt=not is_pro) if note else None,
-        is_note_pending=is_note_outdated(note, snapshot.state),
+        is_note_pending=is_note_outdated(note, session.get_one(MarketState, symbol)),
     )
+
+
+def _build_lead_event(
+    session: Session, snapshot: MarketSnapshot, window: list[WeighedHeadline], shares: WindowShares
+) -> LeadEventDetail | None:
+    event, market = snapshot.lead_event, snapshot.market
+    if event is None:
+        return None
+    [priced_event] = price_events(
+        session, market.symbol, [event], get_desk_time(market, snapshot.now)
+    )
+    reports = (
+        headline
+        for headline in window
+        if (headline.event_id, headline.direction) == (event.id, event.direction)
+    )
+    return LeadEventDetail(**dict(priced_event), share_pct=shares.sum_percents(reports))
 
 
 def _load_stories(session: Session, snapshot: MarketSnapshot) -> Sequence[Read]:
