@@ -5,8 +5,8 @@ from sqlmodel import Session, col, select
 
 from app.domain.accounts.plans import Plan
 from app.domain.market_state.models import MarketState
-from app.domain.market_state.shares import WindowShares, calculate_shares
 from app.domain.market_state.service import project_state
+from app.domain.market_state.shares import WindowShares, calculate_shares
 from app.domain.market_state.window import WeighedHeadline, get_desk_time, load_current_window
 from app.domain.reads.models import Read, ReadKind
 from app.domain.reads.queries import NEWEST_FIRST, load_latest_reads
