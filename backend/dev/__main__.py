@@ -2,10 +2,14 @@
 
 import signal
 import sys
+from contextlib import nullcontext
+from datetime import UTC, timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import Annotated
 
 import typer
+from dateutil.parser import isoparse
 from structlog.dev import ConsoleRenderer
 
 from app.core.database import create_temporary_database
@@ -15,9 +19,12 @@ from app.services.container import Services
 from app.services.task_queue import ALL_QUEUES
 from app.wiring.schema_setup import prepare_database
 from app.worker import run_beat, run_worker
+from app.workflows.replay.inputs import read_headlines, read_prices
+from app.workflows.replay.tables import InputError, TimeFormat
 from dev.api import create_dev_app
 from dev.inline_tasks import use_inline_tasks
 from dev.processes import require_prerequisites, run_dev_command
+from dev.replay import has_headlines, seed_replay
 from dev.samples.history import require_matching_data, seed_history
 from dev.services import create_dev_clock, create_dev_services
 from dev.settings import DevSettings, build_isolated_settings
@@ -48,6 +55,48 @@ def serve_all() -> None:
     with run_dev_command("worker"), run_dev_command("beat"):
         # All interfaces, so that a phone on the same network can connect.
         run_api(create_dev_app(services), "0.0.0.0", settings.port)
+
+
+@cli.command("replay")
+def serve_replay(
+    at: Annotated[
+        str, typer.Option(help="Where the clock stops: ISO 8601, UTC by default.")
+    ],
+    headlines: Annotated[list[Path], typer.Option(exists=True, dir_okay=False)],
+    prices: Annotated[Path, typer.Option(exists=True, dir_okay=False)],
+    days: Annotated[int, typer.Option(min=1, help="Days of news to replay before --at.")] = 3,
+    port: int = 8000,
+    database: Annotated[
+        str | None,
+        typer.Option(help="URL of a database to keep. One with headlines is served unchanged."),
+    ] = None,
+) -> None:
+    """Replay files in the formats of `cli replay`, then run the API with tasks inline."""
+    try:
+        now = isoparse(at)
+    except ValueError as error:
+        raise typer.BadParameter("expected a time such as 2026-10-28T18:30Z for --at") from error
+    now = now.replace(tzinfo=now.tzinfo or UTC)
+    server_url = DevSettings().database_url
+    with (
+        nullcontext(database) if database else create_temporary_database(server_url) as url,
+        TemporaryDirectory() as directory,
+    ):
+        settings = build_isolated_settings(url, Path(directory), port)
+        services = start_services(settings.model_copy(update={"is_replay": True}))
+        require_prerequisites(services)
+        prepare_database(services.engine)
+        create_dev_clock(settings).fix_time(now)
+        if not has_headlines(services):
+            typer.echo(f"Replaying the {days} days up to {now}...")
+            try:
+                items = [item for path in headlines for item in read_headlines(path, TimeFormat())]
+                quotes = read_prices(prices, TimeFormat())
+                seed_replay(services, items, quotes, now - timedelta(days=days))
+            except InputError as error:
+                sys.exit(str(error))
+        typer.echo(f"Serving {now} on port {port}.")
+        run_api(create_dev_app(use_inline_tasks(services)), "0.0.0.0", port)
 
 
 @cli.command("api")

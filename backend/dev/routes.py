@@ -6,16 +6,20 @@ from uuid import UUID
 from fastapi import APIRouter
 from pydantic import AwareDatetime, Field
 
+from app.core.enums import Provider
 from app.core.schemas import ApiModel, StorableText
 from app.domain.accounts.dependencies import ViewerDep
 from app.domain.accounts.plans import Plan
+from app.domain.accounts.sessions import issue_session_token
 from app.features.analysis.tasks import refresh_desk_notes
+from app.features.auth.identities import find_or_create_user
 from app.markets.dependencies import require_market
 from app.scoring.types import Direction
 from app.services.dependencies import ServicesDep
 from dev import scenario
 from dev.database import clear_database
 from dev.inline_tasks import run_scheduled_tasks, use_inline_tasks
+from dev.oidc.roles import prepare_account
 from dev.oidc.tokens import ProviderState
 from dev.push import DevPushService
 from dev.services import DevSettingsDep, create_dev_clock
@@ -88,6 +92,18 @@ def move_clock(request: TimeRequest, services: ServicesDep, settings: DevSetting
 def create_user(request: PlanRequest, services: ServicesDep) -> CreatedUser:
     user_id, token = scenario.create_user(services, request.plan)
     return CreatedUser(user_id=user_id, token=token)
+
+
+@router.post("/sessions")
+def create_test_session(request: PlanRequest, services: ServicesDep) -> CreatedUser:
+    """Sign in to a test account of the stand-in provider, which has a board."""
+    account = prepare_account(services, Provider.GOOGLE, request.plan)
+    now = services.clock.now()
+    with services.open_session() as session:
+        user = find_or_create_user(session, account, now)
+        token = issue_session_token(session, services.settings, user.id, now)
+        session.commit()
+    return CreatedUser(user_id=user.id, token=token)
 
 
 @router.put("/plan")

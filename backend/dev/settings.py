@@ -38,6 +38,8 @@ class DevSettings(Settings):
     port: int = 8000
     # Read the example source list instead of the sample sources.
     use_live_sources: bool = False
+    # The database holds recorded news; set by `dev replay`.
+    is_replay: bool = False
 
     @model_validator(mode="after")
     def use_stand_in_telegram(self) -> Self:
@@ -63,7 +65,7 @@ class DevSettings(Settings):
 
     @property
     def is_sample_data(self) -> bool:
-        return not self.use_live_sources and self.sources_file is None
+        return not (self.use_live_sources or self.sources_file or self.is_replay)
 
     @property
     def local_url(self) -> str:
