@@ -15,9 +15,11 @@ from sqlalchemy.exc import ArgumentError, DBAPIError
 from app.core.database import create_database_engine, create_temporary_database
 from app.core.settings import DatabaseSettings
 from app.wiring.schema_setup import prepare_database
-from app.workflows.replay.inputs import read_headlines, read_prices
+from app.workflows.replay.inputs import InputReader
 from app.workflows.replay.service import replay_history
 from app.workflows.replay.tables import InputError, TimeFormat
+
+MAX_REPORTED_CELL_COUNT = 10
 
 commands = typer.Typer()
 
@@ -29,7 +31,10 @@ class ReplaySettings(DatabaseSettings):
 @commands.command("replay")
 def replay_files(
     headlines: Annotated[
-        Path, typer.Option(exists=True, dir_okay=False, help="CSV: published_at,title,source,url")
+        list[Path],
+        typer.Option(
+            exists=True, dir_okay=False, help="CSV: published_at,title,source,url. Repeatable."
+        ),
     ],
     prices: Annotated[
         Path, typer.Option(exists=True, dir_okay=False, help="CSV: quoted_at,symbol,price")
@@ -45,9 +50,10 @@ def replay_files(
     """Run recorded headlines and prices through the pipeline, and print the graded result."""
     if time_zone not in available_timezones():
         raise typer.BadParameter(f"unknown time zone {time_zone!r}; expected an IANA name")
-    layout = TimeFormat(time_format, ZoneInfo(time_zone))
+    reader = InputReader(TimeFormat(time_format, ZoneInfo(time_zone)))
     try:
-        items, quotes = read_headlines(headlines, layout), read_prices(prices, layout)
+        items, quotes = reader.read_headlines(headlines), reader.read_prices(prices)
+        _report_skipped_cells(reader.skipped_cells)
         with _open_database(keep) as engine, _create_progress_bar() as progress:
             task_id = progress.add_task("Replaying headlines", total=len(items))
             result = replay_history(
@@ -58,6 +64,7 @@ def replay_files(
     except (ArgumentError, DBAPIError) as error:
         reason = str(error).splitlines()[0]
         _exit_with_error(f"Cannot use PostgreSQL: {reason}. Start it, or set DATABASE_URL.")
+    result.skipped_cell_count = len(reader.skipped_cells)
     typer.echo(result.model_dump_json())
 
 
@@ -72,6 +79,13 @@ def _open_database(keep: bool) -> Iterator[Engine]:
         prepare_database(engine)
         yield engine
         engine.dispose()
+
+
+def _report_skipped_cells(messages: list[str]) -> None:
+    for message in messages[:MAX_REPORTED_CELL_COUNT]:
+        typer.echo(f"Skipped {message}", err=True)
+    if len(messages) > MAX_REPORTED_CELL_COUNT:
+        typer.echo(f"Skipped {len(messages) - MAX_REPORTED_CELL_COUNT} more cells.", err=True)
 
 
 def _create_progress_bar() -> Progress:

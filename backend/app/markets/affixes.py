@@ -5,10 +5,18 @@ share) from resolving to gold and "BA.L" (BAE Systems) from resolving to Boeing.
 """
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk, Exchange
+from app.markets.venues import (
+    CLASSIFIED_VENUES,
+    CRYPTO_EXCHANGES,
+    FOREIGN_EXCHANGES,
+    FUTURES_EXCHANGES,
+    SHARE_BROKERS,
+    US_EXCHANGES,
+)
 
 ALL_MARKETS = frozenset(get_catalog())
 MACRO = frozenset(list_desk_symbols(Desk.MACRO))
@@ -28,15 +36,22 @@ class AffixRule:
     # Matches the whole text; group 1 is what remains without the affix.
     pattern: re.Pattern[str]
     allowed_symbols: frozenset[str]
-    is_futures: bool
+    is_futures: bool = False
+    # The remainder is an exchange's own ticker, so it is no company's name and has no broker's
+    # suffix: "NASDAQ:FORD" is Forward Industries, and "NYSE:BAC.M" a preferred share.
+    is_ticker: bool = False
 
 
-def _compile_rule(pattern: str, symbols: frozenset[str], *, is_futures: bool = False) -> AffixRule:
-    return AffixRule(re.compile(pattern, re.IGNORECASE), symbols, is_futures)
+def _compile_rule(pattern: str, symbols: frozenset[str]) -> AffixRule:
+    return AffixRule(re.compile(pattern, re.IGNORECASE), symbols)
+
+
+def _compile_ticker_rule(pattern: str, symbols: frozenset[str]) -> AffixRule:
+    return replace(_compile_rule(pattern, symbols), is_ticker=True)
 
 
 def _compile_futures_rule(pattern: str) -> AffixRule:
-    return _compile_rule(pattern, NON_STOCKS, is_futures=True)
+    return replace(_compile_rule(pattern, NON_STOCKS), is_futures=True)
 
 
 SEPARATOR = r"[ ._#/-]"
@@ -50,32 +65,8 @@ MONTH_NAMES = "JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC"
 # Two-digit years stop at 29, because "SPN35" (Spain 35) is not a July 2035 S&P contract.
 CONTRACT_YEAR = r"(?:20[23]\d|2[1-9]|\d)"
 
-US_EXCHANGES = "NASDAQ|NAS|NSDQ|NYSE|NYS|AMEX|ARCA|NYSEARCA|BATS|IEX|XNAS|XNMS|XNGS|XNYS|US"
-FOREIGN_EXCHANGES = (
-    "LSE|LSIN|LON|XETR|XETRA|ETR|FWB|FRA|SWB|GETTEX|TRADEGATE|EURONEXT|EPA|AMS|MIL|BME|SIX|VIE|GPW"
-    "|OSL|OMXSTO|OMXCOP|OMXHEX|BIST|MOEX|TASE|JSE|TSX|TSXV|CSE|NEO|BMV|BCBA|BMFBOVESPA|ASX|NZX"
-    "|TSE|TYO|HKEX|HKG|SSE|SZSE|TWSE|KRX|SGX|SET|IDX|MYX|NSE|BSE|OTC"
-)
-FUTURES_EXCHANGES = (
-    "(?:CME|CBOT|COMEX|NYMEX)(?:_MINI)?|ICE(?:US|EUR)?|EUREX|OSE|CFE|GLOBEX"
-    "|NYM|CMX|CBT|NYB|XCME|XCBT|XCEC|XNYM"
-)
-CRYPTO_EXCHANGES = (
-    "BINANCE(?:US)?|COINBASE|KRAKEN|BITSTAMP|BITFINEX|BITMEX|BITGET|BYBIT|OKX|KUCOIN|MEXC|GATEIO"
-    "|HTX|GEMINI|DERIBIT|CRYPTO|CRYPTOCOM"
-)
-SHARE_BROKERS = (
-    "PEPPERSTONE|CAPITALCOM|EIGHTCAP|ICMARKETS|FPMARKETS|VANTAGE|BLACKBULL|EASYMARKETS|FOREXCOM"
-    "|FXCM|OANDA|SAXO|ACTIVTRADES|SKILLING|TICKMILL|IG|CMCMARKETS|ETORO|CBOE"
-)
-# These sources reuse a market's code for another quantity, such as its capitalisation.
-STATISTICS_SOURCES = "CRYPTOCAP|ECONOMICS|FINRA|GLASSNODE|INTOTHEBLOCK"
-CLASSIFIED_VENUES = "|".join(
-    (US_EXCHANGES, FOREIGN_EXCHANGES, CRYPTO_EXCHANGES, STATISTICS_SOURCES)
-)
-
 VENUE_RULES = (
-    _compile_rule(rf"(?:{US_EXCHANGES})[:_] ?(.+)", US_LISTED),
+    _compile_ticker_rule(rf"(?:{US_EXCHANGES})[:_] ?(.+)", US_LISTED),
     _compile_rule(rf"(?:{FOREIGN_EXCHANGES}): ?(.+)", INDICES - US_LISTED),
     _compile_rule(rf"(?:{CRYPTO_EXCHANGES}): ?(.+)", MACRO),
     _compile_rule(rf"(?:{SHARE_BROKERS}): ?(.+)", ALL_MARKETS),
@@ -83,7 +74,13 @@ VENUE_RULES = (
     _compile_futures_rule(r"CBOE:(.+!)"),
     # In "QQQ:NASDAQ" the venue comes last, and is not the index.
     _compile_rule(rf"(?!(?:{CLASSIFIED_VENUES}):)\w+: ?(?!NAS(?:DAQ)?$)(.+)", NON_STOCKS),
-    _compile_rule(rf"(.+?)[ .:@_-](?:{US_EXCHANGES})(?:-24|[/_]?USD|_EQ|_\d)?", US_LISTED),
+    # Shorter tickers recur on exchanges that are not listed here.
+    _compile_ticker_rule(
+        rf"(?!(?:{CLASSIFIED_VENUES}|{FUTURES_EXCHANGES}):)\w+: ?([A-Z]{{4,5}}|BRK\.B)", STOCKS
+    ),
+    _compile_ticker_rule(rf"(.+?)[ .:@_-](?:{US_EXCHANGES})(?:-24|[/_]?USD|_EQ|_\d)?", US_LISTED),
+    _compile_ticker_rule(rf"(.+?)[._-]?CFD[._-](?:{US_EXCHANGES})", STOCKS),
+    _compile_ticker_rule(r"(.{2,})CFD", STOCKS - {"CL"}),
     _compile_rule(r"(.+?)USUSD", STOCKS),
     _compile_rule(r"(?:US\.|S-|(?-i:s)\.)(.+)", STOCKS),
     _compile_futures_rule(rf"(.+\d)[ .:-](?:{FUTURES_EXCHANGES})"),
@@ -98,9 +95,9 @@ VENDOR_RULES = (
     _compile_rule(r"[.^](.{4,})", NON_STOCKS),
     _compile_rule(r"(.{6,})=[XR]?", MACRO),
     _compile_rule(r"([A-Z]{3}=)(?:EBS|D\d)", MACRO),
-    _compile_rule(r"(.+)\.(?:N|O|OQ|K|NY|NQ|EXT|RTH|24H?)", STOCKS),
+    _compile_ticker_rule(r"(.+)\.(?:N|O|OQ|K|NY|NQ|EXT|RTH|24H?)", STOCKS),
     # Bloomberg: AAPL US Equity, EURUSD BGN Curncy, SPX:IND, CL1 Comdty
-    _compile_rule(r"(.+) U[SNWQ](?: Equity)?", STOCKS),
+    _compile_ticker_rule(r"(.+) U[SNWQ](?: Equity)?", STOCKS),
     _compile_rule(r"(.+?)(?:(?: BGN)? Curncy|:CUR|\.FOREX|\.FX|\.CC|[:@]IDEALPRO)", MACRO),
     _compile_rule(r"(.+)(?::IND|:INDEX\w+|\.INDX|\.X)", INDICES),
     _compile_futures_rule(r"(.+?)[\dA]?(?: Comdty|:COM)"),

@@ -8,9 +8,10 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from typer.testing import CliRunner
 
-from app.markets.catalog import get_catalog
+from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.commands import commands
 from app.markets.resolver import resolve_symbol
+from app.markets.types import Desk
 
 # Model-labelled spellings; an empty `expected` must not resolve.
 SPELLINGS_PATH = Path(__file__).parent / "spellings.csv"
@@ -74,6 +75,40 @@ def test_a_short_ticker_is_never_shortened_into_another():
     for ticker in tickers:
         market = resolve_symbol(ticker)
         assert market is None or ticker in (market.symbol, *map(str.upper, market.aliases))
+
+
+@pytest.mark.parametrize("template", ["NYSE:{}", "NASDAQ:{}", "{}.O", "{}.US", "{} US Equity"])
+def test_exchange_ticker_is_never_another_stock(template):
+    stocks = list_desk_symbols(Desk.STOCKS)
+    extended = {symbol + suffix for symbol in stocks for suffix in ("M", "R", ".M", "/PA")}
+    tickers = extended - set(stocks) | {"FORD", "CITI", "COMM", "COM", "IND", "CUR", "US", "CASH"}
+
+    assert [ticker for ticker in tickers if resolve_symbol(template.format(ticker))] == []
+
+
+@pytest.mark.parametrize(
+    "template", ["OANDA:{}CFD.US", "GBEBROKERS:{}", "THINKMARKETS:{}", "FXOPEN:{}", "BATS:{}"]
+)
+def test_every_stock_resolves_at_a_share_broker(template):
+    stocks = list_desk_symbols(Desk.STOCKS)
+
+    assert [resolve_to_symbol(template.format(symbol)) for symbol in stocks] == stocks
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("@GCE", "XAUUSD"),
+        ("F.US.CLEZ26", "WTI"),
+        ("GCE", ""),
+        ("UNLISTED:NVDA", "NVDA"),
+        ("UNLISTED:BA", ""),
+        ("NYSE:Ford", "F"),
+        ("NASDAQ:GOOG", "GOOGL"),
+    ],
+)
+def test_venue_decides_what_a_code_means(query, expected):
+    assert resolve_to_symbol(query) == expected
 
 
 def test_only_covered_currency_pairs_resolve():

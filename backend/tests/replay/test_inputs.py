@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from app.workflows.replay.inputs import read_headlines, read_prices
+from app.workflows.replay.inputs import InputReader
 from app.workflows.replay.tables import InputError, TimeFormat
 
 HEADER = "quoted_at,symbol,price\n"
@@ -12,10 +12,19 @@ PRICES = f"{HEADER}2027-01-12T14:00:00Z,XAUUSD,1850.25\n"
 EXPECTED = [("XAUUSD", datetime(2027, 1, 12, 14, tzinfo=UTC), Decimal("1850.25"))]
 
 
+def read_prices(path, time_format):
+    return InputReader(time_format).read_prices(path)
+
+
+@pytest.fixture
+def reader():
+    return InputReader(TimeFormat())
+
+
 @pytest.fixture
 def write_file(tmp_path):
-    def write(content):
-        path = tmp_path / "input.csv"
+    def write(content, name="input.csv"):
+        path = tmp_path / name
         path.write_bytes(content if isinstance(content, bytes) else content.encode())
         return path
 
@@ -71,6 +80,37 @@ def test_interval_is_the_usual_gap_between_quotes(write_file):
     assert {quote.interval_seconds for quote in quotes} == {3600}
 
 
-def test_headlines_need_only_a_time_and_a_title(write_file):
+def test_headlines_need_only_a_time_and_a_title(write_file, reader):
     path = write_file('published_at,title\n2027-01-12T14:00:00Z,"Gold rises,\n""again"""\n')
-    assert [item.title for item in read_headlines(path, TimeFormat())] == ['Gold rises, "again"']
+    assert [item.title for item in reader.read_headlines([path])] == ['Gold rises, "again"']
+
+
+@pytest.mark.parametrize(
+    "row",
+    [
+        *(f"2027-01-12T13:00:00Z,XAUUSD,{price}" for price in ("", "NaN", "#N/A", "null", "0")),
+        "2027-01-12T13:00:00Z,XAUUSD",
+        "2027-01-12T13:00:00Z,DOGE,1",
+        ",XAUUSD,1",
+    ],
+)
+def test_unusable_price_row_is_skipped_and_counted(write_file, reader, row):
+    quotes = reader.read_prices(write_file(PRICES.replace(HEADER, f"{HEADER}{row}\n")))
+    assert [(quote.market_id, quote.quoted_at, quote.price) for quote in quotes] == EXPECTED
+    [message] = reader.skipped_cells
+    assert "line 2" in message
+
+
+@pytest.mark.parametrize(("url", "expected_count"), [("/gold", 1), ("javascript:0", 1), ("", 0)])
+def test_headline_is_kept_without_its_unusable_link(write_file, reader, url, expected_count):
+    path = write_file(f"id,published_at,title,url\n7,2027-01-12T14:00:00Z,Gold rises,{url}\n")
+    [item] = reader.read_headlines([path])
+    assert (item.title, item.url, len(reader.skipped_cells)) == ("Gold rises", "", expected_count)
+
+
+def test_several_headline_files_are_joined(write_file, reader):
+    paths = [
+        write_file("published_at,title\n2027-01-12T14:00:00Z,Gold rises\n", "first.csv"),
+        write_file("Title;Published at\nOil falls;2027-01-12 15:00\n", "second.csv"),
+    ]
+    assert [item.title for item in reader.read_headlines(paths)] == ["Gold rises", "Oil falls"]

@@ -43,7 +43,17 @@ def test_command_prints_the_graded_result(tmp_path, database_url):
         "missCount": 1,
         "flatCount": 0,
         "pendingCount": 1,
+        "skippedCellCount": 0,
     }
+
+
+def test_command_joins_headline_files_and_counts_skipped_cells(tmp_path, database_url):
+    path = tmp_path / "more.csv"
+    path.write_text("published_at,title,url\n2027-01-12T11:00:00Z,Town fair opens,/fair\n")
+    result = run_replay(tmp_path, database_url, "--headlines", str(path))
+    counts = json.loads(result.stdout)
+    assert (counts["headlineCount"], counts["skippedCellCount"]) == (5, 1)
+    assert "line 2: url is '/fair'" in result.stderr
 
 
 def test_keep_refuses_a_database_that_has_tables(tmp_path, services):

@@ -4,6 +4,8 @@ from hypothesis import strategies as st
 
 from app.core.errors import InvalidInputError
 from app.features.watchlists.parser import MAX_SYMBOL_COUNT, parse_watchlist
+from app.features.watchlists.service import build_watchlist
+from tests.support.scenario import START_TIME
 
 SPELLINGS = ["AAPL", "ETHUSD", "XAUUSDm"]
 TABLE = [
@@ -15,6 +17,7 @@ TABLE = [
 LAYOUTS = {
     "TradingView sections": "###GOLD,AAPL,###CRYPTO,ETHUSD,XAUUSDm",
     "one symbol per line": "AAPL\nETHUSD\nXAUUSDm\n",
+    "spaces": "AAPL ETHUSD  XAUUSDm",
     "single column with a heading": "Ticker\nAAPL\nETHUSD\nXAUUSDm",
     "list under a title": "My watchlist\n\nAAPL, ETHUSD, XAUUSDm",
     "list under a heading": "Symbols\nAAPL;ETHUSD;XAUUSDm",
@@ -27,9 +30,18 @@ LAYOUTS = {
 }
 
 
+def list_spellings(content):
+    return [listing.spelling for listing in parse_watchlist(content)]
+
+
+def import_text(text):
+    watchlist = build_watchlist("list.csv", text.encode(), START_TIME)
+    return [match.market.symbol for match in watchlist.matches], watchlist.not_covered
+
+
 @pytest.mark.parametrize("layout", LAYOUTS)
 def test_layout_gives_the_same_spellings(layout):
-    assert parse_watchlist(LAYOUTS[layout].encode()) == SPELLINGS
+    assert list_spellings(LAYOUTS[layout].encode()) == SPELLINGS
 
 
 @settings(derandomize=True)
@@ -47,21 +59,70 @@ def test_table_gives_the_same_spellings_however_it_is_saved(
     rows = [*title_rows, *([row[index] for index in column_order] for row in TABLE)]
     text = change_case(line_end.join(delimiter.join(row) for row in rows))
 
-    assert parse_watchlist(text.encode(encoding)) == list(map(change_case, SPELLINGS))
+    assert list_spellings(text.encode(encoding)) == list(map(change_case, SPELLINGS))
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Stock Symbol,Market,Last\nAAPL,NASDAQ,1",
+        "Market,Yahoo Ticker\nNASDAQ,AAPL",
+        "Holding,Market,Last\nAAPL,NASDAQ,1",
+        "Exchange,Holding\nNASDAQ,AAPL",
+        "Name,Exchange\nApple Inc.,Nasdaq Global Select",
+        "Symbol,Market\nAAPL,Technology",
+        "Symbol,Exchange\nAAPL,",
+        "Symbol,Exchange\nNASDAQ:AAPL,NASDAQ",
+        "AAPL,NASDAQ,1",
+        "NASDAQ,AAPL\nNASDAQ,AAPL",
+    ],
+)
+def test_exchange_is_not_imported_as_a_market(text):
+    assert import_text(text) == (["AAPL"], [])
+
+
+@pytest.mark.parametrize("header", ["Symbol,Exchange\n", "Ticker,Market\n", "Code,MIC\n", ""])
+def test_exchange_column_decides_the_market(header):
+    text = f"{header}BA,LSE\nCL,NYMEX\nGOLD,NYSE\nT,New York Stock Exchange\n7203,TSE\nMO,London"
+    assert import_text(text) == (["WTI", "T"], ["LSE:BA", "NYSE:GOLD", "7203", "London:MO"])
+
+
+def test_market_column_may_hold_the_markets():
+    assert import_text("Market,Last\nNASDAQ,1\nGold,2") == (["NDX", "XAUUSD"], [])
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("AAPL MSFT NVDA", (["AAPL", "MSFT", "NVDA"], [])),
+        ("aapl msft\nnvda", (["AAPL", "MSFT", "NVDA"], [])),
+        ("My list\nAAPL ZZZZ 7203 QQQQ MSFT", (["AAPL", "MSFT"], ["ZZZZ", "7203", "QQQQ"])),
+        ("AAPL ZZZZ", (["AAPL"], ["ZZZZ"])),
+        ("Gold and oil watchlist\nAAPL", (["AAPL"], [])),
+        ("AAPL\nBA LN Equity\nGOLD MINERS", (["AAPL"], ["BA LN Equity", "GOLD MINERS"])),
+    ],
+)
+def test_spaces_separate_only_a_list_of_symbols(text, expected):
+    assert import_text(text) == expected
+
+
+@pytest.mark.parametrize("text", ["AAPL\n7203", "AAPL,7203", "Symbol,Last\nAAPL,189\n7203,2950"])
+def test_numeric_ticker_is_listed_as_not_covered(text):
+    assert import_text(text) == (["AAPL"], ["7203"])
 
 
 def test_reads_a_metatrader_symbol_set():
     content = "EURUSD.r\r\nUS30.cash\r\nEURUSD.£\r\n".encode("utf-16")
 
-    assert parse_watchlist(content) == ["EURUSD.r", "US30.cash", "EURUSD.£"]
+    assert list_spellings(content) == ["EURUSD.r", "US30.cash", "EURUSD.£"]
 
 
 def test_reads_every_column_of_a_wrapped_list():
-    assert parse_watchlist(b"EURUSD,GBPUSD\nAAPL,ETHUSD") == ["EURUSD", "GBPUSD", "AAPL", "ETHUSD"]
+    assert list_spellings(b"EURUSD,GBPUSD\nAAPL,ETHUSD") == ["EURUSD", "GBPUSD", "AAPL", "ETHUSD"]
 
 
 def test_keeps_a_first_row_that_names_a_market():
-    assert parse_watchlist(b"Wall Street\nUS Tech 100") == ["Wall Street", "US Tech 100"]
+    assert list_spellings(b"Wall Street\nUS Tech 100") == ["Wall Street", "US Tech 100"]
 
 
 @pytest.mark.parametrize(
@@ -81,7 +142,7 @@ def test_keeps_a_first_row_that_names_a_market():
 )
 def test_rejection_names_the_cause(content, code):
     with pytest.raises(InvalidInputError) as raised:
-        parse_watchlist(content)
+        list_spellings(content)
 
     assert raised.value.code == code
 
@@ -90,7 +151,7 @@ def test_rejection_names_the_cause(content, code):
 @given(st.binary() | st.text(alphabet='AT,;\t"\n\r #').map(str.encode))
 def test_any_content_is_parsed_or_rejected(content):
     try:
-        spellings = parse_watchlist(content)
+        spellings = list_spellings(content)
     except InvalidInputError:
         return
     assert spellings

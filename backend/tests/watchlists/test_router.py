@@ -40,6 +40,16 @@ def test_upload_lists_each_matched_market_once_and_the_uncovered_symbols(client,
     assert watchlist["notCovered"] == ["BINANCE:ETHUSDT"]
 
 
+@pytest.mark.parametrize(
+    ("file_name", "expected"),
+    [("My%20March%C3%A9.txt", "My Marché.txt"), ("Top 5%.txt", "Top 5%.txt")],
+)
+def test_file_name_is_percent_decoded(client, user, file_name, expected):
+    watchlist = upload_file(client, user, file_name=file_name).json()["watchlist"]
+
+    assert watchlist["fileName"] == expected
+
+
 def test_upload_pins_nothing(client, user):
     upload_file(client, user)
 

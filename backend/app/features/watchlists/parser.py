@@ -1,128 +1,182 @@
 """Extracts the symbols from a TradingView export, a MetaTrader symbol set or a CSV file."""
 
-import csv
 import re
 from collections.abc import Iterable
 from itertools import chain, dropwhile
+from typing import NamedTuple
 
-import webencodings
-
+from app.core.csv_reader import CsvSyntaxError, decode_text, read_csv
 from app.core.errors import InvalidInputError
+from app.features.watchlists.exchanges import is_exchange
 from app.markets.resolver import MAX_QUERY_LENGTH, normalize_spelling, resolve_symbol
 
 Row = list[str]
 
 MAX_SYMBOL_COUNT = 5000
-DELIMITERS = ",;\t|"
 # The file's layout is inferred from this many rows and columns, which bounds the cost.
 SAMPLE_SIZE = 30
 # Normalized headings of the symbol column, best first.
-SYMBOL_HEADINGS = (
-    "SYMBOL",
-    "SYMBOLS",
-    "TICKER",
-    "TICKERS",
-    "TICKERSYMBOL",
-    "SYMBOLTICKER",
-    "INSTRUMENT",
-    "PAIR",
-    "EPIC",
-    "CODE",
-    "NAME",
-    "ASSET",
-    "MARKET",
+SYMBOL_HEADING_PATTERNS = [
+    re.compile(pattern)
+    for pattern in (
+        "SYMBOLS?",
+        "TICKERS?",
+        "[A-Z]*(?:SYMBOL|TICKER)(?:S|CODE|NAME|CUSIP)?",
+        "(?:FINANCIAL)?INSTRUMENTS?|(?:CURRENCY)?PAIRS?|EPIC|RIC|(?:STOCK|SECURITY)?CODE",
+        "(?:COMPANY|SECURITY|STOCK|INSTRUMENT)?NAME|ASSET",
+        "MARKET",
+    )
+]
+EXCHANGE_HEADING_PATTERN = re.compile(
+    "(?:LISTING|PRIMARY|STOCK)?(?:EXCHANGE|EXCH|VENUE)(?:CODE|NAME)?|MIC"
 )
 # A TradingView section such as "###GOLD", a comment, Excel's delimiter hint or a code fence.
-ANNOTATION = re.compile(r"###|# |//|sep=|```")
-TITLE_TEXT = re.compile(r"\s|list", re.IGNORECASE)
-CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x19]")
+ANNOTATION_PATTERN = re.compile(r"###|# |//|sep=|```")
+TITLE_PATTERN = re.compile(r"\s|list", re.IGNORECASE)
+FIGURE_PATTERN = re.compile(r"[-+$€£]?[\d.,]+%?")
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x19]")
 
 
-def parse_watchlist(content: bytes) -> list[str]:
-    """Return the distinct spellings in `content`, in file order.
+class Listing(NamedTuple):
+    spelling: str
+    # Empty unless the file has an exchange column.
+    exchange: str = ""
 
-    `content` is UTF-8, or UTF-16 with a byte-order mark as MetaTrader and Excel write it.
-    """
-    text, _ = webencodings.decode(content, webencodings.UTF8)
-    if CONTROL_CHARACTER.search(text):
+
+def parse_watchlist(content: bytes) -> list[Listing]:
+    """Return the distinct listings in `content`, in file order."""
+    # Symbols are ASCII, so a name in another encoding is no reason to refuse the file.
+    text = decode_text(content, errors="replace")
+    if CONTROL_CHARACTER_PATTERN.search(text):
         raise InvalidInputError("watchlist_not_text", "file is not UTF-8 or UTF-16 text.")
-    lines = [line for line in text.splitlines() if line.strip()]
     try:
-        rows = _read_rows(lines, _choose_delimiter(lines), strict=True)
-    except csv.Error as error:
+        table = read_csv(text, _count_recognized_cells)
+    except CsvSyntaxError as error:
         raise InvalidInputError("watchlist_malformed", f"file is not CSV: {error}.") from error
-    spellings = list(dict.fromkeys(filter(_is_spelling, _select_symbol_cells(rows))))
-    if not spellings:
+    rows = [cells for row in table.rows if any(cells := _blank_annotations(row.cells))]
+    listings = [item for item in dict.fromkeys(_list_listings(rows)) if _is_spelling(item.spelling)]
+    if not listings:
         raise InvalidInputError("watchlist_empty", "file contains no symbols.")
-    if len(spellings) > MAX_SYMBOL_COUNT:
+    if len(listings) > MAX_SYMBOL_COUNT:
         raise InvalidInputError(
             "watchlist_too_many_symbols",
-            f"file contains {len(spellings)} symbols; the limit is {MAX_SYMBOL_COUNT}.",
+            f"file contains {len(listings)} symbols; the limit is {MAX_SYMBOL_COUNT}.",
         )
-    return spellings
+    return listings
 
 
-def _choose_delimiter(lines: list[str]) -> str:
-    """Return the delimiter that yields the most headings and covered symbols, then most cells."""
-
-    def score_delimiter(delimiter: str) -> tuple[int, int]:
-        rows = _read_rows(lines[:SAMPLE_SIZE], delimiter, strict=False)
-        cells = [cell for row in rows for cell in row[:SAMPLE_SIZE]]
-        return sum(map(_is_heading, cells)) + len(_resolve_cells(cells)), len(cells)
-
-    return max(DELIMITERS, key=score_delimiter)
+def _count_recognized_cells(row: Row) -> int:
+    cells = _blank_annotations(row[:SAMPLE_SIZE])
+    return sum(map(_is_heading, cells)) + len(_resolve_cells(cells))
 
 
-def _read_rows(lines: list[str], delimiter: str, *, strict: bool) -> list[Row]:
-    """Split `lines` into trimmed cells, blanking annotations and dropping empty rows."""
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=strict)
-    rows = (["" if ANNOTATION.match(cell) else cell.strip() for cell in row] for row in reader)
-    return [row for row in rows if any(row)]
+def _blank_annotations(row: Row) -> Row:
+    return ["" if ANNOTATION_PATTERN.match(cell) else cell for cell in row]
 
 
-def _select_symbol_cells(rows: list[Row]) -> Iterable[str]:
+def _list_listings(rows: list[Row]) -> Iterable[Listing]:
     """Return the symbol column of a table, or every cell of a plain list."""
-    if heading_position := _find_heading(rows):
-        row_index, column_index = heading_position
-        return _select_column(rows[row_index + 1 :], column_index)
-    rows = list(dropwhile(_is_title, rows))
-    unlabelled_column_index = _find_unlabelled_symbol_column(rows)
-    if unlabelled_column_index is not None:
-        return _select_column(rows, unlabelled_column_index)
-    return chain.from_iterable(rows)
+    header_index = _find_header(rows)
+    if header_index is not None:
+        return _read_table(rows[header_index], rows[header_index + 1 :])
+    rows = list(dropwhile(_is_title, rows)) or rows[-1:]
+    if _is_table(rows):
+        return _read_table([], rows)
+    cells = list(chain.from_iterable(rows))
+    is_only_cell = _count_filled_cells(cells) == 1
+    return (Listing(spelling) for cell in cells for spelling in _split_cell(cell, is_only_cell))
 
 
-def _find_heading(rows: list[Row]) -> tuple[int, int] | None:
-    """Return the row and column index of the best symbol heading in a row of several cells."""
-    headings = [
-        (SYMBOL_HEADINGS.index(normalize_spelling(cell)), row_index, column_index)
+def _find_header(rows: list[Row]) -> int | None:
+    """Return the index of the row of several cells that has the best heading."""
+    ranked_rows = [
+        (min(map(_rank_heading, row)), row_index)
         for row_index, row in enumerate(rows[:SAMPLE_SIZE])
-        if _count_filled_cells(row) > 1
-        for column_index, cell in enumerate(row)
-        if _is_heading(cell)
+        if _count_filled_cells(row) > 1 and any(map(_is_heading, row))
     ]
-    return min(headings)[1:] if headings else None
+    return min(ranked_rows)[1] if ranked_rows else None
 
 
-def _find_unlabelled_symbol_column(rows: list[Row]) -> int | None:
-    """Return the index of the column that holds most markets, if `rows` form such a table."""
+def _is_table(rows: list[Row]) -> bool:
+    """Whether rows without a header hold one market each, and not a list wrapped over lines."""
     sample = [row[:SAMPLE_SIZE] for row in rows[:SAMPLE_SIZE]]
-    if len(sample) < 2 or len({len(row) for row in sample}) > 1:
-        return None
-    column_symbols = [_resolve_cells(column) for column in zip(*sample, strict=True)]
-    best_symbols = max(column_symbols, key=len)
+    if len({len(row) for row in sample}) != 1 or len(sample[0]) == 1:
+        return False
     cells = [cell for row in sample for cell in row if cell]
-    # A list wrapped over several lines has markets in several columns, and no figures or repeats.
-    is_wrapped_list = (
+    if len(sample) == 1:
+        return len(_resolve_cells(cell for cell in cells if not is_exchange(cell))) <= 1 and (
+            any(map(is_exchange, cells)) and any(map(FIGURE_PATTERN.fullmatch, cells))
+        )
+    columns = list(zip(*sample, strict=True))
+    column_symbols = [_resolve_cells(column) for column in columns if not _is_exchanges(column)]
+    best_symbols = max(column_symbols, key=len, default=set())
+    # A wrapped list has markets in several columns, and no figures or repeats.
+    return not (
         any(symbols - best_symbols for symbols in column_symbols)
         and all(map(_is_spelling, cells))
         and len(set(cells)) == len(cells)
     )
-    return None if is_wrapped_list else column_symbols.index(best_symbols)
 
 
-def _select_column(rows: list[Row], column_index: int) -> list[str]:
-    return [row[column_index] for row in rows if column_index < len(row)]
+def _read_table(header: Row, rows: list[Row]) -> list[Listing]:
+    sample = rows[:SAMPLE_SIZE]
+    indexes = range(len(header) or min(len(rows[0]), SAMPLE_SIZE))
+    columns = [[_get_cell(row, index) for row in sample] for index in indexes]
+    headings = [_get_cell(header, index) for index in indexes]
+    exchange_indexes = [
+        index for index in indexes if _is_exchange_column(headings[index], columns[index])
+    ]
+    symbol_index = min(
+        indexes,
+        key=lambda index: (
+            index in exchange_indexes,
+            _rank_heading(headings[index]),
+            -len(_resolve_cells(columns[index])) if index < SAMPLE_SIZE else 0,
+        ),
+    )
+    exchange_index = next((index for index in exchange_indexes if index != symbol_index), None)
+    return [
+        Listing(
+            _get_cell(row, symbol_index),
+            "" if exchange_index is None else _get_cell(row, exchange_index)[:MAX_QUERY_LENGTH],
+        )
+        for row in rows
+    ]
+
+
+def _is_exchange_column(heading: str, cells: list[str]) -> bool:
+    """A column headed "Market", or not headed, may hold exchanges, symbols or asset classes."""
+    key = normalize_spelling(heading)
+    if key in ("", "MARKET"):
+        return _is_exchanges(cells)
+    return EXCHANGE_HEADING_PATTERN.fullmatch(key) is not None
+
+
+def _is_exchanges(cells: Iterable[str]) -> bool:
+    """Whether some cells are exchanges and no other cell is a market. NASDAQ is both."""
+    filled_cells = [cell for cell in cells if cell]
+    other_cells = [cell for cell in filled_cells if not is_exchange(cell)]
+    return len(other_cells) * 2 <= len(filled_cells) > 0 and not _resolve_cells(other_cells)
+
+
+def _split_cell(cell: str, is_only_cell: bool = False) -> list[str]:
+    """Split "AAPL MSFT NVDA", and keep "US Tech 100" and "BA LN Equity" whole."""
+    words = cell.split()
+    if len(words) < 2 or resolve_symbol(cell):
+        return [cell]
+    market_count = len(_resolve_cells(words[:SAMPLE_SIZE]))
+    is_mostly_markets = market_count > len(words[:SAMPLE_SIZE]) / 2
+    has_several_markets = market_count > 1 and (is_mostly_markets or _has_no_prose(words))
+    return words if has_several_markets or (is_only_cell and cell.isupper()) else [cell]
+
+
+def _has_no_prose(words: list[str]) -> bool:
+    """Whether each word starts like a ticker, or the whole text is in lower case."""
+    return all(word[:2] == word[:2].upper() for word in words) or "".join(words).islower()
+
+
+def _get_cell(row: Row, index: int) -> str:
+    return row[index] if index < len(row) else ""
 
 
 def _resolve_cells(cells: Iterable[str]) -> set[str]:
@@ -133,16 +187,26 @@ def _count_filled_cells(row: Row) -> int:
     return sum(map(bool, row))
 
 
+def _rank_heading(cell: str) -> int:
+    """Return the index in SYMBOL_HEADING_PATTERNS, or its length for another text."""
+    key = normalize_spelling(cell)
+    ranks = (rank for rank, pattern in enumerate(SYMBOL_HEADING_PATTERNS) if pattern.fullmatch(key))
+    return next(ranks, len(SYMBOL_HEADING_PATTERNS))
+
+
 def _is_heading(cell: str) -> bool:
-    return normalize_spelling(cell) in SYMBOL_HEADINGS
+    return _rank_heading(cell) < len(SYMBOL_HEADING_PATTERNS) or bool(
+        EXCHANGE_HEADING_PATTERN.fullmatch(normalize_spelling(cell))
+    )
 
 
 def _is_title(row: Row) -> bool:
     text = "".join(row)
-    is_title_text = _is_heading(text) or TITLE_TEXT.search(text) is not None
-    return _count_filled_cells(row) == 1 and is_title_text and resolve_symbol(text) is None
+    is_title_text = _is_heading(text) or TITLE_PATTERN.search(text) is not None
+    return _count_filled_cells(row) == 1 and is_title_text and not _resolve_cells(_split_cell(text))
 
 
 def _is_spelling(cell: str) -> bool:
-    has_letter = any(character.isalpha() for character in cell)
-    return has_letter and len(cell) <= MAX_QUERY_LENGTH and not _is_heading(cell)
+    """Asian exchanges use numbers as tickers: Toyota is 7203."""
+    is_ticker = cell.isdecimal() or any(character.isalpha() for character in cell)
+    return is_ticker and len(cell) <= MAX_QUERY_LENGTH and not _is_heading(cell)

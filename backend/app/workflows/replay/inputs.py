@@ -1,17 +1,27 @@
 """Reads the replay's headline and price files."""
 
 from collections import defaultdict
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import Decimal
+from functools import partial
 from itertools import pairwise
 from pathlib import Path
 from statistics import median_low
+from typing import NamedTuple, TypeVar
 
 from app.core.urls import is_web_url
 from app.domain.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
 from app.domain.prices.quotes import Quote, build_quote_series
 from app.markets.resolver import resolve_symbol
-from app.workflows.replay.tables import Row, TimeFormat, find_decimal_separator, read_rows
+from app.workflows.replay.tables import (
+    InputError,
+    Row,
+    TimeFormat,
+    find_decimal_separator,
+    read_rows,
+)
 
 DEFAULT_SOURCE = "Replay"
 # Applies to a market with a single price.
@@ -19,43 +29,82 @@ DEFAULT_INTERVAL_SECONDS = 3600
 MAX_INTERVAL_SECONDS = 86_400
 
 
-def read_headlines(path: Path, time_format: TimeFormat) -> list[NewsItem]:
-    rows = read_rows(path, required=["published_at", "title"], optional=["source", "url"])
-    return mark_shared_identifiers([_parse_headline(row, time_format) for row in rows])
+Value = TypeVar("Value")
 
 
-def read_prices(path: Path, time_format: TimeFormat) -> list[Quote]:
-    rows = read_rows(path, required=["quoted_at", "symbol", "price"])
-    decimal_separator = find_decimal_separator(rows, "price")
-    prices: dict[str, dict[datetime, Decimal]] = defaultdict(dict)
-    for row in rows:
+class _PriceEntry(NamedTuple):
+    row: Row
+    symbol: str
+    quoted_at: datetime
+    price: Decimal
+
+
+@dataclass
+class InputReader:
+    """Reads the files of one replay. An unusable cell is skipped, with its row if that needs it."""
+
+    time_format: TimeFormat
+    # One message for each skipped cell.
+    skipped_cells: list[str] = field(default_factory=list)
+
+    def read_headlines(self, paths: Sequence[Path]) -> list[NewsItem]:
+        items = []
+        for path in paths:
+            rows = read_rows(path, required=["published_at", "title"], optional=["source", "url"])
+            items += self._parse_rows(rows, self._parse_headline)
+        return mark_shared_identifiers(items)
+
+    def read_prices(self, path: Path) -> list[Quote]:
+        rows = read_rows(path, required=["quoted_at", "symbol", "price"])
+        parse_price = partial(self._parse_price, find_decimal_separator(rows, "price"))
+        prices: dict[str, dict[datetime, Decimal]] = defaultdict(dict)
+        for entry in self._parse_rows(rows, parse_price):
+            if prices[entry.symbol].setdefault(entry.quoted_at, entry.price) != entry.price:
+                raise entry.row.build_error(
+                    "price", "an earlier line has another price for the same time"
+                )
+        return [
+            quote
+            for symbol, series in prices.items()
+            for quote in build_quote_series(
+                symbol, series, _infer_interval(list(series)), max(series)
+            )
+        ]
+
+    def _parse_rows(self, rows: Sequence[Row], parse_row: Callable[[Row], Value]) -> list[Value]:
+        """Raise the first error if no row is usable, since the file's format is then at fault."""
+        values, errors = [], []
+        for row in rows:
+            try:
+                values.append(parse_row(row))
+            except InputError as error:
+                errors.append(error)
+        if errors and not values:
+            raise errors[0]
+        self.skipped_cells += map(str, errors)
+        return values
+
+    def _parse_headline(self, row: Row) -> NewsItem:
+        url = row.cells["url"]
+        item = build_news_item(
+            title=row.cells["title"],
+            source=row.cells["source"] or DEFAULT_SOURCE,
+            url=url if is_web_url(url) else "",
+            published_at=row.parse_time("published_at", self.time_format),
+        )
+        if not item.title:
+            raise row.build_error("title", "expected a headline")
+        if item.url != url:
+            self.skipped_cells.append(str(row.build_error("url", "expected an http or https link")))
+        return item
+
+    def _parse_price(self, decimal_separator: str, row: Row) -> _PriceEntry:
         market = resolve_symbol(row.cells["symbol"])
         if market is None:
             raise row.build_error("symbol", "expected a market that Heft covers")
-        quoted_at = row.parse_time("quoted_at", time_format)
+        quoted_at = row.parse_time("quoted_at", self.time_format)
         price = row.parse_price("price", decimal_separator)
-        if prices[market.symbol].setdefault(quoted_at, price) != price:
-            raise row.build_error("price", "an earlier line has another price for the same time")
-    return [
-        quote
-        for symbol, series in prices.items()
-        for quote in build_quote_series(symbol, series, _infer_interval(list(series)), max(series))
-    ]
-
-
-def _parse_headline(row: Row, time_format: TimeFormat) -> NewsItem:
-    url = row.cells["url"]
-    if url and not is_web_url(url):
-        raise row.build_error("url", "expected an http or https link, or an empty cell")
-    item = build_news_item(
-        title=row.cells["title"],
-        source=row.cells["source"] or DEFAULT_SOURCE,
-        url=url,
-        published_at=row.parse_time("published_at", time_format),
-    )
-    if not item.title:
-        raise row.build_error("title", "expected a headline")
-    return item
+        return _PriceEntry(row, market.symbol, quoted_at, price)
 
 
 def _infer_interval(times: list[datetime]) -> int:

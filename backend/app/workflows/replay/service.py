@@ -31,6 +31,8 @@ class ReplayResult(ApiModel):
     flat_count: int
     # Strong reads without a usable price at posting or 24 hours later.
     pending_count: int
+    # Unusable cells of the input files.
+    skipped_cell_count: int = 0
 
 
 def replay_history(

@@ -1,6 +1,5 @@
 """Reads a CSV file as a spreadsheet saves it, and converts its cells."""
 
-import csv
 import re
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import suppress
@@ -8,15 +7,11 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, tzinfo
 from decimal import Decimal
 from functools import lru_cache
-from io import StringIO
 from pathlib import Path
 
-import webencodings
-
+from app.core.csv_reader import SAMPLE_ROW_COUNT, CsvSyntaxError, CsvTable, decode_text, read_csv
 from app.workflows.ingest.prices.parsing import parse_positive_number
 
-DELIMITERS = ",;\t|"
-MAX_HEADER_LINE_NUMBER = 20
 YEAR_RANGE = range(1971, 2200)
 YEAR_FIRST_PATTERN = re.compile(r"(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})[T ]+(\d{1,2})(:.*)")
 # By decimal separator: digits, grouped in threes or not, then the optional fraction.
@@ -74,27 +69,34 @@ class Row:
 
 
 def read_rows(path: Path, required: Sequence[str], optional: Sequence[str] = ()) -> list[Row]:
-    """Return the non-empty rows below the first line that names the `required` columns."""
+    """Return the non-empty rows below the first one that names the `required` columns."""
+    required_names = set(map(_normalize_name, required))
+
+    def is_header(cells: list[str]) -> bool:
+        return required_names <= set(map(_normalize_name, cells))
+
     try:
-        text, _ = webencodings.decode(path.read_bytes(), webencodings.UTF8, errors="strict")
+        table = read_csv(decode_text(path.read_bytes(), errors="strict"), is_header)
     except UnicodeDecodeError as error:
         raise InputError(
             f"{path}: the byte at offset {error.start} is not UTF-8; save the file as CSV UTF-8."
         ) from error
-    lines = StringIO(text, newline=None).readlines()
-    for index, line in enumerate(lines[:MAX_HEADER_LINE_NUMBER]):
-        for delimiter in DELIMITERS:
-            header = [_normalize_name(name) for name in line.split(delimiter)]
-            if all(_normalize_name(column) in header for column in required):
-                columns = [*required, *optional]
-                return list(_iterate_rows(path, lines, index, delimiter, columns))
+    except CsvSyntaxError as error:
+        raise InputError(f"{path}, {error}.") from error
+    for index, row in enumerate(table.rows[:SAMPLE_ROW_COUNT]):
+        if is_header(row.cells):
+            return list(_name_cells(path, table, index, [*required, *optional]))
     raise InputError(f"{path}: found no header row with the columns {', '.join(required)}.")
 
 
 def find_decimal_separator(rows: Sequence[Row], column: str) -> str:
     """Return the separator that the first unambiguous value uses."""
     for row in rows:
-        separators = [each for each in NUMBER_PATTERNS if _match_number(row.cells[column], each)]
+        separators = [
+            separator
+            for separator in NUMBER_PATTERNS
+            if _match_number(row.cells[column], separator)
+        ]
         if len(separators) == 1:
             return separators[0]
     # Every value reads both ways, as 1,250 does.
@@ -104,31 +106,22 @@ def find_decimal_separator(rows: Sequence[Row], column: str) -> str:
     return "."
 
 
-def _iterate_rows(
-    path: Path, lines: list[str], header_index: int, delimiter: str, columns: Sequence[str]
+def _name_cells(
+    path: Path, table: CsvTable, header_index: int, columns: Sequence[str]
 ) -> Iterator[Row]:
-    reader = csv.reader(
-        lines[header_index:], delimiter=delimiter, skipinitialspace=True, strict=True
-    )
-    try:
-        header_cells = next(reader)
-        header = [_normalize_name(name) for name in header_cells]
-        for values in reader:
-            location = f"{path}, line {header_index + reader.line_num}"
-            cells = [value.strip() for value in values]
-            if any(cells[len(header) :]):
-                raise InputError(
-                    f"{location}: {len(cells)} cells for {len(header)} columns; "
-                    f"put double quotes around a value that contains {delimiter!r}."
-                )
-            # Files that were joined together repeat the header.
-            if any(cells) and values != header_cells:
-                named = dict(zip(header, cells, strict=False))
-                yield Row(
-                    location, {each: named.get(_normalize_name(each), "") for each in columns}
-                )
-    except csv.Error as error:
-        raise InputError(f"{path}, line {header_index + reader.line_num}: {error}.") from error
+    header = table.rows[header_index].cells
+    names = [_normalize_name(name) for name in header]
+    for row in table.rows[header_index + 1 :]:
+        location = f"{path}, line {row.line_number}"
+        if any(row.cells[len(header) :]):
+            raise InputError(
+                f"{location}: {len(row.cells)} cells for {len(header)} columns; "
+                f"put double quotes around a value that contains {table.delimiter!r}."
+            )
+        # Files that were joined together repeat the header.
+        if row.cells != header:
+            cells = dict(zip(names, row.cells, strict=False))
+            yield Row(location, {name: cells.get(_normalize_name(name), "") for name in columns})
 
 
 @lru_cache
