@@ -15,10 +15,15 @@ logger = structlog.get_logger()
 class SentPush(ApiModel):
     user_id: UUID
     idempotency_key: str
-    read_id: UUID
+    alert_id: UUID
+    collapse_key: str
+    read_id: UUID | None
     symbol: str
+    symbols: list[str]
     title: str
     body: str
+    is_silent: bool
+    tokens: list[str]
 
 
 class DevPushService:
@@ -29,7 +34,8 @@ class DevPushService:
         logger.info("push_token_registered", user_id=str(user_id), platform=platform.value)
 
     def send(self, user_id: UUID, payload: PushPayload) -> None:
-        self.log.append(SentPush(user_id=user_id, **vars(payload)))
+        tokens = [device.token for device in payload.devices]
+        self.log.append(SentPush(user_id=user_id, tokens=tokens, **vars(payload)))
 
     def list_pushes(self, user_id: UUID | None = None) -> list[SentPush]:
         return [push for push in self.log.read_all() if user_id in (None, push.user_id)]

@@ -17,6 +17,9 @@ MAINTENANCE_QUEUE = "maintenance"
 # Each desk has a queue under its own name, so that a stalled desk delays no other.
 ALL_QUEUES = [*(desk.value for desk in Desk), INGEST_QUEUE, DELIVERY_QUEUE, MAINTENANCE_QUEUE]
 
+# For the layers below the task, which cannot import it.
+ALERT_DELIVERY_TASK = "deliver_alerts"
+
 TaskArgument = str | int | list[str]
 
 

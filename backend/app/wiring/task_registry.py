@@ -30,7 +30,6 @@ SCHEDULES: list[Schedule] = [
 QUEUED_TASKS: list[TaskFunction] = [
     *ingest_tasks.QUEUED_TASKS,
     *pipeline_tasks.QUEUED_TASKS,
-    *alerts_tasks.QUEUED_TASKS,
 ]
 
 TASKS_BY_NAME = {

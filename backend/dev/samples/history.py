@@ -4,7 +4,7 @@ import sys
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import delete, func
+from sqlalchemy import func, update
 from sqlmodel import Session, col, select
 
 from app.delivery.alerts.models import Alert
@@ -12,7 +12,6 @@ from app.domain.headlines.models import Headline, HeadlineScore
 from app.domain.market_state.models import MarketState
 from app.domain.market_state.window import WINDOW_DURATION
 from app.domain.prices.quotes import add_quotes, build_quote_series
-from app.domain.reads.models import Read
 from app.domain.reads.rules import READ_LIFETIME
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_next_open
@@ -51,8 +50,8 @@ def seed_history(services: Services) -> None:
             pass
         run_evaluation(session, get_catalog(), services.clock)
         simulation.settle_reads(now)
-        seeded_read_ids = select(Read.id).where(Read.posted_at > start)
-        session.exec(delete(Alert).where(col(Alert.read_id).in_(seeded_read_ids)))
+        # Nobody is alerted of the seeded past.
+        session.exec(update(Alert).where(col(Alert.raised_at) > start).values(due_at=None))
         session.commit()
     backfill_analysis(services, now - BRIEF_HISTORY_DURATION)
 

@@ -7,7 +7,7 @@ from sqlmodel import select
 
 from app.delivery.alerts import delivery
 from app.delivery.alerts.models import Alert
-from app.delivery.alerts.tasks import deliver_alert, enqueue_due_alerts
+from app.delivery.alerts.tasks import deliver_alerts
 from app.workflows.pipeline import tasks as pipeline_tasks
 
 USER_COUNT = 7
@@ -40,7 +40,7 @@ def users(scenario, monkeypatch):
 @pytest.fixture
 def read_id(scenario, users, monkeypatch):
     """A read that is committed with its alert, and whose delivery task was lost."""
-    monkeypatch.setattr(pipeline_tasks, "enqueue_alerts", lambda *_arguments: None)
+    monkeypatch.setattr(pipeline_tasks, "enqueue_due_alerts", lambda *_arguments: None)
     scenario.add_headline("WTI", title="Oil jumps")
     return str(scenario.list_reads("WTI")[0].id)
 
@@ -52,23 +52,23 @@ def count_pushes(services):
 def test_schedule_delivers_an_alert_whose_task_was_lost(services, users, read_id):
     assert count_pushes(services) == {}
 
-    enqueue_due_alerts(services)
+    deliver_alerts(services)
 
     assert count_pushes(services) == {user.id: 1 for user in users}
 
 
 def test_repeated_task_adds_no_push(services, scenario, users, read_id):
-    deliver_alert(services, read_id)
-    deliver_alert(services, read_id)
+    deliver_alerts(services)
+    deliver_alerts(services)
     scenario.advance_time(minutes=60)
-    deliver_alert(services, read_id)
+    deliver_alerts(services)
 
     assert count_pushes(services) == {user.id: 1 for user in users}
 
 
 def test_concurrent_tasks_add_no_push(services, users, read_id):
     with ThreadPoolExecutor(4) as executor:
-        list(executor.map(lambda _: deliver_alert(services, read_id), range(4)))
+        list(executor.map(lambda _: deliver_alerts(services), range(4)))
 
     assert count_pushes(services) == {user.id: 1 for user in users}
 
@@ -76,10 +76,10 @@ def test_concurrent_tasks_add_no_push(services, users, read_id):
 @pytest.mark.parametrize("success_count", [0, 3, 4, 6])
 def test_vendor_failure_resumes_without_a_repeat(services, users, read_id, success_count):
     push = FailingPushService(services.push, success_count, ConnectionError())
-    deliver_alert(replace(services, push=push), read_id)
+    deliver_alerts(replace(services, push=push))
     assert len(count_pushes(services)) == success_count
 
-    enqueue_due_alerts(services)
+    deliver_alerts(services)
 
     assert count_pushes(services) == {user.id: 1 for user in users}
 
@@ -87,9 +87,9 @@ def test_vendor_failure_resumes_without_a_repeat(services, users, read_id, succe
 def test_crash_repeats_only_its_batch_under_the_same_keys(services, users, read_id):
     push = FailingPushService(services.push, BATCH_SIZE + 1, SimulatedCrash())
     with pytest.raises(SimulatedCrash):
-        deliver_alert(replace(services, push=push), read_id)
+        deliver_alerts(replace(services, push=push))
 
-    enqueue_due_alerts(services)
+    deliver_alerts(services)
 
     pushes = services.push.list_pushes()
     assert {push.user_id for push in pushes} == {user.id for user in users}
@@ -100,7 +100,7 @@ def test_crash_repeats_only_its_batch_under_the_same_keys(services, users, read_
 def test_downgrade_before_a_delayed_delivery_waits_for_unlock(services, scenario, users, read_id):
     scenario.set_plan(users[0], "free")
 
-    enqueue_due_alerts(services)
+    deliver_alerts(services)
     assert count_pushes(services)[users[0].id] == 0
 
     scenario.advance_time(minutes=60)
@@ -126,7 +126,7 @@ def test_alert_older_than_a_day_is_discarded(services, session, scenario, read_i
 
 
 def test_dev_route_lists_a_users_pushes(client, services, users, read_id):
-    deliver_alert(services, read_id)
+    deliver_alerts(services)
 
     pushes = client.get("/dev/pushes", params={"userId": str(users[0].id)}).json()
 

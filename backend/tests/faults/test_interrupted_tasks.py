@@ -5,7 +5,7 @@ from contextlib import contextmanager
 import pytest
 from sqlalchemy import text
 
-from app.delivery.alerts.tasks import enqueue_due_alerts
+from app.delivery.alerts.tasks import deliver_alerts
 from app.domain.record.tasks import grade_desk
 from app.workflows.ingest.tasks import dispatch_sources
 from app.workflows.pipeline.tasks import sweep_desk
@@ -20,7 +20,7 @@ INTERRUPTION_POINTS = [
     # The reads and their alert are inserted and their events are not.
     (sweep_desk, "outbox_message", "SHARE"),
     # The push is sent and not recorded.
-    (enqueue_due_alerts, "alert_receipt", "SHARE"),
+    (deliver_alerts, "alert_receipt", "SHARE"),
     (grade_desk, "grade", "SHARE"),
 ]
 IS_BLOCKING_QUERY = text("""

@@ -1,58 +1,71 @@
-"""Decides which reads raise an alert. The cost does not depend on the number of users."""
+"""Raises the alerts of an evaluation. The cost does not depend on the number of users."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlalchemy import Row, any_, bindparam, exists, select
+from sqlmodel import Session, col
 
+from app.delivery.alerts.importance import is_important_read
 from app.delivery.alerts.models import Alert
+from app.domain.events.models import EventMarket, NewsEvent
 from app.domain.reads.models import Read, ReadKind, TriggerType
+from app.markets.catalog import get_catalog
+from app.markets.pause import find_pause
 
-# Must not exceed the free plan's delay, after which an alert's row is deleted.
-MIN_ALERT_INTERVAL = timedelta(hours=1)
+# An older event is no longer news: a feed's backlog on the first fetch must not alert.
+MAX_EVENT_AGE = timedelta(hours=3)
+# An event touches a market when its heaviest report is at least this relevant to it.
+MIN_EVENT_RELEVANCE = 0.3
 
-
-def add_alerts(session: Session, reads: Sequence[Read], now: datetime) -> list[UUID]:
-    """Add an alert for each of the new `reads` that calls for one, and return their read ids.
-
-    The caller holds the markets' locks and commits.
-    """
-    strong_reads = [read for read in reads if read.kind == ReadKind.STRONG]
-    if not strong_reads:
-        return []
-    recent_keys = set(
-        session.exec(
-            select(Read.market_id, Read.direction)
-            .join(Alert)
-            .where(
-                col(Read.market_id).in_([read.market_id for read in strong_reads]),
-                Read.kind == ReadKind.STRONG,
-                Read.posted_at > now - MIN_ALERT_INTERVAL,
-            )
-        ).all()
+_UNANNOUNCED_EFFECTS_QUERY = (
+    select(col(EventMarket.event_id), col(EventMarket.market_id))
+    .join_from(NewsEvent, EventMarket)
+    .where(
+        col(NewsEvent.major_at).is_not(None),
+        col(NewsEvent.first_published_at) > bindparam("start"),
+        ~col(NewsEvent.is_withdrawn),
+        col(EventMarket.relevance) >= MIN_EVENT_RELEVANCE,
+        ~exists().where(
+            col(Alert.event_id) == EventMarket.event_id,
+            col(EventMarket.market_id) == any_(col(Alert.major_market_ids)),
+        ),
     )
-    read_ids = [
-        read.id
-        for read in strong_reads
-        if (read.market_id, read.direction) not in recent_keys
-        and (read.trigger_type == TriggerType.HEADLINE or _is_reversal(session, read))
-    ]
-    session.add_all(Alert(read_id=read_id, due_at=now) for read_id in read_ids)
-    return read_ids
+    .order_by(col(NewsEvent.first_published_at))
+)
 
 
-def list_due_read_ids(session: Session, now: datetime) -> Sequence[UUID]:
-    return session.exec(
-        select(Alert.read_id).where(Alert.due_at <= now).order_by(col(Alert.read_id))
-    ).all()
+def add_alerts(session: Session, reads: Sequence[Read], now: datetime) -> None:
+    """Add one alert for each cause of the new `reads`, and for each newly major event.
+
+    A major event's alert names its markets on every desk. Two desks may both raise it, and
+    delivery then sends it once. The caller holds the reads' market locks and commits.
+    """
+    alerts: dict[UUID | TriggerType, Alert] = {}
+
+    def get_alert(cause: UUID | TriggerType) -> Alert:
+        if cause not in alerts:
+            event_id = cause if isinstance(cause, UUID) else None
+            alerts[cause] = Alert(event_id=event_id, raised_at=now, due_at=now)
+        return alerts[cause]
+
+    for effect in _list_unannounced_effects(session, now):
+        get_alert(effect.event_id).major_market_ids.append(effect.market_id)
+    for read in reads:
+        if read.kind != ReadKind.STRONG:
+            continue
+        is_news = read.trigger_type == TriggerType.HEADLINE
+        alert = get_alert(read.headline.event_id if is_news else read.trigger_type)
+        alert.read_ids.append(read.id)
+        if is_important_read(read):
+            alert.important_read_ids.append(read.id)
+    session.add_all(alerts.values())
 
 
-def _is_reversal(session: Session, read: Read) -> bool:
-    previous_direction = session.exec(
-        select(Read.direction)
-        .where(Read.market_id == read.market_id, Read.kind == ReadKind.STRONG, Read.id != read.id)
-        .order_by(col(Read.posted_at).desc(), col(Read.id).desc())
-        .limit(1)
-    ).first()
-    return previous_direction not in (None, read.direction)
+def _list_unannounced_effects(session: Session, now: datetime) -> list[Row[Any]]:
+    # A replay evaluates many times in one transaction, and the query must see earlier alerts.
+    session.flush()
+    rows = session.connection().execute(_UNANNOUNCED_EFFECTS_QUERY, {"start": now - MAX_EVENT_AGE})
+    return [row for row in rows if not find_pause(get_catalog()[row.market_id].desk, now)]

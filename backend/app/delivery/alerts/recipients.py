@@ -1,64 +1,143 @@
-"""Pages through the users who have a read's market on their board."""
+"""Pages through the users who have an alert's markets on their board, and records what they got."""
 
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, field
 from datetime import datetime
-from typing import NamedTuple
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, select
-from sqlmodel import Session, col
+from sqlalchemy import Row, text
+from sqlmodel import Session
 
-from app.delivery.alerts.models import AlertReceipt
-from app.domain.accounts.models import User
+from app.delivery.alerts.models import Alert, AlertLevel
+from app.delivery.alerts.preferences import is_quiet_time
 from app.domain.accounts.plans import PLAN_LIMITS, Plan, get_current_plan
-from app.domain.reads.models import Read
-from app.features.board.models import BoardEntry
+from app.scoring.types import Direction
+
+_NEXT_USERS_QUERY = text("""
+    SELECT DISTINCT entry.user_id
+    FROM unnest(CAST(:market_ids AS text[])) AS market (id), LATERAL (
+        SELECT user_id FROM board_entry WHERE market_id = market.id AND user_id > :last_user_id
+        ORDER BY user_id LIMIT :limit
+    ) AS entry
+    ORDER BY entry.user_id LIMIT :limit
+""")
+# An account deleted before this batch commits would fail its receipt's foreign key.
+_USERS_QUERY = text("""
+    SELECT account.id, account.plan, account.plan_expires_at,
+        preference.level, preference.quiet_start, preference.quiet_end, preference.time_zone,
+        EXISTS (
+            SELECT FROM alert_receipt
+            WHERE alert_id = ANY (CAST(:event_alert_ids AS uuid[])) AND user_id = account.id
+                AND is_sent
+        ) AS has_event_alert
+    FROM account LEFT JOIN alert_preference AS preference ON preference.user_id = account.id
+    WHERE account.id = ANY (:user_ids) AND NOT EXISTS (
+        SELECT FROM alert_receipt WHERE alert_id = :alert_id AND user_id = account.id
+            AND user_id = ANY (:user_ids)
+    )
+    ORDER BY account.id FOR KEY SHARE OF account
+""")
+_EVENT_ALERTS_QUERY = text("SELECT id FROM alert WHERE event_id = :event_id AND id <> :alert_id")
+_ENTRIES_QUERY = text("""
+    SELECT user_id, market_id, position, added_at, (
+        SELECT direction FROM last_alert
+        WHERE user_id = board_entry.user_id AND market_id = board_entry.market_id
+    ) AS last_direction
+    FROM board_entry
+    WHERE user_id = ANY (:user_ids) AND market_id = ANY (:market_ids) AND alerts_on
+""")
+_ADD_RECEIPTS_STATEMENT = text("""
+    INSERT INTO alert_receipt (alert_id, user_id, is_sent)
+    SELECT :alert_id, * FROM unnest(CAST(:user_ids AS uuid[]), CAST(:sent_flags AS boolean[]))
+""")
+_STORE_DIRECTIONS_STATEMENT = text("""
+    INSERT INTO last_alert (user_id, market_id, direction)
+    SELECT unnest(CAST(:user_ids AS uuid[])), :market_id, CAST(:direction AS direction)
+    ON CONFLICT (user_id, market_id) DO UPDATE SET direction = excluded.direction
+    WHERE last_alert.direction <> excluded.direction
+""")
 
 
-class Candidate(NamedTuple):
+@dataclass(slots=True)
+class Recipient:
     user_id: UUID
     plan: Plan
-    # The entry is active, has alerts on, and was pinned by the time the plan could see the read.
-    is_subscribed: bool
+    level: AlertLevel
+    is_quiet: bool
+    # An earlier alert of the same event was sent.
+    has_event_alert: bool
+    # The subscribed markets, each with the direction of its last alert.
+    last_directions: dict[str, Direction] = field(default_factory=dict)
 
 
-def load_candidates(
-    session: Session, read: Read, last_user_id: UUID | None, limit: int, now: datetime
-) -> list[Candidate]:
-    """Return the next `limit` users without a receipt, in id order."""
-    statement = (
-        select(
-            col(User.id),
-            col(User.plan),
-            col(User.plan_expires_at),
-            col(BoardEntry.position),
-            col(BoardEntry.alerts_on),
-            col(BoardEntry.added_at),
-        )
-        .join_from(BoardEntry, User)
-        .where(
-            col(BoardEntry.market_id) == read.market_id,
-            ~exists().where(
-                col(AlertReceipt.read_id) == read.id, col(AlertReceipt.user_id) == User.id
-            ),
-        )
-        .order_by(col(BoardEntry.user_id))
-        .limit(limit)
-        # An account deleted before this batch commits would fail its receipt's foreign key.
-        .with_for_update(read=True, key_share=True, of=User)
+def list_next_user_ids(
+    session: Session, market_ids: Collection[str], last_user_id: UUID | None, limit: int
+) -> list[UUID]:
+    """Return the next `limit` users with any of `market_ids` on their board, in id order."""
+    parameters = {
+        "market_ids": list(market_ids),
+        "last_user_id": last_user_id or UUID(int=0),
+        "limit": limit,
+    }
+    return list(session.connection().scalars(_NEXT_USERS_QUERY, parameters))
+
+
+def load_recipients(
+    session: Session,
+    alert: Alert,
+    market_ids: Collection[str],
+    user_ids: list[UUID],
+    now: datetime,
+    *,
+    has_upgraded: bool = False,
+) -> list[Recipient]:
+    """Return those of `user_ids` whom `alert` has not handled, in id order.
+
+    A market is subscribed when it is active, has alerts on, and was pinned by the time that the
+    plan could see the alert. For a user who `has_upgraded`, that time is now.
+    """
+    connection = session.connection()
+    alert_keys = {"alert_id": alert.id, "event_id": alert.event_id}
+    parameters = {
+        "alert_id": alert.id,
+        "event_alert_ids": list(connection.scalars(_EVENT_ALERTS_QUERY, alert_keys)),
+        "user_ids": user_ids,
+        "market_ids": list(market_ids),
+    }
+    recipients = {
+        row.id: _build_recipient(row, now) for row in connection.execute(_USERS_QUERY, parameters)
+    }
+    for entry in connection.execute(_ENTRIES_QUERY, parameters):
+        if (recipient := recipients.get(entry.user_id)) is None:
+            continue
+        limits = PLAN_LIMITS[recipient.plan]
+        visible_at = now if has_upgraded else alert.raised_at + limits.strong_read_delay
+        if entry.position < limits.board_limit and entry.added_at <= visible_at:
+            recipient.last_directions[entry.market_id] = Direction[
+                entry.last_direction or Direction.NEUTRAL.name
+            ]
+    return list(recipients.values())
+
+
+def _build_recipient(row: Row[Any], now: datetime) -> Recipient:
+    return Recipient(
+        user_id=row.id,
+        plan=get_current_plan(Plan[row.plan], row.plan_expires_at, now),
+        level=AlertLevel[row.level] if row.level else AlertLevel.IMPORTANT,
+        is_quiet=is_quiet_time(row, now),
+        has_event_alert=row.has_event_alert,
     )
-    if last_user_id:
-        # Stated for both tables, so that a merge join starts each index scan at the cursor.
-        statement = statement.where(
-            col(BoardEntry.user_id) > last_user_id, col(User.id) > last_user_id
-        )
-    candidates = []
-    for row in session.connection().execute(statement):
-        plan = get_current_plan(row.plan, row.plan_expires_at, now)
-        limits = PLAN_LIMITS[plan]
-        is_subscribed = (
-            row.alerts_on
-            and row.position < limits.board_limit
-            and row.added_at <= read.posted_at + limits.strong_read_delay
-        )
-        candidates.append(Candidate(row.id, plan, is_subscribed))
-    return candidates
+
+
+def add_receipts(session: Session, alert_id: UUID, sent_flags: dict[UUID, bool]) -> None:
+    if sent_flags:
+        parameters = {"user_ids": list(sent_flags), "sent_flags": list(sent_flags.values())}
+        session.connection().execute(_ADD_RECEIPTS_STATEMENT, parameters | {"alert_id": alert_id})
+
+
+def store_last_direction(
+    session: Session, user_ids: Sequence[UUID], market_id: str, direction: Direction
+) -> None:
+    parameters = {"user_ids": list(user_ids), "market_id": market_id, "direction": direction.name}
+    session.connection().execute(_STORE_DIRECTIONS_STATEMENT, parameters)

@@ -1,35 +1,50 @@
-from collections.abc import Iterable
 from datetime import timedelta
-from uuid import UUID
+
+from sqlmodel import col, delete
 
 from app.delivery.alerts.delivery import deliver_batch
-from app.delivery.alerts.outbox import list_due_read_ids
+from app.delivery.alerts.models import Alert
+from app.delivery.alerts.queue import has_due_work
 from app.delivery.bot.tasks import enqueue_bot_messages
+from app.domain.outbox.service import commit_and_publish
+from app.domain.reads.rules import READ_LIFETIME
 from app.services.container import Services
-from app.services.task_queue import DELIVERY_QUEUE
-from app.services.tasks import Schedule, TaskFunction
-
-
-def enqueue_alerts(services: Services, read_ids: Iterable[UUID]) -> None:
-    for read_id in read_ids:
-        services.task_queue.enqueue(deliver_alert.__name__, str(read_id), queue=DELIVERY_QUEUE)
-
-
-def deliver_alert(services: Services, read_id: str) -> None:
-    """Deliver every batch that is due, then let the bot send its share."""
-    is_batch_due = True
-    while is_batch_due:
-        with services.open_session() as session:
-            is_batch_due = deliver_batch(services, session, UUID(read_id))
-    enqueue_bot_messages(services)
+from app.services.task_queue import DELIVERY_QUEUE, MAINTENANCE_QUEUE
+from app.services.tasks import Schedule
 
 
 def enqueue_due_alerts(services: Services) -> None:
-    """Start the unlock passes, and resume any pass that a crash or a failure interrupted."""
     with services.open_session() as session:
-        read_ids = list_due_read_ids(session, services.clock.now())
-    enqueue_alerts(services, read_ids)
+        is_due = has_due_work(session, services.clock.now())
+    if is_due:
+        services.task_queue.enqueue(deliver_alerts.__name__, queue=DELIVERY_QUEUE)
 
 
-QUEUED_TASKS: list[TaskFunction] = [deliver_alert]
-SCHEDULES = [Schedule(enqueue_due_alerts, timedelta(seconds=5), DELIVERY_QUEUE)]
+def deliver_alerts(services: Services) -> None:
+    """Deliver every due batch. The schedule starts unlock passes and resumes interrupted ones."""
+    batch_count = 0
+    while True:
+        with services.open_session() as session:
+            is_delivered = deliver_batch(session, services.push, services.clock.now())
+            commit_and_publish(services, session)
+        if not is_delivered:
+            break
+        batch_count += 1
+    if batch_count:
+        enqueue_bot_messages(services)
+
+
+def delete_old_alerts(services: Services) -> None:
+    """Receipts stay as long as their event can cause another strong read."""
+    cutoff = services.clock.now() - READ_LIFETIME
+    with services.open_session() as session:
+        session.exec(
+            delete(Alert).where(col(Alert.due_at).is_(None), col(Alert.raised_at) < cutoff)
+        )
+        session.commit()
+
+
+SCHEDULES = [
+    Schedule(deliver_alerts, timedelta(seconds=2), DELIVERY_QUEUE),
+    Schedule(delete_old_alerts, timedelta(minutes=10), MAINTENANCE_QUEUE),
+]

@@ -48,6 +48,8 @@ class BotMessage(SQLModel, table=True):
     user_id: UUID | None = Field(foreign_key="account.id", ondelete="CASCADE", index=True)
     html: str
     is_alert: bool
+    # Sent without a sound.
+    is_silent: bool = False
     expires_at: datetime
     # Holds back all of the chat's messages, which keeps them in order.
     retry_at: datetime | None = None

@@ -45,24 +45,34 @@ def add_reply(
     )
 
 
+def list_chat_user_ids(session: Session, user_ids: list[UUID]) -> list[UUID]:
+    """Return those of `user_ids` who have a chat with alerts on."""
+    query = select(col(TelegramChat.user_id)).where(
+        col(TelegramChat.user_id) == any_(literal(user_ids, ARRAY(Uuid))),
+        col(TelegramChat.alerts_on),
+    )
+    return list(session.connection().scalars(query))
+
+
 def add_alert_messages(
-    session: Session, user_ids: list[UUID], title: str, body: str, expires_at: datetime
+    session: Session,
+    user_ids: list[UUID],
+    title: str,
+    body: str,
+    expires_at: datetime,
+    is_silent: bool,
 ) -> None:
-    """Add the alert for each of `user_ids` who has a chat with alerts on, in one statement."""
-    if not user_ids:
-        return
+    """Add the alert to the chat of each of `user_ids`, in one statement."""
     html = f"<b>{escape(title)}</b>\n{escape(body)}"
     rows = select(
         col(TelegramChat.chat_id),
         col(TelegramChat.user_id),
         literal(html),
         true(),
+        literal(is_silent),
         literal(expires_at),
-    ).where(
-        col(TelegramChat.user_id) == any_(literal(user_ids, ARRAY(Uuid))),
-        col(TelegramChat.alerts_on),
-    )
-    columns = ["chat_id", "user_id", "html", "is_alert", "expires_at"]
+    ).where(col(TelegramChat.user_id) == any_(literal(user_ids, ARRAY(Uuid))))
+    columns = ["chat_id", "user_id", "html", "is_alert", "is_silent", "expires_at"]
     session.exec(insert(BotMessage).from_select(columns, rows))
 
 

@@ -35,6 +35,7 @@ def send_next_message(services: Services, session: Session, settings: TelegramBo
         "chat_id": message.chat_id,
         "text": message.html,
         "parse_mode": "HTML",
+        "disable_notification": message.is_silent,
         "link_preview_options": {"is_disabled": True},
     }
     response = call_telegram(services.http_client, settings, "sendMessage", parameters)

@@ -77,10 +77,16 @@ class PauseEvent(ApiModel):
 
 class AlertEvent(ApiModel):
     type: Literal["alert"] = "alert"
-    read_id: UUID
+    alert_id: UUID
+    # Null for a major event without a strong read.
+    read_id: UUID | None
+    # The market that a tap opens, and all that the text names.
     symbol: str
+    symbols: list[str]
     title: str
     body: str
+    # An update of an earlier alert, or a reversal in quiet hours.
+    is_silent: bool
 
 
 ServerEvent = Annotated[

@@ -1,11 +1,13 @@
-"""Tells a user's open sockets that the account or the board changed."""
+"""Tells sockets and alert delivery that the account or the board changed."""
 
 from typing import Literal
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session
 
 from app.core.schemas import ApiModel
+from app.domain.accounts.models import PlanUpgrade
 from app.domain.outbox.service import add_messages
 from app.services.publisher import build_message
 
@@ -33,3 +35,8 @@ def add_board_event(session: Session, user_id: UUID) -> None:
 def add_account_event(session: Session, user_id: UUID) -> None:
     """Make the user's sockets check their session and plan again: call it when either changes."""
     add_messages(session, [build_message(get_user_topic(user_id), AccountEvent())])
+
+
+def add_plan_upgrade(session: Session, user_id: UUID) -> None:
+    """Make the next `ALERT_DELIVERY_TASK` send the user the alerts that wait for their unlock."""
+    session.exec(insert(PlanUpgrade).values(user_id=user_id).on_conflict_do_nothing())

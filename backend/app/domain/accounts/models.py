@@ -30,6 +30,14 @@ class User(SQLModel, table=True):
     created_at: datetime
 
 
+class PlanUpgrade(SQLModel, table=True):
+    """A user who became Pro, until the alerts that were waiting for their unlock are sent."""
+
+    __tablename__ = "plan_upgrade"
+
+    user_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE", primary_key=True)
+
+
 class UserSession(SQLModel, table=True):
     """A bearer token is valid only while its row exists."""
 

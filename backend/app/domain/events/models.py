@@ -19,6 +19,9 @@ class NewsEvent(SQLModel, table=True):
     """One thing that happened. Its reports are the headlines with this `event_id`."""
 
     __tablename__ = "news_event"
+    __table_args__ = (
+        Index("ix_news_event_major", "first_published_at", postgresql_where="major_at IS NOT NULL"),
+    )
 
     id: UUID = Field(primary_key=True)
     kind: EventKind = EventKind.OTHER

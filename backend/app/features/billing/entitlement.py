@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, select, update
 
-from app.domain.accounts.changes import add_account_event
+from app.domain.accounts.changes import add_account_event, add_plan_upgrade
 from app.domain.accounts.models import User
 from app.domain.accounts.plans import Plan, get_current_plan
 from app.domain.accounts.service import load_user
@@ -14,6 +14,7 @@ from app.features.billing.models import ProGrant, Subscription
 from app.features.billing.rules import is_subscription_active
 from app.features.billing.schemas import ActiveSubscription, Entitlement
 from app.services.container import Services
+from app.services.task_queue import ALERT_DELIVERY_TASK, DELIVERY_QUEUE
 
 
 def find_active_subscription(session: Session, user_id: UUID, now: datetime) -> Subscription | None:
@@ -29,13 +30,17 @@ def find_active_subscription(session: Session, user_id: UUID, now: datetime) -> 
 def commit_plan(services: Services, session: Session, user: User) -> None:
     """Recompute the plan of `user`, whose lock the caller holds, commit, and announce it."""
     now = services.clock.now()
+    previous_plan = get_current_plan(user.plan, user.plan_expires_at, now)
     grant = session.get(ProGrant, user.id)
     subscription = find_active_subscription(session, user.id, now)
     end_times = [source.expires_at for source in (grant, subscription) if source]
     user.plan = Plan.PRO if end_times else Plan.FREE
     user.plan_expires_at = None if None in end_times else max(filter(None, end_times), default=None)
     add_account_event(session, user.id)
+    if (previous_plan, user.plan) == (Plan.FREE, Plan.PRO):
+        add_plan_upgrade(session, user.id)
     commit_and_publish(services, session)
+    services.task_queue.enqueue(ALERT_DELIVERY_TASK, queue=DELIVERY_QUEUE)
 
 
 def grant_pro(services: Services, user_id: UUID, expires_at: datetime | None) -> None:

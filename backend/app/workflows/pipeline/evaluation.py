@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from sqlmodel import Session
 
@@ -22,7 +22,6 @@ class EvaluationResult:
     changed_states: list[MarketState]
     reads: list[Read]
     corrected_stories: list[Read]
-    alert_read_ids: list[UUID]
 
 
 def run_evaluation(session: Session, market_ids: Collection[str], clock: Clock) -> EvaluationResult:
@@ -43,9 +42,9 @@ def evaluate_states(
     changed_market_ids = {evaluation.market_id for evaluation in evaluations}
     changed_states = [state for state in running_states if state.market_id in changed_market_ids]
     reads = post_reads(session, evaluations, now)
-    alert_read_ids = add_alerts(session, reads, now)
+    add_alerts(session, reads, now)
     corrected_stories = supersede_corrected_stories(session, evaluations, now)
-    return EvaluationResult(changed_states, reads, corrected_stories, alert_read_ids)
+    return EvaluationResult(changed_states, reads, corrected_stories)
 
 
 def apply_stored_prices(session: Session, market_ids: Collection[str]) -> None:

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from datetime import timedelta
 
-from app.delivery.alerts.tasks import enqueue_alerts
+from app.delivery.alerts.tasks import enqueue_due_alerts
 from app.domain.outbox.service import commit_and_publish, publish_messages
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk
@@ -35,7 +35,7 @@ def evaluate_markets(services: Services, market_ids: list[str]) -> None:
         result = run_evaluation(session, market_ids, services.clock)
         add_evaluation_events(session, result, services.clock.now())
         commit_and_publish(services, session)
-    enqueue_alerts(services, result.alert_read_ids)
+    enqueue_due_alerts(services)
 
 
 def apply_prices(services: Services, market_ids: list[str]) -> None:

@@ -1,0 +1,89 @@
+"""What an alert can say, as each plan may see it."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Session, col, select
+
+from app.delivery.alerts.models import Alert
+from app.delivery.alerts.outbox import MIN_EVENT_RELEVANCE
+from app.domain.accounts.plans import Plan
+from app.domain.events.models import EventMarket, NewsEvent
+from app.domain.reads.models import Read
+from app.domain.reads.queries import WITH_HEADLINE
+from app.domain.reads.schemas import VisibleRead
+from app.domain.reads.snapshot import load_snapshots
+from app.domain.reads.visibility import get_visibility_cutoff, present_read
+from app.scoring.types import Direction
+
+
+@dataclass(frozen=True)
+class AlertContent:
+    event: NewsEvent | None
+    # By market, heaviest first.
+    event_directions: dict[str, Direction]
+    major_market_ids: frozenset[str]
+    # By market, strongest first.
+    reads: dict[str, VisibleRead]
+    important_read_ids: frozenset[UUID]
+
+    @property
+    def cause_market_ids(self) -> set[str]:
+        """The markets that can cause a push."""
+        return {*self.major_market_ids, *self.reads}
+
+    @property
+    def market_ids(self) -> list[str]:
+        """The markets that a push may name, most affected first."""
+        return list(dict.fromkeys([*self.reads, *self.event_directions]))
+
+
+def load_contents(session: Session, alert: Alert, now: datetime) -> dict[Plan, AlertContent]:
+    """Leave out a plan for which the alert is still locked."""
+    event = (
+        session.get(NewsEvent, alert.event_id, populate_existing=True) if alert.event_id else None
+    )
+    event_directions = _load_event_directions(session, event, alert) if event else {}
+    reads = session.exec(
+        select(Read)
+        .where(col(Read.id).in_(alert.read_ids))
+        .options(WITH_HEADLINE)
+        .order_by(col(Read.posted_at), col(Read.id))
+    ).all()
+    # Joined alerts may hold two reads of one market, of which the later one counts.
+    latest_reads = {read.market_id: read for read in reads}
+    snapshots = load_snapshots(session, latest_reads, now) if reads else {}
+    contents = {}
+    for plan in Plan:
+        if alert.raised_at > get_visibility_cutoff(plan, now):
+            continue
+        presented_reads = (
+            present_read(read, snapshots[read.market_id], plan)
+            for read in sorted(latest_reads.values(), key=lambda read: -read.strength)
+        )
+        contents[plan] = AlertContent(
+            event=event,
+            event_directions=event_directions,
+            major_market_ids=frozenset(event_directions.keys() & alert.major_market_ids),
+            reads={read.symbol: read for read in presented_reads if isinstance(read, VisibleRead)},
+            important_read_ids=frozenset(alert.important_read_ids),
+        )
+    return contents
+
+
+def _load_event_directions(
+    session: Session, event: NewsEvent, alert: Alert
+) -> dict[str, Direction]:
+    if event.is_withdrawn:
+        return {}
+    rows = session.exec(
+        select(EventMarket.market_id, EventMarket.direction)
+        .where(
+            EventMarket.event_id == event.id,
+            (col(EventMarket.relevance) >= MIN_EVENT_RELEVANCE)
+            | col(EventMarket.market_id).in_(alert.major_market_ids),
+        )
+        .order_by(col(EventMarket.weight).desc(), col(EventMarket.market_id))
+    )
+    return dict(rows.all())

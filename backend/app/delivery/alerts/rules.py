@@ -1,0 +1,60 @@
+"""Whether a user gets an alert, and how."""
+
+from typing import NamedTuple
+
+from app.delivery.alerts.content import AlertContent
+from app.delivery.alerts.models import AlertLevel
+from app.delivery.alerts.recipients import Recipient
+from app.domain.accounts.plans import Plan
+from app.domain.reads.schemas import VisibleRead
+from app.scoring.types import Direction
+
+
+class Variant(NamedTuple):
+    """The form in which a user gets an alert. Users with equal variants get equal messages."""
+
+    plan: Plan
+    # Most affected first.
+    symbols: tuple[str, ...]
+    is_silent: bool
+
+
+def choose_variant(content: AlertContent, recipient: Recipient) -> Variant | None:
+    """Return None when `recipient` does not get the alert."""
+    last_directions = recipient.last_directions
+    reads = [read for symbol, read in content.reads.items() if symbol in last_directions]
+    if any(_is_reversal(read, last_directions[read.symbol]) for read in reads):
+        is_silent = recipient.is_quiet
+    elif recipient.is_quiet:
+        return None
+    elif _has_news(content, recipient, reads):
+        is_silent = recipient.has_event_alert
+    else:
+        return None
+    symbols = tuple(symbol for symbol in content.market_ids if symbol in last_directions)
+    return Variant(recipient.plan, symbols, is_silent)
+
+
+def _is_reversal(read: VisibleRead, last_direction: Direction) -> bool:
+    return last_direction not in (Direction.NEUTRAL, read.direction)
+
+
+def _has_news(content: AlertContent, recipient: Recipient, reads: list[VisibleRead]) -> bool:
+    if recipient.level == AlertLevel.EVERY_STRONG_READ and reads:
+        return True
+    important_reads = [read for read in reads if read.id in content.important_read_ids]
+    if recipient.has_event_alert:
+        # A replacement must add a direction to what the event's push said.
+        return any(
+            read.direction != recipient.last_directions[read.symbol] for read in important_reads
+        )
+    return bool(important_reads or content.major_market_ids & recipient.last_directions.keys())
+
+
+def list_stated_directions(content: AlertContent, symbols: tuple[str, ...]) -> dict[str, Direction]:
+    """Return the direction that the alert's text gives for each of `symbols` that has one."""
+    is_major = content.event is not None and content.event.major_at is not None
+    directions = (content.event_directions if is_major else {}) | {
+        symbol: read.direction for symbol, read in content.reads.items()
+    }
+    return {symbol: directions[symbol] for symbol in symbols if symbol in directions}

@@ -1,0 +1,155 @@
+"""One push per user and event."""
+
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from app.domain.events.models import EventKind, NewsEvent
+from app.domain.events.storage import refresh_events
+from app.domain.headlines.models import Headline
+from app.domain.headlines.storage import store_scored_headlines
+from app.scoring.types import Direction, MarketScore
+from app.workflows.pipeline.tasks import enqueue_by_desk, evaluate_markets
+
+TITLE = "ECB lifts its deposit rate by a quarter point"
+
+
+@pytest.fixture
+def add_report(services):
+    """Store a report of the test's one event, with `directions` by symbol, and evaluate it."""
+    event_id = uuid4()
+
+    def store_report(directions, is_major=True, strength=60, age=timedelta(0)):
+        now = services.clock.now()
+        headline = Headline(
+            title=TITLE,
+            source="Sample Wire",
+            url="https://news.example/1",
+            published_at=now - age,
+            fetched_at=now,
+            event_id=event_id,
+        )
+        evidence = {"relevance": 1, "driver": None, "explanation": "", "phrases": ()}
+        scores = [
+            MarketScore(symbol=symbol, direction=Direction(side), strength=strength, **evidence)
+            for symbol, side in directions.items()
+        ]
+        with services.open_session() as session:
+            store_scored_headlines(session, [(headline, scores)])
+            refresh_events(session, [event_id])
+            if is_major:
+                event = session.get_one(NewsEvent, event_id)
+                event.major_at, event.kind = now, EventKind.RATE_DECISION
+                event.subject = "euro_area:rate decision"
+            session.commit()
+        enqueue_by_desk(services, evaluate_markets, directions)
+
+    return store_report
+
+
+@pytest.fixture
+def busy_markets(scenario):
+    """Enough neutral news that one more report posts no strong read."""
+    for symbol in ("EURUSD", "DAX"):
+        for _ in range(2):
+            scenario.add_headline(symbol, "neutral", 100)
+
+
+def test_a_major_event_makes_one_push_that_names_the_users_markets(
+    scenario, list_pushes, add_report, busy_markets
+):
+    user = scenario.create_user("pro", ["EURUSD", "DAX", "WTI"])
+
+    add_report({"EURUSD": "bull", "DAX": "bear", "EURGBP": "bull"})
+    add_report({"EURUSD": "bull"}, strength=10)
+
+    [push] = list_pushes(user)
+    assert (push.title, push.read_id) == ("ECB rate decision", None)
+    assert push.body == f"{TITLE}\nBullish for EURUSD · Bearish for DAX"
+
+
+def test_a_major_event_without_a_direction_is_pushed(scenario, list_pushes, add_report):
+    user = scenario.create_user("pro", ["EURUSD"])
+
+    add_report({"EURUSD": "neutral"})
+
+    assert [push.body for push in list_pushes(user)] == [f"{TITLE}\nNo clear lean for EURUSD"]
+
+
+@pytest.mark.parametrize("is_major", [True, False])
+def test_the_strong_reads_of_two_desks_share_one_push(scenario, list_pushes, add_report, is_major):
+    user = scenario.create_user("pro", ["EURUSD", "DAX"])
+
+    add_report({"EURUSD": "bull", "DAX": "bear"}, is_major)
+
+    [push] = list_pushes(user)
+    assert "EURUSD: strong bullish read" in push.body
+    assert "DAX: strong bearish read" in push.body
+
+
+def test_a_later_strong_read_silently_replaces_the_events_push(scenario, list_pushes, add_report):
+    user = scenario.create_user("pro", ["EURUSD"])
+    add_report({"EURUSD": "neutral"}, strength=20)
+    scenario.advance_time(minutes=3)
+
+    add_report({"EURUSD": "bull"}, strength=90)
+
+    first, second = list_pushes(user)
+    assert (second.collapse_key, second.is_silent) == (first.collapse_key, True)
+    assert "EURUSD: strong bullish read" in second.body
+
+
+def test_an_event_that_turns_major_later_is_pushed_then(
+    scenario, list_pushes, add_report, busy_markets
+):
+    user = scenario.create_user("pro", ["EURUSD"])
+    add_report({"EURUSD": "bull"}, is_major=False, strength=20)
+    assert list_pushes(user) == []
+
+    add_report({"EURUSD": "bull"}, strength=20)
+
+    assert len(list_pushes(user)) == 1
+
+
+def test_a_further_market_alerts_only_users_who_have_not_heard_of_the_event(
+    scenario, list_pushes, add_report, busy_markets
+):
+    told_user = scenario.create_user("pro", ["EURUSD", "DAX"])
+    index_user = scenario.create_user("pro", ["DAX"])
+    add_report({"EURUSD": "bull"})
+    scenario.advance_time(minutes=3)
+
+    add_report({"DAX": "bear"})
+
+    assert [push.symbols for push in list_pushes(told_user)] == [["EURUSD"]]
+    assert [push.symbols for push in list_pushes(index_user)] == [["DAX"]]
+
+
+def test_a_free_user_gets_a_major_event_an_hour_later(scenario, list_pushes, add_report):
+    user = scenario.create_user("free", ["EURUSD"])
+    add_report({"EURUSD": "neutral"})
+
+    scenario.advance_time(minutes=59, seconds=59)
+    assert list_pushes(user) == []
+
+    scenario.advance_time(seconds=1)
+    assert list_pushes(user)[0].body.endswith("posted Tue 10:14 ET")
+
+
+def test_an_old_event_from_a_feeds_backlog_is_not_pushed(scenario, list_pushes, add_report):
+    user = scenario.create_user("pro", ["EURUSD"])
+
+    add_report({"EURUSD": "neutral"}, age=timedelta(hours=5))
+
+    assert list_pushes(user) == []
+
+
+def test_a_market_with_alerts_off_is_not_named(client, scenario, list_pushes, add_report):
+    user = scenario.create_user("pro", ["EURUSD", "DAX"])
+    client.patch("/board/DAX", json={"alertsOn": False}, headers=user.headers)
+
+    add_report({"EURUSD": "bull", "DAX": "bear"})
+
+    [push] = list_pushes(user)
+    assert "DAX" not in push.model_dump_json()
