@@ -1,3 +1,4 @@
+from dataclasses import replace
 from unittest.mock import Mock
 
 import pytest
@@ -5,6 +6,7 @@ from sqlmodel import delete, select
 
 from app.delivery.alerts.models import DeviceToken
 from app.domain.accounts.models import UserSession
+from app.domain.accounts.sessions import issue_session_token
 
 
 def register_token(client, user, token, platform="ios"):
@@ -61,3 +63,28 @@ def test_token_is_deleted_with_its_session(client, session, scenario):
 )
 def test_invalid_registration_is_refused(client, scenario, token, platform):
     assert register_token(client, scenario.create_user(), token, platform).status_code == 422
+
+
+def sign_in_again(services, user):
+    with services.open_session() as session:
+        token = issue_session_token(session, services.settings, user.id, services.clock.now())
+        session.commit()
+    return replace(user, token=token)
+
+
+def test_a_push_goes_to_each_device_that_is_still_signed_in(
+    client, services, session, scenario, list_pushes
+):
+    user = scenario.create_user("pro", ["WTI"])
+    logins = {name: sign_in_again(services, user) for name in ("tablet", "left", "expired", "sold")}
+    for name, login in {"phone": user, **logins}.items():
+        register_token(client, login, name)
+    client.delete("/me/session", headers=logins["left"].headers)
+    register_token(client, scenario.create_user(), "sold")
+    expired_session_id = session.get_one(DeviceToken, "expired").session_id
+    session.get_one(UserSession, expired_session_id).expires_at = scenario.now
+    session.commit()
+
+    scenario.add_headline("WTI")
+
+    assert sorted(list_pushes(user)[0].tokens) == ["phone", "tablet"]

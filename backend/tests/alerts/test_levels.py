@@ -110,12 +110,12 @@ def test_a_reversal_in_quiet_hours_is_silent(scenario, list_pushes, save_setting
     assert [push.is_silent for push in list_pushes(user)] == [False, True]
 
 
-@given(st.sets(st.times(), min_size=2, max_size=2), st.datetimes(datetime(2020, 1, 1)))
-def test_a_time_is_in_quiet_hours_or_in_their_complement(bounds, now):
+@given(st.sets(st.times(), min_size=2, max_size=2), st.integers(0, 2**32))
+def test_a_time_is_in_quiet_hours_or_in_their_complement(bounds, timestamp):
     start, end = bounds
     hours = AlertPreference(quiet_start=start, quiet_end=end, time_zone="America/New_York")
     complement = AlertPreference(quiet_start=end, quiet_end=start, time_zone="America/New_York")
-    now = now.replace(tzinfo=UTC)
+    now = datetime.fromtimestamp(timestamp, UTC)
 
     assert is_quiet_time(hours, now) != is_quiet_time(complement, now)
 

@@ -82,3 +82,17 @@ def test_next_releases_are_future_and_high_impact(calendar, get_items):
     items = get_items(["EURUSD"], "/calendar/next")
 
     assert [item["title"] for item in items] == ["CPI y/y", "GDP q/q"]
+
+
+def test_the_lines_of_one_release_are_one_next_release(calendar, get_items):
+    calendar.poll(
+        [
+            calendar.build_entry("Core CPI m/m", forecast="0.3%"),
+            calendar.build_entry("CPI", forecast="331.2"),
+            calendar.build_entry("CPI y/y", forecast="3.1%"),
+        ]
+    )
+
+    items = get_items(["EURUSD"], "/calendar/next")
+
+    assert [(item["label"], item["forecast"]) for item in items] == [("US inflation", "3.1%")]

@@ -86,4 +86,4 @@ def _load_event_directions(
         )
         .order_by(col(EventMarket.weight).desc(), col(EventMarket.market_id))
     )
-    return dict(rows.all())
+    return {market_id: Direction(direction) for market_id, direction in rows}

@@ -10,6 +10,7 @@ from pydantic import BaseModel, BeforeValidator, ValidationInfo, field_validator
 from app.domain.calendar.markets import list_touched_markets
 from app.domain.calendar.models import CalendarEntry, Impact
 from app.markets.resolver import resolve_symbol
+from app.scoring.announcements.subjects import read_calendar_title
 
 # Sources differ in whether a title starts with the currency's own country.
 COUNTRY_PATTERN = re.compile(
@@ -81,6 +82,7 @@ def build_entry(listing: Listing, source_name: str | None) -> CalendarEntry | No
     if not market_ids:
         return None
     release_key = f"{currency or market_ids[0]}:{normalize_title(listing.title)}"
+    announcement = read_calendar_title(currency, listing.title) if currency else None
     return CalendarEntry(
         # The same on every fetch, and for a source's duplicate listings.
         id=uuid5(NAMESPACE_OID, f"{source_name}|{release_key}|{listing.scheduled_at.timestamp()}"),
@@ -90,7 +92,7 @@ def build_entry(listing: Listing, source_name: str | None) -> CalendarEntry | No
         market_ids=market_ids,
         title=listing.title,
         release_key=release_key,
-        subject=None,
+        subject=announcement.subject if announcement else None,
         impact=listing.impact,
         forecast=listing.forecast,
         previous=listing.previous,

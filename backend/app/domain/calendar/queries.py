@@ -11,6 +11,7 @@ from sqlmodel import Session, col
 from app.domain.calendar.models import CalendarEntry, Impact
 from app.domain.calendar.schemas import CalendarEvent, CalendarItem
 from app.domain.events.models import NewsEvent
+from app.scoring.announcements.subjects import describe_subject
 
 MAX_ITEM_COUNT = 1000
 # A report belongs to an entry when it comes this long before or after the scheduled time. The
@@ -55,6 +56,7 @@ _ITEMS_QUERY = (
 class Forecast(NamedTuple):
     """One line of a release, with its figures as the source writes them."""
 
+    currency: str
     title: str
     forecast: str
     previous: str | None
@@ -90,7 +92,7 @@ def list_key_releases(
 def list_forecasts(session: Session, subject: str, reported_at: datetime) -> list[Forecast]:
     """Return the forecasts for the release that a report of `subject` announces, by impact."""
     rows = session.connection().execute(
-        select(col(CalendarEntry.title), col(CalendarEntry.forecast), col(CalendarEntry.previous))
+        select(CalendarEntry)
         .where(
             _SCHEDULED_AT.between(reported_at - MAX_REPORT_LAG, reported_at + MAX_REPORT_LEAD),
             col(CalendarEntry.subject) == subject,
@@ -98,7 +100,7 @@ def list_forecasts(session: Session, subject: str, reported_at: datetime) -> lis
         )
         .order_by(col(CalendarEntry.impact).desc(), col(CalendarEntry.release_key))
     )
-    return [Forecast(row.title, row.forecast, row.previous) for row in rows]
+    return [Forecast(row.currency, row.title, row.forecast, row.previous) for row in rows]
 
 
 def find_next_release_time(session: Session, start: datetime) -> datetime | None:
@@ -149,7 +151,9 @@ def _present_item(row: Row[Any], market_ids: Sequence[str], now: datetime) -> Ca
         scheduled_at=row.scheduled_at,
         currency=row.currency,
         title=row.title,
-        label=f"{row.currency or row.market_ids[0]} {row.title}",
+        label=describe_subject(row.subject)
+        if row.subject
+        else f"{row.currency or row.market_ids[0]} {row.title}",
         impact=row.impact,
         forecast=row.forecast,
         previous=row.previous,
