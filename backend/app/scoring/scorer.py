@@ -3,6 +3,7 @@
 from functools import lru_cache
 from operator import attrgetter
 
+from app.scoring.announcements.types import Forecast
 from app.scoring.assets import get_assets
 from app.scoring.classifier import Classifier, load_classifier
 from app.scoring.evidence import Evidence, collect_evidence
@@ -22,7 +23,7 @@ MIN_RELEVANCE = 0.2
 
 # Duplicate detection and replay score a title again. Callers must not change the list.
 @lru_cache(maxsize=4096)
-def score_headline(title: str) -> list[MarketScore]:
+def score_headline(title: str, forecast: Forecast | None = None) -> list[MarketScore]:
     """Return one score per linked market, the most relevant first."""
     return score_with_classifier(title, load_classifier())
 
