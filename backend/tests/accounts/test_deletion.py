@@ -1,6 +1,6 @@
 from sqlalchemy import text
 
-from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.changes import get_account_topic
 from app.domain.accounts.models import User
 from app.wiring.models import metadata
 from tests.support.sign_in import SignInDriver
@@ -55,7 +55,7 @@ def test_deletion_refuses_the_old_token_and_tells_the_sockets(client, scenario, 
     client.delete("/me", headers=user.headers)
 
     assert client.get("/me", headers=user.headers).status_code == 401
-    assert services.events.list_events(get_user_topic(user.id), "account")
+    assert services.events.list_events(get_account_topic(user.id), "account")
 
 
 def test_deletion_leaves_other_users_alone(client, scenario):

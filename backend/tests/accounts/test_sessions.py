@@ -2,7 +2,7 @@ import jwt
 import pytest
 from sqlmodel import select
 
-from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.changes import get_account_topic
 from app.domain.accounts.models import UserSession
 from app.domain.accounts.sessions import issue_session_token
 from app.features.auth.tasks import delete_expired_sessions
@@ -20,7 +20,7 @@ def test_sign_out_revokes_only_the_calling_session(client, scenario, services, s
     assert client.delete("/me/session", headers=user.headers).status_code == 204
 
     assert (get_status(client, user.token), get_status(client, other_token)) == (401, 200)
-    assert services.events.list_events(get_user_topic(user.id), "account")
+    assert services.events.list_events(get_account_topic(user.id), "account")
 
 
 def test_idle_session_expires(client, scenario):

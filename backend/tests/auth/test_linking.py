@@ -1,6 +1,6 @@
 from sqlmodel import select
 
-from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.changes import get_account_topic
 from app.domain.accounts.models import Identity
 from app.features.auth.models import PendingRevocation
 from app.features.auth.tasks import revoke_refresh_tokens
@@ -20,7 +20,7 @@ def test_linked_provider_signs_in_to_the_same_user(client, driver, scenario):
     assert response.json() == {"items": [{"provider": "google", "email": "trader@example.com"}]}
     result = client.post("/auth/google", json=driver.build_credential("google")).json()
     assert result["user"]["id"] == str(user.id)
-    assert scenario.services.events.list_events(get_user_topic(user.id), "account")
+    assert scenario.services.events.list_events(get_account_topic(user.id), "account")
 
 
 def test_linking_again_changes_nothing(driver, scenario):

@@ -3,7 +3,7 @@ from threading import Barrier
 
 import pytest
 
-from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.changes import get_account_topic
 from tests.support.store import (
     create_receipt,
     end_subscription,
@@ -28,7 +28,7 @@ def test_trial_grants_pro_for_seven_days(client, scenario, services):
         "isPurchaseAvailable": True,
     }
     assert client.get("/me", headers=user.headers).json()["trialEndsAt"] == TRIAL_END
-    assert services.events.list_events(get_user_topic(user.id), "account")
+    assert services.events.list_events(get_account_topic(user.id), "account")
 
 
 def test_submitting_a_receipt_again_changes_nothing(client, scenario):

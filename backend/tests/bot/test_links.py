@@ -3,7 +3,7 @@ from sqlmodel import select
 from app.core.enums import Provider
 from app.delivery.bot import replies
 from app.delivery.bot.models import TelegramLinkCode
-from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.changes import get_account_topic
 from app.domain.accounts.models import Identity
 
 
@@ -35,7 +35,7 @@ def test_code_links_the_chat_and_tells_the_app(client, services, scenario, chat)
     assert "is linked" in chat.link(user)
 
     assert get_status(client, user) == "linked"
-    assert len(services.events.list_events(get_user_topic(user.id), "account")) == 1
+    assert len(services.events.list_events(get_account_topic(user.id), "account")) == 1
 
 
 def test_invitation_url_starts_the_bot_with_the_code(client, scenario):

@@ -2,7 +2,7 @@ import pytest
 from sqlmodel import select
 
 from app.delivery.realtime.topics import get_market_topic
-from app.domain.accounts.changes import get_user_topic
+from app.domain.accounts.changes import get_account_topic, get_user_topic
 from app.domain.outbox import service as outbox
 from app.domain.outbox.models import OutboxMessage
 from app.services.publisher import Message
@@ -62,10 +62,9 @@ def test_board_and_account_events_survive_a_failed_publish(
 
     publish_outbox(services)
 
-    topic = get_user_topic(user.id)
     assert services.events.messages == [
-        Message(topic, '{"type":"board"}'),
-        Message(topic, '{"type":"account"}'),
+        Message(get_user_topic(user.id), '{"type":"board"}'),
+        Message(get_account_topic(user.id), '{"type":"account"}'),
     ]
 
 

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections import deque
+from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from datetime import datetime
 from typing import NoReturn
@@ -10,8 +11,8 @@ from fastapi import WebSocket, WebSocketDisconnect
 
 from app.core.clock import Clock
 from app.delivery.realtime.authentication import SocketAuthenticator
-from app.delivery.realtime.hub import ACCOUNT_PAYLOAD, SocketHub
-from app.delivery.realtime.limits import CloseCode, SocketCloseError
+from app.delivery.realtime.hub import SocketHub
+from app.delivery.realtime.limits import CloseCode, CloseReason, SocketCloseError
 from app.delivery.realtime.receiver import MessageReceiver
 from app.delivery.realtime.schemas import (
     AuthMessage,
@@ -23,7 +24,7 @@ from app.delivery.realtime.schemas import (
     SubscribeMessage,
 )
 from app.delivery.realtime.topics import BROADCAST_TOPIC, get_market_topic
-from app.domain.accounts.changes import AccountEvent, get_user_topic
+from app.domain.accounts.changes import AccountEvent, get_account_topic, get_user_topic
 from app.domain.accounts.sessions import SessionViewer
 from app.markets.catalog import get_catalog
 from app.services.publisher import Message, build_message
@@ -32,8 +33,9 @@ from app.services.publisher import Message, build_message
 class SocketConnection:
     """Each socket has its own queue, so a slow client delays no other."""
 
-    # Set by `_authenticate`, before the socket joins any topic.
+    # Set by `_sign_in`, before the socket joins any topic.
     _viewer: SessionViewer
+    _account_topic: str
 
     def __init__(
         self, websocket: WebSocket, hub: SocketHub, authenticator: SocketAuthenticator, clock: Clock
@@ -50,20 +52,32 @@ class SocketConnection:
         self._market_ids: list[str] = []
         self._topics: frozenset[str] = frozenset()
         self._queue: deque[Message] = deque()
-        self._is_flushing = False
-        # Done once the socket is closing.
-        self._close_request: asyncio.Future[Exception] = asyncio.Future()
+        # Set when a message is queued or an authentication is due.
+        self._has_work = asyncio.Event()
+        # Done once the socket is closing. None means that the client has disconnected.
+        self._close_request: asyncio.Future[CloseReason | None] = asyncio.Future()
 
-    async def serve(self) -> None:
+    async def serve_client(self) -> None:
         await self._websocket.accept()
-        with suppress(WebSocketDisconnect):
-            try:
-                await self._run_until_closed()
-            except SocketCloseError as error:
-                await self._close(error)
+        try:
+            self._hub.add_subscriber(self)
+        except SocketCloseError as error:
+            await self._close(error.close_reason)
+            return
+        try:
+            async with asyncio.TaskGroup() as group:
+                loops = (self._receive_messages, self._send_messages)
+                tasks = [group.create_task(self._run_until_closed(loop)) for loop in loops]
+                close_reason = await self._close_request
+                for task in tasks:
+                    task.cancel()
+        finally:
+            self._hub.remove_subscriber(self)
+        if close_reason:
+            await self._close(close_reason)
 
-    def deliver(self, message: Message, now: datetime) -> None:
-        if message.payload == ACCOUNT_PAYLOAD:
+    def deliver_message(self, message: Message, now: datetime) -> None:
+        if message.topic == self._account_topic:
             self._require_authentication()
         self.check_expiry(now)
         self._enqueue_message(message)
@@ -72,30 +86,25 @@ class SocketConnection:
         if self._authenticated_until is not None and now >= self._authenticated_until:
             self._require_authentication()
 
-    def request_close(self, error: Exception) -> None:
+    def request_close(self, close_reason: CloseReason | None) -> None:
         if not self._close_request.done():
-            self._close_request.set_result(error)
+            self._close_request.set_result(close_reason)
 
-    async def _run_until_closed(self) -> NoReturn:
-        """Raise whatever ended the connection."""
-        self._hub.add_subscriber(self)
-        receive_task: asyncio.Task[Exception] = asyncio.create_task(self._receive_messages())
+    async def _run_until_closed(self, loop: Callable[[], Awaitable[None]]) -> None:
+        # No exception is stored: its traceback would keep the socket alive in a reference cycle.
         try:
-            await asyncio.wait(
-                [receive_task, self._close_request], return_when=asyncio.FIRST_COMPLETED
-            )
-            raise (receive_task if receive_task.done() else self._close_request).result()
-        finally:
-            self._hub.remove_subscriber(self)
-            self._close_request.cancel()
-            receive_task.cancel()
+            await loop()
+        except SocketCloseError as error:
+            self.request_close(error.close_reason)
+        except (WebSocketDisconnect, RuntimeError):
+            # RuntimeError: the server's own keepalive or frame size limit has closed the socket.
+            self.request_close(None)
 
-    async def _close(self, error: SocketCloseError) -> None:
-        # A client that has stopped reading never takes the close frame. RuntimeError is the
-        # server's report that its own keepalive has closed the socket already.
-        with suppress(TimeoutError, RuntimeError):
+    async def _close(self, close_reason: CloseReason) -> None:
+        # A client that has stopped reading never takes the close frame.
+        with suppress(TimeoutError, WebSocketDisconnect, RuntimeError):
             async with asyncio.timeout(self._hub.limits.close_timeout_seconds):
-                await self._websocket.close(error.code, error.reason)
+                await self._websocket.close(close_reason.code, close_reason.text)
 
     async def _receive_messages(self) -> NoReturn:
         limits = self._hub.limits
@@ -106,7 +115,9 @@ class SocketConnection:
         while True:
             match await self._receiver.receive_message(limits.idle_timeout_seconds):
                 case SubscribeMessage(market_ids=market_ids):
-                    self._market_ids = [each for each in market_ids if each in get_catalog()]
+                    self._market_ids = [
+                        market_id for market_id in market_ids if market_id in get_catalog()
+                    ]
                     self._update_topics()
                     self._enqueue_reply(SubscribedEvent())
                 case PingMessage():
@@ -118,41 +129,30 @@ class SocketConnection:
         self._token = token
         account_event_count = self._hub.account_event_count
         await self._authenticate()
+        self._account_topic = get_account_topic(self._viewer.user_id)
         max_count = self._hub.limits.max_user_socket_count
-        if self._hub.count_subscribers(get_user_topic(self._viewer.user_id)) >= max_count:
+        if self._hub.count_subscribers(self._account_topic) >= max_count:
             raise SocketCloseError(CloseCode.LIMIT_EXCEEDED, f"The user has {max_count} sockets.")
         self._update_topics()
         if self._hub.account_event_count != account_event_count:
             self._require_authentication()
         self._enqueue_reply(ReadyEvent())
 
-    def _schedule_flush(self) -> None:
-        if not self._is_flushing:
-            self._is_flushing = True
-            self._hub.flush_scheduler.schedule_flush(self._flush_queue)
-
-    async def _flush_queue(self) -> None:
-        try:
-            while not self._close_request.done():
-                if self._is_authentication_due:
-                    await self._renew_authentication()
-                elif not self._queue:
-                    break
-                # The plan or the subscription may have changed since the message was queued.
-                elif (message := self._queue.popleft()).topic in self._topics:
-                    await self._websocket.send_text(message.payload)
-        except RuntimeError:
-            # The server's own keepalive or frame size limit has closed the socket.
-            self.request_close(WebSocketDisconnect())
-        except (SocketCloseError, WebSocketDisconnect) as error:
-            self.request_close(error)
-        finally:
-            self._is_flushing = False
+    async def _send_messages(self) -> None:
+        while not self._close_request.done():
+            if self._is_authentication_due:
+                await self._renew_authentication()
+            elif not self._queue:
+                self._has_work.clear()
+                await self._has_work.wait()
+            # The plan or the subscription may have changed since the message was queued.
+            elif (message := self._queue.popleft()).topic in self._topics:
+                await self._websocket.send_text(message.payload)
 
     def _require_authentication(self) -> None:
         self._authenticated_until = None
         self._is_authentication_due = True
-        self._schedule_flush()
+        self._has_work.set()
 
     async def _authenticate(self) -> None:
         self._viewer = await self._authenticator.authenticate(self._token)
@@ -167,13 +167,14 @@ class SocketConnection:
         if self._viewer.plan == previous_plan or self._close_request.done():
             return
         self._update_topics()
-        if all(message.payload != ACCOUNT_PAYLOAD for message in self._queue):
+        if all(message.topic != self._account_topic for message in self._queue):
             self._enqueue_reply(AccountEvent())
 
     def _update_topics(self) -> None:
         viewer = self._viewer
-        market_topics = (get_market_topic(each, viewer.plan) for each in self._market_ids)
-        self._topics = frozenset((BROADCAST_TOPIC, get_user_topic(viewer.user_id), *market_topics))
+        market_topics = (get_market_topic(symbol, viewer.plan) for symbol in self._market_ids)
+        user_topics = (get_user_topic(viewer.user_id), self._account_topic)
+        self._topics = frozenset((BROADCAST_TOPIC, *user_topics, *market_topics))
         self._hub.set_topics(self, self._topics)
 
     def _enqueue_reply(self, event: ServerEvent) -> None:
@@ -183,8 +184,8 @@ class SocketConnection:
         max_count = self._hub.limits.max_queued_event_count
         if len(self._queue) >= max_count:
             self.request_close(
-                SocketCloseError(CloseCode.LIMIT_EXCEEDED, f"{max_count} events are unread.")
+                CloseReason(CloseCode.LIMIT_EXCEEDED, f"{max_count} events are unread.")
             )
             return
         self._queue.append(message)
-        self._schedule_flush()
+        self._has_work.set()

@@ -5,22 +5,19 @@ from datetime import datetime
 from typing import Protocol
 
 from app.core.clock import Clock
-from app.delivery.realtime.flushing import FlushScheduler
-from app.delivery.realtime.limits import CloseCode, SocketCloseError, SocketLimits
-from app.domain.accounts.changes import AccountEvent
+from app.delivery.realtime.limits import CloseCode, CloseReason, SocketCloseError, SocketLimits
+from app.domain.accounts.changes import ACCOUNT_TOPIC_PREFIX
 from app.services.publisher import Message
-
-ACCOUNT_PAYLOAD = AccountEvent().model_dump_json()
 
 
 class Subscriber(Protocol):
-    def deliver(self, message: Message, now: datetime) -> None:
+    def deliver_message(self, message: Message, now: datetime) -> None:
         """Queue `message` without blocking."""
 
     def check_expiry(self, now: datetime) -> None:
         """Authenticate again if the session or the plan may have expired by `now`."""
 
-    def request_close(self, error: Exception) -> None: ...
+    def request_close(self, close_reason: CloseReason) -> None: ...
 
 
 class SocketHub:
@@ -28,7 +25,6 @@ class SocketHub:
 
     def __init__(self, clock: Clock, limits: SocketLimits) -> None:
         self.limits = limits
-        self.flush_scheduler = FlushScheduler()
         self.is_receiving = False
         # Lets a socket detect an `account` event that arrived before it had joined its topics.
         self.account_event_count = 0
@@ -64,10 +60,10 @@ class SocketHub:
     def dispatch_messages(self, messages: Iterable[Message]) -> None:
         now = self._clock.now()
         for message in messages:
-            if message.payload == ACCOUNT_PAYLOAD:
+            if message.topic.startswith(ACCOUNT_TOPIC_PREFIX):
                 self.account_event_count += 1
             for subscriber in self._subscribers_by_topic.get(message.topic, ()):
-                subscriber.deliver(message, now)
+                subscriber.deliver_message(message, now)
 
     def check_expiries(self) -> None:
         now = self._clock.now()
@@ -79,5 +75,5 @@ class SocketHub:
         self.is_receiving = False
         for subscriber in self._topics_by_subscriber:
             subscriber.request_close(
-                SocketCloseError(CloseCode.TRY_AGAIN_LATER, "The event stream was interrupted.")
+                CloseReason(CloseCode.TRY_AGAIN_LATER, "The event stream was interrupted.")
             )

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import IntEnum
+from typing import NamedTuple
 
 
 class CloseCode(IntEnum):
@@ -15,13 +16,17 @@ class CloseCode(IntEnum):
     LIMIT_EXCEEDED = 4429
 
 
-class SocketCloseError(Exception):
-    """Ends a connection with `code` and `reason` in its close frame."""
+class CloseReason(NamedTuple):
+    code: CloseCode
+    text: str
 
-    def __init__(self, code: CloseCode, reason: str) -> None:
-        super().__init__(reason)
-        self.code = code
-        self.reason = reason
+
+class SocketCloseError(Exception):
+    """Ends a connection with `code` and `text` in its close frame."""
+
+    def __init__(self, code: CloseCode, text: str) -> None:
+        super().__init__(text)
+        self.close_reason = CloseReason(code, text)
 
 
 @dataclass(frozen=True)

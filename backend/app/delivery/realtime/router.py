@@ -49,4 +49,4 @@ async def serve_socket(websocket: WebSocket, services: ServicesDep) -> None:
     state = websocket.app.state
     await SocketConnection(
         websocket, state.socket_hub, state.socket_authenticator, services.clock
-    ).serve()
+    ).serve_client()

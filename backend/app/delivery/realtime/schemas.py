@@ -15,21 +15,21 @@ MAX_SUBSCRIPTION_COUNT = 50
 
 
 class AuthMessage(ApiModel):
-    """The client's first message. The server answers `ready`, or closes with code 4401."""
+    """The client's first message. The server replies `ready`, or closes with code 4401."""
 
     type: Literal["auth"]
     token: str
 
 
 class SubscribeMessage(ApiModel):
-    """Replaces the socket's set of markets. The server answers `subscribed`."""
+    """Replaces the socket's set of markets. The server replies `subscribed`."""
 
     type: Literal["subscribe"]
     market_ids: list[str] = Field(max_length=MAX_SUBSCRIPTION_COUNT)
 
 
 class PingMessage(ApiModel):
-    """The client's heartbeat. The server answers `pong`."""
+    """The client's heartbeat. The server replies `pong`."""
 
     type: Literal["ping"]
 
