@@ -1,19 +1,45 @@
 """Builds the Celery application that workers and beat run."""
 
 import os
+from functools import partial
 from threading import Timer
+from typing import NamedTuple
 
 from celery import Celery, signals
 
+from app.core.processes import run_processes
 from app.core.runtime import tune_interpreter
+from app.markets.types import Desk
 from app.services.container import Services
-from app.services.task_queue import TaskArgument, create_celery
+from app.services.task_queue import (
+    DELIVERY_QUEUE,
+    INGEST_QUEUE,
+    MAINTENANCE_QUEUE,
+    TaskArgument,
+    create_celery,
+)
 from app.services.tasks import TaskFunction
 from app.wiring.task_registry import SCHEDULES, TASKS_BY_NAME
 
 # A periodic task that waited this long is dropped, so that a stopped queue builds no backlog.
 MIN_SCHEDULE_EXPIRY_SECONDS = 60
 SHUTDOWN_TIMEOUT_SECONDS = 5
+# A desk's tasks compute and wait for each other's locks, so more threads only add connections.
+MAX_DESK_CONCURRENCY = 3
+
+
+class QueueGroup(NamedTuple):
+    queues: list[str]
+    max_concurrency: int | None = None
+
+
+# A process's threads share one core. Separate processes let scoring and the desks' evaluations
+# run in parallel, and keep alerts and maintenance off a headline's path to the socket.
+QUEUE_GROUPS = [
+    QueueGroup([INGEST_QUEUE]),
+    *(QueueGroup([desk.value], MAX_DESK_CONCURRENCY) for desk in Desk),
+    QueueGroup([DELIVERY_QUEUE, MAINTENANCE_QUEUE]),
+]
 
 
 @signals.setup_logging.connect
@@ -44,7 +70,7 @@ def create_worker(services: Services) -> Celery:
             "task": schedule.task.__name__,
             "schedule": schedule.interval,
             "args": schedule.arguments,
-            # Due at once, so that work which piled up during downtime does not wait an interval.
+            # Due at once, so that the backlog of a downtime does not wait an interval.
             "last_run_at": celery.now() - schedule.interval,
             "options": {
                 "queue": schedule.queue,
@@ -57,6 +83,7 @@ def create_worker(services: Services) -> Celery:
 
 
 def run_worker(services: Services, queues: list[str], concurrency: int) -> None:
+    """Consume `queues` in this process."""
     tune_interpreter()
     # Threads share one scorer and one connection pool, and tasks mostly wait on the network.
     create_worker(services).Worker(
@@ -69,6 +96,20 @@ def run_worker(services: Services, queues: list[str], concurrency: int) -> None:
         without_heartbeat=True,
         quiet=True,
     ).start()
+
+
+def run_worker_processes(services: Services, queues: list[str], concurrency: int) -> None:
+    """Consume `queues` with one process for each of their groups in `QUEUE_GROUPS`."""
+    targets = {}
+    for group in QUEUE_GROUPS:
+        if group_queues := [queue for queue in group.queues if queue in queues]:
+            thread_count = min(concurrency, group.max_concurrency or concurrency)
+            name = "+".join(group_queues)
+            targets[name] = partial(run_worker, services, group_queues, thread_count)
+    # A forked process must not inherit an open connection.
+    services.engine.dispose()
+    tune_interpreter()
+    run_processes(targets)
 
 
 def run_beat(services: Services) -> None:
