@@ -6,6 +6,7 @@ from typing import Any
 import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.errors import ServerErrorMiddleware
 
 from app.core.error_handlers import handle_unexpected_error, register_error_handlers
@@ -17,6 +18,12 @@ from app.services.container import Services
 from app.wiring.routers import ROUTERS
 
 MAX_SOCKET_MESSAGE_BYTES = 8 * 1024
+# Above the middleware's limits on the URL and the headers, whose errors are JSON.
+MAX_REQUEST_HEAD_BYTES = 64 * 1024
+# A smaller body fits one network packet as it is.
+MIN_COMPRESSED_BYTES = 1400
+# The fastest level; higher ones cost several times the CPU for a few percent of the size.
+COMPRESSION_LEVEL = 1
 SHUTDOWN_TIMEOUT_SECONDS = 5
 
 
@@ -55,6 +62,9 @@ def create_app(services: Services) -> FastAPI:
     # FastAPI's own error middleware is the outermost, so its response would lack CORS headers.
     app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
     app.add_middleware(RequestSizeMiddleware)
+    app.add_middleware(
+        GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=COMPRESSION_LEVEL
+    )
     app.add_middleware(ServerTimeMiddleware, clock=services.clock)
     app.add_middleware(
         CORSMiddleware,
@@ -73,6 +83,9 @@ def run_api(app: FastAPI, host: str, port: int, trusted_proxies: list[str] | Non
         host=host,
         port=port,
         log_config=None,
+        # The default parser, httptools, buffers headers of any size before the application runs.
+        http="h11",
+        h11_max_incomplete_event_size=MAX_REQUEST_HEAD_BYTES,
         forwarded_allow_ips=trusted_proxies,
         # Query strings hold sign-in codes, which must stay out of logs.
         access_log=False,

@@ -3,14 +3,27 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from typing import Any
 from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
-from sqlalchemy import URL, Connection, Engine, NullPool, create_engine, make_url, text
+from sqlalchemy import (
+    URL,
+    Connection,
+    Dialect,
+    Engine,
+    NullPool,
+    create_engine,
+    event,
+    make_url,
+    text,
+)
+from sqlalchemy.pool import ConnectionPoolEntry
 
+from app.core.bounded_connection import REPLY_TIMEOUT_SECONDS, BoundedConnection
 from app.core.settings import DatabaseSettings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
@@ -24,14 +37,27 @@ SESSION_OPTIONS = [
     "tcp_keepalives_interval=10",
     "tcp_keepalives_count=3",
 ]
+BOUNDED_SESSION_OPTIONS = [
+    # The server stops working on a statement whose client has given up.
+    f"statement_timeout={REPLY_TIMEOUT_SECONDS:g}s",
+    # A client behind a silent proxy loses its locks, which keepalives would not achieve.
+    "idle_in_transaction_session_timeout=2min",
+]
+CLIENT_KEEPALIVE_PARAMETERS = {
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+}
 
 
 def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(settings: DatabaseSettings) -> Engine:
-    return create_engine(
+def create_database_engine(settings: DatabaseSettings, *, is_bounded: bool = False) -> Engine:
+    """With `is_bounded`, statements have a timeout, which a migration or replay may exceed."""
+    options = [*SESSION_OPTIONS, *(BOUNDED_SESSION_OPTIONS if is_bounded else [])]
+    engine = create_engine(
         parse_database_url(settings.database_url),
         pool_size=settings.database_pool_size,
         # The last connection used has the warmest plans and prepared statements.
@@ -42,9 +68,19 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": " ".join(f"-c {option}" for option in SESSION_OPTIONS),
+            "options": " ".join(f"-c {option}" for option in options),
+            **CLIENT_KEEPALIVE_PARAMETERS,
         },
     )
+    if is_bounded:
+        event.listen(engine, "do_connect", _open_bounded_connection)
+    return engine
+
+
+def _open_bounded_connection(
+    _dialect: Dialect, _record: ConnectionPoolEntry, arguments: list[Any], options: dict[str, Any]
+) -> BoundedConnection:
+    return BoundedConnection.connect(*arguments, **options)
 
 
 def create_alembic_config(connection: Connection) -> Config:

@@ -9,6 +9,7 @@ from app.core.error_handlers import MAX_BODY_BYTES, build_body_size_response, bu
 
 SERVER_TIME_HEADER = "X-Server-Time"
 MAX_URL_BYTES = 8 * 1024
+MAX_HEADER_BYTES = 32 * 1024
 
 
 class ServerTimeMiddleware:
@@ -32,7 +33,7 @@ class RequestSizeMiddleware:
     """Refuses an oversized request before its route runs, with an `ErrorResponse`."""
 
     def __init__(self, app: ASGIApp) -> None:
-        # Starlette counts a chunked body, but answers a large Content-Length in plain text.
+        # Starlette counts a chunked body, but refuses a large Content-Length in plain text.
         self._app = RequestBodyLimitMiddleware(app, MAX_BODY_BYTES)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
@@ -43,6 +44,12 @@ class RequestSizeMiddleware:
         if len(scope["path"]) + len(scope["query_string"]) > MAX_URL_BYTES:
             message = f"The path and query exceed {MAX_URL_BYTES} bytes."
             return build_error_response(HTTPStatus.REQUEST_URI_TOO_LONG, "url_too_long", message)
+        if sum(len(name) + len(value) for name, value in scope["headers"]) > MAX_HEADER_BYTES:
+            return build_error_response(
+                HTTPStatus.REQUEST_HEADER_FIELDS_TOO_LARGE,
+                "headers_too_large",
+                f"The request headers exceed {MAX_HEADER_BYTES} bytes.",
+            )
         if int(Headers(scope=scope).get("Content-Length", 0)) > MAX_BODY_BYTES:
             return build_body_size_response()
         return self._app

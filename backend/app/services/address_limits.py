@@ -31,10 +31,8 @@ def count_by_address(request: Request, services: Services, scope: RateLimitScope
     address = request.client.host if request.client else "unknown"
     settings = services.settings
     if settings.public_url and is_trusted_proxy(settings, address):
-        # Counting the proxy's own address would give all users one shared limit.
-        log_proxy_problem_once("X-Forwarded-For names no client, so no address limit applies.")
-        return
-    if address not in request.headers.get("X-Forwarded-For", address):
+        log_proxy_problem_once("X-Forwarded-For names no client, so all clients share one limit.")
+    elif address not in request.headers.get("X-Forwarded-For", address):
         log_proxy_problem_once("X-Forwarded-For came from a peer outside TRUSTED_PROXIES.")
     services.rate_limiter.count_request(scope, address)
 

@@ -3,6 +3,7 @@
 They are coroutines so that FastAPI runs them without a trip to its thread pool.
 """
 
+import asyncio
 from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated
@@ -12,7 +13,10 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlmodel import Session
 
+from app.core.errors import UnavailableError
 from app.services.container import Services
+
+SESSION_WAIT_TIMEOUT_SECONDS = 10
 
 
 async def get_services(connection: HTTPConnection) -> Services:
@@ -32,12 +36,25 @@ async def open_request_session(
 ) -> AsyncIterator[Session]:
     # A request keeps its connection across several thread pool calls. Without the semaphore,
     # requests waiting for a connection could occupy every thread that the holders need.
-    async with connection.app.state.session_semaphore:
-        session = services.open_session()
+    semaphore = connection.app.state.session_semaphore
+    await _acquire_session_permit(semaphore)
+    session = services.open_session()
+    try:
+        yield session
+    finally:
         try:
-            yield session
-        finally:
             await to_thread.run_sync(session.close)
+        finally:
+            semaphore.release()
+
+
+async def _acquire_session_permit(semaphore: asyncio.Semaphore) -> None:
+    try:
+        async with asyncio.timeout(SESSION_WAIT_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError:
+        message = f"No database connection was free within {SESSION_WAIT_TIMEOUT_SECONDS} s."
+        raise UnavailableError("service_unavailable", message) from None
 
 
 NowDep = Annotated[datetime, Depends(get_current_time)]

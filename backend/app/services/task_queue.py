@@ -1,6 +1,8 @@
 """The sending side of background tasks."""
 
+import ssl
 from typing import Protocol
+from urllib.parse import urlsplit
 
 import structlog
 from celery import Celery
@@ -20,6 +22,9 @@ ALL_QUEUES = [*(desk.value for desk in Desk), INGEST_QUEUE, DELIVERY_QUEUE, MAIN
 # For the layers below the task, which cannot import it.
 ALERT_DELIVERY_TASK = "deliver_alerts"
 
+BROKER_TIMEOUT_SECONDS = 1
+BROKER_HEALTH_CHECK_SECONDS = 5
+
 TaskArgument = str | int | list[str]
 
 
@@ -33,8 +38,18 @@ def create_celery(settings: Settings) -> Celery:
     celery.conf.update(
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_namespace}:",
-            "socket_connect_timeout": 1,
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_keepalive": True,
+            # A worker reconnects once its blocking read has had no reply for this long.
+            "health_check_interval": BROKER_HEALTH_CHECK_SECONDS,
         },
+        # Without these options, Celery accepts any certificate.
+        broker_use_ssl=(
+            {"ssl_cert_reqs": ssl.CERT_REQUIRED, "ssl_check_hostname": True}
+            if urlsplit(settings.redis_url).scheme == "rediss"
+            else None
+        ),
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_ignore_result=True,

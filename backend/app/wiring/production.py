@@ -31,7 +31,7 @@ def create_services(settings: Settings) -> Services:
     sources = load_source_list(settings.sources_file) if settings.sources_file else SourceList()
     return Services(
         settings=settings,
-        engine=create_database_engine(settings),
+        engine=create_database_engine(settings, is_bounded=True),
         redis=redis,
         clock=SystemClock(),
         http_client=create_http_client(),

@@ -7,7 +7,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from app.core.error_handlers import MAX_BODY_BYTES
-from app.core.middleware import MAX_URL_BYTES
+from app.core.middleware import MAX_HEADER_BYTES, MAX_URL_BYTES
 from app.features.board import router as board_router
 
 ORIGIN_HEADERS = {"Origin": "http://localhost:8081"}
@@ -55,6 +55,12 @@ def test_chunked_body_over_the_limit_is_refused(client, headers, method, path, c
     )
 
     assert_error(response, 413, "body_too_large")
+
+
+def test_headers_over_the_limit_are_refused(client, headers):
+    response = client.get("/board", headers=headers | {"X-Padding": "a" * MAX_HEADER_BYTES})
+
+    assert_error(response, 431, "headers_too_large")
 
 
 def test_url_over_the_limit_is_refused(client, headers):

@@ -42,12 +42,8 @@ def test_invalid_setting_is_named_without_its_value(
     assert "hidden" not in line
 
 
-@pytest.mark.parametrize(
-    ("address", "expected_statuses"), [("10.0.0.1", [200, 200]), ("203.0.113.1", [200, 429])]
-)
-def test_proxy_that_forwards_no_address_does_not_share_one_limit(
-    client, settings, address, expected_statuses
-):
+@pytest.mark.parametrize("address", ["10.0.0.1", "203.0.113.1"], ids=["proxy", "client"])
+def test_a_peer_that_forwards_no_address_is_limited_by_its_own(client, settings, address):
     settings = settings.model_copy(
         update={"public_url": "https://heft.example", "public_rate_limit": "1/hour"}
     )
@@ -56,4 +52,4 @@ def test_proxy_that_forwards_no_address_does_not_share_one_limit(
 
     statuses = [peer_client.get("/auth/providers").status_code for _ in range(2)]
 
-    assert statuses == expected_statuses
+    assert statuses == [200, 429]

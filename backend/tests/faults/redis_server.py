@@ -11,13 +11,15 @@ class RedisServer:
 
     def __init__(self, directory):
         self._directory = directory
-        self._port = find_free_port()
-        self.url = f"redis://127.0.0.1:{self._port}"
+        self.port = find_free_port()
+        self.url = f"redis://127.0.0.1:{self.port}"
 
-    def start(self):
-        options = ["--bind", "127.0.0.1", "--port", str(self._port), "--save", ""]
+    def start(self, *extra_options):
+        options = ["--bind", "127.0.0.1", "--port", str(self.port), "--save", ""]
         self._process = subprocess.Popen(
-            ["redis-server", *options], cwd=self._directory, stdout=subprocess.DEVNULL
+            ["redis-server", *options, *extra_options],
+            cwd=self._directory,
+            stdout=subprocess.DEVNULL,
         )
         with Redis.from_url(self.url) as redis:
             wait_until(lambda: check_redis(redis))

@@ -8,14 +8,17 @@ import sys
 import time
 from contextlib import ExitStack
 from datetime import UTC, datetime
+from socket import create_connection
 
 import httpx
+import psutil
 import pytest
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
 from app.core.database import create_temporary_database
 from app.main import MAX_SOCKET_MESSAGE_BYTES
+from app.worker import QUEUE_GROUPS
 from tests.faults.deployment import TITLES
 from tests.support.processes import BACKEND_DIRECTORY, find_free_port, is_api_ready, wait_until
 from tests.support.sources import Reply, build_feed_reply
@@ -66,6 +69,41 @@ def test_process_refuses_an_unmigrated_database(start_command):
         "The database schema is out of date. Run `python -m app.cli migrate`.\n"
     )
     assert process.returncode == 1
+
+
+def test_api_closes_a_connection_whose_header_has_no_end(start_command):
+    port = find_free_port()
+    assert start_command("migrate").wait(timeout=90) == 0
+    start_command("api", "--port", str(port))
+    wait_until(lambda: is_api_ready(f"http://127.0.0.1:{port}"))
+
+    with create_connection(("127.0.0.1", port), timeout=60) as connection:
+        connection.sendall(b"GET /health HTTP/1.1\r\nHost: heft\r\nX-Padding: ")
+        with pytest.raises(ConnectionError):
+            connection.sendall(b"a" * 30_000_000)
+
+
+def test_a_killed_worker_leaves_no_child_process(start_command):
+    assert start_command("migrate").wait(timeout=90) == 0
+    worker = start_command("worker")
+    wait_until(lambda: len(psutil.Process(worker.pid).children()) == len(QUEUE_GROUPS))
+
+    worker.kill()
+
+    # The children share the stderr pipe, which ends when the last of them has exited.
+    worker.communicate(timeout=60)
+    assert worker.stderr.closed
+
+
+def test_worker_exits_when_a_child_process_dies(start_command):
+    assert start_command("migrate").wait(timeout=90) == 0
+    worker = start_command("worker")
+    [child, *_] = wait_until(psutil.Process(worker.pid).children)
+
+    child.kill()
+
+    worker.communicate(timeout=60)
+    assert worker.returncode == 1
 
 
 def test_processes_ingest_serve_and_stop_on_sigterm(start_command, settings, source_server):

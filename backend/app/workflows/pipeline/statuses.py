@@ -62,6 +62,7 @@ def _list_status_flags(snapshot: MarketSnapshot) -> list[str]:
         PAUSED_FLAG: row.is_paused,
         "closed": row.is_market_closed,
         "delayed": row.is_news_delayed,
+        "unavailable": row.is_news_unavailable,
         "stale": row.is_price_stale,
         "moving": row.change_pct is not None,
     }
