@@ -18,10 +18,10 @@ def settings(settings):
     ("method", "path"),
     [("GET", "/auth/providers"), ("POST", "/auth/google"), ("GET", "/record/stocks")],
 )
-def test_public_route_answers_429_with_retry_after(client, method, path):
+def test_public_route_responds_429_with_retry_after(client, method, path):
     *allowed_responses, response = (client.request(method, path) for _ in range(3))
 
-    assert 429 not in {each.status_code for each in allowed_responses}
+    assert 429 not in {allowed.status_code for allowed in allowed_responses}
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
     assert 1 <= int(response.headers["Retry-After"]) <= 3600
 

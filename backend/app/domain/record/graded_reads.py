@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import RowMapping, SQLColumnExpression, select, tuple_
+from sqlalchemy import Select, SQLColumnExpression, select, tuple_
 from sqlmodel import Session, col
 
 from app.core.pagination import PAGE_SIZE, Cursor, split_page
@@ -37,14 +37,13 @@ GRADED_READ_COLUMNS: list[SQLColumnExpression[Any]] = [
 ]
 
 
-def load_grade_rows(
-    session: Session,
+def build_grade_query(
     columns: Sequence[SQLColumnExpression[Any]],
     grade_filter: GradeFilter,
     cursor: Cursor | None,
     limit: int,
-) -> Sequence[RowMapping]:
-    """Return `columns` of up to `limit` grades and their reads after `cursor`, newest first."""
+) -> Select[*tuple[Any, ...]]:
+    """Select `columns` of up to `limit` grades and their reads after `cursor`, newest first."""
     query = (
         select(*columns)
         .join_from(Grade, Read)
@@ -60,13 +59,14 @@ def load_grade_rows(
         query = query.where(col(Grade.market_id) == grade_filter.market_id)
     if cursor:
         query = query.where(tuple_(col(Grade.posted_at), col(Grade.read_id)) < tuple(cursor))
-    return session.connection().execute(query).mappings().all()
+    return query
 
 
 def load_graded_page(
     session: Session, grade_filter: GradeFilter, cursor: Cursor | None
 ) -> tuple[list[GradedRead], str | None]:
     """Return the page after `cursor`, and the next page's cursor if there is one."""
-    rows = load_grade_rows(session, GRADED_READ_COLUMNS, grade_filter, cursor, PAGE_SIZE + 1)
+    query = build_grade_query(GRADED_READ_COLUMNS, grade_filter, cursor, PAGE_SIZE + 1)
+    rows = session.connection().execute(query).mappings().all()
     page, next_cursor = split_page(rows, PAGE_SIZE, lambda row: Cursor(row["posted_at"], row["id"]))
     return [GradedRead.model_validate(row) for row in page], next_cursor

@@ -4,11 +4,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
-from fastapi.responses import StreamingResponse
 
 from app.core.pagination import CursorDep
 from app.domain.record.evidence import load_evidence
 from app.domain.record.export import stream_csv
+from app.domain.record.export_limits import CsvResponse, ExportPermitDep, create_export_limits
 from app.domain.record.graded_reads import GradeFilter, load_graded_page
 from app.domain.record.periods import Period, find_start_time, get_record_day
 from app.domain.record.rules import GradeResult
@@ -19,13 +19,14 @@ from app.markets.types import Desk
 from app.services.address_limits import limit_export_requests, limit_public_requests
 from app.services.dependencies import NowDep, ServicesDep, SessionDep
 
-router = APIRouter(prefix="/record", tags=["record"], dependencies=[Depends(limit_public_requests)])
+router = APIRouter(
+    prefix="/record",
+    tags=["record"],
+    dependencies=[Depends(limit_public_requests)],
+    lifespan=create_export_limits,
+)
 
 DESK_ORDER = (Desk.STOCKS, Desk.INDICES, Desk.MACRO)
-
-
-class CsvResponse(StreamingResponse):
-    media_type = "text/csv"
 
 
 async def get_grade_filter(
@@ -79,11 +80,14 @@ def get_desk_record(
     "/{desk}/export", response_class=CsvResponse, dependencies=[Depends(limit_export_requests)]
 )
 def export_desk_record(
-    grade_filter: GradeFilterDep, services: ServicesDep, now: NowDep
+    grade_filter: GradeFilterDep, batch_lock: ExportPermitDep, services: ServicesDep, now: NowDep
 ) -> CsvResponse:
-    """Every graded read that matches the filters, newest first, with times in UTC."""
+    """Every graded read that matches the filters, newest first, with times in UTC.
+
+    Responds with 429 `export_busy` while the process runs its maximum of concurrent exports.
+    """
     filename = f"heft-{grade_filter.desk}-record-{get_record_day(now)}.csv"
     return CsvResponse(
-        stream_csv(services, grade_filter),
+        stream_csv(services, grade_filter, batch_lock),
         headers={"Content-Disposition": f'attachment; filename="{filename}"'},
     )
