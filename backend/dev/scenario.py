@@ -15,7 +15,7 @@ from app.domain.headlines.models import Headline
 from app.domain.headlines.storage import store_scored_headlines
 from app.domain.prices.models import PriceQuote
 from app.domain.prices.quotes import Quote
-from app.features.billing.entitlement import grant_pro, revoke_pro
+from app.features.billing.entitlement import commit_plan_change, grant_pro, revoke_pro
 from app.features.billing.models import ProGrant
 from app.scoring.scorer import score_headline
 from app.scoring.types import Direction, MarketScore
@@ -40,10 +40,13 @@ def create_user(services: Services, plan: Plan) -> tuple[UUID, str]:
 
 
 def set_plan(services: Services, user_id: UUID, plan: Plan) -> None:
-    if plan == Plan.PRO:
-        grant_pro(services, user_id, expires_at=None)
-    else:
-        revoke_pro(services, user_id)
+    now = services.clock.now()
+    with services.open_session() as session:
+        if plan == Plan.PRO:
+            grant_pro(session, user_id, now, expires_at=None)
+        else:
+            revoke_pro(session, user_id, now)
+        commit_plan_change(services, session)
 
 
 def add_headline(

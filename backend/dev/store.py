@@ -16,6 +16,8 @@ TRIAL_LENGTH = timedelta(days=7)
 PERIOD_LENGTH = timedelta(days=30)
 # Stores charge for the next period shortly before the current one ends.
 RENEWAL_LEAD = timedelta(hours=1)
+# Google Play refunds a purchase that the app has not acknowledged within this time.
+FINISH_DEADLINE = timedelta(days=3)
 
 
 class StoreSubscription(BaseModel):
@@ -23,8 +25,12 @@ class StoreSubscription(BaseModel):
     has_trial: bool
     # Set by a cancellation or an expiry.
     final_period_end: datetime | None = None
+    # Cleared when the app finishes the transaction.
+    refund_at: datetime | None = None
 
     def calculate_expiry(self, now: datetime) -> datetime:
+        if self.refund_at and self.refund_at <= now:
+            return self.refund_at
         renewal_count = max((now + RENEWAL_LEAD - self.first_period_end) // PERIOD_LENGTH + 1, 0)
         return self.final_period_end or self.first_period_end + renewal_count * PERIOD_LENGTH
 
@@ -38,12 +44,24 @@ class DevStore:
         self._directory = settings.state_directory / "store"
         self._clock = clock
 
-    def create_subscription(self, *, has_trial: bool) -> str:
+    def create_subscription(self, *, has_trial: bool, is_finished: bool) -> str:
         """Return the new subscription's receipt."""
         receipt = secrets.token_urlsafe()
-        period_end = self._clock.now() + (TRIAL_LENGTH if has_trial else PERIOD_LENGTH)
-        self._save(receipt, StoreSubscription(first_period_end=period_end, has_trial=has_trial))
+        now = self._clock.now()
+        subscription = StoreSubscription(
+            first_period_end=now + (TRIAL_LENGTH if has_trial else PERIOD_LENGTH),
+            has_trial=has_trial,
+            refund_at=None if is_finished else now + FINISH_DEADLINE,
+        )
+        self._save(receipt, subscription)
         return receipt
+
+    def finish_purchase(self, receipt: str) -> None:
+        """Prevent the refund, unless it has already happened."""
+        subscription = self._load(receipt)
+        if subscription.refund_at and subscription.refund_at > self._clock.now():
+            subscription.refund_at = None
+            self._save(receipt, subscription)
 
     def end_subscription(self, receipt: str, *, is_immediate: bool) -> None:
         now = self._clock.now()
@@ -59,7 +77,8 @@ class DevStore:
             receipt=receipt,
             expires_at=expires_at,
             is_trial=subscription.has_trial and expires_at <= subscription.first_period_end,
-            will_renew=subscription.final_period_end is None,
+            will_renew=subscription.final_period_end is None
+            and expires_at != subscription.refund_at,
         )
 
     def clear(self) -> None:

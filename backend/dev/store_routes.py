@@ -17,6 +17,8 @@ router = APIRouter(prefix="/dev/store", tags=["dev"])
 
 class StorePurchaseRequest(ApiModel):
     has_trial: bool
+    # False has the store refund the purchase unless the finish route is called in three days.
+    is_finished: bool = True
 
 
 class StoreEndRequest(ApiModel):
@@ -38,13 +40,20 @@ StoreDep = Annotated[DevStore, Depends(get_store)]
 
 @router.post("/subscriptions")
 def create_store_subscription(request: StorePurchaseRequest, store: StoreDep) -> StoreReceipt:
-    receipt = store.create_subscription(has_trial=request.has_trial)
+    receipt = store.create_subscription(
+        has_trial=request.has_trial, is_finished=request.is_finished
+    )
     return StoreReceipt(receipt=receipt, is_active=True)
 
 
 @router.get("/subscriptions/{receipt}")
 def get_store_subscription(receipt: str, store: StoreDep, now: NowDep) -> StoreReceipt:
     return StoreReceipt(receipt=receipt, is_active=store.verify_receipt(receipt).expires_at > now)
+
+
+@router.post("/subscriptions/{receipt}/finish")
+def finish_store_purchase(receipt: str, store: StoreDep) -> None:
+    store.finish_purchase(receipt)
 
 
 @router.post("/subscriptions/{receipt}/end")

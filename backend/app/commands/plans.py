@@ -9,7 +9,7 @@ from sqlalchemy import String
 from sqlmodel import cast, col, func, or_, select
 
 from app.domain.accounts.models import Identity, User
-from app.features.billing.entitlement import grant_pro, revoke_pro
+from app.features.billing.entitlement import commit_plan_change, grant_pro, revoke_pro
 from app.services.container import Services
 from app.wiring.production import start_production_services
 
@@ -47,8 +47,11 @@ def grant_pro_plan(
     """Give a user Pro without a purchase."""
     services = start_production_services()
     user_id = find_user_id(services, user)
-    expires_at = services.clock.now() + timedelta(days=days) if days else None
-    grant_pro(services, user_id, expires_at)
+    now = services.clock.now()
+    expires_at = now + timedelta(days=days) if days else None
+    with services.open_session() as session:
+        grant_pro(session, user_id, now, expires_at=expires_at)
+        commit_plan_change(services, session)
     duration = f"until {expires_at:%Y-%m-%d %H:%M} UTC" if expires_at else "without an end"
     typer.echo(f"Granted Pro to {user_id} {duration}.")
 
@@ -58,5 +61,7 @@ def revoke_pro_plan(user: UserArgument) -> None:
     """End a user's grant and current subscription period. Store billing is not affected."""
     services = start_production_services()
     user_id = find_user_id(services, user)
-    revoke_pro(services, user_id)
+    with services.open_session() as session:
+        revoke_pro(session, user_id, services.clock.now())
+        commit_plan_change(services, session)
     typer.echo(f"Revoked Pro from {user_id}.")

@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from typing import Literal
 
 from joserfc import jwt
 from joserfc.jwk import ECKey
@@ -10,7 +11,6 @@ from joserfc.jwk import ECKey
 from app.core.enums import Provider
 from app.core.settings import Settings
 from app.core.sign_in_settings import AppleClientSettings, OAuthClientSettings
-from app.services.key_cache import KeyCache
 
 APPLE_ISSUER = "https://appleid.apple.com"
 APPLE_SECRET_LIFETIME = timedelta(minutes=5)
@@ -26,11 +26,11 @@ class IdentityProvider:
     token_url: str
     # Set for a provider whose refresh token is stored, and revoked when the identity is deleted.
     revoke_url: str | None = None
-    keys: KeyCache
+    jwks_url: str
     scopes: list[str]
     authorize_parameters: dict[str, str] = field(default_factory=dict)
     uses_pkce: bool = True
-    uses_basic_auth: bool = False
+    auth_method: Literal["client_secret_post", "client_secret_basic"] = "client_secret_post"
     # When false, an ID token from a code exchange may lack the nonce; PKCE binds it instead.
     always_returns_nonce: bool = True
 
@@ -56,7 +56,7 @@ def create_apple_provider(client: AppleClientSettings) -> IdentityProvider:
         authorize_url=f"{APPLE_ISSUER}/auth/authorize",
         token_url=f"{APPLE_ISSUER}/auth/token",
         revoke_url=f"{APPLE_ISSUER}/auth/revoke",
-        keys=KeyCache(f"{APPLE_ISSUER}/auth/keys"),
+        jwks_url=f"{APPLE_ISSUER}/auth/keys",
         scopes=["email"],
         # Apple requires this mode with the email scope.
         authorize_parameters={"response_mode": "form_post"},
@@ -72,7 +72,7 @@ def create_google_provider(client: OAuthClientSettings) -> IdentityProvider:
         issuers=["https://accounts.google.com", "accounts.google.com"],
         authorize_url="https://accounts.google.com/o/oauth2/v2/auth",
         token_url="https://oauth2.googleapis.com/token",
-        keys=KeyCache("https://www.googleapis.com/oauth2/v3/certs"),
+        jwks_url="https://www.googleapis.com/oauth2/v3/certs",
         scopes=["openid", "email"],
         authorize_parameters={"prompt": "select_account"},
     )
@@ -87,9 +87,9 @@ def create_telegram_provider(client: OAuthClientSettings) -> IdentityProvider:
         issuers=[issuer],
         authorize_url=f"{issuer}/auth",
         token_url=f"{issuer}/token",
-        keys=KeyCache(f"{issuer}/.well-known/jwks.json"),
+        jwks_url=f"{issuer}/.well-known/jwks.json",
         scopes=["openid", "profile", "telegram:bot_access"],
-        uses_basic_auth=True,
+        auth_method="client_secret_basic",
         always_returns_nonce=False,
     )
 

@@ -14,7 +14,6 @@ from app.services.identity_providers import (
     create_google_provider,
     create_telegram_provider,
 )
-from app.services.key_cache import KeyCache
 from dev.settings import DevSettings
 
 CLIENT_SECRET = "development-only-client-secret"
@@ -48,5 +47,5 @@ def _point_at_stand_in(provider: IdentityProvider, settings: DevSettings) -> Ide
         authorize_url=f"{path}/authorize",
         token_url=f"{server_url}/token",
         revoke_url=f"{server_url}/revoke" if provider.revoke_url else None,
-        keys=KeyCache(f"{server_url}/keys"),
+        jwks_url=f"{server_url}/keys",
     )

@@ -61,7 +61,7 @@ def prepare_account(services: Services, provider: Provider, role_name: str) -> P
     role = ROLES[role_name]
     if role.account_number is None:
         return build_account(provider, role_name, 10**9 + secrets.randbelow(10**9))
-    accounts = {each: build_account(each, role_name, role.account_number) for each in Provider}
+    accounts = {name: build_account(name, role_name, role.account_number) for name in Provider}
     with services.open_session() as session:
         is_created = any(
             session.get(Identity, (account.provider, account.subject))
@@ -79,6 +79,6 @@ def _create_user(services: Services, role: Role, accounts: list[ProviderAccount]
         for account in accounts[1:]:
             link_account(session, user.id, account, now)
         pin_markets(session, Viewer(user.id, role.plan), role.symbols, now)
+        if role.plan == Plan.PRO:
+            grant_pro(session, user.id, now, expires_at=None)
         commit_and_publish(services, session)
-    if role.plan == Plan.PRO:
-        grant_pro(services, user.id, expires_at=None)

@@ -93,7 +93,7 @@ def show_test_accounts(request: Request, provider: Provider) -> Response:
 
 
 @router.post("/authorize")
-def answer_authorization(
+def complete_authorization(
     request: Request,
     provider: Provider,
     authorization: AuthorizationDep,

@@ -47,7 +47,7 @@ def parse_html(html: str) -> str | None:
         root = ElementTree.fromstring(f"<pre>{html}</pre>")
     except ElementTree.ParseError:
         return None
-    is_supported = all(each.tag in SUPPORTED_TAGS and not each.attrib for each in root.iter())
+    is_supported = all(node.tag in SUPPORTED_TAGS and not node.attrib for node in root.iter())
     return "".join(root.itertext()) if is_supported else None
 
 

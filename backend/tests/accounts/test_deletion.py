@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import text
 
 from app.domain.accounts.changes import get_account_topic
@@ -49,7 +50,7 @@ def test_every_user_column_cascades_from_the_account():
         assert [key.ondelete for key in column.foreign_keys] == ["CASCADE"], column
 
 
-def test_deletion_refuses_the_old_token_and_tells_the_sockets(client, scenario, services):
+def test_deletion_refuses_the_old_token_and_notifies_the_sockets(client, scenario, services):
     user = scenario.create_user()
 
     client.delete("/me", headers=user.headers)
@@ -58,7 +59,7 @@ def test_deletion_refuses_the_old_token_and_tells_the_sockets(client, scenario, 
     assert services.events.list_events(get_account_topic(user.id), "account")
 
 
-def test_deletion_leaves_other_users_alone(client, scenario):
+def test_deletion_keeps_other_users(client, scenario):
     user, other_user = (scenario.create_user(pins=["XAUUSD"]) for _ in range(2))
 
     client.delete("/me", headers=user.headers)
@@ -74,3 +75,17 @@ def test_signing_in_after_deletion_starts_a_new_account(client):
     second_result = client.post("/auth/google", json=credential).json()
 
     assert second_result["user"]["id"] != first_result["user"]["id"]
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_code"), [("/me", "account_deleted"), ("/me/session", "unauthorized")]
+)
+def test_repeated_deletion_reports_whether_the_account_is_deleted(
+    client, scenario, path, expected_code
+):
+    user = scenario.create_user()
+    client.delete(path, headers=user.headers).raise_for_status()
+
+    response = client.delete("/me", headers=user.headers)
+
+    assert (response.status_code, response.json()["code"]) == (401, expected_code)

@@ -76,7 +76,9 @@ def test_environment_variables_configure_a_provider(required_settings, monkeypat
 
     providers = create_identity_providers(Settings(**required_settings))
 
-    assert {name: each.client_id for name, each in providers.items()} == {"telegram": "123456"}
+    assert {name: provider.client_id for name, provider in providers.items()} == {
+        "telegram": "123456"
+    }
 
 
 def test_unverified_purchase_grants_nothing(production_client, client, scenario):

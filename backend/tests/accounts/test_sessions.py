@@ -56,3 +56,10 @@ def test_token_without_the_server_signature_is_refused(client, scenario, key, al
     claims = jwt.decode(scenario.create_user().token, options={"verify_signature": False})
 
     assert get_status(client, jwt.encode(claims, key, algorithm)) == 401
+
+
+def test_plans_report_the_enforced_limits(client, scenario):
+    assert client.get("/plans", headers=scenario.create_user().headers).json() == {
+        "free": {"boardLimit": 5, "weighInLimit": 1, "strongReadDelayMinutes": 60},
+        "pro": {"boardLimit": 30, "weighInLimit": 8, "strongReadDelayMinutes": 0},
+    }

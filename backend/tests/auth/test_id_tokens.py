@@ -1,6 +1,8 @@
 import json
+import time
 from base64 import urlsafe_b64encode
 from datetime import timedelta
+from types import SimpleNamespace
 
 import pytest
 from joserfc import jwt
@@ -8,6 +10,7 @@ from joserfc.jwk import OctKey, RSAKey
 from sqlmodel import select
 
 from app.domain.accounts.models import User
+from app.features.auth.signing_keys import MAX_KEY_AGE_SECONDS, MIN_FETCH_INTERVAL_SECONDS
 from dev.oidc import tokens
 from tests.support.scenario import START_TIME
 from tests.support.sign_in import NONCE
@@ -109,17 +112,44 @@ def test_unknown_key_ids_cause_one_fetch(client, driver, other_key):
     assert driver.requested_paths == ["/dev/oidc/google/keys"]
 
 
-def test_rotated_key_is_fetched(client, driver, scenario, other_key, monkeypatch):
+@pytest.fixture
+def advance_cache_time(monkeypatch):
+    """PyJWT's cache reads the monotonic clock."""
+
+    def advance_cache_time(seconds):
+        clock = SimpleNamespace(monotonic=lambda: time.monotonic() + seconds)
+        monkeypatch.setattr("jwt.jwks_client.time", clock)
+        monkeypatch.setattr("jwt.jwk_set_cache.time", clock)
+
+    return advance_cache_time
+
+
+def test_rotation_accepts_the_new_key_and_refuses_the_old(
+    client, driver, other_key, monkeypatch, advance_cache_time
+):
+    old_credential = driver.build_credential("google")
     driver.sign_in("google")
     monkeypatch.setattr(tokens, "get_signing_key", lambda: other_key)
-    scenario.advance_time(minutes=1, run_tasks=False)
+    advance_cache_time(MIN_FETCH_INTERVAL_SECONDS)
 
     assert client.post("/auth/google", json=driver.build_credential("google")).status_code == 200
+    assert_refused(client.post("/auth/google", json=old_credential))
 
 
-def test_cached_keys_outlast_an_outage(client, driver, scenario):
+def test_withdrawn_key_expires_from_the_cache(
+    client, driver, other_key, monkeypatch, advance_cache_time
+):
+    old_credential = driver.build_credential("google")
+    driver.sign_in("google")
+    monkeypatch.setattr(tokens, "get_signing_key", lambda: other_key)
+    advance_cache_time(MAX_KEY_AGE_SECONDS + 1)
+
+    assert_refused(client.post("/auth/google", json=old_credential))
+
+
+def test_cached_keys_work_during_an_outage(client, driver, advance_cache_time):
     driver.sign_in("google")
     driver.is_provider_down = True
-    scenario.advance_time(hours=2, run_tasks=False)
+    advance_cache_time(MAX_KEY_AGE_SECONDS / 2)
 
     assert client.post("/auth/google", json=driver.build_credential("google")).status_code == 200

@@ -12,7 +12,7 @@ PROVIDERS = ["apple", "google", "telegram"]
 
 @pytest.mark.parametrize("provider", PROVIDERS)
 def test_code_flow_creates_a_free_user_with_a_session(client, driver, provider):
-    response = client.post(f"/auth/{provider}", json=driver.authorize(provider))
+    response = client.post(f"/auth/{provider}", json=driver.request_code(provider))
 
     result = response.json()
     me = client.get("/me", headers={"Authorization": f"Bearer {result['token']}"}).json()
@@ -56,7 +56,7 @@ def test_each_provider_stores_only_what_it_needs(driver, session):
         driver.sign_in(provider, "free")
 
     identities = {identity.provider: identity for identity in session.exec(select(Identity))}
-    assert [name for name, each in identities.items() if each.refresh_token] == [Provider.APPLE]
+    assert [name for name, row in identities.items() if row.refresh_token] == [Provider.APPLE]
     assert identities[Provider.GOOGLE].email == "free-trader@example.com"
     assert identities[Provider.TELEGRAM].telegram_user_id == 1002
 
@@ -85,7 +85,7 @@ def test_email_survives_a_sign_in_without_one(client, driver, session):
 
 
 def test_code_works_once(client, driver):
-    credential = driver.authorize("google")
+    credential = driver.request_code("google")
     client.post("/auth/google", json=credential)
 
     assert client.post("/auth/google", json=credential).json()["code"] == "invalid_credential"
@@ -100,8 +100,8 @@ def test_code_works_once(client, driver):
         ("google", {"nonce": "another-nonce"}),
     ],
 )
-def test_code_is_useless_without_the_app_secrets(client, driver, provider, change):
-    response = client.post(f"/auth/{provider}", json=driver.authorize(provider) | change)
+def test_code_is_refused_without_the_app_secrets(client, driver, provider, change):
+    response = client.post(f"/auth/{provider}", json=driver.request_code(provider) | change)
 
     assert (response.status_code, response.json()["code"]) == (400, "invalid_credential")
 
@@ -120,8 +120,8 @@ def test_malformed_credential_is_refused(client, body):
     assert client.post("/auth/google", json=body).status_code == 422
 
 
-def test_provider_outage_answers_503(client, driver):
-    credential = driver.authorize("google")
+def test_provider_outage_returns_503(client, driver):
+    credential = driver.request_code("google")
     driver.is_provider_down = True
 
     response = client.post("/auth/google", json=credential)

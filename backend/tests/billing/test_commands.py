@@ -10,7 +10,7 @@ from tests.support.store import get_plan, submit_receipt, subscribe
 @pytest.fixture
 def run_command(services, monkeypatch):
     monkeypatch.setattr(commands, "start_production_services", lambda: services)
-    return lambda *arguments: CliRunner().invoke(create_cli(), [str(each) for each in arguments])
+    return lambda *arguments: CliRunner().invoke(create_cli(), [str(value) for value in arguments])
 
 
 def link_email(client, user, provider):

@@ -1,6 +1,7 @@
 from dataclasses import replace
 from datetime import timedelta
 
+import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 from sqlmodel import select
@@ -10,7 +11,7 @@ from app.features.billing.rules import calculate_next_check
 from app.features.billing.tasks import verify_due_subscriptions
 from app.services.purchase_verifier import UnavailablePurchaseVerifier, VerifiedPurchase
 from tests.support.scenario import START_TIME
-from tests.support.store import end_subscription, get_plan, subscribe
+from tests.support.store import end_subscription, get_plan, submit_receipt, subscribe
 
 
 def get_next_check_time(services):
@@ -91,3 +92,20 @@ def test_next_check_precedes_the_expiry(remaining_time, will_renew):
     next_check_time = calculate_next_check(purchase, START_TIME)
 
     assert START_TIME < next_check_time < purchase.expires_at
+
+
+@pytest.mark.parametrize(("finish_day", "expected_plan"), [(2, "pro"), (4, "free")])
+def test_store_refunds_a_purchase_unfinished_for_three_days(
+    client, services, scenario, finish_day, expected_plan
+):
+    user = scenario.create_user()
+    purchase = {"hasTrial": False, "isFinished": False}
+    receipt = client.post("/dev/store/subscriptions", json=purchase).json()["receipt"]
+    submit_receipt(client, user, receipt).raise_for_status()
+
+    scenario.advance_time(days=finish_day, run_tasks=False)
+    client.post(f"/dev/store/subscriptions/{receipt}/finish").raise_for_status()
+    scenario.advance_time(days=2, run_tasks=False)
+    verify_due_subscriptions(services)
+
+    assert get_plan(client, user) == expected_plan

@@ -15,7 +15,7 @@ def list_symbols(client, user):
 
 
 @pytest.mark.parametrize("text", ["/add gold", "/add XAUUSDm", "/ADD@heft_dev_bot \n xau/usd"])
-def test_add_pins_the_market_and_tells_the_app(client, services, chat, link_user, text):
+def test_add_pins_the_market_and_notifies_the_app(client, services, chat, link_user, text):
     user = link_user()
 
     assert chat.send(text) == "XAUUSD (Gold) is on your board."
@@ -143,3 +143,10 @@ def test_other_text_lists_the_commands(chat, link_user, text):
     link_user()
 
     assert chat.send(text) == replies.UNKNOWN_COMMAND
+
+
+def test_add_above_the_limit_says_how_many_markets_must_go(scenario, chat, link_user):
+    user = link_user("pro", ["EURUSD", "GBPUSD", "USDJPY", "WTI", "AAPL", "MSFT", "NVDA"])
+    scenario.set_plan(user, "free")
+
+    assert "Remove 3 markets" in chat.send("/add gold")

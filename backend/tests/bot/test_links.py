@@ -1,3 +1,4 @@
+import pytest
 from sqlmodel import select
 
 from app.core.enums import Provider
@@ -28,7 +29,16 @@ def add_telegram_identity(session, scenario, user, chat):
     session.commit()
 
 
-def test_code_links_the_chat_and_tells_the_app(client, services, scenario, chat):
+def add_google_identity(session, scenario, user):
+    session.add(
+        Identity(
+            provider=Provider.GOOGLE, subject="subject", user_id=user.id, created_at=scenario.now
+        )
+    )
+    session.commit()
+
+
+def test_code_links_the_chat_and_notifies_the_app(client, services, scenario, chat):
     user = scenario.create_user()
     assert get_status(client, user) == "unlinked"
 
@@ -107,13 +117,35 @@ def test_account_moves_to_the_chat_that_linked_it_last(chat, open_chat, link_use
     assert chat.send("/board") == replies.NOT_LINKED
 
 
-def test_unlinking_in_the_app_ends_the_chats_access(client, session, scenario, chat, link_user):
+@pytest.mark.parametrize("path", ["/me/telegram", "/me/identities/telegram"])
+def test_unlinking_in_the_app_revokes_all_access(client, session, scenario, chat, link_user, path):
     user = link_user()
     add_telegram_identity(session, scenario, user, chat)
+    add_google_identity(session, scenario, user)
+    unused_code = create_invitation(client, user)["code"]
 
-    assert client.delete("/me/telegram", headers=user.headers).json()["status"] == "unlinked"
+    client.delete(path, headers=user.headers).raise_for_status()
 
-    assert chat.send("/board") == replies.NOT_LINKED
+    assert chat.send(f"/start {unused_code}") == replies.INVALID_CODE
+    assert [chat.send("/start"), chat.send("/board")] == [replies.NOT_LINKED] * 2
+    assert get_status(client, user) == "unlinked"
+
+
+def test_unlinking_another_provider_keeps_the_chat(client, session, scenario, chat, link_user):
+    user = link_user()
+    add_telegram_identity(session, scenario, user, chat)
+    add_google_identity(session, scenario, user)
+
+    client.delete("/me/identities/google", headers=user.headers).raise_for_status()
+
+    assert get_status(client, user) == "linked"
+
+
+def test_new_code_links_a_disconnected_chat(client, chat, link_user):
+    user = link_user()
+    client.delete("/me/telegram", headers=user.headers)
+
+    assert chat.link(user) == replies.LINKED
 
 
 def test_deleted_account_leaves_the_chat_unlinked(client, chat, link_user):

@@ -1,4 +1,4 @@
-"""Plays the app's and the browser's parts of a sign-in against the stand-in provider."""
+"""Simulates the app and the browser in a sign-in against the stand-in provider."""
 
 import re
 import secrets
@@ -42,10 +42,10 @@ class SignInDriver:
         )
         return httpx.Response(response.status_code, content=response.content)
 
-    def authorize(self, provider, role="new"):
+    def request_code(self, provider, role="new"):
         """Choose `role` on the provider's page, and return the body for POST /auth/{provider}."""
         options = self.client.get("/auth/providers").json()["items"]
-        option = next(each for each in options if each["provider"] == provider)
+        option = next(item for item in options if item["provider"] == provider)
         code_verifier = secrets.token_urlsafe(48)
         query = {
             "response_type": "code",
@@ -57,20 +57,20 @@ class SignInDriver:
         }
         if option["usesPkce"]:
             query["code_challenge"] = create_s256_code_challenge(code_verifier)
-        answer = self.client.post(
+        authorization = self.client.post(
             option["authorizeUrl"], params=query, data={"choice": role}, follow_redirects=False
         )
-        if answer.is_redirect:
-            relay = self.client.get(answer.headers["location"], follow_redirects=False)
+        if authorization.is_redirect:
+            relay = self.client.get(authorization.headers["location"], follow_redirects=False)
         else:
-            form = dict(re.findall(r'name="(\w+)" value="([^"]*)"', answer.text))
+            form = dict(re.findall(r'name="(\w+)" value="([^"]*)"', authorization.text))
             relay = self.client.post(option["redirectUri"], data=form, follow_redirects=False)
         code = httpx.URL(relay.headers["location"]).params["code"]
         return {"code": code, "codeVerifier": code_verifier, "nonce": NONCE}
 
     def sign_in(self, provider, role="new"):
         """Return the request headers of the new session."""
-        response = self.client.post(f"/auth/{provider}", json=self.authorize(provider, role))
+        response = self.client.post(f"/auth/{provider}", json=self.request_code(provider, role))
         assert response.status_code == 200, response.text
         return {"Authorization": f"Bearer {response.json()['token']}"}
 

@@ -1,4 +1,4 @@
-"""Plays the app's part of a purchase against the stand-in store."""
+"""Simulates the app in a purchase against the stand-in store."""
 
 
 def create_receipt(client, has_trial=True):

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from datetime import datetime
 
 from sqlmodel import Session
 
@@ -16,7 +17,6 @@ from app.features.weigh_in.scale import build_scale
 from app.markets.catalog import CatalogMarket
 from app.markets.resolver import resolve_symbol
 from app.markets.search import search_markets
-from app.services.container import Services
 
 MAX_QUERY_LENGTH = 100
 MAX_SUGGESTION_COUNT = 5
@@ -24,9 +24,9 @@ MAX_SUGGESTION_COUNT = 5
 
 @dataclass(frozen=True)
 class CommandContext:
-    services: Services
     session: Session
     viewer: Viewer
+    now: datetime
 
 
 class UnresolvedMarketError(Exception):
@@ -36,16 +36,15 @@ class UnresolvedMarketError(Exception):
 
 
 def show_board(context: CommandContext, _query: str) -> str:
-    board = build_board(context.session, context.viewer, context.services.clock.now())
+    board = build_board(context.session, context.viewer, context.now)
     return replies.format_board(board) if board.entries else replies.EMPTY_BOARD
 
 
 def add_market(context: CommandContext, query: str) -> str:
     market = _resolve_market("add", query)
-    if board_service.pin_markets(
-        context.session, context.viewer, [market.symbol], context.services.clock.now()
-    ):
-        return replies.format_board_full(context.viewer)
+    if board_service.pin_markets(context.session, context.viewer, [market.symbol], context.now):
+        entries = board_service.load_entries(context.session, context.viewer.user_id)
+        return replies.format_board_full(context.viewer, len(entries))
     return f"{replies.format_market(market)} is on your board."
 
 
@@ -60,7 +59,7 @@ def remove_market(context: CommandContext, query: str) -> str:
 
 def weigh_market(context: CommandContext, query: str) -> str:
     """Without `query`, weigh the first of the user's Weigh-In markets."""
-    session, viewer, now = context.session, context.viewer, context.services.clock.now()
+    session, viewer, now = context.session, context.viewer, context.now
     entries = board_service.load_entries(session, viewer.user_id)
     symbols = list_weigh_in_symbols(entries, viewer.limits)
     if not symbols:

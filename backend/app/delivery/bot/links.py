@@ -29,7 +29,7 @@ def issue_link_code(session: Session, user_id: UUID, expires_at: datetime) -> st
 
 
 def redeem_link_code(session: Session, code: str, now: datetime) -> UUID | None:
-    """Use up `code` and return its user's id, or None if it is unknown, used or expired."""
+    """Consume `code` and return its user's id, or None if it is unknown, used or expired."""
     return session.scalar(
         delete(TelegramLinkCode)
         .where(
@@ -66,10 +66,21 @@ def link_chat(session: Session, user_id: UUID, chat_id: int) -> set[UUID]:
 
 
 def unlink_chat(session: Session, user_id: UUID) -> None:
-    """Remove the user's link, if there is one, with whatever was waiting to be sent to it."""
+    """Remove the user's link, if there is one, with its unsent messages."""
     if chat := session.get(TelegramChat, user_id):
         discard_messages(session, chat.chat_id)
         session.exec(delete(TelegramChat).where(col(TelegramChat.user_id) == user_id))
+
+
+def disconnect_bot(session: Session, user_id: UUID) -> None:
+    """Remove the user's link and every way to restore it without the app."""
+    load_user(session, user_id, for_update=True)
+    unlink_chat(session, user_id)
+    session.exec(delete(TelegramLinkCode).where(col(TelegramLinkCode.user_id) == user_id))
+    # A plain /start links by this id, which the next sign-in with Telegram stores again.
+    session.exec(
+        update(Identity).where(col(Identity.user_id) == user_id).values(telegram_user_id=None)
+    )
 
 
 def stop_alerts(session: Session, chat_id: int) -> UUID | None:

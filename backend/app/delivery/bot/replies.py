@@ -44,8 +44,8 @@ LINKED = (
     f"\n\n{HELP}\n\n{DISCLAIMER}"
 )
 NOT_LINKED = (
-    "This chat isn’t linked to a Heft account yet. In the Heft app, open Settings and choose "
-    "Connect the bot. If you sign in to Heft with Telegram, just send /start."
+    "This chat isn’t linked to a Heft account. In the Heft app, open Settings and choose "
+    "Connect the bot, or sign in with Telegram and then send /start."
 )
 INVALID_CODE = "That link has expired or was already used. Get a new one in the app’s Settings."
 STOPPED = "Alerts are off in this chat. Send /start to turn them back on."
@@ -68,10 +68,12 @@ def format_unknown_market(query: str, suggestions: Sequence[CatalogMarket]) -> s
     return "\n".join([f"No exact match for {quoted_query}. Try:", *map(format_market, suggestions)])
 
 
-def format_board_full(viewer: Viewer) -> str:
+def format_board_full(viewer: Viewer, entry_count: int) -> str:
+    removal_count = entry_count - viewer.limits.board_limit + 1
+    removals = f"{removal_count} markets" if removal_count > 1 else "a market"
     text = (
         f"Your board is full: your plan holds {viewer.limits.board_limit} markets. "
-        "Make room with /remove"
+        f"Remove {removals} with /remove"
     )
     if viewer.plan == Plan.PRO:
         return f"{text}."

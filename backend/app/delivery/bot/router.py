@@ -12,6 +12,7 @@ from app.core.errors import NotFoundError, UnauthorizedError
 from app.delivery.bot import links
 from app.delivery.bot.models import TelegramChat
 from app.delivery.bot.schemas import BotUpdate, TelegramInvitation, TelegramLink, TelegramLinkStatus
+from app.delivery.bot.tasks import enqueue_bot_messages
 from app.delivery.bot.updates import handle_update
 from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.dependencies import ViewerDep
@@ -42,7 +43,10 @@ async def verify_webhook_secret(
 )
 def receive_bot_update(update: BotUpdate, services: ServicesDep, session: SessionDep) -> None:
     """Telegram's webhook."""
-    handle_update(services, session, update)
+    is_applied = handle_update(services, session, update)
+    commit_and_publish(services, session)
+    if is_applied:
+        enqueue_bot_messages(services)
 
 
 @router.get("/me/telegram")
@@ -56,7 +60,7 @@ def get_telegram_link(
 def create_telegram_invitation(
     viewer: ViewerDep, services: ServicesDep, session: SessionDep, now: NowDep
 ) -> TelegramInvitation:
-    """Issue a one-time link code. Answers 404 `bot_unavailable` when the server has no bot."""
+    """Issue a one-time link code. Returns 404 `bot_unavailable` when the server has no bot."""
     settings = services.settings.telegram_bot
     if settings is None:
         raise NotFoundError("bot_unavailable", "The server has no TELEGRAM_BOT settings.")
@@ -73,7 +77,7 @@ def delete_telegram_link(
     viewer: ViewerDep, services: ServicesDep, session: SessionDep
 ) -> TelegramLink:
     """Idempotent. Telegram sign-in, if the account has it, is not affected."""
-    links.unlink_chat(session, viewer.user_id)
+    links.disconnect_bot(session, viewer.user_id)
     add_account_event(session, viewer.user_id)
     commit_and_publish(services, session)
     return _present_link(session, services.settings.telegram_bot, viewer.user_id)

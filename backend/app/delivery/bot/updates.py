@@ -15,12 +15,10 @@ from app.delivery.bot.board_commands import BOARD_COMMANDS, CommandContext, run_
 from app.delivery.bot.models import TelegramUpdate
 from app.delivery.bot.outbox import add_reply
 from app.delivery.bot.schemas import BotUpdate
-from app.delivery.bot.tasks import enqueue_bot_messages
 from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.plans import get_current_plan
 from app.domain.accounts.service import load_user
 from app.domain.accounts.sessions import Viewer
-from app.domain.outbox.service import commit_and_publish
 from app.services.container import Services
 from app.services.rate_limit import RateLimitScope
 
@@ -42,32 +40,32 @@ class Outcome(NamedTuple):
 
 def parse_command(text: str) -> Command:
     """Split "/add@heft_bot  gold" into "add" and "gold", dropping unprintable characters."""
-    printable_text = "".join(each if each.isprintable() else " " for each in text)
+    printable_text = "".join(char if char.isprintable() else " " for char in text)
     first_word, _, argument = " ".join(printable_text.split()).partition(" ")
     if not first_word.startswith("/"):
         return Command("", "")
     return Command(first_word[1:].partition("@")[0].lower(), argument)
 
 
-def handle_update(services: Services, session: Session, update: BotUpdate) -> None:
-    """Apply `update` at most once, commit, and queue the reply."""
+def handle_update(services: Services, session: Session, update: BotUpdate) -> bool:
+    """Apply `update` at most once and store the reply. Return False for an ignored update."""
     event = update.message or update.my_chat_member
     if event is None or event.chat.type != PRIVATE_CHAT_TYPE:
-        return
+        return False
     chat_id, now = event.chat.id, services.clock.now()
     try:
         services.rate_limiter.count_request(RateLimitScope.BOT, str(chat_id))
     except RateLimitedError:
-        # Dropped in silence: an error status would make Telegram deliver the update again.
-        return
-    # One chat's updates take turns, so that two of them cannot both link it.
+        # Not reported: an error status would make Telegram deliver the update again.
+        return False
+    # Serialises one chat's updates, so that two of them cannot both link it.
     session.exec(select(func.pg_advisory_xact_lock(chat_id)))
     if not _record_update(session, update.update_id, now):
-        return
+        return False
 
     outcome = Outcome()
     if update.message:
-        outcome = _run_command(services, session, chat_id, parse_command(update.message.text))
+        outcome = _run_command(session, chat_id, parse_command(update.message.text), now)
     elif update.my_chat_member and update.my_chat_member.new_chat_member.status == BLOCKED_STATUS:
         user_id = links.stop_alerts(session, chat_id)
         outcome = Outcome(changed_user_ids=[user_id] if user_id else [])
@@ -76,8 +74,7 @@ def handle_update(services: Services, session: Session, update: BotUpdate) -> No
         add_reply(session, chat_id, chat.user_id if chat else None, outcome.reply, now)
     for user_id in outcome.changed_user_ids:
         add_account_event(session, user_id)
-    commit_and_publish(services, session)
-    enqueue_bot_messages(services)
+    return True
 
 
 def _record_update(session: Session, update_id: int, now: datetime) -> bool:
@@ -91,8 +88,7 @@ def _record_update(session: Session, update_id: int, now: datetime) -> bool:
     return session.scalar(statement) is not None
 
 
-def _run_command(services: Services, session: Session, chat_id: int, command: Command) -> Outcome:
-    now = services.clock.now()
+def _run_command(session: Session, chat_id: int, command: Command, now: datetime) -> Outcome:
     if command.name == "start":
         return _start_chat(session, chat_id, command.argument, now)
     chat = links.find_chat(session, chat_id)
@@ -105,7 +101,7 @@ def _run_command(services: Services, session: Session, chat_id: int, command: Co
         return Outcome(replies.UNKNOWN_COMMAND)
     user = load_user(session, chat.user_id)
     viewer = Viewer(user.id, get_current_plan(user.plan, user.plan_expires_at, now))
-    context = CommandContext(services, session, viewer)
+    context = CommandContext(session, viewer, now)
     return Outcome(run_board_command(context, command.name, command.argument))
 
 

@@ -5,7 +5,12 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.core.errors import ForbiddenError
 from app.domain.accounts.plans import Plan
-from app.domain.accounts.sessions import SessionViewer, authenticate_token, build_unauthorized_error
+from app.domain.accounts.sessions import (
+    SessionViewer,
+    authenticate_token,
+    build_unauthorized_error,
+    renew_session,
+)
 from app.services.dependencies import ServicesDep, SessionDep
 from app.services.rate_limit import RateLimitScope
 
@@ -24,6 +29,10 @@ def authenticate_request(
         raise build_unauthorized_error("The Authorization header must carry a bearer token.")
     now = services.clock.now()
     viewer = authenticate_token(session, services.settings, credentials.credentials, now)
+    if viewer.is_renewal_due:
+        # Its own transaction, since a GET route commits none.
+        renew_session(session, viewer.session_id, now)
+        session.commit()
     if request.method != "GET":
         services.rate_limiter.count_request(RateLimitScope.WRITE, str(viewer.user_id))
     return viewer

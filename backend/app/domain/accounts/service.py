@@ -6,14 +6,14 @@ from sqlmodel import Session, col, select
 from app.domain.accounts.models import Identity, User
 from app.domain.accounts.plans import PLAN_LIMITS, Plan, get_current_plan
 from app.domain.accounts.schemas import Me, PlanTerms
-from app.domain.accounts.sessions import build_unauthorized_error
+from app.domain.accounts.sessions import build_deleted_account_error
 
 
 def load_user(session: Session, user_id: UUID, *, for_update: bool = False) -> User:
     """`for_update` locks the account until commit, which serialises changes to what it owns."""
     user = session.get(User, user_id, with_for_update={"key_share": True} if for_update else None)
     if user is None:
-        raise build_unauthorized_error("The account was deleted.")
+        raise build_deleted_account_error()
     return user
 
 

@@ -36,6 +36,7 @@ class SessionViewer(Viewer):
     session_id: UUID
     # When the session or the plan next expires; a socket must authenticate again by then.
     valid_until: datetime
+    is_renewal_due: bool
 
 
 _SESSION_QUERY = (
@@ -49,8 +50,13 @@ def _load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def build_unauthorized_error(message: str) -> UnauthorizedError:
-    return UnauthorizedError("unauthorized", message, {"WWW-Authenticate": "Bearer"})
+def build_unauthorized_error(message: str, code: str = "unauthorized") -> UnauthorizedError:
+    return UnauthorizedError(code, message, {"WWW-Authenticate": "Bearer"})
+
+
+def build_deleted_account_error() -> UnauthorizedError:
+    """The code tells a device that missed the response to `DELETE /me` that it succeeded."""
+    return build_unauthorized_error("The account was deleted.", "account_deleted")
 
 
 def issue_session_token(session: Session, settings: Settings, user_id: UUID, now: datetime) -> str:
@@ -62,6 +68,15 @@ def issue_session_token(session: Session, settings: Settings, user_id: UUID, now
     return jwt.encode(claims, _load_signing_key(settings), TOKEN_ALGORITHM)
 
 
+def renew_session(session: Session, session_id: UUID, now: datetime) -> None:
+    """The caller commits."""
+    session.exec(
+        update(UserSession)
+        .where(col(UserSession.id) == session_id)
+        .values(expires_at=now + SESSION_LIFETIME)
+    )
+
+
 def revoke_session(session: Session, session_id: UUID) -> None:
     """The caller commits."""
     session.exec(delete(UserSession).where(col(UserSession.id) == session_id))
@@ -70,33 +85,26 @@ def revoke_session(session: Session, session_id: UUID) -> None:
 def authenticate_token(
     session: Session, settings: Settings, token: str, now: datetime
 ) -> SessionViewer:
-    """Commits `session` when it renews the user's session."""
     try:
         claims = jwt.decode(
             token,
             _load_signing_key(settings),
             [TOKEN_ALGORITHM],
-            options={"require": ["sid"]},
+            options={"require": ["sub", "sid"]},
         )
     except jwt.InvalidTokenError as error:
         raise build_unauthorized_error("The bearer token is invalid.") from error
     session_id = UUID(claims["sid"])
     row = session.connection().execute(_SESSION_QUERY, {"session_id": session_id}).first()
+    if row is None and session.get(User, UUID(claims["sub"])) is None:
+        raise build_deleted_account_error()
     if row is None or row.expires_at <= now:
         raise build_unauthorized_error("The session has expired or was revoked.")
-    expires_at = row.expires_at
-    if expires_at - now < SESSION_RENEWAL_THRESHOLD:
-        expires_at = now + SESSION_LIFETIME
-        session.exec(
-            update(UserSession)
-            .where(col(UserSession.id) == session_id)
-            .values(expires_at=expires_at)
-        )
-        session.commit()
-    expiry_times = [time for time in (expires_at, row.plan_expires_at) if time and time > now]
+    expiry_times = [time for time in (row.expires_at, row.plan_expires_at) if time and time > now]
     return SessionViewer(
         user_id=row.id,
         plan=get_current_plan(row.plan, row.plan_expires_at, now),
         session_id=session_id,
         valid_until=min(expiry_times),
+        is_renewal_due=row.expires_at - now < SESSION_RENEWAL_THRESHOLD,
     )

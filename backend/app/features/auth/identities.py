@@ -12,6 +12,7 @@ from app.domain.accounts.models import Identity, User
 from app.domain.accounts.service import list_identities, load_user
 from app.features.auth.models import PendingRevocation
 from app.features.auth.oidc import ProviderAccount
+from app.features.auth.schemas import LinkedIdentities, LinkedIdentity
 
 
 def find_or_create_user(session: Session, account: ProviderAccount, now: datetime) -> User:
@@ -49,7 +50,8 @@ def unlink_provider(session: Session, user_id: UUID, provider: Provider, now: da
     identities = list_identities(session, user_id)
     if [identity.provider for identity in identities] == [provider]:
         raise ConflictError("last_identity", f"{provider} is the user's only way to sign in.")
-    delete_identities(session, [each for each in identities if each.provider == provider], now)
+    matches = [identity for identity in identities if identity.provider == provider]
+    delete_identities(session, matches, now)
 
 
 def delete_identities(session: Session, identities: Iterable[Identity], now: datetime) -> None:
@@ -62,6 +64,15 @@ def delete_identities(session: Session, identities: Iterable[Identity], now: dat
                 )
             )
         session.delete(identity)
+
+
+def present_identities(session: Session, user_id: UUID) -> LinkedIdentities:
+    return LinkedIdentities(
+        items=[
+            LinkedIdentity(provider=identity.provider, email=identity.email)
+            for identity in list_identities(session, user_id)
+        ]
+    )
 
 
 def _lock_identity(session: Session, account: ProviderAccount) -> Identity | None:

@@ -1,26 +1,29 @@
 """Turns a provider's authorization code or ID token into a verified account."""
 
-from collections.abc import Mapping
 from dataclasses import dataclass
 from hashlib import sha256
-from http import HTTPStatus
 
 import httpx
-import structlog
+from authlib.oauth2 import OAuth2Error
 from authlib.oidc.core import CodeIDToken
 from joserfc import jwt
 from joserfc.errors import JoseError
-from pydantic import BaseModel, Field, ValidationError
+from joserfc.jwk import RSAKey
+from jwt import PyJWKClientConnectionError, PyJWTError
+from pydantic import BaseModel, Field
 
 from app.core.enums import Provider
-from app.core.errors import AppError
 from app.core.schemas import StorableText
+from app.features.auth.oauth_client import (
+    build_credential_error,
+    create_provider_client,
+    report_oauth_error,
+    report_outage,
+)
 from app.features.auth.schemas import ProviderCredential
+from app.features.auth.signing_keys import get_signing_key_client
 from app.services.container import Services
 from app.services.identity_providers import IdentityProvider
-from app.services.key_cache import build_provider_unavailable_error
-
-logger = structlog.get_logger()
 
 ID_TOKEN_ALGORITHMS = ["RS256"]
 CLOCK_SKEW_SECONDS = 60
@@ -69,23 +72,6 @@ def verify_credential(
     )
 
 
-def post_as_client(
-    services: Services, provider: IdentityProvider, url: str, form: Mapping[str, str | None]
-) -> httpx.Response:
-    """Send `form`, without its None values, under Heft's client credentials for `provider`."""
-    secret = provider.build_client_secret(services.clock.now())
-    fields = {name: value for name, value in form.items() if value is not None}
-    fields["client_id"] = provider.client_id
-    if provider.uses_basic_auth:
-        return services.http_client.post(url, data=fields, auth=(provider.client_id, secret))
-    return services.http_client.post(url, data=fields | {"client_secret": secret})
-
-
-def _build_credential_error(reason: str) -> AppError:
-    # Not 401, which would tell a user who is linking a provider that their session has ended.
-    return AppError("invalid_credential", reason)
-
-
 def _exchange_code(
     services: Services,
     provider: IdentityProvider,
@@ -93,23 +79,22 @@ def _exchange_code(
     redirect_uri: str,
 ) -> TokenResponse:
     if provider.uses_pkce and not credential.code_verifier:
-        raise _build_credential_error(f"codeVerifier is required for {provider.name}.")
-    form = {
-        "grant_type": "authorization_code",
-        "code": credential.code,
-        "redirect_uri": redirect_uri,
-        "code_verifier": credential.code_verifier if provider.uses_pkce else None,
-    }
+        raise build_credential_error(f"codeVerifier is required for {provider.name}.")
     try:
-        response = post_as_client(services, provider, provider.token_url, form)
-        if response.status_code == HTTPStatus.BAD_REQUEST:
-            logger.info("code_refused", provider=provider.name, response=response.text[:200])
-            raise _build_credential_error(f"{provider.name} refused the authorization code.")
-        return TokenResponse.model_validate_json(response.raise_for_status().content)
-    except (httpx.HTTPError, ValidationError) as error:
+        tokens = create_provider_client(services, provider).fetch_token(
+            provider.token_url,
+            code=credential.code,
+            redirect_uri=redirect_uri,
+            code_verifier=credential.code_verifier if provider.uses_pkce else None,
+            # Telegram expects it in the body beside Basic authentication.
+            client_id=provider.client_id if provider.auth_method == "client_secret_basic" else None,
+        )
+        return TokenResponse.model_validate(dict(tokens))
+    except OAuth2Error as error:
+        raise report_oauth_error(provider, str(error.error), str(error.description)) from error
+    except (httpx.HTTPError, ValueError) as error:
         # A validation error's text quotes the response, which may hold tokens.
-        logger.warning("code_exchange_failed", provider=provider.name, error=type(error).__name__)
-        raise build_provider_unavailable_error() from error
+        raise report_outage(provider, type(error).__name__) from error
 
 
 def _verify_id_token(
@@ -119,11 +104,9 @@ def _verify_id_token(
     is_nonce_required = provider.always_returns_nonce or credential.code is None
     expected_nonce = sha256(credential.nonce.encode()).hexdigest()
     try:
-        token = jwt.decode(
-            id_token,
-            lambda jws: provider.keys.get_key(services.http_client, jws.headers().get("kid"), now),
-            ID_TOKEN_ALGORITHMS,
-        )
+        key_client = get_signing_key_client(services.http_client, provider.jwks_url)
+        public_key = key_client.get_signing_key_from_jwt(id_token).key
+        token = jwt.decode(id_token, RSAKey.import_key(public_key), ID_TOKEN_ALGORITHMS)
         CodeIDToken(
             token.claims,
             token.header,
@@ -134,6 +117,8 @@ def _verify_id_token(
             },
         ).validate(now=int(now.timestamp()), leeway=CLOCK_SKEW_SECONDS)
         return AccountClaims.model_validate(token.claims)
+    except PyJWKClientConnectionError as error:
+        raise report_outage(provider, str(error)) from error
     # joserfc raises TypeError for a header of the wrong JSON shape.
-    except (JoseError, TypeError, ValueError) as error:
-        raise _build_credential_error(f"The ID token is invalid: {error}") from error
+    except (JoseError, PyJWTError, TypeError, ValueError) as error:
+        raise build_credential_error(f"The ID token is invalid: {error}") from error

@@ -1,4 +1,4 @@
-"""Passes a provider's answer on to the app, which cannot be the provider's redirect target."""
+"""Passes a provider's response to the app, which cannot be the provider's redirect target."""
 
 from urllib.parse import urlencode
 

@@ -1,18 +1,16 @@
 from http import HTTPStatus
 from typing import Annotated
 from urllib.parse import urljoin
-from uuid import UUID
 
 from fastapi import APIRouter, Depends, Form, Query, Request
 from fastapi.responses import RedirectResponse
-from sqlmodel import Session
 
 from app.core.enums import Provider
 from app.core.errors import NotFoundError
 from app.core.external_calls import run_external_call
 from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.dependencies import DetachedViewerDep, ViewerDep
-from app.domain.accounts.service import list_identities, present_user
+from app.domain.accounts.service import present_user
 from app.domain.accounts.sessions import issue_session_token
 from app.domain.outbox.service import commit_and_publish
 from app.features.auth import identities
@@ -21,7 +19,6 @@ from app.features.auth.relay import build_return_url
 from app.features.auth.schemas import (
     CallbackParameters,
     LinkedIdentities,
-    LinkedIdentity,
     ProviderCredential,
     ProviderOption,
     ProviderOptions,
@@ -68,15 +65,6 @@ def relay_to_app(services: Services, parameters: CallbackParameters) -> Redirect
     )
 
 
-def present_identities(session: Session, user_id: UUID) -> LinkedIdentities:
-    return LinkedIdentities(
-        items=[
-            LinkedIdentity(provider=identity.provider, email=identity.email)
-            for identity in list_identities(session, user_id)
-        ]
-    )
-
-
 @router.get("/auth/providers", dependencies=[Depends(limit_public_requests)])
 async def list_providers(base_url: BaseUrlDep, services: ServicesDep) -> ProviderOptions:
     """Lists the providers that this server has credentials for."""
@@ -105,7 +93,7 @@ async def list_providers(base_url: BaseUrlDep, services: ServicesDep) -> Provide
 async def relay_query_callback(
     provider: Provider, parameters: Annotated[CallbackParameters, Query()], services: ServicesDep
 ) -> RedirectResponse:
-    """Redirects the provider's answer to the allow-listed return URI in `state`."""
+    """Redirects the provider's response to the allow-listed return URI in `state`."""
     return relay_to_app(services, parameters)
 
 
@@ -127,7 +115,7 @@ async def relay_form_callback(
 def sign_in(
     account: ProviderAccountDep, services: ServicesDep, session: SessionDep, now: NowDep
 ) -> SignInResult:
-    """Creates the user on first sign-in. Answers 400 `invalid_credential` to a bad credential."""
+    """Creates the user on first sign-in. Returns 400 `invalid_credential` for a bad credential."""
     user = identities.find_or_create_user(session, account, now)
     token = issue_session_token(session, services.settings, user.id, now)
     session.commit()
@@ -136,7 +124,7 @@ def sign_in(
 
 @router.get("/me/identities")
 def list_linked_identities(viewer: ViewerDep, session: SessionDep) -> LinkedIdentities:
-    return present_identities(session, viewer.user_id)
+    return identities.present_identities(session, viewer.user_id)
 
 
 @router.post("/me/identities/{provider}", dependencies=[Depends(limit_sign_in_requests)])
@@ -147,19 +135,8 @@ def link_identity(
     session: SessionDep,
     now: NowDep,
 ) -> LinkedIdentities:
-    """Answers 409 `identity_in_use` when the provider's account signs in to another user."""
+    """Returns 409 `identity_in_use` when the provider's account signs in to another user."""
     identities.link_account(session, viewer.user_id, account, now)
     add_account_event(session, viewer.user_id)
     commit_and_publish(services, session)
-    return present_identities(session, viewer.user_id)
-
-
-@router.delete("/me/identities/{provider}")
-def unlink_identity(
-    provider: Provider, viewer: ViewerDep, services: ServicesDep, session: SessionDep, now: NowDep
-) -> LinkedIdentities:
-    """Answers 409 `last_identity` for the user's only provider."""
-    identities.unlink_provider(session, viewer.user_id, provider, now)
-    add_account_event(session, viewer.user_id)
-    commit_and_publish(services, session)
-    return present_identities(session, viewer.user_id)
+    return identities.present_identities(session, viewer.user_id)

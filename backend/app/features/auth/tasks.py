@@ -6,7 +6,7 @@ from sqlmodel import col, delete, select
 
 from app.domain.accounts.models import UserSession
 from app.features.auth.models import PendingRevocation
-from app.features.auth.oidc import post_as_client
+from app.features.auth.oauth_client import create_provider_client
 from app.services.container import Services
 from app.services.task_queue import MAINTENANCE_QUEUE
 from app.services.tasks import Schedule
@@ -41,11 +41,18 @@ def _send_revocation(services: Services, revocation: PendingRevocation) -> bool:
     provider = services.identity_providers.get(revocation.provider)
     if provider is None or provider.revoke_url is None:
         return False
-    form = {"token": revocation.refresh_token, "token_type_hint": "refresh_token"}
+    client = create_provider_client(services, provider)
     try:
-        post_as_client(services, provider, provider.revoke_url, form).raise_for_status()
+        response = client.revoke_token(
+            provider.revoke_url, revocation.refresh_token, token_type_hint="refresh_token"
+        )
     except httpx.HTTPError as error:
         logger.warning("revocation_failed", provider=provider.name, error=str(error))
+        return False
+    if not response.is_success:
+        # No user input is involved, so a 4xx status such as `invalid_client` needs the operator.
+        log = logger.error if response.is_client_error else logger.warning
+        log("revocation_failed", provider=provider.name, error=response.text[:200])
         return False
     return True
 

@@ -24,12 +24,11 @@ def find_active_subscription(session: Session, user_id: UUID, now: datetime) -> 
         .where(Subscription.user_id == user_id)
         .order_by(col(Subscription.expires_at).desc())
     )
-    return next((each for each in subscriptions if is_subscription_active(each, now)), None)
+    return next((row for row in subscriptions if is_subscription_active(row, now)), None)
 
 
-def commit_plan(services: Services, session: Session, user: User) -> None:
-    """Recompute the plan of `user`, whose lock the caller holds, commit, and announce it."""
-    now = services.clock.now()
+def update_plan(session: Session, user: User, now: datetime) -> None:
+    """Recompute the plan of `user`, whose lock the caller holds."""
     previous_plan = get_current_plan(user.plan, user.plan_expires_at, now)
     grant = session.get(ProGrant, user.id)
     subscription = find_active_subscription(session, user.id, now)
@@ -39,29 +38,34 @@ def commit_plan(services: Services, session: Session, user: User) -> None:
     add_account_event(session, user.id)
     if (previous_plan, user.plan) == (Plan.FREE, Plan.PRO):
         add_plan_upgrade(session, user.id)
+
+
+def commit_plan_change(services: Services, session: Session) -> None:
+    """End the transaction of a route, task or command that may have changed a plan."""
     commit_and_publish(services, session)
+    # An upgrade releases the alerts that were withheld.
     services.task_queue.enqueue(ALERT_DELIVERY_TASK, queue=DELIVERY_QUEUE)
 
 
-def grant_pro(services: Services, user_id: UUID, expires_at: datetime | None) -> None:
+def grant_pro(
+    session: Session, user_id: UUID, now: datetime, *, expires_at: datetime | None
+) -> None:
     """Replace the user's grant. With `expires_at` None it has no end."""
-    with services.open_session() as session:
-        user = load_user(session, user_id, for_update=True)
-        session.merge(ProGrant(user_id=user_id, expires_at=expires_at))
-        commit_plan(services, session, user)
+    user = load_user(session, user_id, for_update=True)
+    session.merge(ProGrant(user_id=user_id, expires_at=expires_at))
+    update_plan(session, user, now)
 
 
-def revoke_pro(services: Services, user_id: UUID) -> None:
+def revoke_pro(session: Session, user_id: UUID, now: datetime) -> None:
     """End the user's grant and the current period of each subscription."""
-    with services.open_session() as session:
-        user = load_user(session, user_id, for_update=True)
-        session.exec(delete(ProGrant).where(col(ProGrant.user_id) == user_id))
-        session.exec(
-            update(Subscription)
-            .where(col(Subscription.user_id) == user_id)
-            .values(revoked_until=Subscription.expires_at)
-        )
-        commit_plan(services, session, user)
+    user = load_user(session, user_id, for_update=True)
+    session.exec(delete(ProGrant).where(col(ProGrant.user_id) == user_id))
+    session.exec(
+        update(Subscription)
+        .where(col(Subscription.user_id) == user_id)
+        .values(revoked_until=Subscription.expires_at)
+    )
+    update_plan(session, user, now)
 
 
 def present_entitlement(services: Services, session: Session, user_id: UUID) -> Entitlement:

@@ -1,4 +1,4 @@
-"""Stores what the verifier says about a receipt. Nothing that the app says is trusted."""
+"""Stores the verifier's result for a receipt. No other input from the app is trusted."""
 
 from datetime import datetime
 from uuid import UUID
@@ -9,7 +9,7 @@ from sqlmodel import Session
 from app.core.errors import ConflictError
 from app.domain.accounts.models import User
 from app.domain.accounts.service import load_user
-from app.features.billing.entitlement import commit_plan
+from app.features.billing.entitlement import update_plan
 from app.features.billing.models import Subscription
 from app.features.billing.rules import TRIAL_REMINDER_LEAD, calculate_next_check
 from app.features.mail.models import MailKind
@@ -27,7 +27,7 @@ def format_trial_end(time: datetime) -> str:
 def apply_purchase(
     services: Services, session: Session, user_id: UUID, purchase: VerifiedPurchase
 ) -> None:
-    """Tie the subscription to the user, and commit the plan. Idempotent."""
+    """Tie the subscription to the user, and update the plan. Idempotent."""
     now = services.clock.now()
     user = load_user(session, user_id, for_update=True)
     is_new = _claim_subscription(session, user_id, purchase)
@@ -41,7 +41,7 @@ def apply_purchase(
     subscription.is_trial = purchase.is_trial
     subscription.will_renew = purchase.will_renew
     subscription.next_check_at = calculate_next_check(purchase, now)
-    commit_plan(services, session, user)
+    update_plan(session, user, now)
 
 
 def _claim_subscription(session: Session, user_id: UUID, purchase: VerifiedPurchase) -> bool:

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends
 
 from app.core.external_calls import run_external_call
 from app.domain.accounts.dependencies import DetachedViewerDep, ViewerDep
-from app.features.billing.entitlement import present_entitlement
+from app.features.billing.entitlement import commit_plan_change, present_entitlement
 from app.features.billing.purchases import apply_purchase
 from app.features.billing.schemas import Entitlement, PurchaseRequest
 from app.services.dependencies import ServicesDep, SessionDep
@@ -33,8 +33,9 @@ def submit_purchase(
 ) -> Entitlement:
     """Verifies a new or restored receipt with the store. Idempotent.
 
-    Answers 422 `invalid_receipt`, 409 `receipt_in_use`, 409 `trial_already_used` or
+    Returns 422 `invalid_receipt`, 409 `receipt_in_use`, 409 `trial_already_used` or
     503 `billing_unavailable`, none of which changes the plan.
     """
     apply_purchase(services, session, viewer.user_id, purchase)
+    commit_plan_change(services, session)
     return present_entitlement(services, session, viewer.user_id)

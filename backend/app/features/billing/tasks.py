@@ -4,6 +4,7 @@ import structlog
 from sqlmodel import Session, col, select, update
 
 from app.core.errors import AppError
+from app.features.billing.entitlement import commit_plan_change
 from app.features.billing.models import Subscription
 from app.features.billing.purchases import apply_purchase, format_trial_end
 from app.features.billing.rules import MAX_CHECK_INTERVAL, is_subscription_active
@@ -20,28 +21,29 @@ BATCH_SIZE = 500
 
 
 def verify_due_subscriptions(services: Services) -> None:
-    """Pick up renewals, cancellations and refunds. If the store is down, periods just run out."""
+    """Apply renewals, cancellations and refunds. While the store is down, nothing is extended."""
     now = services.clock.now()
     statement = (
-        select(Subscription.id, Subscription.user_id, Subscription.receipt)
+        select(Subscription)
         .where(col(Subscription.next_check_at) <= now)
         .order_by(col(Subscription.next_check_at))
         .limit(BATCH_SIZE)
     )
     with services.open_session() as session:
         due_subscriptions = session.exec(statement).all()
-    for subscription_id, user_id, receipt in due_subscriptions:
+    for subscription in due_subscriptions:
         with services.open_session() as session:
             try:
-                purchase = services.purchase_verifier.verify_receipt(receipt)
-                apply_purchase(services, session, user_id, purchase)
+                purchase = services.purchase_verifier.verify_receipt(subscription.receipt)
+                apply_purchase(services, session, subscription.user_id, purchase)
             except StoreUnavailableError:
                 logger.warning("store_unavailable", due_count=len(due_subscriptions))
                 return
             except AppError as error:
-                logger.warning("verification_failed", id=subscription_id, code=error.code)
+                logger.warning("verification_failed", id=subscription.id, code=error.code)
                 session.rollback()
-                _postpone_check(session, subscription_id, now + MAX_CHECK_INTERVAL)
+                _postpone_check(session, subscription.id, now + MAX_CHECK_INTERVAL)
+            commit_plan_change(services, session)
 
 
 def queue_trial_reminders(services: Services) -> None:
@@ -73,7 +75,6 @@ def _postpone_check(session: Session, subscription_id: str, next_check_at: datet
         .where(col(Subscription.id) == subscription_id)
         .values(next_check_at=next_check_at)
     )
-    session.commit()
 
 
 SCHEDULES = [

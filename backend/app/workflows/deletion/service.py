@@ -1,11 +1,13 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import Session
 
+from app.core.enums import Provider
+from app.delivery.bot.links import disconnect_bot
 from app.domain.accounts.changes import add_account_event
 from app.domain.accounts.service import list_identities, load_user
-from app.domain.outbox.service import commit_and_publish
-from app.features.auth.identities import delete_identities
+from app.features.auth.identities import delete_identities, unlink_provider
 from app.features.mail.models import MailKind
 from app.features.mail.outbox import queue_mail
 from app.features.watchlists.storage import delete_upload
@@ -22,4 +24,11 @@ def delete_account(services: Services, session: Session, user_id: UUID) -> None:
     # Before the commit, so that a crash cannot leave a file without an account to delete it from.
     delete_upload(services.settings, user_id)
     add_account_event(session, user_id)
-    commit_and_publish(services, session)
+
+
+def delete_identity(session: Session, user_id: UUID, provider: Provider, now: datetime) -> None:
+    """Unlink `provider` with all the access that it gives: Telegram's includes the bot."""
+    unlink_provider(session, user_id, provider, now)
+    if provider == Provider.TELEGRAM:
+        disconnect_bot(session, user_id)
+    add_account_event(session, user_id)
