@@ -4,12 +4,17 @@ from functools import lru_cache
 from typing import Any
 
 import httpx
-from jwt import PyJWKClient, PyJWKClientConnectionError, PyJWKSet, PyJWKSetError
+from jwt import PyJWKClient, PyJWKClientConnectionError
+from pydantic import BaseModel, Field, ValidationError
 
 # A key that the provider withdraws stops working within this time.
 MAX_KEY_AGE_SECONDS = 3600
 # Tokens with unknown key ids cause at most one successful fetch in this interval.
 MIN_FETCH_INTERVAL_SECONDS = 10
+
+
+class KeySetResponse(BaseModel):
+    keys: list[dict[str, Any]] = Field(min_length=1)
 
 
 class SigningKeyClient(PyJWKClient):
@@ -21,13 +26,12 @@ class SigningKeyClient(PyJWKClient):
         )
         self._http_client = http_client
 
-    def fetch_data(self) -> Any:
+    def fetch_data(self) -> dict[str, Any]:
         try:
             response = self._http_client.get(self.uri).raise_for_status()
-            PyJWKSet.from_json(response.text)
-        except (httpx.HTTPError, PyJWKSetError, ValueError) as error:
+            return KeySetResponse.model_validate_json(response.content).model_dump()
+        except (httpx.HTTPError, ValidationError) as error:
             raise PyJWKClientConnectionError(f"GET {self.uri} failed: {error}") from error
-        return response.json()
 
 
 @lru_cache
