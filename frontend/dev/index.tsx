@@ -1,7 +1,8 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createApp } from '@/create-app';
 import { devicePushService } from '@/services/device-push-service';
@@ -21,11 +22,11 @@ const App = createApp({
 
 function DevApp() {
   return (
-    <View style={{ flex: 1 }}>
+    <SafeAreaProvider>
       <SampleDataMarker />
       <App />
       <StoreSheetHost />
-    </View>
+    </SafeAreaProvider>
   );
 }
 

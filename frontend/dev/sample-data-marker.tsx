@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Text, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, fonts, textStyles } from '@/theme/tokens';
 
@@ -14,6 +14,7 @@ async function fetchIsSampleData(): Promise<boolean> {
 
 /** A strip above the app, shown while the dev server runs on invented news. */
 export function SampleDataMarker() {
+  const insets = useSafeAreaInsets();
   const [isSampleData, setIsSampleData] = useState(false);
   useEffect(() => {
     fetchIsSampleData().then(setIsSampleData, () => setIsSampleData(false));
@@ -21,7 +22,7 @@ export function SampleDataMarker() {
 
   if (!isSampleData) return null;
   return (
-    <View style={{ paddingTop: initialWindowMetrics?.insets.top, backgroundColor: colors.raised }}>
+    <View style={{ paddingTop: insets.top, backgroundColor: colors.raised }}>
       <Text
         maxFontSizeMultiplier={1}
         style={[

@@ -1,6 +1,6 @@
 import { useEffect, type ComponentProps } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge, Button, Text, TextButton, WindowOverlay } from '@/components/ui';
 import { createObservable, useObservable } from '@/lib/observable';
@@ -26,6 +26,7 @@ export function showStoreSheet<Value>(prompt: Prompt<Value>): Promise<Value | un
 /** Stands in for the sheets that a store draws above the app. */
 export function StoreSheetHost() {
   const prompt = useObservable(openPrompt);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, layout.gutter);
 
   useEffect(() => {
     if (!prompt || Platform.OS !== 'android') return;
@@ -40,7 +41,12 @@ export function StoreSheetHost() {
   return (
     <WindowOverlay>
       <View style={styles.backdrop}>
-        <View role="dialog" aria-modal aria-label="Development store" style={styles.sheet}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label="Development store"
+          style={[styles.sheet, { paddingBottom }]}
+        >
           <View style={styles.summary}>
             <Badge tone="warning" label="Development store · no charge" />
             <Text role="heading" variant="heading">
@@ -76,7 +82,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 10,
     padding: layout.gutter,
-    paddingBottom: Math.max(initialWindowMetrics?.insets.bottom ?? 0, layout.gutter),
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
     backgroundColor: colors.surface,

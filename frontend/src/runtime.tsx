@@ -2,10 +2,10 @@ import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { endRejectedSession } from '@/actions/session-actions';
 import { configureHttpClient } from '@/api/http-client';
 import { createQueryClient } from '@/api/query-cache';
 import { ServicesContext, type Services } from '@/services/services';
-import { endSession } from '@/store/session';
 import { selectToken } from '@/store/session-slice';
 import { createAppStore, type AppStore } from '@/store/store';
 
@@ -18,7 +18,7 @@ export function createRuntime(services: Services): Runtime {
   configureHttpClient({
     apiUrl: services.apiUrl,
     getToken: () => selectToken(store.getState()),
-    onSessionRejected: () => void store.dispatch(endSession()),
+    onSessionRejected: (error) => void store.dispatch(endRejectedSession(error)),
   });
   return { services, queryClient, store };
 }

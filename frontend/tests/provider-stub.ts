@@ -15,7 +15,7 @@ export function createProviderOptions() {
 }
 
 /** Makes the browser return with `parameters` and the request's state; null closes it instead. */
-export function answerAuthorization(parameters) {
+export function stubAuthorization(parameters) {
   jest.mocked(openAuthSessionAsync).mockImplementation(async (url, returnUri) => {
     if (!parameters) return { type: 'cancel' };
     const state = new URL(url).searchParams.get('state');

@@ -30,3 +30,8 @@ export function isTransientError(error: unknown): boolean {
   const { status } = error;
   return status === undefined || status === 408 || status === 429 || status >= 500;
 }
+
+/** Returns true for a rejected session, which the HTTP client has already reported. */
+export function isSessionError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}

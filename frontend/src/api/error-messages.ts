@@ -3,6 +3,7 @@ import { getErrorCode } from './api-error';
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 
 const ERROR_MESSAGES: Partial<Record<string, string>> = {
+  account_deleted: 'Your account is deleted.',
   authorization_failed: "Sign-in didn't finish.",
   billing_unavailable: "We can't confirm purchases right now. Try again shortly.",
   board_limit_reached: 'Your board is full.',
@@ -12,17 +13,21 @@ const ERROR_MESSAGES: Partial<Record<string, string>> = {
   invalid_credential: "We couldn't confirm that sign-in.",
   invalid_receipt: "The store couldn't confirm that purchase.",
   last_identity: 'Link another account first, so that you can still sign in.',
+  market_not_covered: 'Not covered yet.',
   market_frozen: 'That market is frozen on your plan.',
   network_error: "Can't reach Heft. Check your connection and try again.",
   pro_required: 'This is part of Heft Pro.',
   provider_already_linked: 'Unlink your other account with that provider first.',
   provider_not_configured: "That way to sign in isn't available right now.",
-  provider_unavailable: "The sign-in service isn't answering.",
+  provider_unavailable:
+    "That way to sign in isn't working right now. The fault isn't on your side.",
   rate_limited: 'Too many requests. Wait a moment and try again.',
-  receipt_in_use: 'That subscription belongs to another Heft account.',
+  receipt_in_use:
+    'That subscription belongs to another Heft account. Sign in to that one to use it.',
   trial_already_used:
     "You've had your free trial. Restore the purchase once its paid month starts.",
   read_not_found: "This read doesn't exist. The link may be mistyped.",
+  unauthorized: "You've been signed out. Sign in again to continue.",
   watchlist_empty: 'There are no symbols in it. Choose a file with at least one.',
   watchlist_malformed: 'It has a stray or unclosed quotation mark. Export it again.',
   watchlist_not_text: "It isn't a text file. Save it as CSV and try again.",

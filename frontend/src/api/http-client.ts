@@ -10,7 +10,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 type HttpClientOptions = {
   apiUrl: string;
   getToken: () => string | null;
-  onSessionRejected: () => void;
+  onSessionRejected: (error: unknown) => void;
 };
 
 function readServerTime(response: AxiosResponse): AxiosResponse {
@@ -29,7 +29,9 @@ export function configureHttpClient({
 
   instance.interceptors.request.use((config) => {
     const token = getToken();
-    if (token) config.headers.setAuthorization(`Bearer ${token}`);
+    // A request may name its own token, as the revocation of a previous session does.
+    if (token && !config.headers.hasAuthorization())
+      config.headers.setAuthorization(`Bearer ${token}`);
     return config;
   });
 
@@ -39,8 +41,9 @@ export function configureHttpClient({
       isAxiosError(error) &&
       error.status === 401 &&
       error.config?.headers.Authorization === `Bearer ${getToken()}`;
-    if (isCurrentTokenRejected) onSessionRejected();
-    throw convertToApiError(error);
+    const apiError = convertToApiError(error);
+    if (isCurrentTokenRejected) onSessionRejected(apiError);
+    throw apiError;
   });
 
   client.setConfig({ axios: instance, throwOnError: true });

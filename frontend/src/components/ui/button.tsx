@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 
 import { colors, type Tone } from '@/theme/tokens';
@@ -23,6 +24,8 @@ type BaseButtonProps = Omit<PressableProps, 'children' | 'disabled'> & {
 type ButtonProps = BaseButtonProps & {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
+  /** Drawn before the label, for a mark that is not an icon. */
+  leading?: ReactNode;
   isLoading?: boolean;
 };
 
@@ -30,6 +33,7 @@ export function Button({
   label,
   variant = 'primary',
   icon,
+  leading,
   isLoading = false,
   isDisabled = false,
   className,
@@ -51,6 +55,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[tone]} />}
+      {!isLoading && leading}
       {!isLoading && icon && <Icon name={icon} tone={tone} />}
       <Text variant="symbol" tone={tone} className="shrink text-center">
         {label}

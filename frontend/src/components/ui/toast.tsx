@@ -4,6 +4,7 @@ import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { isSessionError } from '@/api/api-error';
 import { getErrorMessage } from '@/api/error-messages';
 import { createObservable, useObservable } from '@/lib/observable';
 import { useKeyboardHeight } from '@/lib/use-keyboard-height';
@@ -38,6 +39,7 @@ export function showToast(toast: Toast): void {
 }
 
 export function showErrorToast(error: unknown, onRetry?: () => void): void {
+  if (isSessionError(error)) return;
   showToast({
     message: getErrorMessage(error),
     action: onRetry && { label: 'Retry', onPress: onRetry },

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { isTransientError } from '@/api/api-error';
+import { isSessionError, isTransientError } from '@/api/api-error';
 import { getErrorMessage } from '@/api/error-messages';
 import { pinMarket, unpinMarket, type Board } from '@/generated';
 import { hideToast, showToast } from '@/components/ui';
@@ -50,7 +50,7 @@ export function useQueueReplay(): void {
           dispatch(operationRemoved(operation.id));
         },
         (error: unknown) => {
-          if (signal.aborted || isTransientError(error)) throw error;
+          if (signal.aborted || isSessionError(error) || isTransientError(error)) throw error;
           refusals.current.push({ operation, reason: getErrorMessage(error) });
           showToast({ message: describeRefusals(refusals.current) });
           dispatch(operationRemoved(operation.id));

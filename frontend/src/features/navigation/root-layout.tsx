@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmDialogHost, ToastHost } from '@/components/ui';
 import { AlertBannerHost } from '@/features/alerts/alert-banner';
+import { useSessionRevocation } from '@/hooks/use-session-revocation';
 import { useAppSelector, useIsSignedIn } from '@/store/hooks';
 import { selectIsSessionRestored } from '@/store/session-slice';
 import { fontAssets } from '@/theme/font-assets';
@@ -36,6 +37,7 @@ export function RootLayout() {
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
   useLinkAfterSignIn();
+  useSessionRevocation();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

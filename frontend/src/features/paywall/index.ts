@@ -1,2 +1,3 @@
 export { describePlan, describeProStatus } from './plan-text';
-export { useEntitlement, useOpenSubscriptionSettings, useRestore } from './queries';
+export { useRestore } from './purchases';
+export { useEntitlement, useOpenSubscriptionSettings } from './queries';

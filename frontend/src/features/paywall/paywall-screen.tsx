@@ -2,11 +2,12 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useIsPro } from '@/hooks/me';
 import { Badge, Banner, Screen, StackHeader, Text, ToastClearance } from '@/components/ui';
+import { LegalLinks } from '@/features/legal/legal-links';
 import { useIsLargeText } from '@/lib/use-is-large-text';
 
 import { BenefitsTable } from './benefits-table';
 import { PurchasePanel } from './purchase-panel';
-import { useHasStoreSubscription } from './queries';
+import { useStoreEntitlement, useUnfinishedReceipts } from './queries';
 
 /** The title's second line needs this width at the `title` size. */
 const MIN_TITLE_SCREEN_WIDTH = 360;
@@ -16,7 +17,8 @@ export function PaywallScreen() {
   // With large text, a fixed panel would leave no room for the table.
   const isPanelFixed = !useIsLargeText();
   const isPro = useIsPro();
-  const hasStoreSubscription = useHasStoreSubscription();
+  const hasStoreSubscription = useStoreEntitlement().data?.isActive;
+  const hasUnfinishedPurchase = Boolean(useUnfinishedReceipts().data?.length);
   return (
     <Screen
       header={<StackHeader isModal />}
@@ -24,6 +26,7 @@ export function PaywallScreen() {
         isPanelFixed && (
           <ToastClearance>
             <PurchasePanel />
+            <LegalLinks />
           </ToastClearance>
         )
       }
@@ -38,11 +41,11 @@ export function PaywallScreen() {
           {'See strong reads\nthe moment they post'}
         </Text>
       </View>
-      {hasStoreSubscription && !isPro && (
+      {hasStoreSubscription && !hasUnfinishedPurchase && !isPro && (
         <Banner
           icon="info"
           title="Your store account has a subscription"
-          message="Restore your purchase to use it here without paying again."
+          message="It works with one Heft account. If you bought it for this one, choose Restore purchase."
           className="mb-3"
         />
       )}
@@ -50,6 +53,7 @@ export function PaywallScreen() {
       {!isPanelFixed && (
         <View className="mt-4">
           <PurchasePanel />
+          <LegalLinks />
         </View>
       )}
     </Screen>

@@ -5,7 +5,7 @@ import type { Entitlement, PlanTerms } from '@/generated';
 import type { TimeFormat } from '@/lib/time-format';
 import type { Offer } from '@/services/billing-service';
 
-/** Returns the trial offer for an account that may still have one, else a plain offer. */
+/** Returns the trial offer if both the store and the server allow one, else the plain offer. */
 export function selectOffer(offers: Offer[], entitlement: Entitlement): Offer | undefined {
   if (!entitlement.isPurchaseAvailable) return undefined;
   const trialOffer = offers.find((offer) => offer.trialDays > 0);

@@ -1,4 +1,5 @@
 import { useNavigation } from 'expo-router';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/error-messages';
@@ -10,16 +11,22 @@ import { useTimeFormat } from '@/hooks/use-time-format';
 import type { Offer } from '@/services/billing-service';
 
 import { describeOffer, describeProStatus, selectOffer } from './plan-text';
-import { useEntitlement, useOffers, usePurchase, useRestore } from './queries';
+import { usePurchase, useRestore } from './purchases';
+import { useEntitlement, useOffers, useStoreEntitlement, useUnfinishedReceipts } from './queries';
 
-function ProStatus({ entitlement }: { entitlement: Entitlement }) {
-  const status = describeProStatus(entitlement, useTimeFormat());
+/** Replaces the offer when there is nothing left to buy. */
+function PurchaseStatus(bannerProps: ComponentProps<typeof Banner>) {
   return (
     <View className="gap-3">
-      <Banner icon="check" tone="pro" title="You have Heft Pro" message={status} />
+      <Banner icon="clock" tone="pro" {...bannerProps} />
       <Button variant="secondary" label="Done" onPress={goBack} />
     </View>
   );
+}
+
+function ProStatus({ entitlement }: { entitlement: Entitlement }) {
+  const status = describeProStatus(entitlement, useTimeFormat());
+  return <PurchaseStatus icon="check" title="You have Heft Pro" message={status} />;
 }
 
 type OfferActionProps = {
@@ -69,14 +76,32 @@ export function PurchasePanel() {
   const entitlementQuery = useEntitlement();
   const offersQuery = useOffers();
   const navigation = useNavigation();
-  // The server can answer after the user has closed the Paywall.
+  // The server can respond after the user has closed the Paywall.
   const closePaywall = () => navigation.isFocused() && goBack();
   const { buyOffer, isBuying } = usePurchase(closePaywall);
   const { restorePurchase, isRestoring } = useRestore(closePaywall);
   const { data: entitlement } = entitlementQuery;
   const { data: offers } = offersQuery;
+  const { data: storeEntitlement } = useStoreEntitlement();
+  const hasUnfinishedPurchase = Boolean(useUnfinishedReceipts().data?.length);
 
   if (entitlement?.plan === 'pro') return <ProStatus entitlement={entitlement} />;
+  if (storeEntitlement?.isActive && hasUnfinishedPurchase && !isBuying) {
+    return (
+      <PurchaseStatus
+        title="Your purchase went through"
+        message="Pro turns on by itself as soon as Heft can confirm it. There's no need to buy again."
+      />
+    );
+  }
+  if (storeEntitlement?.hasPendingPurchase) {
+    return (
+      <PurchaseStatus
+        title="Your purchase is pending"
+        message="The store is waiting for approval or payment. Pro turns on by itself once it completes."
+      />
+    );
+  }
   if (entitlementQuery.isPaused || offersQuery.isPaused) {
     return (
       <Banner

@@ -22,9 +22,10 @@ function LinkedRow({ identity, canUnlink }: { identity: LinkedIdentity; canUnlin
   const label = PROVIDER_LABELS[identity.provider];
 
   async function confirmUnlink() {
+    const botNote = identity.provider === 'telegram' ? ' The bot is disconnected too.' : '';
     const isConfirmed = await confirmAction({
       title: `Unlink ${label}?`,
-      message: `You won't be able to sign in to this account with ${label}.`,
+      message: `You won't be able to sign in to this account with ${label}.${botNote}`,
       confirmLabel: 'Unlink',
       isDestructive: true,
     });
@@ -58,7 +59,7 @@ function IdentityList({ identities }: { identities: LinkedIdentity[] }) {
   const { startFlow, pendingProvider } = useLinkProvider();
 
   function renderRow(provider: Provider) {
-    const identity = identities.find((each) => each.provider === provider);
+    const identity = identities.find((linked) => linked.provider === provider);
     if (identity) {
       return <LinkedRow key={provider} identity={identity} canUnlink={identities.length > 1} />;
     }

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { deleteMe, linkIdentity, signOut } from '@/generated';
+import { deleteAccount, signOut } from '@/actions/session-actions';
+import { linkIdentity } from '@/generated';
 import {
   listLinkedIdentitiesOptions,
   unlinkIdentityMutation,
@@ -8,11 +9,10 @@ import {
 import { PERSISTED_QUERY } from '@/api/query-cache';
 import { useSocketEvent } from '@/api/socket';
 import { isTransientError } from '@/api/api-error';
-import { confirmAction, showErrorToast, showToast } from '@/components/ui';
+import { showErrorToast, showToast } from '@/components/ui';
 import { PROVIDER_LABELS } from '@/features/sign-in/providers';
 import { useProviderFlow } from '@/features/sign-in/queries';
 import { useAppDispatch } from '@/store/hooks';
-import { endSession } from '@/store/session';
 
 const identitiesQueryOptions = { ...listLinkedIdentitiesOptions(), ...PERSISTED_QUERY };
 
@@ -43,28 +43,22 @@ export function useUnlinkProvider() {
 export function useSignOut() {
   const dispatch = useAppDispatch();
   return useMutation({
-    mutationFn: () => signOut({ throwOnError: true }),
-    onSuccess: () => dispatch(endSession()),
-    onError: async (error) => {
-      if (!isTransientError(error)) return;
-      const isConfirmed = await confirmAction({
-        title: "Can't reach Heft",
-        message: 'You can sign out on this device anyway, but it may keep receiving your alerts.',
-        confirmLabel: 'Sign out anyway',
-      });
-      if (isConfirmed) await dispatch(endSession());
-    },
+    mutationFn: () => dispatch(signOut()),
+    onError: (error) => showErrorToast(error),
   });
 }
 
 export function useDeleteAccount() {
   const dispatch = useAppDispatch();
-  return useMutation({
-    mutationFn: () => deleteMe({ throwOnError: true }),
-    onSuccess: async () => {
-      await dispatch(endSession());
-      showToast({ message: 'Your account is deleted.' });
+  const deletion = useMutation({
+    mutationFn: () => dispatch(deleteAccount()),
+    onError: (error): void => {
+      if (!isTransientError(error)) return showErrorToast(error);
+      showToast({
+        message: "Can't reach Heft to confirm that your account is deleted.",
+        action: { label: 'Retry', onPress: () => deletion.mutate() },
+      });
     },
-    onError: (error) => showErrorToast(error),
   });
+  return deletion;
 }

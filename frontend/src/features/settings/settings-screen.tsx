@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 
 import { LastUpdatedBanner, Screen, StackHeader, Text } from '@/components/ui';
 import { useBoard } from '@/features/board';
+import { LegalLinks } from '@/features/legal/legal-links';
 import { TelegramBotSection } from '@/features/telegram/telegram-bot-section';
 
 import { AccountSection } from './account-section';
@@ -30,7 +31,8 @@ export function SettingsScreen() {
         Heft gives information only, not trading advice. It weighs the news, which can be late or
         wrong, and past reads say nothing certain about future prices.
       </Text>
-      <Text variant="caption" className="mt-2 text-center">
+      <LegalLinks />
+      <Text variant="caption" className="text-center">
         Heft {Constants.expoConfig?.version}
       </Text>
     </Screen>

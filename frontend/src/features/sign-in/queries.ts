@@ -7,13 +7,13 @@ import { hideToast, showErrorToast } from '@/components/ui';
 import { useAppDispatch } from '@/store/hooks';
 import { startSession } from '@/store/session';
 
-import { authorize } from './authorize';
+import { requestAuthorization } from './authorization';
 import { PROVIDERS } from './providers';
 
 // A tap while offline must fail with a message; the default mode would wait for a connection.
 const providersQueryOptions = { ...listProvidersOptions(), networkMode: 'always' } as const;
 
-/** The providers that the server offers. Until it answers, all of them. */
+/** The providers that the server offers. Until it responds, all of them. */
 export function useAvailableProviders(): Provider[] {
   const { data } = useQuery(providersQueryOptions);
   return data?.items.map((option) => option.provider) ?? PROVIDERS;
@@ -30,7 +30,7 @@ export function useProviderFlow(submitCredential: SubmitCredential) {
       const { items } = await queryClient.ensureQueryData(providersQueryOptions);
       const option = items.find((item) => item.provider === provider);
       if (!option) throw new ApiError('provider_not_configured', `${provider} is not offered.`);
-      const credential = await authorize(option);
+      const credential = await requestAuthorization(option);
       if (credential) await submitCredential(provider, credential);
     },
     onError: (error, provider): void => showErrorToast(error, () => mutation.mutate(provider)),

@@ -5,7 +5,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { selectToken } from '@/store/session-slice';
 import { createErrorResponse, NETWORK_FAILURE } from '@tests/api-stub';
-import { answerAuthorization, createProviderOptions } from '@tests/provider-stub';
+import { stubAuthorization, createProviderOptions } from '@tests/provider-stub';
 import { createUser, renderScreen } from '@tests/render';
 
 import { AuthReturnScreen } from './auth-return-screen';
@@ -31,7 +31,7 @@ const hashValue = (value, encoding) => createHash('sha256').update(value).digest
 beforeEach(() => jest.mocked(openAuthSessionAsync).mockReset());
 
 test('sends the provider only digests, and the server the code with its secrets', async () => {
-  answerAuthorization({ code: 'the-code' });
+  stubAuthorization({ code: 'the-code' });
   const { api, store } = await renderSignIn();
 
   await pressGoogle();
@@ -53,7 +53,7 @@ test.each([
   ['declines at the provider', { error: 'access_denied' }],
   ['declines at Apple', { error: 'user_cancelled_authorize' }],
 ])('shows nothing when the user %s', async (_action, parameters) => {
-  answerAuthorization(parameters);
+  stubAuthorization(parameters);
   const { api } = await renderSignIn();
 
   await pressGoogle();
@@ -65,7 +65,7 @@ test.each([
 });
 
 test('discards a code that comes back with another state', async () => {
-  answerAuthorization({ code: 'the-code', state: 'another-state' });
+  stubAuthorization({ code: 'the-code', state: 'another-state' });
   const { api } = await renderSignIn();
 
   await pressGoogle();
@@ -75,7 +75,7 @@ test('discards a code that comes back with another state', async () => {
 });
 
 test('offers Retry when the server refuses, and Retry signs in', async () => {
-  answerAuthorization({ code: 'the-code' });
+  stubAuthorization({ code: 'the-code' });
   const { api, store } = await renderSignIn({
     'POST /auth/google': createErrorResponse(400, 'invalid_credential'),
   });

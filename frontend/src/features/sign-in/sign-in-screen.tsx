@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Banner, Button, Logo, Screen, Text, TextButton, ToastClearance } from '@/components/ui';
+import { LegalLinks } from '@/features/legal/legal-links';
 
+import { ProviderMark } from './provider-mark';
 import { PROVIDER_LABELS } from './providers';
 import { useAvailableProviders, useSignIn } from './queries';
 
@@ -26,7 +28,8 @@ export function SignInScreen() {
           {providers.map((provider) => (
             <Button
               key={provider}
-              variant={provider === 'apple' ? 'light' : 'secondary'}
+              variant="light"
+              leading={<ProviderMark provider={provider} />}
               label={`Continue with ${PROVIDER_LABELS[provider]}`}
               isLoading={pendingProvider === provider}
               isDisabled={pendingProvider !== null && pendingProvider !== provider}
@@ -47,9 +50,10 @@ export function SignInScreen() {
           className="mt-2"
           onPress={() => router.push('/record')}
         />
-        <Text variant="secondary" className="mb-2 mt-2 text-center">
+        <Text variant="secondary" className="mt-2 text-center">
           Heft gives information only, not trading advice.
         </Text>
+        <LegalLinks />
       </ToastClearance>
     </Screen>
   );

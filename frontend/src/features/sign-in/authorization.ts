@@ -12,7 +12,9 @@ const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
  * Runs the provider's authorization-code flow in the system browser.
  * Resolves to null when the user cancels.
  */
-export async function authorize(option: ProviderOption): Promise<ProviderCredential | null> {
+export async function requestAuthorization(
+  option: ProviderOption,
+): Promise<ProviderCredential | null> {
   const returnUri = makeRedirectUri({ native: 'heft://auth', path: 'auth' });
   const nonce = randomUUID();
   const request = new AuthRequest({
@@ -39,5 +41,5 @@ export async function authorize(option: ProviderOption): Promise<ProviderCredent
   }
   const errorCode = result.type === 'error' ? result.error?.code : undefined;
   if (errorCode && CANCELLATION_ERRORS.includes(errorCode)) return null;
-  throw new ApiError('authorization_failed', `${option.provider} answered with ${errorCode}.`);
+  throw new ApiError('authorization_failed', `${option.provider} returned ${errorCode}.`);
 }
