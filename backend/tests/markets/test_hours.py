@@ -24,6 +24,10 @@ CLOSURES = {
     "FX weekend": ("EURUSD", "2026-10-30T21:00Z", "2026-11-01T22:00Z"),
     "FX on New Year's Day": ("EURUSD", "2025-12-31T22:00Z", "2026-01-01T22:00Z"),
     "gold daily break": ("XAUUSD", "2026-01-13T22:00Z", "2026-01-13T23:00Z"),
+    "gold on a Monday holiday": ("XAUUSD", "2027-01-18T19:30Z", "2027-01-18T23:00Z"),
+    "oil on Independence Day": ("WTI", "2027-07-05T18:30Z", "2027-07-05T22:00Z"),
+    "gold on Thanksgiving": ("XAUUSD", "2026-11-26T19:30Z", "2026-11-26T23:00Z"),
+    "Xetra at the year's end": ("DAX", "2026-12-30T13:00Z", "2027-01-04T08:00Z"),
     "oil weekend": ("WTI", "2026-01-09T22:00Z", "2026-01-11T23:00Z"),
 }
 
