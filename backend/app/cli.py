@@ -11,6 +11,7 @@ COMMAND_NAMES_BY_MODULE = {
     "app.markets.commands": ("resolve",),
     "app.commands.replay": ("replay",),
     "app.commands.operations": ("migrate", "api", "worker", "beat", "openapi"),
+    "app.commands.check_sources": ("check-sources",),
     "app.commands.split": ("split",),
     "app.commands.totals": ("rebuild-totals",),
     "app.commands.plans": ("grant-pro", "revoke-pro"),

@@ -1,9 +1,10 @@
 """Maps a broker's or data vendor's spelling to a market. No match is preferred to a wrong one."""
 
 import re
+import unicodedata
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 
 from app.markets.affixes import AFFIX_RULES, ALL_MARKETS, DESCRIPTION_RULES, STOCKS
 from app.markets.catalog import CatalogMarket, get_catalog
@@ -33,9 +34,12 @@ def resolve_symbol(query: str) -> CatalogMarket | None:
 
     The search is breadth-first: the reading that removes the fewest affixes wins.
     """
-    text = " ".join(query.split())
-    if len(text) > MAX_QUERY_LENGTH:
-        return None
+    text = " ".join(unicodedata.normalize("NFKC", query).split())
+    return _resolve_text(text) if len(text) <= MAX_QUERY_LENGTH else None
+
+
+@lru_cache(maxsize=10_000)
+def _resolve_text(text: str) -> CatalogMarket | None:
     candidates = {_Candidate(text, ALL_MARKETS)}
     for _ in range(MAX_AFFIX_COUNT + 1):
         symbols = {symbol for candidate in candidates if (symbol := _find_symbol(candidate))}

@@ -26,7 +26,7 @@ def build_item(title=TITLE, source="Wire", url=None, minutes_ago=0, guid=None):
     return build_news_item(title, source, url, START_TIME - timedelta(minutes=minutes_ago), guid)
 
 
-def ingest_each(services, *items):
+def ingest_separately(services, *items):
     for item in items:
         ingest_items(services, [item])
 
@@ -53,7 +53,7 @@ def get_gold_state(session):
     ],
 )
 def test_copy_counts_once(services, session, title):
-    ingest_each(services, build_item(), build_item(title, "Other"))
+    ingest_separately(services, build_item(), build_item(title, "Other"))
     [headline] = list_headlines(session)
     assert (headline.title, headline.source_count) == (TITLE, 2)
     assert get_gold_state(session).headline_count == 1
@@ -77,13 +77,13 @@ def test_copy_counts_once(services, session, title):
     ],
 )
 def test_different_stories_stay_apart(services, session, first, second):
-    ingest_each(services, build_item(first), build_item(second, "Other"))
+    ingest_separately(services, build_item(first), build_item(second, "Other"))
     assert [headline.corrected_by_id for headline in list_headlines(session)] == [None, None]
 
 
 @pytest.mark.parametrize("order", list(permutations(range(3))))
 def test_story_takes_the_earliest_time_in_any_order(services, session, order):
-    ingest_each(services, *(build_item(source=f"S{each}", minutes_ago=each) for each in order))
+    ingest_separately(services, *(build_item(source=f"S{age}", minutes_ago=age) for age in order))
     [headline] = list_headlines(session)
     assert (headline.published_at, headline.source_count) == (START_TIME - timedelta(minutes=2), 3)
     assert set(session.exec(select(HeadlineScore.published_at))) == {headline.published_at}
@@ -103,16 +103,16 @@ def test_parallel_workers_store_a_story_once(services, session):
 
 
 def test_refetched_item_is_ignored_days_later(services, session, scenario):
-    ingest_each(services, build_item())
+    ingest_separately(services, build_item())
     scenario.advance_time(run_tasks=False, days=3)
     url = "http://www.Wire.example//story/?utm_source=rss&mod=top"
-    ingest_each(services, build_item(url=url, minutes_ago=-3 * 24 * 60))
+    ingest_separately(services, build_item(url=url, minutes_ago=-3 * 24 * 60))
     assert [headline.source_count for headline in list_headlines(session)] == [1]
 
 
 def test_daily_column_with_the_same_title_is_a_new_story(services, session):
     yesterday = build_item(url="https://wire.example/monday", minutes_ago=23 * 60 + 55)
-    ingest_each(services, yesterday, build_item())
+    ingest_separately(services, yesterday, build_item())
     assert len(list_headlines(session)) == 2
 
 
@@ -121,7 +121,7 @@ def test_daily_column_with_the_same_title_is_a_new_story(services, session):
 )
 def test_rewritten_title_of_the_same_article_counts_once(services, session, identity):
     rewritten = build_item("Gold jumps 2% on heavy official purchases", **identity)
-    ingest_each(services, build_item(guid="Wire 1"), rewritten)
+    ingest_separately(services, build_item(guid="Wire 1"), rewritten)
     assert [headline.source_count for headline in list_headlines(session)] == [1]
 
 
@@ -135,7 +135,7 @@ def test_rewritten_title_of_the_same_article_counts_once(services, session, iden
     ],
 )
 def test_correction_replaces_the_original(services, session, scenario, correction):
-    ingest_each(services, build_item(minutes_ago=10), correction)
+    ingest_separately(services, build_item(minutes_ago=10), correction)
     original, corrected = list_headlines(session)
     assert original.corrected_by_id == corrected.id
     assert session.get(HeadlineScore, (original.id, "XAUUSD")).corrected_at == START_TIME
@@ -167,12 +167,12 @@ def test_changed_figure_at_the_same_link_is_a_correction(services, session):
 
 def test_late_copy_of_a_corrected_story_does_not_revive_it(services, session):
     correction = build_item(TITLE.replace("surges", "plunges"))
-    ingest_each(services, build_item(minutes_ago=10), correction, build_item(source="Other"))
+    ingest_separately(services, build_item(minutes_ago=10), correction, build_item(source="Other"))
     assert (get_gold_state(session).lean, get_gold_state(session).headline_count) == ("bearish", 1)
 
 
 def test_retraction_removes_the_story(services, session, scenario):
-    ingest_each(services, build_item(minutes_ago=10), build_item(f"WITHDRAWN: {TITLE}"))
+    ingest_separately(services, build_item(minutes_ago=10), build_item(f"WITHDRAWN: {TITLE}"))
     assert get_gold_state(session).lean == "quiet"
     assert scenario.list_reads("XAUUSD", "story")[0].superseded_at == START_TIME
 
@@ -184,12 +184,12 @@ def test_items_that_all_link_to_one_page_do_not_correct_each_other(services, ses
 
 
 def test_future_time_is_capped_at_the_fetch_time(services, session):
-    ingest_each(services, build_item(minutes_ago=-60))
+    ingest_separately(services, build_item(minutes_ago=-60))
     assert list_headlines(session)[0].published_at == START_TIME
 
 
 def test_item_older_than_a_day_is_stored_and_moves_nothing(services, session):
-    ingest_each(services, build_item(minutes_ago=24 * 60))
+    ingest_separately(services, build_item(minutes_ago=24 * 60))
     assert len(list_headlines(session)) == 1
     assert get_gold_state(session).lean == "quiet"
 

@@ -17,8 +17,10 @@ def build_price_table(name="Quotes", symbol="EURUSD", url="https://q.example/{sy
 
 def test_example_list_covers_every_market_and_desk():
     sources = load_source_list(EXAMPLE_SOURCES_PATH)
-    assert {symbol for each in sources.prices for symbol in each.spellings} == set(get_catalog())
-    assert {desk for feed in sources.feeds for desk in feed.desks} == set(Desk)
+    assert {symbol for source in sources.prices for symbol in source.spellings} == set(
+        get_catalog()
+    )
+    assert {desk for feed in sources.feeds for desk in feed.dependent_desks} == set(Desk)
 
 
 @pytest.mark.parametrize(
@@ -28,6 +30,8 @@ def test_example_list_covers_every_market_and_desk():
         (FEED + "intervall = 5", "feeds.0.intervall"),
         (FEED + 'desks = ["bonds"]', "feeds.0.desks.0"),
         (FEED.replace("https", "file"), "expected an http or https URL"),
+        (FEED.replace("rss", "{symbol}") + 'symbols = { WTI = "X" }', "unknown stocks"),
+        (FEED.replace("rss", "{symbol}") + "release_interval_seconds = 5", "would exceed"),
         (FEED + FEED, "source names must be unique"),
         (build_price_table(symbol="DOGE"), "unknown markets"),
         (build_price_table(url="https://q.example/{ticker}"), "expected only the placeholders"),

@@ -41,6 +41,7 @@ def write_file(tmp_path):
         "sep=;\nQuoted At;Symbol;Price\n2027-01-12 14:00;XAUUSD;1.850,25\n",
         'price, note, symbol, quoted_at\n"1,850.25", x, xau/usd, 2027/1/12 9:00:00 -05:00\n',
         PRICES + PRICES,
+        PRICES.replace("XAU", "\uff38AU").replace("1850", "\uff11850"),
         PRICES.replace("1850.25", "1.85025E+03"),
     ],
 )

@@ -26,6 +26,7 @@ LAYOUTS = {
     "symbols with names": "AAPL,Apple\nETHUSD,Ether\nXAUUSDm,Gold",
     "decimal commas": "Symbol;Bid;Ask\nAAPL;1,5;1,6\nETHUSD;2,5;2,6\nXAUUSDm;3,5;3,6",
     "quoted cells": '"Ticker","Note"\n"AAPL","a, b"\n"ETHUSD","c\nGold"\n"XAUUSDm",""',
+    "total row": "Symbol,Value\nAAPL,1\nETHUSD,2\nXAUUSDm,3\nTotal,6",
     "Excel delimiter hint": "sep=;\nAAPL;ETHUSD;XAUUSDm",
 }
 

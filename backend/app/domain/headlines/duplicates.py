@@ -3,7 +3,8 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
+from itertools import chain
 from typing import NamedTuple
 from uuid import UUID
 
@@ -22,14 +23,18 @@ from app.scoring.scorer import score_headline
 from app.scoring.types import Direction, MarketScore
 
 MATCH_WINDOW = timedelta(hours=24)
+# An article is recognised at any age, since feeds give old items new dates.
+EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 # A publisher that repeats its own title under a new link after this long runs a daily column.
 REPUBLISH_WINDOW = timedelta(hours=12)
-# Word overlap that makes two titles versions of one article, with and without a shared link.
+# Word overlap that makes two titles versions of one article: at one link within MATCH_WINDOW,
+# and otherwise.
 MIN_EDIT_OVERLAP = 0.2
 MIN_CORRECTION_OVERLAP = 0.4
 
 _STORIES_QUERY = text("""
-    SELECT id, title, published_at, array_prepend(source, other_sources), corrected_by_id
+    SELECT id, title, published_at, corrected_by_id,
+        array_prepend(source, other_sources) AS sources
     FROM headline WHERE id = ANY(CAST(:ids AS uuid[]))
 """)
 
@@ -86,8 +91,10 @@ class StoryIndex:
             for key in (*scored.article_keys, *scored.story_keys, *market_keys):
                 start = ranges[key][0] if key in ranges else time - MATCH_WINDOW
                 ranges[key] = (start, time + MATCH_WINDOW)
+            for key in _list_permanent_keys(scored):
+                ranges[key] = (EARLIEST_TIME, time + MATCH_WINDOW)
         ids_by_key = keys.find_candidate_ids(session, ranges)
-        stories = _load_stories(session, {each for ids in ids_by_key.values() for each in ids})
+        stories = _load_stories(session, set(chain.from_iterable(ids_by_key.values())))
         self._stories_by_key: dict[UUID, list[Story]] = defaultdict(list)
         for key, headline_ids in ids_by_key.items():
             self._stories_by_key[key] = [stories[headline_id] for headline_id in headline_ids]
@@ -101,19 +108,28 @@ class StoryIndex:
             self._match_article(scored)
             or self._match_copy(scored)
             or self._match_labelled_correction(scored)
+            or self._match_relisted_item(scored)
         )
 
     def _match_article(self, scored: ScoredItem) -> Match | None:
         """Match another version of the same article, found by its link or guid."""
+        item = scored.item
         versions = [
             story
-            for story in self._list_stories(scored.article_keys, scored.item)
-            if _calculate_title_overlap(story, scored.item) >= MIN_EDIT_OVERLAP
+            for story in self._list_stories(keys.build_url_keys(item), item)
+            if _calculate_title_overlap(story, item) >= MIN_EDIT_OVERLAP
+        ]
+        # A feed may give a guid to another article, so a guid alone needs the same markets.
+        versions += [
+            story
+            for story in self._list_stories(keys.build_guid_keys(item), item)
+            if _calculate_title_overlap(story, item) >= MIN_EDIT_OVERLAP
+            and _has_same_markets(story, scored)
         ]
         for story in versions:
             if _states_same_facts(story, scored):
                 return Match(story, is_correction=False)
-        current_version = next((each for each in versions if not each.corrected_by_id), None)
+        current_version = next((story for story in versions if not story.corrected_by_id), None)
         return Match(current_version, is_correction=True) if current_version else None
 
     def _match_copy(self, scored: ScoredItem) -> Match | None:
@@ -145,25 +161,57 @@ class StoryIndex:
             return None
         return Match(original, is_correction=True)
 
+    def _match_relisted_item(self, scored: ScoredItem) -> Match | None:
+        """Match a story of any age that its feed lists again with a new date, or with none."""
+        item = scored.item
+        if item.is_retraction:
+            return None
+        for key in _list_permanent_keys(scored):
+            for story in self._list_newest_stories(key):
+                if _is_relisting(story, scored):
+                    return Match(story, is_correction=False)
+        return None
+
+    def _list_newest_stories(self, key: UUID) -> list[Story]:
+        return self._stories_by_key[key][: -keys.MAX_HEADLINES_PER_KEY - 1 : -1]
+
     def _list_stories(self, lookup_keys: Iterable[UUID], item: NewsItem) -> list[Story]:
         """Return the stories under `lookup_keys` within MATCH_WINDOW, newest first per key."""
         return [
             story
             for key in lookup_keys
-            for story in reversed(self._stories_by_key[key][-keys.MAX_HEADLINES_PER_KEY :])
+            for story in self._list_newest_stories(key)
             if abs(item.published_at - story.published_at) < MATCH_WINDOW
         ]
+
+
+def _list_permanent_keys(scored: ScoredItem) -> list[UUID]:
+    """Return the keys that apply beyond MATCH_WINDOW. An undated title is new only once."""
+    wording_keys = [keys.build_wording_key(scored.item)] if scored.item.is_undated else []
+    return [*scored.article_keys, *wording_keys]
 
 
 def _load_stories(session: Session, headline_ids: set[UUID]) -> dict[UUID, Story]:
     if not headline_ids:
         return {}
     rows = session.connection().execute(_STORIES_QUERY, {"ids": list(headline_ids)})
-    return {row.id: Story(*row) for row in rows}
+    return {row.id: Story(**row._asdict()) for row in rows}
 
 
 def _calculate_title_overlap(story: Story, item: NewsItem) -> float:
     return calculate_overlap(analyze_wording(story.title), analyze_wording(item.title))
+
+
+def _is_relisting(story: Story, scored: ScoredItem) -> bool:
+    if is_rewording(analyze_wording(story.title), analyze_wording(scored.item.title)):
+        return True
+    overlap = _calculate_title_overlap(story, scored.item)
+    return overlap >= MIN_CORRECTION_OVERLAP and _states_same_facts(story, scored)
+
+
+def _has_same_markets(story: Story, scored: ScoredItem) -> bool:
+    story_symbols = [symbol for symbol, _ in keys.list_subjects(score_headline(story.title))]
+    return story_symbols == [symbol for symbol, _ in keys.list_subjects(scored.scores)]
 
 
 def _states_same_facts(story: Story, scored: ScoredItem) -> bool:

@@ -12,6 +12,8 @@ MAX_TITLE_LENGTH = 500
 MAX_SOURCE_LENGTH = 100
 # An original and its correction may share a link; more titles mean a section or home page.
 MAX_TITLES_PER_ARTICLE = 2
+# A guid that ends in a number of up to three digits may be the item's position in its feed.
+POSITION_PATTERN = re.compile(r"(?<!\d)\d{1,3}$")
 
 # Control characters, bidirectional overrides, zero-width spaces and lone surrogates.
 UNPRINTABLE_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\u200b\u202a-\u202e\ufeff\ud800-\udfff]")
@@ -68,17 +70,26 @@ def build_news_item(
 
 
 def mark_shared_identifiers(items: Sequence[NewsItem]) -> list[NewsItem]:
-    """Disregard the links and guids that one document uses for several articles."""
+    """Disregard the links and guids that one document uses for several articles, or reuses."""
     urls = [normalize_url(item.url) for item in items]
     titles_by_url: dict[str, set[str]] = defaultdict(set)
     for url, item in zip(urls, items, strict=True):
         titles_by_url[url].add(item.title)
     guid_counts = Counter(item.guid for item in items)
+    is_positional = _has_positional_guids(items)
     return [
         replace(
             item,
-            guid=item.guid if guid_counts[item.guid] == 1 else None,
+            guid=item.guid if guid_counts[item.guid] == 1 and not is_positional else None,
             is_url_shared=len(titles_by_url[url]) > MAX_TITLES_PER_ARTICLE,
         )
         for url, item in zip(urls, items, strict=True)
     ]
+
+
+def _has_positional_guids(items: Sequence[NewsItem]) -> bool:
+    """Whether the guids differ only in a small number, the lowest of which is 0 or 1."""
+    matches = [POSITION_PATTERN.search(item.guid or "") for item in items]
+    positions = [int(match[0]) for match in matches if match]
+    prefixes = {match.string[: match.start()] for match in matches if match}
+    return len(positions) == len(items) and len(prefixes) == 1 and min(positions) <= 1

@@ -45,16 +45,23 @@ def _hash_parts(*parts: object) -> UUID:
 def build_item_key(item: NewsItem) -> UUID:
     """Identify one version of one article, so that fetching it again changes nothing."""
     # Where the link identifies no article, a title that recurs on another day is new.
-    day = item.published_at.date().isoformat() if item.is_url_shared else None
+    is_daily = item.is_url_shared and not item.is_undated
+    day = item.published_at.date().isoformat() if is_daily else None
     return _hash_parts("item", normalize_url(item.url), item.title, item.is_retraction, day)
 
 
 def build_article_keys(item: NewsItem) -> list[UUID]:
     """Identify the article across edits of its title."""
-    keys = [_hash_parts("guid", item.guid)] if item.guid else []
-    if item.url and not item.is_url_shared:
-        keys.append(_hash_parts("url", normalize_url(item.url)))
-    return keys
+    return [*build_url_keys(item), *build_guid_keys(item)]
+
+
+def build_url_keys(item: NewsItem) -> list[UUID]:
+    is_identifier = item.url and not item.is_url_shared
+    return [_hash_parts("url", normalize_url(item.url))] if is_identifier else []
+
+
+def build_guid_keys(item: NewsItem) -> list[UUID]:
+    return [_hash_parts("guid", item.guid)] if item.guid else []
 
 
 def list_subjects(scores: Sequence[MarketScore]) -> list[tuple[str, str]]:
@@ -67,10 +74,14 @@ def list_subjects(scores: Sequence[MarketScore]) -> list[tuple[str, str]]:
     )
 
 
+def build_wording_key(item: NewsItem) -> UUID:
+    return _hash_parts("wording", analyze_wording(item.title).sequence)
+
+
 def build_story_keys(item: NewsItem, scores: Sequence[MarketScore]) -> list[UUID]:
     """Group titles with the same words, and titles with the same subjects and figures."""
     wording = analyze_wording(item.title)
-    keys = [_hash_parts("wording", wording.sequence)]
+    keys = [build_wording_key(item)]
     if scores:
         keys.append(_hash_parts("subjects", list_subjects(scores), wording.figures))
     return keys
@@ -96,8 +107,8 @@ def find_candidate_ids(
         "limit": MAX_HEADLINES_PER_KEY,
     }
     headline_ids: dict[UUID, list[UUID]] = defaultdict(list)
-    for key, headline_id in session.connection().execute(_CANDIDATES_QUERY, parameters):
-        headline_ids[key].append(headline_id)
+    for row in session.connection().execute(_CANDIDATES_QUERY, parameters):
+        headline_ids[row.key].append(row.headline_id)
     return headline_ids
 
 

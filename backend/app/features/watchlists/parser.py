@@ -15,6 +15,7 @@ Row = list[str]
 MAX_SYMBOL_COUNT = 5000
 # The file's layout is inferred from this many rows and columns, which bounds the cost.
 SAMPLE_SIZE = 30
+MAX_COLUMN_COUNT = 100
 # Normalized headings of the symbol column, best first.
 SYMBOL_HEADING_PATTERNS = [
     re.compile(pattern)
@@ -33,6 +34,7 @@ EXCHANGE_HEADING_PATTERN = re.compile(
 # A TradingView section such as "###GOLD", a comment, Excel's delimiter hint or a code fence.
 ANNOTATION_PATTERN = re.compile(r"###|# |//|sep=|```")
 TITLE_PATTERN = re.compile(r"\s|list", re.IGNORECASE)
+TOTAL_PATTERN = re.compile(r"(?:account |grand |sub)?totals?:?", re.IGNORECASE)
 FIGURE_PATTERN = re.compile(r"[-+$€£]?[\d.,]+%?")
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x19]")
 
@@ -57,12 +59,16 @@ def parse_watchlist(content: bytes) -> list[Listing]:
     listings = [item for item in dict.fromkeys(_list_listings(rows)) if _is_spelling(item.spelling)]
     if not listings:
         raise InvalidInputError("watchlist_empty", "file contains no symbols.")
-    if len(listings) > MAX_SYMBOL_COUNT:
+    _check_symbol_count(len(listings))
+    return listings
+
+
+def _check_symbol_count(symbol_count: int) -> None:
+    if symbol_count > MAX_SYMBOL_COUNT:
         raise InvalidInputError(
             "watchlist_too_many_symbols",
-            f"file contains {len(listings)} symbols; the limit is {MAX_SYMBOL_COUNT}.",
+            f"file contains {symbol_count} symbols; the limit is {MAX_SYMBOL_COUNT}.",
         )
-    return listings
 
 
 def _count_recognized_cells(row: Row) -> int:
@@ -79,10 +85,12 @@ def _list_listings(rows: list[Row]) -> Iterable[Listing]:
     header_index = _find_header(rows)
     if header_index is not None:
         return _read_table(rows[header_index], rows[header_index + 1 :])
-    rows = list(dropwhile(_is_title, rows)) or rows[-1:]
+    rows = [*dropwhile(_is_title, rows[:SAMPLE_SIZE]), *rows[SAMPLE_SIZE:]] or rows[-1:]
     if _is_table(rows):
         return _read_table([], rows)
-    cells = list(chain.from_iterable(rows))
+    cells = list(dict.fromkeys(chain.from_iterable(rows)))
+    # Checked before splitting, which resolves each cell and word.
+    _check_symbol_count(max(len(cells), len(set(" ".join(cells).split()))))
     is_only_cell = _count_filled_cells(cells) == 1
     return (Listing(spelling) for cell in cells for spelling in _split_cell(cell, is_only_cell))
 
@@ -120,7 +128,7 @@ def _is_table(rows: list[Row]) -> bool:
 
 def _read_table(header: Row, rows: list[Row]) -> list[Listing]:
     sample = rows[:SAMPLE_SIZE]
-    indexes = range(len(header) or min(len(rows[0]), SAMPLE_SIZE))
+    indexes = range(min(len(header or rows[0]), MAX_COLUMN_COUNT))
     columns = [[_get_cell(row, index) for row in sample] for index in indexes]
     headings = [_get_cell(header, index) for index in indexes]
     exchange_indexes = [
@@ -131,7 +139,7 @@ def _read_table(header: Row, rows: list[Row]) -> list[Listing]:
         key=lambda index: (
             index in exchange_indexes,
             _rank_heading(headings[index]),
-            -len(_resolve_cells(columns[index])) if index < SAMPLE_SIZE else 0,
+            -len(_resolve_cells(columns[index])),
         ),
     )
     exchange_index = next((index for index in exchange_indexes if index != symbol_index), None)
@@ -141,6 +149,7 @@ def _read_table(header: Row, rows: list[Row]) -> list[Listing]:
             "" if exchange_index is None else _get_cell(row, exchange_index)[:MAX_QUERY_LENGTH],
         )
         for row in rows
+        if not TOTAL_PATTERN.fullmatch(row[0])
     ]
 
 

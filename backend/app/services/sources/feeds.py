@@ -56,6 +56,8 @@ class FeedSource(Source):
     def validate_symbol_keys(self) -> Self:
         if not self.is_per_symbol and (keys := sorted(self.model_fields_set & SYMBOL_FEED_KEYS)):
             raise ValueError(f"{keys} apply only to a url with {SYMBOL_PLACEHOLDER}")
+        if self.is_per_symbol and self.release_interval_seconds:
+            raise ValueError("release_interval_seconds would exceed max_requests_per_minute")
         if unknown_symbols := sorted(self.symbols.keys() - list_desk_symbols(Desk.STOCKS)):
             raise ValueError(f"unknown stocks {unknown_symbols} in `symbols`")
         return self

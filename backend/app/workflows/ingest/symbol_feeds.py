@@ -3,7 +3,7 @@
 from collections.abc import Collection, Mapping
 from datetime import datetime, timedelta
 
-from sqlmodel import exists, select
+from sqlmodel import col, exists, select
 
 from app.domain.source_health.models import SourceHealth
 from app.features.board.models import BoardEntry
@@ -21,7 +21,9 @@ PINNED_PRIORITY = 10
 # The age that a stock starts with, so that it competes with the stocks already requested.
 INITIAL_AGE = timedelta(hours=1)
 
-_PINNED_SYMBOLS_QUERY = select(Market.id).where(exists().where(BoardEntry.market_id == Market.id))
+_PINNED_SYMBOLS_QUERY = select(Market.id).where(
+    exists().where(col(BoardEntry.market_id) == Market.id)
+)
 
 
 def poll_symbol_feed(services: Services, feed: FeedSource, health: SourceHealth) -> None:

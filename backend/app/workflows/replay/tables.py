@@ -1,6 +1,7 @@
 """Reads a CSV file as a spreadsheet saves it, and converts its cells."""
 
 import re
+import unicodedata
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
@@ -130,7 +131,8 @@ def _normalize_name(name: str) -> str:
 
 
 def _match_number(text: str, decimal_separator: str) -> re.Match[str] | None:
-    return NUMBER_PATTERNS[decimal_separator].fullmatch(" ".join(text.strip("$€£¥+").split()))
+    words = unicodedata.normalize("NFKC", text).strip("$€£¥+").split()
+    return NUMBER_PATTERNS[decimal_separator].fullmatch(" ".join(words))
 
 
 def _parse_time(text: str, time_format: TimeFormat) -> datetime:

@@ -5,17 +5,20 @@ import time
 from collections.abc import Sequence
 from datetime import datetime
 
+import httpx
+
+from app.core.clock import Clock
 from app.markets.catalog import get_catalog
-from app.services.container import Services
 from app.services.sources.prices import PriceEndpoint, PriceSource, format_price_url
 from app.workflows.ingest.http import FetchError, fetch_document
 from app.workflows.ingest.prices.parsing import PriceDocument
 
 
 class PriceClient:
-    def __init__(self, services: Services, source: PriceSource) -> None:
+    def __init__(self, http_client: httpx.Client, clock: Clock, source: PriceSource) -> None:
         self.source = source
-        self._services = services
+        self._http_client = http_client
+        self._clock = clock
         self._spellings = source.spellings
         self._next_request_time = time.monotonic()
 
@@ -25,15 +28,14 @@ class PriceClient:
         """Make one request for `market_ids` from `start` on, and return its document for each."""
         time.sleep(max(self._next_request_time - time.monotonic(), 0))
         self._next_request_time = time.monotonic() + self.source.request_delay_seconds
-        clock = self._services.clock
         spellings = [self._spellings[market_id] for market_id in market_ids]
-        url = format_price_url(endpoint.url, spellings, start, clock.now())
-        body = fetch_document(self._services.http_client, self.source, url).body
+        url = format_price_url(endpoint.url, spellings, start, self._clock.now())
+        body = fetch_document(self._http_client, self.source, url).body
         try:
             content = json.loads(body or b"")
         except (ValueError, RecursionError):
             raise FetchError("response is not JSON") from None
-        fetched_at = clock.now()
+        fetched_at = self._clock.now()
         return [
             PriceDocument(content, endpoint, get_catalog()[market_id], spelling, fetched_at)
             for market_id, spelling in zip(market_ids, spellings, strict=True)

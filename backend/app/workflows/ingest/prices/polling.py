@@ -28,17 +28,17 @@ MAX_REPORTED_FAILURE_COUNT = 3
 
 def calculate_max_poll_duration(source: PriceSource) -> timedelta:
     """Estimate generously: a second for each request, and one timeout, which ends the poll."""
-    request_seconds = len(_list_batches(source)) * (source.request_delay_seconds + 1)
+    request_seconds = len(list_batches(source)) * (source.request_delay_seconds + 1)
     return timedelta(seconds=request_seconds + BACKFILL_SECONDS + source.timeout_seconds)
 
 
 def poll_prices(services: Services, source: PriceSource) -> str | None:
     """Return a description of the markets that failed, or raise FetchError if all of them did."""
-    client = PriceClient(services, source)
+    client = PriceClient(services.http_client, services.clock, source)
     errors: dict[str, FetchError] = {}
     changed_market_ids: set[str] = set()
     try:
-        for market_ids in _list_batches(source):
+        for market_ids in list_batches(source):
             changed_market_ids |= _poll_batch(services, client, market_ids, errors)
     finally:
         enqueue_by_desk(services, apply_prices, changed_market_ids)
@@ -51,7 +51,7 @@ def poll_prices(services: Services, source: PriceSource) -> str | None:
     return f"{len(errors)} markets failed; {'; '.join(examples[:MAX_REPORTED_FAILURE_COUNT])}"
 
 
-def _list_batches(source: PriceSource) -> list[list[str]]:
+def list_batches(source: PriceSource) -> list[list[str]]:
     market_ids, size = list(source.spellings), source.latest.batch_size
     return [market_ids[offset : offset + size] for offset in range(0, len(market_ids), size)]
 
