@@ -59,9 +59,7 @@ def serve_all() -> None:
 
 @cli.command("replay")
 def serve_replay(
-    at: Annotated[
-        str, typer.Option(help="Where the clock stops: ISO 8601, UTC by default.")
-    ],
+    at: Annotated[str, typer.Option(help="Where the clock stops: ISO 8601, UTC by default.")],
     headlines: Annotated[list[Path], typer.Option(exists=True, dir_okay=False)],
     prices: Annotated[Path, typer.Option(exists=True, dir_okay=False)],
     days: Annotated[int, typer.Option(min=1, help="Days of news to replay before --at.")] = 3,

@@ -86,7 +86,7 @@ def add_headline(
     )
     with services.open_session() as session:
         store_scored_headlines(session, [(headline, [score])])
-        refresh_events(session, [headline.event_id])
+        refresh_events(session, [headline.event_id], now)
         session.commit()
     evaluate_markets(services, [symbol])
     return headline.id

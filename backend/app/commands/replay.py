@@ -15,6 +15,7 @@ from sqlalchemy.exc import ArgumentError, DBAPIError
 from app.core.database import create_database_engine, create_temporary_database
 from app.core.settings import DatabaseSettings
 from app.wiring.schema_setup import prepare_database
+from app.workflows.replay.events_file import write_events_file
 from app.workflows.replay.inputs import InputReader
 from app.workflows.replay.service import replay_history
 from app.workflows.replay.tables import InputError, TimeFormat
@@ -46,6 +47,9 @@ def replay_files(
     keep: Annotated[
         bool, typer.Option(help="Write to DATABASE_URL's empty database, not a temporary one.")
     ] = False,
+    events_file: Annotated[
+        Path | None, typer.Option(dir_okay=False, help="Write one JSON line per event.")
+    ] = None,
 ) -> None:
     """Run recorded headlines and prices through the pipeline, and print the graded result."""
     if time_zone not in available_timezones():
@@ -59,6 +63,8 @@ def replay_files(
             result = replay_history(
                 engine, items, quotes, lambda count: progress.update(task_id, completed=count)
             )
+            if events_file:
+                write_events_file(engine, items, events_file)
     except InputError as error:
         _exit_with_error(str(error))
     except (ArgumentError, DBAPIError) as error:

@@ -37,7 +37,7 @@ def add_report(services):
         ]
         with services.open_session() as session:
             store_scored_headlines(session, [(headline, scores)])
-            refresh_events(session, [event_id])
+            refresh_events(session, [event_id], now)
             if is_major:
                 event = session.get_one(NewsEvent, event_id)
                 event.major_at, event.kind = now, EventKind.RATE_DECISION

@@ -42,7 +42,6 @@ def build_headline(direction, weight, driver=None, age_minutes=0):
         strength=weight,
         relevance=1,
         driver=driver,
-        is_evaluated=True,
         event_id=UUID(int=weight),
     )
 

@@ -5,11 +5,11 @@ import pytest
 from hypothesis import assume, given
 from hypothesis import strategies as st
 
+from app.domain.headlines.weight import calculate_weight
 from app.domain.market_state.weights import (
     Lean,
     calculate_balance,
     calculate_tipping_weight,
-    calculate_weight,
     is_thin_news,
 )
 from app.scoring.types import Direction

@@ -1,12 +1,12 @@
 """Stores reports with given scores, events and corrections, bypassing the scorer and grouping."""
 
-from sqlalchemy import update
-
 from app.domain.events.models import NewsEvent
 from app.domain.events.storage import refresh_events
-from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.headlines.duplicates import Story
+from app.domain.headlines.models import Headline
 from app.domain.headlines.storage import store_scored_headlines
 from app.scoring.types import Direction, MarketScore
+from app.workflows.ingest.story_updates import update_stories
 from app.workflows.pipeline.tasks import evaluate_markets
 
 
@@ -32,7 +32,7 @@ def add_report(
     ]
     with scenario.services.open_session() as session:
         store_scored_headlines(session, [(headline, scores)])
-        refresh_events(session, [headline.event_id])
+        refresh_events(session, [headline.event_id], scenario.now)
         if is_major:
             session.get_one(NewsEvent, headline.event_id).major_at = scenario.now
         session.commit()
@@ -46,13 +46,10 @@ def correct_report(scenario, headline, correction=None):
         if correction is None:
             correction = build_headline(scenario, headline.title)
             store_scored_headlines(session, [(correction, [])])
-        session.get_one(Headline, headline.id).corrected_by_id = correction.id
-        symbols = session.scalars(
-            update(HeadlineScore)
-            .where(HeadlineScore.headline_id == headline.id)
-            .values(corrected_at=scenario.now)
-            .returning(HeadlineScore.market_id)
-        ).all()
-        refresh_events(session, [headline.event_id])
+        story = Story(
+            headline.id, headline.title, headline.published_at, [headline.source], correction.id
+        )
+        updated = update_stories(session, [story], scenario.now)
+        refresh_events(session, updated.event_ids, scenario.now)
         session.commit()
-    evaluate_markets(scenario.services, symbols)
+    evaluate_markets(scenario.services, sorted(updated.market_ids))

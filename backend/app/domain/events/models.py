@@ -20,12 +20,13 @@ class NewsEvent(SQLModel, table=True):
 
     __tablename__ = "news_event"
     __table_args__ = (
+        Index("ix_news_event_subject", "subject", "first_published_at"),
         Index("ix_news_event_major", "first_published_at", postgresql_where="major_at IS NOT NULL"),
     )
 
     id: UUID = Field(primary_key=True)
     kind: EventKind = EventKind.OTHER
-    # What a scheduled event announces, such as "EUR:rate_decision" or "US:inflation".
+    # What it announces: "uk:rate decision", "us:inflation" or "AAPL:earnings".
     subject: str | None = None
     # The clearest report, and its title.
     headline_id: UUID

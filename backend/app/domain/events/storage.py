@@ -1,82 +1,81 @@
-"""Derives the event tables from the stored reports."""
+"""Writes the event tables, which are derived from the stored reports."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
-from typing import Any
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Row, any_, bindparam
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, select
+from pydantic_core import to_json
+from sqlalchemy import text
+from sqlmodel import Session
 
-from app.domain.events.models import EventMarket, NewsEvent
-from app.domain.headlines.models import Headline, HeadlineScore
-from app.scoring.types import Direction
+from app.domain.events.profiles import find_event_kind
+from app.domain.events.reports import ReportScore, StoredReport, load_reports
+from app.domain.events.summary import (
+    calculate_effects,
+    choose_lead_report,
+    find_subject,
+    is_major_event,
+)
 
-_IS_REPORT = col(Headline.event_id) == any_(bindparam("event_ids"))
-_REPORTS_QUERY = select(Headline).where(_IS_REPORT).order_by(col(Headline.published_at))
-_SCORES_QUERY = select(HeadlineScore, Headline.event_id).join(Headline).where(_IS_REPORT)
-_EVENT_COLUMNS = "headline_id title first_published_at report_count publishers is_withdrawn"
-_EFFECT_COLUMNS = "first_published_at direction weight driver relevance"
-
-
-def refresh_events(session: Session, event_ids: Collection[UUID]) -> None:
-    """Create or update the rows of `event_ids` from their reports."""
-    connection = session.connection()
-    parameters = {"event_ids": list(event_ids)}
-    reports: dict[UUID, list[Row[Any]]] = defaultdict(list)
-    for report in connection.execute(_REPORTS_QUERY, parameters):
-        reports[report.event_id].append(report)
-    scores: dict[tuple[UUID, str], list[Row[Any]]] = defaultdict(list)
-    for score in connection.execute(_SCORES_QUERY, parameters):
-        scores[score.event_id, score.market_id].append(score)
-    event_rows = [_build_event_row(event_reports) for event_reports in reports.values()]
-    effect_rows = [
-        _build_effect_row(market_scores) | {"first_published_at": reports[event_id][0].published_at}
-        for (event_id, _), market_scores in scores.items()
-    ]
-    for table, rows, names, keys in (
-        (NewsEvent, event_rows, _EVENT_COLUMNS, ["id"]),
-        (EventMarket, effect_rows, _EFFECT_COLUMNS, ["event_id", "market_id"]),
-    ):
-        if rows:
-            statement = insert(table)
-            updates = {name: statement.excluded[name] for name in names.split()}
-            connection.execute(
-                statement.on_conflict_do_update(index_elements=keys, set_=updates), rows
-            )
-
-
-def _build_event_row(reports: Sequence[Row[Any]]) -> dict[str, object]:
-    current = [report for report in reports if report.corrected_by_id is None]
-    lead = (current or reports)[0]
-    sources = (name for report in reports for name in (report.source, *report.other_sources))
-    return {
-        "id": lead.event_id,
-        "headline_id": lead.id,
-        "title": lead.title,
-        "first_published_at": reports[0].published_at,
-        "report_count": sum(report.source_count for report in current or reports),
-        "publishers": list(dict.fromkeys(sources)),
-        "is_withdrawn": not current,
-    }
-
-
-def _build_effect_row(scores: Sequence[Row[Any]]) -> dict[str, object]:
-    current = [score for score in scores if score.corrected_at is None] or scores
-    lead = max(
-        current,
-        key=lambda score: (score.direction != Direction.NEUTRAL, score.strength * score.relevance),
+# Returns the markets of the events that this statement flags as major.
+_SAVE_STATEMENT = text("""
+    WITH saved_event AS (
+        INSERT INTO news_event
+        SELECT * FROM json_populate_recordset(NULL::news_event, CAST(:events AS json))
+        ON CONFLICT (id) DO UPDATE SET kind = excluded.kind, subject = excluded.subject,
+            headline_id = excluded.headline_id, title = excluded.title,
+            first_published_at = excluded.first_published_at, report_count = excluded.report_count,
+            publishers = excluded.publishers, is_withdrawn = excluded.is_withdrawn,
+            major_at = coalesce(news_event.major_at, excluded.major_at)
+        RETURNING id, major_at
+    ), saved_effect AS (
+        INSERT INTO event_market
+        SELECT * FROM json_populate_recordset(NULL::event_market, CAST(:effects AS json))
+        ON CONFLICT (event_id, market_id) DO UPDATE SET
+            first_published_at = excluded.first_published_at, direction = excluded.direction,
+            weight = excluded.weight, driver = excluded.driver, relevance = excluded.relevance
+        RETURNING event_id, market_id
     )
+    SELECT market_id FROM saved_effect JOIN saved_event ON id = event_id WHERE major_at = :now
+""")
+
+
+def refresh_events(session: Session, event_ids: Collection[UUID], now: datetime) -> set[str]:
+    """Create or update the rows of `event_ids`, and return the markets of new major events."""
+    event_rows, effect_rows = [], []
+    for event_id, reports in load_reports(session, event_ids).items():
+        effects = calculate_effects(reports)
+        event_rows.append({"id": event_id, **_build_event_row(reports, effects, now)})
+        effect_rows += [
+            effect._asdict()
+            | {
+                "event_id": event_id,
+                "market_id": market_id,
+                "first_published_at": reports[0].published_at,
+                "direction": effect.direction.name,
+            }
+            for market_id, effect in effects.items()
+        ]
+    parameters = {"events": to_json(event_rows).decode(), "effects": to_json(effect_rows).decode()}
+    return set(session.connection().scalars(_SAVE_STATEMENT, {**parameters, "now": now}))
+
+
+def _build_event_row(
+    reports: Sequence[StoredReport], effects: dict[str, ReportScore], now: datetime
+) -> dict[str, object]:
+    current_reports = [report for report in reports if not report.is_corrected]
+    counted_reports = current_reports or reports
+    lead_report = choose_lead_report(reports, effects)
+    subject = find_subject(counted_reports)
+    sources = [source for report in counted_reports for source in report.sources]
     return {
-        "event_id": lead.event_id,
-        "market_id": lead.market_id,
-        "direction": lead.direction,
-        "weight": sum(
-            score.strength * score.relevance
-            for score in current
-            if score.direction == lead.direction
-        ),
-        "driver": lead.driver,
-        "relevance": lead.relevance,
+        "kind": find_event_kind(subject).name,
+        "subject": subject,
+        "headline_id": lead_report.id,
+        "title": lead_report.title,
+        "first_published_at": reports[0].published_at,
+        "major_at": now if is_major_event(reports) else None,
+        "report_count": len(sources),
+        "publishers": list(dict.fromkeys(sources)),
+        "is_withdrawn": not current_reports,
     }

@@ -26,6 +26,10 @@ class Headline(SQLModel, table=True):
     corrected_by_id: UUID | None = None
     # The event that the headline reports; by default a new one.
     event_id: UUID = Field(default_factory=uuid7, index=True)
+    # What later reports are compared with. Without terms, no other report joins the event.
+    event_terms: list[str] = Field(
+        default=[], sa_column=Column(ARRAY(String), nullable=False, server_default="{}")
+    )
 
 
 class HeadlineKey(SQLModel, table=True):

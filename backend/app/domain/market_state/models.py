@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Column, Index, String
+from sqlalchemy import ARRAY, Column, Index, String, Uuid
 from sqlmodel import Field, SQLModel
 from uuid_utils.compat import uuid7
 
@@ -27,6 +27,10 @@ class MarketState(SQLModel, table=True):
     revision: UUID = Field(default_factory=uuid4)
     # The parts of the market's row that change with time alone, such as "paused" and "stale".
     status_flags: list[str] = Field(default=[], sa_column=Column(ARRAY(String), nullable=False))
+    # The corrections and retractions that removed a headline since the last evaluation.
+    correction_ids: list[UUID] = Field(
+        default=[], sa_column=Column(ARRAY(Uuid), nullable=False, server_default="{}")
+    )
 
 
 class StateChange(SQLModel, table=True):
@@ -43,3 +47,5 @@ class StateChange(SQLModel, table=True):
     strength: int
     # The heaviest new headline behind the change; None when older news left the window.
     headline_id: UUID | None = None
+    # A corrected or withdrawn report caused the change.
+    is_correction: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})

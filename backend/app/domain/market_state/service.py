@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from pydantic_core import to_json
 from sqlalchemy import any_, bindparam, text
@@ -45,7 +45,7 @@ _SAVE_STATEMENT = text("""
     UPDATE market_state SET lean = new.lean, net_weight = new.net_weight, strength = new.strength,
         total_weight = new.total_weight, headline_count = new.headline_count,
         last_nonzero_net = new.last_nonzero_net, updated_at = new.updated_at,
-        revision = new.revision
+        revision = new.revision, correction_ids = '{}'
     FROM json_populate_recordset(NULL::market_state, CAST(:states AS json)) AS new
     WHERE market_state.market_id = new.market_id
 """)
@@ -63,6 +63,14 @@ class Evaluation:
     balance: Balance
     # Those that no earlier evaluation weighed, heaviest first.
     new_headlines: list[WeighedHeadline]
+    # The corrections and retractions since the previous evaluation.
+    correction_ids: list[UUID]
+
+    def is_caused_by_correction(self, causes: Sequence[WeighedHeadline]) -> bool:
+        """Whether a correction took effect, and every new headline in `causes` is one."""
+        return bool(self.correction_ids) and all(
+            headline.headline_id in self.correction_ids for headline in causes
+        )
 
     @property
     def has_lost_headlines(self) -> bool:
@@ -104,8 +112,9 @@ def update_states(
             previous_updated_at=state.updated_at,
             balance=summary.balance,
             new_headlines=summary.new_headlines,
+            correction_ids=state.correction_ids,
         )
-        if evaluation.new_headlines or evaluation.has_lost_headlines:
+        if evaluation.new_headlines or evaluation.has_lost_headlines or state.correction_ids:
             evaluations.append(evaluation)
             if _has_visible_change(state, evaluation.balance):
                 change_rows.append(_build_change_row(evaluation, now))
@@ -161,6 +170,7 @@ def _build_change_row(evaluation: Evaluation, now: datetime) -> dict[str, object
         "net_weight": balance.net_weight,
         "strength": balance.strength,
         "headline_id": new_headlines[0].headline_id if new_headlines else None,
+        "is_correction": evaluation.is_caused_by_correction(new_headlines),
     }
 
 
@@ -181,6 +191,7 @@ def _apply_balance(state: MarketState, balance: Balance, now: datetime) -> dict[
         "last_nonzero_net": state.last_nonzero_net if is_net_kept else balance.net_weight,
         "updated_at": now,
         "revision": uuid4(),
+        "correction_ids": [],
     }
     for name, value in values.items():
         set_committed_value(state, name, value)

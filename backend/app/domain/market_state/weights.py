@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum
-from functools import cached_property, lru_cache
+from functools import cached_property
 from math import ceil, floor
 from typing import Protocol
 
@@ -32,12 +32,6 @@ class Weighted(Protocol):
 
     @property
     def weight(self) -> Decimal: ...
-
-
-# Covers every pair of a whole strength and a relevance with two decimals.
-@lru_cache(maxsize=101 * 101)
-def calculate_weight(strength: int, relevance: float) -> Decimal:
-    return strength * Decimal(str(relevance))
 
 
 def round_half_away_from_zero(value: Decimal) -> int:

@@ -10,8 +10,8 @@ from sqlalchemy import ColumnElement, DateTime, and_, any_, bindparam, or_, sele
 from sqlmodel import Session, col
 
 from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.headlines.weight import calculate_weight
 from app.domain.market_state.models import MarketState
-from app.domain.market_state.weights import calculate_weight
 from app.markets.catalog import CatalogMarket
 from app.markets.pause import find_pause
 from app.scoring.types import Direction
@@ -30,7 +30,6 @@ class WeighedHeadline(NamedTuple):
     published_at: datetime
     direction: Direction
     driver: str | None
-    is_evaluated: bool
     event_id: UUID
 
 
@@ -61,7 +60,6 @@ _WINDOW_QUERY = (
         col(HeadlineScore.published_at),
         col(HeadlineScore.direction),
         col(HeadlineScore.driver),
-        col(HeadlineScore.is_evaluated),
         col(Headline.event_id),
     )
     .join_from(HeadlineScore, Headline)
@@ -85,8 +83,9 @@ def load_windows(
     query = _WINDOW_QUERY if is_evaluated is None else _FILTERED_WINDOW_QUERY
     parameters = {"market_ids": list(market_ids), "end": end, "is_evaluated": is_evaluated}
     for row in session.connection().execute(query, parameters).all():
-        market_id, strength, relevance = row[:3]
-        windows[market_id].append(WeighedHeadline(calculate_weight(strength, relevance), *row[1:]))
+        columns = row._asdict()
+        weight = calculate_weight(row.strength, row.relevance)
+        windows[columns.pop("market_id")].append(WeighedHeadline(weight=weight, **columns))
     for window in windows.values():
         window.sort(key=lambda headline: (headline.weight, headline.headline_id.int), reverse=True)
     return windows

@@ -1,7 +1,6 @@
 """Posts and supersedes reads. The caller holds the markets' locks and commits."""
 
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 
@@ -10,23 +9,21 @@ from sqlmodel import Session, col, select
 
 from app.domain.headlines.models import Headline
 from app.domain.market_state.service import Evaluation
-from app.domain.market_state.window import WINDOW_DURATION, WeighedHeadline, load_windows
+from app.domain.market_state.window import WINDOW_DURATION
 from app.domain.prices.moves import calculate_mean_daily_moves
 from app.domain.prices.opening import find_opening_quote
 from app.domain.prices.quotes import find_quotes_at
 from app.domain.prices.staleness import find_usable_quotes, is_quote_usable
-from app.domain.reads.models import Read, ReadEvidence, ReadKind, TriggerType
+from app.domain.reads.drafts import ReadDraft, draft_reads
+from app.domain.reads.models import Read, ReadEvidence, ReadKind
 from app.domain.reads.queries import load_latest_reads
 from app.domain.reads.rules import (
     DEFAULT_DAILY_MOVE_PCT,
     READ_LIFETIME,
-    STORY_MIN_WEIGHT,
     calculate_target_move_pct,
-    find_strong_read_direction,
 )
 from app.markets.catalog import get_catalog
 from app.markets.hours import is_market_open
-from app.scoring.types import Direction
 
 _CORRECTED_STORIES_QUERY = (
     select(Read, Headline.corrected_by_id)
@@ -41,24 +38,9 @@ _CORRECTED_STORIES_QUERY = (
 )
 
 
-@dataclass(frozen=True)
-class ReadDraft:
-    evaluation: Evaluation
-    kind: ReadKind
-    headline: WeighedHeadline
-    strength: int
-    trigger_type: TriggerType = TriggerType.HEADLINE
-
-
 def post_reads(session: Session, evaluations: Sequence[Evaluation], now: datetime) -> list[Read]:
     """Post the story reads and strong reads that `evaluations` call for, oldest first."""
-    strong_market_ids = [item.market_id for item in evaluations if _find_strong_direction(item)]
-    windows = load_windows(session, strong_market_ids, now, is_evaluated=True)
-    drafts = [
-        draft
-        for evaluation in evaluations
-        for draft in _draft_reads(evaluation, windows.get(evaluation.market_id, []))
-    ]
+    drafts = draft_reads(session, evaluations, now)
     if not drafts:
         return []
     market_ids = sorted({draft.evaluation.market_id for draft in drafts})
@@ -74,7 +56,7 @@ def post_reads(session: Session, evaluations: Sequence[Evaluation], now: datetim
             read.price_at_read, read.price_quoted_at = quote.price, quote.quoted_at
         reads.append(read)
         if read.kind == ReadKind.STRONG:
-            strong_reads.append((read, windows[read.market_id]))
+            strong_reads.append((read, draft.evidence))
 
     _supersede_strong_reads(session, [read for read, _ in strong_reads])
     session.add_all(reads)
@@ -84,33 +66,6 @@ def post_reads(session: Session, evaluations: Sequence[Evaluation], now: datetim
         for read, window in strong_reads
     )
     return reads
-
-
-def _find_strong_direction(evaluation: Evaluation) -> Direction | None:
-    return find_strong_read_direction(
-        evaluation.previous_net, evaluation.previous_nonzero_net, evaluation.balance.net_weight
-    )
-
-
-def _draft_reads(evaluation: Evaluation, window: list[WeighedHeadline]) -> list[ReadDraft]:
-    drafts = [
-        ReadDraft(evaluation, ReadKind.STORY, headline, headline.strength)
-        for headline in sorted(evaluation.new_headlines, key=lambda new: new.published_at)
-        if headline.direction != Direction.NEUTRAL and headline.weight >= STORY_MIN_WEIGHT
-    ]
-    direction = _find_strong_direction(evaluation)
-    if direction is None:
-        return drafts
-    supporting = [headline for headline in window if headline.direction == direction]
-    new_supporting = [new for new in evaluation.new_headlines if new.direction == direction]
-    strong_draft = ReadDraft(
-        evaluation,
-        ReadKind.STRONG,
-        (new_supporting or supporting)[0],
-        evaluation.balance.strength,
-        TriggerType.HEADLINE if new_supporting else TriggerType.EXPIRY,
-    )
-    return [*drafts, strong_draft]
 
 
 def _build_read(draft: ReadDraft, daily_moves: dict[str, Decimal], now: datetime) -> Read:

@@ -10,7 +10,8 @@ from sqlmodel import Session, col
 
 from app.core.errors import NotFoundError
 from app.domain.headlines.models import Headline, HeadlineScore
-from app.domain.market_state.weights import calculate_balance, calculate_weight, is_thin_news
+from app.domain.headlines.weight import calculate_weight
+from app.domain.market_state.weights import calculate_balance, is_thin_news
 from app.domain.reads.models import Read, ReadEvidence
 from app.domain.reads.rules import READ_LIFETIME
 from app.domain.record.models import Grade

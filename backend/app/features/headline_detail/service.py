@@ -7,7 +7,8 @@ from sqlmodel import Session, col, select
 from app.core.errors import NotFoundError
 from app.domain.events.models import NewsEvent
 from app.domain.headlines.models import Headline, HeadlineScore
-from app.domain.market_state.weights import calculate_balance, calculate_weight
+from app.domain.headlines.weight import calculate_weight
+from app.domain.market_state.weights import calculate_balance
 from app.domain.market_state.window import load_current_window
 from app.features.headline_detail.schemas import EventReport, HeadlineDetail, MarketWeighing, Phrase
 from app.markets.catalog import get_catalog

@@ -19,13 +19,19 @@ def find_clause(title: str, name_span: Span) -> Span:
     )
 
 
+def is_title_lead(title: str, index: int) -> bool:
+    """Whether at most a label such as "Breaking:" stands before `index`."""
+    return bool(_LEAD_PATTERN.match(title[:index]))
+
+
 def find_stage(title: str, name_span: Span, outcome_end: int | None) -> Stage:
     """`outcome_end` is where the title's verb or figure for the outcome ends, if it has one."""
     clause_start, clause_end = find_clause(title, name_span)
-    if _FUTURE_PATTERN.search(title, clause_start, outcome_end or clause_end):
+    is_future = _FUTURE_PATTERN.search(title, clause_start, outcome_end or clause_end)
+    if is_future or "preview" in title.lower():
         return Stage.PREVIEW
     # The commentary patterns refer to the announcement's position as `@`.
     marked_title = f"{title[: name_span[0]].replace('@', '')}@{title[name_span[1] :]}"
     if outcome_end is None or _COMMENTARY_PATTERN.search(marked_title):
         return Stage.MENTION
-    return Stage.REPORT if _LEAD_PATTERN.match(title[: name_span[0]]) else Stage.REACTION
+    return Stage.REPORT if is_title_lead(title, name_span[0]) else Stage.REACTION

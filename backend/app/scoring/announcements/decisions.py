@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from decimal import Decimal
 from typing import NamedTuple
 
-from app.scoring.announcements.clauses import find_stage
+from app.scoring.announcements.clauses import find_stage, is_title_lead
 from app.scoring.announcements.figures import Role, find_figures
 from app.scoring.announcements.types import RATE_DECISION, Announcement, Forecast, Outcome, Span
 from app.scoring.announcements.vocabulary import ECONOMIES, compile_pattern, join_named_groups
@@ -87,6 +87,12 @@ def list_decisions(title: str, forecast: Forecast | None) -> Iterator[Announceme
         )
 
 
+def find_bank_economy(title: str) -> str | None:
+    """Return the economy of the first central bank that `title` names."""
+    bank = _BANK_PATTERN.search(title)
+    return bank.lastgroup if bank else None
+
+
 def _get_step(verb: re.Match[str]) -> Decimal:
     return RATE_STEP * (bool(verb["rise"]) - bool(verb["cut"]))
 
@@ -98,8 +104,9 @@ def _read_verb(title: str, bank: re.Match[str]) -> Action | None:
     if verb and not verb["adverbs"]:
         # "Fed hike" is a noun, and "Fed raising rates" is no report.
         word = verb["rise"] or verb["cut"] or verb["hold"]
-        is_bare_plural = not verb["object"] and bank.start() > 0 and not verb["hold"]
-        if _BASE_FORM_PATTERN.fullmatch(word) or (is_bare_plural and ":" not in title):
+        # So is "ECB hikes" without an object, unless it opens the title.
+        is_plural = not (verb["object"] or verb["hold"] or is_title_lead(title, bank.start()))
+        if _BASE_FORM_PATTERN.fullmatch(word) or is_plural:
             return None
     verb = verb or _NOUN_ACTION_PATTERN.match(title, bank.end())
     if not verb:

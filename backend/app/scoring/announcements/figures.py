@@ -85,6 +85,20 @@ def find_figures(title: str, start: int, end: int) -> dict[Role, Figure]:
     return _select_figures(figures)
 
 
+def compare_figures(title: str, start: int = 0) -> tuple[Figure, Figure] | None:
+    """Return the actual and forecast figures after `start`, whatever they measure."""
+    figures = find_figures(title, start, len(title))
+    if Role.ACTUAL in figures and Role.FORECAST in figures:
+        return figures[Role.ACTUAL], figures[Role.FORECAST]
+    return None
+
+
+def parse_figure(text: str) -> Decimal | None:
+    """Return the full value of a lone figure, such as "-0.2%" or "90K"."""
+    figure = find_figures(text, 0, len(text)).get(Role.ACTUAL)
+    return figure.value * figure.multiplier if figure else None
+
+
 def _select_figures(figures: list[Figure]) -> dict[Role, Figure]:
     """Keep the first figure of each role, and the actual figure that the forecast is about."""
     selected = {figure.role: figure for figure in reversed(figures)}

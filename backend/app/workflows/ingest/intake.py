@@ -1,22 +1,22 @@
 """From news items to stored, scored headlines, with each story stored once."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import text, update
-from sqlmodel import Session, col, select
+from sqlalchemy import text
+from sqlmodel import Session
 
+from app.domain.events.assignment import NewReport, assign_events
 from app.domain.events.storage import refresh_events
-from app.domain.headlines.duplicates import ScoredItem, Story, StoryIndex, score_item
+from app.domain.headlines.duplicates import Match, ScoredItem, Story, StoryIndex, score_item
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.keys import build_item_key, find_known_keys, store_keys
-from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.headlines.models import Headline
 from app.domain.headlines.storage import store_scored_headlines
-from app.domain.market_state.service import lock_states
 from app.domain.market_state.window import WINDOW_DURATION
-from app.scoring.types import MarketScore
+from app.workflows.ingest.story_updates import update_stories
 
 # Held until commit, so that two workers with the same story cannot both store it as new.
 _LOCK_STATEMENT = text("SELECT pg_advisory_xact_lock(hashtext('headline_intake'))")
@@ -31,7 +31,7 @@ class IntakeResult:
 
 
 def store_news_items(session: Session, items: Sequence[NewsItem], now: datetime) -> IntakeResult:
-    """Score and store the items that no earlier call stored, and commit."""
+    """Score and store the items that no earlier call stored."""
     items_by_key = {
         build_item_key(item): replace(item, published_at=min(item.published_at, now))
         for item in items
@@ -40,14 +40,14 @@ def store_news_items(session: Session, items: Sequence[NewsItem], now: datetime)
     known_keys = find_known_keys(session, items_by_key)
     batch = [score_item(item, key) for key, item in items_by_key.items() if key not in known_keys]
     batch.sort(key=lambda scored: (scored.item.published_at, scored.item.is_correction))
-    result = _store_batch(session, batch, now) if batch else IntakeResult()
-    session.commit()
-    return result
+    return _store_batch(session, batch, now) if batch else IntakeResult()
 
 
 def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -> IntakeResult:
     index = StoryIndex(session, batch)
-    new_headlines: list[tuple[Headline, list[MarketScore]]] = []
+    new_reports: list[NewReport] = []
+    # A retraction reports nothing, so it has no scores and no event.
+    retractions: list[Headline] = []
     changed_stories: dict[UUID, Story] = {}
     key_rows = []
     for scored in batch:
@@ -64,7 +64,10 @@ def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -
                 published_at=item.published_at,
                 fetched_at=now,
             )
-            new_headlines.append((headline, [] if item.is_retraction else scored.scores))
+            if item.is_retraction:
+                retractions.append(headline)
+            else:
+                new_reports.append(_build_report(session, headline, scored, match))
             story = Story(headline.id, item.title, item.published_at, [item.source])
             if match:
                 match.story.corrected_by_id = story.id
@@ -74,54 +77,30 @@ def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -
         index.add_story(story, lookup_keys)
         key_rows += [(key, item.published_at, story.id) for key in (scored.item_key, *lookup_keys)]
 
-    store_scored_headlines(session, new_headlines)
+    assign_events(session, new_reports)
+    scored_headlines = [(report.headline, report.scores) for report in new_reports]
+    store_scored_headlines(session, [*scored_headlines, *((notice, []) for notice in retractions)])
     store_keys(session, key_rows)
+    updated = update_stories(session, changed_stories.values(), now)
+    event_ids = updated.event_ids | {report.headline.event_id for report in new_reports}
+    major_market_ids = refresh_events(session, event_ids, now)
     score_times = {
         (score.symbol, headline.published_at)
-        for headline, scores in new_headlines
+        for headline, scores in scored_headlines
         if headline.published_at > now - WINDOW_DURATION
         for score in scores
     }
-    changed_market_ids = _update_stories(session, changed_stories.values(), now)
-    headline_ids = [*changed_stories, *(headline.id for headline, _ in new_headlines)]
-    event_ids = session.exec(select(Headline.event_id).where(col(Headline.id).in_(headline_ids)))
-    refresh_events(session, set(event_ids))
-    return IntakeResult(changed_market_ids | {symbol for symbol, _ in score_times}, score_times)
+    scored_market_ids = {symbol for symbol, _ in score_times}
+    return IntakeResult(updated.market_ids | major_market_ids | scored_market_ids, score_times)
+
+
+def _build_report(
+    session: Session, headline: Headline, scored: ScoredItem, match: Match | None
+) -> NewReport:
+    return NewReport(headline, scored.scores, match.story.id if match else None)
 
 
 def _merge_copy(story: Story, item: NewsItem) -> None:
     story.published_at = min(story.published_at, item.published_at)
     if not story.has_source(item.source):
         story.sources.append(item.source)
-
-
-def _update_stories(session: Session, stories: Collection[Story], now: datetime) -> set[str]:
-    """Write the stories' sources, times and corrections, and return their markets."""
-    if not stories:
-        return set()
-    is_story_score = col(HeadlineScore.headline_id).in_([story.id for story in stories])
-    market_ids = set(session.exec(select(HeadlineScore.market_id).where(is_story_score)))
-    # An evaluation updates the same score rows; taking its lock first prevents a deadlock.
-    lock_states(session, market_ids)
-    headline_rows = [
-        {
-            "id": story.id,
-            "published_at": story.published_at,
-            "source_count": len(story.sources),
-            "other_sources": story.sources[1:],
-            "corrected_by_id": story.corrected_by_id,
-        }
-        for story in stories
-    ]
-    session.exec(update(Headline), params=headline_rows)
-    score_update = update(HeadlineScore).where(
-        is_story_score, col(HeadlineScore.headline_id) == Headline.id
-    )
-    connection = session.connection()
-    connection.execute(score_update.values(published_at=Headline.published_at))
-    connection.execute(
-        score_update.where(
-            col(Headline.corrected_by_id).is_not(None), col(HeadlineScore.corrected_at).is_(None)
-        ).values(corrected_at=now)
-    )
-    return market_ids

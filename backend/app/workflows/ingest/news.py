@@ -24,6 +24,7 @@ def ingest_items(services: Services, items: Sequence[NewsItem]) -> None:
         for offset in range(0, len(ordered_items), BATCH_SIZE):
             batch = ordered_items[offset : offset + BATCH_SIZE]
             market_ids |= store_news_items(session, batch, services.clock.now()).market_ids
+            session.commit()
     enqueue_by_desk(services, evaluate_markets, market_ids)
 
 

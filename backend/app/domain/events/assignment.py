@@ -1,0 +1,152 @@
+"""Assigns new headlines to events, before they are stored."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import datetime, timedelta
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import exists, func, select, text
+from sqlmodel import Session, col
+
+from app.domain.events.grouping import (
+    MAX_EVENT_DURATION,
+    Group,
+    Report,
+    ReportIndex,
+    list_lookup_terms,
+)
+from app.domain.events.models import EventKind, NewsEvent
+from app.domain.events.profiles import Facet, Profile, Style, build_profile, find_event_kind
+from app.domain.events.relevance import diminish_relevance
+from app.domain.events.reports import load_reports
+from app.domain.headlines.models import Headline
+from app.domain.headlines.weight import calculate_weight
+from app.scoring.types import MarketScore
+
+# These bound the work for one batch, however much news there is.
+MAX_SCANNED_REPORT_COUNT = 3000
+MAX_CANDIDATE_COUNT = 1000
+# An announcement cannot recur this soon after several publishers reported it, so a report of it
+# is a recap. One that compares figures is new after the shorter time, since releases get delayed.
+RECAP_DURATIONS = {
+    EventKind.RATE_DECISION: timedelta(days=21),
+    EventKind.DATA_RELEASE: timedelta(days=20),
+    EventKind.EARNINGS: timedelta(days=45),
+}
+FIGURES_RECAP_DURATION = timedelta(days=4)
+
+_CANDIDATES_QUERY = text("""
+    SELECT recent.published_at, event_terms, event_id, first_published_at, subject, report_count
+    FROM (
+        SELECT published_at, event_terms, event_id FROM headline
+        WHERE published_at BETWEEN :start AND :end AND corrected_by_id IS NULL
+        ORDER BY published_at DESC LIMIT :scan_limit
+    ) AS recent
+    JOIN LATERAL (SELECT * FROM news_event WHERE id = event_id LIMIT 1) AS event ON true
+    WHERE event_terms && CAST(:terms AS varchar[])
+    ORDER BY recent.published_at DESC LIMIT :limit
+""")
+
+
+@dataclass
+class NewReport:
+    headline: Headline
+    scores: list[MarketScore]
+    # The headline that this one corrects, whose event it joins.
+    corrected_headline_id: UUID | None = None
+
+
+def assign_events(session: Session, new_reports: Sequence[NewReport]) -> None:
+    """Set each headline's event and terms, and its scores' relevance. The order is by time."""
+    if not new_reports:
+        return
+    profiles = [build_profile(report.headline.title, report.scores) for report in new_reports]
+    index = _load_index(session, new_reports, profiles)
+    groups_by_headline_id: dict[UUID, Group] = {}
+    stored_event_ids = set()
+    for report, profile in zip(new_reports, profiles, strict=True):
+        headline = report.headline
+        if original_id := report.corrected_headline_id:
+            group = groups_by_headline_id.get(original_id) or _load_group(session, original_id)
+        else:
+            group = index.find_group(profile, headline.published_at)
+        if group:
+            stored_event_ids.add(group.id)
+        group = group or Group(headline.event_id, headline.published_at)
+        if _is_recap(session, profile, group, headline.published_at):
+            profile = profile.remove_style(Style.FIRST_TIER)
+        group.subject = group.subject or profile.subject
+        group.report_count += 1
+        groups_by_headline_id[headline.id] = group
+        index.add_report(Report(headline.published_at, profile, group))
+        headline.event_id, headline.event_terms = group.id, profile.list_terms()
+    _diminish_scores(session, new_reports, stored_event_ids)
+
+
+def _load_index(
+    session: Session, new_reports: Sequence[NewReport], profiles: Sequence[Profile]
+) -> ReportIndex:
+    parameters = {
+        "start": new_reports[0].headline.published_at - MAX_EVENT_DURATION,
+        "end": new_reports[-1].headline.published_at + MAX_EVENT_DURATION,
+        "terms": list({term for profile in profiles for term in list_lookup_terms(profile)}),
+        "scan_limit": MAX_SCANNED_REPORT_COUNT,
+        "limit": MAX_CANDIDATE_COUNT,
+    }
+    index = ReportIndex()
+    groups: dict[UUID, Group] = {}
+    for row in session.connection().execute(_CANDIDATES_QUERY, parameters):
+        group = groups.setdefault(
+            row.event_id, Group(row.event_id, row.first_published_at, row.subject, row.report_count)
+        )
+        index.add_report(Report(row.published_at, Profile.from_terms(row.event_terms), group))
+    return index
+
+
+def _load_group(session: Session, headline_id: UUID) -> Group | None:
+    event = session.get(NewsEvent, session.get_one(Headline, headline_id).event_id)
+    if event is None:
+        return None
+    return Group(event.id, event.first_published_at, event.subject, event.report_count)
+
+
+def _is_recap(session: Session, profile: Profile, group: Group, published_at: datetime) -> bool:
+    if Style.FIRST_TIER not in profile[Facet.STYLE]:
+        return False
+    has_comparison = Style.FIGURES in profile[Facet.STYLE]
+    kind = find_event_kind(profile.subject)
+    duration = FIGURES_RECAP_DURATION if has_comparison else RECAP_DURATIONS[kind]
+    earlier_event = exists().where(
+        col(NewsEvent.subject) == profile.subject,
+        col(NewsEvent.first_published_at).between(published_at - duration, published_at),
+        col(NewsEvent.id) != group.id,
+        col(NewsEvent.major_at).is_not(None),
+        ~col(NewsEvent.is_withdrawn),
+        func.cardinality(col(NewsEvent.publishers)) > 1,
+    )
+    return bool(session.connection().scalar(select(earlier_event)))
+
+
+def _diminish_scores(
+    session: Session, new_reports: Sequence[NewReport], event_ids: set[UUID]
+) -> None:
+    corrected_ids = {report.corrected_headline_id for report in new_reports}
+    linked_event_ids = {report.headline.event_id for report in new_reports if report.scores}
+    weights: dict[tuple[UUID, str], list[Decimal]] = defaultdict(list)
+    for event_id, stored_reports in load_reports(session, event_ids & linked_event_ids).items():
+        for stored in stored_reports:
+            if not stored.is_corrected and stored.id not in corrected_ids:
+                for market_id, stored_score in stored.scores.items():
+                    weights[event_id, market_id].append(stored_score.weight)
+    for report in new_reports:
+        if report.headline.id in corrected_ids:
+            continue
+        scores = []
+        for score in report.scores:
+            earlier_weights = weights[report.headline.event_id, score.symbol]
+            relevance = diminish_relevance(score.strength, score.relevance, earlier_weights)
+            earlier_weights.append(calculate_weight(score.strength, relevance))
+            scores.append(replace(score, relevance=relevance))
+        report.scores = scores

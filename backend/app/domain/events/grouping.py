@@ -1,0 +1,137 @@
+"""Decides which event a report belongs to. It needs no database."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+from statistics import fmean
+from uuid import UUID
+
+from app.domain.events.pair_model import load_pair_model
+from app.domain.events.profiles import Facet, Profile, Style
+from app.scoring.announcements.types import RATE_DECISION
+
+# A report later than this after an event's first one starts another event.
+MAX_EVENT_DURATION = timedelta(hours=24)
+# A lone report of an announcement may be a misread preview, which must not absorb the real one.
+MAX_UNCONFIRMED_DURATION = timedelta(hours=6)
+# How long the lines of a decision's statement follow it, and an announcement's first reports
+# may leave out its economy or company.
+FIRST_REPORTS_DURATION = timedelta(minutes=30)
+MIN_SAME_EVENT_PROBABILITY = 0.55
+# A report is compared with earlier ones that share one of this many of its rarest words.
+LOOKUP_WORD_COUNT = 5
+MAX_COMPARISON_COUNT = 12
+
+_LOOKUP_FACETS = (Facet.WORD, Facet.SUBJECT, Facet.COMPANY, Facet.SPEAKER)
+
+
+@dataclass(eq=False)
+class Group:
+    """The fields of an event that grouping reads and changes."""
+
+    id: UUID
+    first_published_at: datetime
+    subject: str | None = None
+    report_count: int = 0
+
+
+@dataclass(frozen=True, eq=False)
+class Report:
+    published_at: datetime
+    profile: Profile
+    group: Group
+
+
+def list_lookup_terms(profile: Profile) -> list[str]:
+    """Return the terms of which an earlier report of the same event probably has one."""
+    get_rarity = load_pair_model().statistics.get_rarity
+    words = sorted(profile[Facet.WORD], key=lambda word: (-get_rarity(word), word))
+    subjects = sorted(profile[Facet.SUBJECT] | profile[Facet.MENTION])
+    decisions = [f"{economy}:{RATE_DECISION}" for economy in profile[Facet.BANK]]
+    return [
+        *(f"{Facet.WORD}{word}" for word in words[:LOOKUP_WORD_COUNT]),
+        *(f"{Facet.SUBJECT}{subject}" for subject in (*subjects, *decisions)),
+        *profile.list_terms([Facet.COMPANY, Facet.SPEAKER]),
+    ]
+
+
+@dataclass
+class ReportIndex:
+    _reports_by_term: dict[str, list[Report]] = field(default_factory=lambda: defaultdict(list))
+
+    def add_report(self, report: Report) -> None:
+        for term in report.profile.list_terms(_LOOKUP_FACETS):
+            self._reports_by_term[term].append(report)
+
+    def find_group(self, profile: Profile, published_at: datetime) -> Group | None:
+        """Return the event that a new report belongs to; None if it starts one."""
+        reports = dict.fromkeys(
+            report
+            for term in list_lookup_terms(profile)
+            for report in self._reports_by_term.get(term, [])
+            if abs(published_at - report.group.first_published_at) < MAX_EVENT_DURATION
+        )
+        return _match_announcement(profile, published_at, reports) or _match_wording(
+            profile, published_at, reports
+        )
+
+
+def _match_announcement(
+    profile: Profile, published_at: datetime, reports: Iterable[Report]
+) -> Group | None:
+    is_statement_line = not (
+        profile.subject or profile[Facet.SPEAKER] or Style.PREVIEW in profile[Facet.STYLE]
+    )
+    decisions = {f"{economy}:{RATE_DECISION}" for economy in profile[Facet.BANK]}
+    matches = []
+    for report in reports:
+        subject, gap = report.profile.subject, abs(published_at - report.published_at)
+        if subject and subject == profile.subject:
+            is_match = report.group.report_count > 1 or gap < MAX_UNCONFIRMED_DURATION
+        else:
+            is_match = (subject in profile[Facet.MENTION] and report.group.report_count > 1) or (
+                is_statement_line and subject in decisions and gap < FIRST_REPORTS_DURATION
+            )
+        if is_match:
+            matches.append(report)
+    return max(matches, key=lambda report: report.published_at).group if matches else None
+
+
+def _can_join(profile: Profile, published_at: datetime, report: Report) -> bool:
+    """Two announcements, or news of two companies, are never one event."""
+    companies, other_companies = profile[Facet.COMPANY], report.profile[Facet.COMPANY]
+    if companies and other_companies and not companies & other_companies:
+        return False
+    group = report.group
+    if Style.ROUNDUP in report.profile[Facet.STYLE] and group.report_count > 1:
+        return False
+    return profile.subject is None or (
+        group.subject is None
+        and Style.PREVIEW not in report.profile[Facet.STYLE]
+        and published_at - group.first_published_at < FIRST_REPORTS_DURATION
+    )
+
+
+def _match_wording(
+    profile: Profile, published_at: datetime, reports: Iterable[Report]
+) -> Group | None:
+    model = load_pair_model()
+    shared_weights = {
+        report: model.statistics.sum_weights(profile[Facet.WORD] & report.profile[Facet.WORD])
+        for report in reports
+        if _can_join(profile, published_at, report)
+    }
+    nearest_reports = sorted(
+        shared_weights, key=lambda report: (shared_weights[report], report.published_at)
+    )[-MAX_COMPARISON_COUNT:]
+    probabilities: dict[Group, list[float]] = defaultdict(list)
+    for report in nearest_reports:
+        gap = published_at - report.published_at
+        probabilities[report.group].append(
+            model.calculate_probability(profile, report.profile, gap)
+        )
+    # The mean keeps one close pair from chaining two events together.
+    scores = {group: (max(values) + fmean(values)) / 2 for group, values in probabilities.items()}
+    best_group = max(scores, key=scores.__getitem__, default=None)
+    return best_group if best_group and scores[best_group] >= MIN_SAME_EVENT_PROBABILITY else None

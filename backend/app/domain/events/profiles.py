@@ -1,0 +1,175 @@
+"""Reduces a report to the terms by which it is compared with other reports."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+
+from app.domain.events import wording
+from app.domain.events.models import EventKind
+from app.domain.headlines.wording import analyze_wording
+from app.markets.catalog import get_catalog
+from app.markets.types import AssetClass
+from app.scoring.announcements.decisions import find_bank_economy
+from app.scoring.announcements.figures import compare_figures
+from app.scoring.announcements.reader import read_announcement
+from app.scoring.announcements.types import RATE_DECISION, Stage
+from app.scoring.drivers import COMMENTARY_DRIVERS
+from app.scoring.types import Direction, MarketScore
+
+# Longer words are cut, so that "investigating" and "investigation" are one term.
+MAX_STEM_LENGTH = 7
+# A company's name and ticker take at most this many words before its earnings verb.
+MAX_COMPANY_WORD_COUNT = 5
+LEAD_WORD_COUNT = 2
+EARNINGS = "earnings"
+
+_FIGURE_PATTERN = re.compile(r"-?\d[\d.]*")
+_YEAR_PATTERN = re.compile(r"20\d\d")
+
+
+class Facet(StrEnum):
+    """A kind of term. A stored term is the facet's value followed by the text."""
+
+    WORD = "w"
+    # The first words, which usually name who or what the title is about.
+    LEAD = "l"
+    FIGURE = "f"
+    # The announcement whose outcome the title states, and one that it only mentions.
+    SUBJECT = "s"
+    MENTION = "m"
+    COMPANY = "c"
+    BANK = "b"
+    SPEAKER = "p"
+    # The most relevant markets, each followed by its direction.
+    EFFECT = "e"
+    STYLE = "y"
+
+
+class Style(StrEnum):
+    COMMENTARY = "commentary"
+    PREVIEW = "preview"
+    ROUNDUP = "roundup"
+    # A first-hand report of a rate decision, a first-tier release or a covered company's earnings.
+    FIRST_TIER = "first_tier"
+    # The title compares a figure with its forecast.
+    FIGURES = "figures"
+
+
+@dataclass(frozen=True)
+class Profile:
+    facets: dict[Facet, frozenset[str]]
+
+    @classmethod
+    def from_terms(cls, terms: Iterable[str]) -> "Profile":
+        texts: dict[str, set[str]] = defaultdict(set)
+        for term in terms:
+            texts[term[0]].add(term[1:])
+        return cls({facet: frozenset(texts[facet]) for facet in Facet})
+
+    def __getitem__(self, facet: Facet) -> frozenset[str]:
+        return self.facets[facet]
+
+    def list_terms(self, facets: Iterable[Facet] = Facet) -> list[str]:
+        return [f"{facet}{text}" for facet in facets for text in sorted(self[facet])]
+
+    def remove_style(self, style: Style) -> "Profile":
+        return Profile(self.facets | {Facet.STYLE: self[Facet.STYLE] - {style}})
+
+    @property
+    def subject(self) -> str | None:
+        return min(self[Facet.SUBJECT], default=None)
+
+
+def find_event_kind(subject: str | None) -> EventKind:
+    if subject is None:
+        return EventKind.OTHER
+    kinds = {RATE_DECISION: EventKind.RATE_DECISION, EARNINGS: EventKind.EARNINGS}
+    return kinds.get(subject.partition(":")[2], EventKind.DATA_RELEASE)
+
+
+def list_stems(title: str) -> list[str]:
+    words = analyze_wording(wording.normalize_title(title)).sequence
+    return [word[:MAX_STEM_LENGTH] for word in words if not _FIGURE_PATTERN.fullmatch(word)]
+
+
+def build_profile(title: str, scores: Sequence[MarketScore]) -> Profile:
+    top_relevance = max((score.relevance for score in scores), default=0)
+    top_scores = [score for score in scores if score.relevance == top_relevance]
+    companies = [
+        score.symbol
+        for score in top_scores
+        if get_catalog()[score.symbol].asset_class == AssetClass.STOCKS
+    ]
+    figures = analyze_wording(title).figures
+    speaker = wording.SPEAKER_PATTERN.search(title)
+    bank_economy = find_bank_economy(title)
+    texts: dict[Facet, list[str]] = {
+        Facet.WORD: list_stems(title),
+        Facet.LEAD: list_stems(title)[:LEAD_WORD_COUNT],
+        Facet.FIGURE: [figure for figure in figures if not _YEAR_PATTERN.fullmatch(figure)],
+        Facet.COMPANY: companies,
+        Facet.BANK: [bank_economy] if bank_economy else [],
+        Facet.SPEAKER: [speaker["name"].lower()] if speaker else [],
+        Facet.EFFECT: [
+            f"{score.symbol}:{score.direction}"
+            for score in top_scores
+            if score.direction != Direction.NEUTRAL
+        ],
+        Facet.STYLE: _list_styles(title, top_scores),
+    }
+    terms = [f"{facet}{text}" for facet, facet_texts in texts.items() for text in facet_texts]
+    if Style.ROUNDUP not in texts[Facet.STYLE]:
+        terms += _list_announcement_terms(title) or _list_earnings_terms(title, companies)
+    return Profile.from_terms(terms)
+
+
+def _list_styles(title: str, scores: Sequence[MarketScore]) -> list[str]:
+    has_style = {
+        Style.COMMENTARY: any(score.driver in COMMENTARY_DRIVERS for score in scores),
+        Style.PREVIEW: wording.PREVIEW_PATTERN.search(title),
+        Style.ROUNDUP: wording.ROUNDUP_PATTERN.search(title),
+    }
+    return [style for style, is_present in has_style.items() if is_present]
+
+
+def _list_announcement_terms(title: str) -> list[str]:
+    announcement = read_announcement(title)
+    if announcement is None or announcement.subject is None:
+        return []
+    if announcement.stage == Stage.PREVIEW:
+        return [f"{Facet.STYLE}{Style.PREVIEW}"]
+    if not announcement.is_outcome_stated:
+        return [f"{Facet.MENTION}{announcement.subject}"]
+    terms = [f"{Facet.SUBJECT}{announcement.subject}"]
+    is_first_hand = announcement.stage == Stage.REPORT or announcement.release == RATE_DECISION
+    if announcement.tier == 1 and (is_first_hand or announcement.outcome.is_against_forecast):
+        terms.append(f"{Facet.STYLE}{Style.FIRST_TIER}")
+    if compare_figures(title, announcement.name_span[1]):
+        terms.append(f"{Facet.STYLE}{Style.FIGURES}")
+    return terms
+
+
+def _list_earnings_terms(title: str, companies: Sequence[str]) -> list[str]:
+    if len(companies) != 1:
+        return []
+    subject = f"{companies[0]}:{EARNINGS}"
+    report = wording.EARNINGS_REPORT_PATTERN.search(title)
+    if wording.EARNINGS_PREVIEW_PATTERN.search(title):
+        return [f"{Facet.STYLE}{Style.PREVIEW}"]
+    if report and _is_company_the_subject(title[: report.start()]) and "?" not in title:
+        return [f"{Facet.SUBJECT}{subject}", f"{Facet.STYLE}{Style.FIRST_TIER}"]
+    if wording.EARNINGS_REACTION_PATTERN.search(title):
+        return [f"{Facet.SUBJECT}{subject}"]
+    if wording.EARNINGS_TOPIC_PATTERN.search(title) and not wording.PREVIEW_PATTERN.search(title):
+        return [f"{Facet.MENTION}{subject}"]
+    return []
+
+
+def _is_company_the_subject(text_before_verb: str) -> bool:
+    return (
+        0 < len(text_before_verb.split()) <= MAX_COMPANY_WORD_COUNT
+        and not wording.PREVIEW_PATTERN.search(text_before_verb)
+        and not wording.OTHER_PARTY_PATTERN.search(text_before_verb)
+    )

@@ -1,0 +1,93 @@
+"""Derives an event's effects, title and major flag from its reports, oldest first."""
+
+from collections import Counter
+from collections.abc import Sequence
+from datetime import timedelta
+from decimal import Decimal
+
+from app.domain.events.profiles import Facet, Style
+from app.domain.events.reports import ReportScore, StoredReport
+from app.scoring.types import Direction
+
+# News is major when this many publishers report it, each in its own words, within the duration.
+MIN_MAJOR_PUBLISHER_COUNT = 3
+MAJOR_BURST_DURATION = timedelta(minutes=15)
+# Later reports analyse the event more than they state it.
+TITLE_DURATION = timedelta(hours=1)
+READABLE_TITLE_LENGTHS = range(25, 111)
+
+_SECOND_HAND_STYLES = {Style.COMMENTARY, Style.PREVIEW, Style.ROUNDUP}
+
+
+def calculate_effects(reports: Sequence[StoredReport]) -> dict[str, ReportScore]:
+    """Return each market's heaviest side, with that side's total weight."""
+    effects = {}
+    for market_id in {market_id for report in reports for market_id in report.scores}:
+        linked_reports = [report for report in reports if market_id in report.scores]
+        current_reports = [report for report in linked_reports if not report.is_corrected]
+        scores = [report.scores[market_id] for report in current_reports or linked_reports]
+        sides = [
+            [score for score in scores if score.direction == direction] for direction in Direction
+        ]
+        side = max(filter(None, sides), key=_rank_side)
+        effect = max(side, key=lambda score: score.weight)._replace(weight=_sum_weights(side))
+        # The corrected event no longer weighs here, though other markets may keep it current.
+        effects[market_id] = effect if current_reports else effect._replace(weight=Decimal(0))
+    return effects
+
+
+def _sum_weights(scores: Sequence[ReportScore]) -> Decimal:
+    return sum((score.weight for score in scores), Decimal(0))
+
+
+def _rank_side(side: Sequence[ReportScore]) -> tuple[bool, Decimal]:
+    return side[0].direction != Direction.NEUTRAL, _sum_weights(side)
+
+
+def choose_lead_report(
+    reports: Sequence[StoredReport], effects: dict[str, ReportScore]
+) -> StoredReport:
+    """Return the clearest report: an early, first-hand one that agrees with the others."""
+
+    def rank_report(report: StoredReport) -> tuple[bool, ...]:
+        styles = report.profile[Facet.STYLE]
+        return (
+            not report.is_corrected,
+            bool(report.scores),
+            all(
+                score.direction in (effects[market_id].direction, Direction.NEUTRAL)
+                for market_id, score in report.scores.items()
+            ),
+            Style.FIRST_TIER in styles,
+            not styles & _SECOND_HAND_STYLES,
+            report.published_at - reports[0].published_at <= TITLE_DURATION,
+            len(report.title) in READABLE_TITLE_LENGTHS and "?" not in report.title,
+            any(score.direction != Direction.NEUTRAL for score in report.scores.values()),
+        )
+
+    return max(reports, key=rank_report)
+
+
+def find_subject(reports: Sequence[StoredReport]) -> str | None:
+    subjects = Counter(report.profile.subject for report in reports if report.profile.subject)
+    return max(subjects, key=subjects.__getitem__, default=None)
+
+
+def is_major_event(reports: Sequence[StoredReport]) -> bool:
+    current_reports = [report for report in reports if not report.is_corrected]
+    if any(Style.FIRST_TIER in report.profile[Facet.STYLE] for report in current_reports):
+        return True
+    first_hand_reports = [
+        report
+        for report in current_reports
+        if not report.profile[Facet.STYLE] & _SECOND_HAND_STYLES
+    ]
+    if not any(report.scores for report in first_hand_reports):
+        return False
+    # A later burst is follow-up coverage.
+    publishers = {
+        report.sources[0].casefold()
+        for report in first_hand_reports
+        if report.published_at - first_hand_reports[0].published_at <= MAJOR_BURST_DURATION
+    }
+    return len(publishers) >= MIN_MAJOR_PUBLISHER_COUNT

@@ -1,0 +1,60 @@
+import pytest
+
+DECISION = "ECB raises its deposit rate to 3.25%"
+
+
+@pytest.mark.parametrize(
+    "titles",
+    [
+        (DECISION, "Euro firms as European Central Bank hikes rates", "ECB: inflation is too high"),
+        ("US June CPI 2.9% vs 2.6% expected", "U.S. inflation accelerates on costlier fuel"),
+        ("Nike beats quarterly revenue estimates", "Nike shares jump after earnings"),
+        ("Oracle to buy Brightloom for $4.2 billion", "Brightloom agrees $4.2 billion Oracle deal"),
+        ("Fed's Waller: hiring has cooled", "Fed's Waller: we can be patient on rates"),
+    ],
+)
+def test_reports_in_different_words_are_one_event(report, list_events, titles):
+    for title in titles:
+        report(title)
+
+    assert [event.report_count for event in list_events()] == [len(titles)]
+
+
+@pytest.mark.parametrize(
+    "titles",
+    [
+        (DECISION, "Bank of England raises its key rate to 3.25%"),
+        ("Nike beats quarterly revenue estimates", "Intel beats quarterly revenue estimates"),
+        ("US June CPI 2.9% vs 2.6% expected", "US June PPI 2.9% vs 2.6% expected"),
+        ("US June CPI 2.9% vs 2.6% expected", "UK June CPI 2.9% vs 2.6% expected"),
+        ("ECB set to raise its deposit rate to 3.25%", DECISION),
+    ],
+)
+def test_similar_reports_of_different_things_are_two_events(report, list_events, titles):
+    for title in titles:
+        report(title)
+
+    assert len(list_events()) == 2
+
+
+def test_event_is_titled_by_its_first_hand_report(report, list_events):
+    report("Euro firms after ECB rate decision")
+    report("What now for savers? ECB hikes rates again, and here is what that could mean for you")
+    report(DECISION)
+
+    assert list_events()[-1].title == DECISION
+
+
+def test_event_lists_each_publisher_once(report, list_events):
+    report(DECISION, "Northlight Wire")
+    report("ECB hikes rates for a second time", "Harbor Markets")
+    report("ECB lifts borrowing costs, flags more to come", "Northlight Wire")
+
+    assert list_events()[0].publishers == ["Northlight Wire", "Harbor Markets"]
+
+
+def test_dev_headlines_stay_separate_events(scenario, list_events):
+    scenario.add_headline("EURUSD", "bull", 60, title=DECISION)
+    scenario.add_headline("EURUSD", "bull", 60, title=DECISION)
+
+    assert [event.major_at for event in list_events()] == [None, None]

@@ -1,0 +1,64 @@
+import pytest
+
+DEAL_TITLES = [
+    "Oracle to buy Brightloom for $4.2 billion",
+    "Brightloom agrees $4.2 billion Oracle deal",
+    "Oracle's $4.2 billion Brightloom takeover expands its cloud unit",
+]
+MINUTES_PER_DAY = 24 * 60
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Bank of Japan keeps interest rates unchanged",
+        "US May nonfarm payrolls 120K vs 90K expected",
+        "Nike beats quarterly revenue estimates",
+    ],
+)
+def test_first_report_flags_a_major_event(report, list_events, scenario, title):
+    report(title)
+
+    assert list_events()[0].major_at == scenario.now
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Bank of Japan expected to keep interest rates unchanged",
+        "Nike earnings preview: what to watch",
+        "US housing starts 1.31M vs 1.30M expected",
+        "Bank of Thailand keeps interest rates unchanged",
+    ],
+)
+def test_preview_or_minor_release_is_ordinary(report, list_events, title):
+    report(title)
+
+    assert list_events()[0].major_at is None
+
+
+def test_recap_days_later_is_ordinary(report, list_events):
+    report("Bank of Japan keeps interest rates unchanged", "Northlight Wire")
+    report("BoJ stands pat, trims its outlook", "Harbor Markets")
+    report("BoJ holds rates, and the yen has noticed", minutes=2 * MINUTES_PER_DAY)
+
+    assert [event.major_at is not None for event in list_events()] == [True, False]
+
+
+def test_lone_early_report_does_not_hide_the_real_decision(report, list_events):
+    report("Bank of Japan keeps interest rates unchanged")
+    report("BoJ raises its policy rate to 1.5%", minutes=12 * 60)
+
+    assert [event.major_at is not None for event in list_events()] == [True, True]
+
+
+@pytest.mark.parametrize(
+    ("sources", "minutes", "is_major"), [("ABC", 2, True), ("AAB", 2, False), ("ABC", 40, False)]
+)
+def test_three_publishers_within_minutes_make_news_major(
+    report, list_events, sources, minutes, is_major
+):
+    for title, source in zip(DEAL_TITLES, sources, strict=True):
+        report(title, source, minutes)
+
+    assert [event.major_at is not None for event in list_events()] == [is_major]
