@@ -68,9 +68,11 @@ def assign_events(session: Session, new_reports: Sequence[NewReport]) -> None:
     stored_event_ids = set()
     for report, profile in zip(new_reports, profiles, strict=True):
         headline = report.headline
+        group = None
         if original_id := report.corrected_headline_id:
             group = groups_by_headline_id.get(original_id) or _load_group(session, original_id)
-        else:
+        # A publisher may replace a preview with the outcome, which is another event.
+        if group is None or profile.subject not in (None, group.subject):
             group = index.find_group(profile, headline.published_at)
         if group:
             stored_event_ids.add(group.id)

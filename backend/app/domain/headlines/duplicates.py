@@ -19,6 +19,7 @@ from app.domain.headlines.wording import (
     is_consistent,
     is_rewording,
 )
+from app.scoring.announcements.reader import read_announcement
 from app.scoring.scorer import score_headline
 from app.scoring.types import Direction, MarketScore
 
@@ -214,12 +215,20 @@ def _has_same_markets(story: Story, scored: ScoredItem) -> bool:
     return story_symbols == [symbol for symbol, _ in keys.list_subjects(scored.scores)]
 
 
+def _find_announced_subject(title: str) -> str | None:
+    announcement = read_announcement(title)
+    return announcement.subject if announcement and announcement.is_outcome_stated else None
+
+
 def _states_same_facts(story: Story, scored: ScoredItem) -> bool:
     """Whether subjects, directions and figures agree, so that one score stands for both titles."""
     item = scored.item
     if item.is_retraction:
         return False
     if not is_consistent(analyze_wording(story.title), analyze_wording(item.title)):
+        return False
+    # "ECB raises rates" shares every word with "ECB set to raise rates".
+    if _find_announced_subject(story.title) != _find_announced_subject(item.title):
         return False
     story_scores = score_headline(story.title)
     directions = {score.symbol: score.direction for score in story_scores}

@@ -16,6 +16,8 @@ from app.domain.headlines.keys import build_item_key, find_known_keys, store_key
 from app.domain.headlines.models import Headline
 from app.domain.headlines.storage import store_scored_headlines
 from app.domain.market_state.window import WINDOW_DURATION
+from app.scoring.scorer import score_headline
+from app.workflows.ingest.forecasts import find_forecast
 from app.workflows.ingest.story_updates import update_stories
 
 # Held until commit, so that two workers with the same story cannot both store it as new.
@@ -97,7 +99,9 @@ def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -
 def _build_report(
     session: Session, headline: Headline, scored: ScoredItem, match: Match | None
 ) -> NewReport:
-    return NewReport(headline, scored.scores, match.story.id if match else None)
+    forecast = find_forecast(session, headline.title, headline.published_at)
+    scores = score_headline(headline.title, forecast) if forecast else scored.scores
+    return NewReport(headline, scores, match.story.id if match else None)
 
 
 def _merge_copy(story: Story, item: NewsItem) -> None:
