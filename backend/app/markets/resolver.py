@@ -67,13 +67,15 @@ def _find_symbol(candidate: _Candidate) -> str | None:
     key = build_lookup_key(candidate.text)
     symbol = _index_futures_roots().get(key) if candidate.is_futures else None
     symbol = symbol or _index_spellings().get(key)
-    if candidate.is_ticker and symbol in STOCKS and _is_other_ticker(candidate.text, symbol):
+    if candidate.is_ticker and symbol and _is_other_ticker(candidate.text, symbol):
         return None
     return symbol if symbol in candidate.allowed_symbols else None
 
 
 def _is_other_ticker(text: str, symbol: str) -> bool:
-    """Whether `text`, which names the stock `symbol`, reads as another company's ticker."""
+    """Whether `text`, which spells the market `symbol`, reads as another company's ticker."""
+    if symbol not in STOCKS:
+        return text.upper() in _index_futures_roots()
     is_ticker_like = text.isalpha() and len(text) <= MAX_TICKER_LENGTH and not text.istitle()
     # The catalog writes a stock's other tickers in upper case, and its names in mixed case.
     return is_ticker_like and text.upper() not in (symbol, *get_catalog()[symbol].aliases)

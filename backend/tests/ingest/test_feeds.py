@@ -149,6 +149,7 @@ def test_plain_title_is_kept_as_written(text):
         ("<![CDATA[P<B while EPS > 3]]>", "P<B while EPS > 3"),
         ("Apple <AAPL.O> rises", "Apple <AAPL.O> rises"),
         ('<a href="/gold?a=1&b=2">Gold</a> rises', "Gold rises"),
+        ("Nestle\u0301 rises", "Nestlé rises"),
         ("Gold\x00rises", "Gold rises"),
         ("UPDATE 2-Gold rises", "Gold rises"),
         ("Correction-proof stocks rise", "Correction-proof stocks rise"),

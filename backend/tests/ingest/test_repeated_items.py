@@ -12,7 +12,7 @@ from app.services.sources.feeds import FeedSource
 from app.workflows.ingest.news import ingest_items
 from app.workflows.ingest.tasks import dispatch_sources
 from tests.support.scenario import START_TIME
-from tests.support.sources import Reply, use_sources
+from tests.support.sources import Reply, load_health, use_sources
 
 TITLE = "Gold surges as central banks buy"
 TITLES = [TITLE, "Oil plunges on weak demand", "Apple surges on record sales"]
@@ -48,6 +48,12 @@ def test_undated_feed_counts_once(poll_items, session, path):
         ]
         poll_items(*items, hours_later=25)
     assert [headline.title for headline in list_headlines(session)] == TITLES
+
+
+def test_undated_feed_that_never_changes_is_reported_as_frozen(poll_items, services):
+    poll_items(build_item(date=""))
+    poll_items(build_item(date=""), hours_later=97)
+    assert load_health(services, "Wire").last_error == "no item in the last 96 hours"
 
 
 def test_undated_item_stored_under_a_daily_key_is_not_counted_again(poll_items, services, session):

@@ -81,7 +81,17 @@ def test_a_short_ticker_is_never_shortened_into_another():
 def test_exchange_ticker_is_never_another_stock(template):
     stocks = list_desk_symbols(Desk.STOCKS)
     extended = {symbol + suffix for symbol in stocks for suffix in ("M", "R", ".M", "/PA")}
-    tickers = extended - set(stocks) | {"FORD", "CITI", "COMM", "COM", "IND", "CUR", "US", "CASH"}
+    tickers = extended - set(stocks) | {
+        "FORD",
+        "CITI",
+        "COMM",
+        "NQ",
+        "COM",
+        "IND",
+        "CUR",
+        "US",
+        "CASH",
+    }
 
     assert [ticker for ticker in tickers if resolve_symbol(template.format(ticker))] == []
 

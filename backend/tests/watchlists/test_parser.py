@@ -26,6 +26,7 @@ LAYOUTS = {
     "symbols with names": "AAPL,Apple\nETHUSD,Ether\nXAUUSDm,Gold",
     "decimal commas": "Symbol;Bid;Ask\nAAPL;1,5;1,6\nETHUSD;2,5;2,6\nXAUUSDm;3,5;3,6",
     "quoted cells": '"Ticker","Note"\n"AAPL","a, b"\n"ETHUSD","c\nGold"\n"XAUUSDm",""',
+    "aligned table": "Symbol  Last\nAAPL    189.2\nETHUSD  3300\nXAUUSDm 2650",
     "total row": "Symbol,Value\nAAPL,1\nETHUSD,2\nXAUUSDm,3\nTotal,6",
     "Excel delimiter hint": "sep=;\nAAPL;ETHUSD;XAUUSDm",
 }
@@ -82,10 +83,17 @@ def test_exchange_is_not_imported_as_a_market(text):
     assert import_text(text) == (["AAPL"], [])
 
 
-@pytest.mark.parametrize("header", ["Symbol,Exchange\n", "Ticker,Market\n", "Code,MIC\n", ""])
+@pytest.mark.parametrize(
+    "header", ["Symbol,Exchange\n", "Ticker,Market\n", "Code,MIC\n", "Symbol,Listed on\n", ""]
+)
 def test_exchange_column_decides_the_market(header):
     text = f"{header}BA,LSE\nCL,NYMEX\nGOLD,NYSE\nT,New York Stock Exchange\n7203,TSE\nMO,London"
     assert import_text(text) == (["WTI", "T"], ["LSE:BA", "NYSE:GOLD", "7203", "London:MO"])
+
+
+def test_market_column_may_mix_exchanges_and_asset_classes():
+    text = "Symbol,Market\nBA,LSE\nEURUSD,Forex\nGOLD,Commodities"
+    assert import_text(text) == (["EURUSD", "XAUUSD"], ["LSE:BA"])
 
 
 def test_market_column_may_hold_the_markets():
@@ -100,7 +108,7 @@ def test_market_column_may_hold_the_markets():
         ("My list\nAAPL ZZZZ 7203 QQQQ MSFT", (["AAPL", "MSFT"], ["ZZZZ", "7203", "QQQQ"])),
         ("AAPL ZZZZ", (["AAPL"], ["ZZZZ"])),
         ("Gold and oil watchlist\nAAPL", (["AAPL"], [])),
-        ("AAPL\nBA LN Equity\nGOLD MINERS", (["AAPL"], ["BA LN Equity", "GOLD MINERS"])),
+        ("BA LN Equity\nAAPL\nGOLD MINERS", (["AAPL"], ["BA LN Equity", "GOLD MINERS"])),
     ],
 )
 def test_spaces_separate_only_a_list_of_symbols(text, expected):

@@ -1,6 +1,7 @@
 """A news item as a source delivered it, before scoring and duplicate detection."""
 
 import re
+import unicodedata
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
@@ -45,6 +46,7 @@ class NewsItem:
 
 
 def clean_text(text: str, max_length: int) -> str:
+    text = unicodedata.normalize("NFC", text)
     return " ".join(UNPRINTABLE_PATTERN.sub(" ", text).split())[:max_length].rstrip()
 
 

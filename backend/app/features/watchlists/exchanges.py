@@ -8,7 +8,7 @@ from app.markets.resolver import normalize_spelling, resolve_symbol
 
 # Matched against the normalized text.
 US_EXCHANGE_PATTERN = re.compile(
-    rf"{venues.US_EXCHANGES}|USA|UNITEDSTATES|NYSE(?!EURONEXT).+|NEWYORK(?!MERC).*"
+    rf"{venues.US_EXCHANGES}|USA|US(?:STOCKS|SHARES|EQUITIES)|UNITEDSTATES|NYSE(?!EURONEXT).+|NEWYORK(?!MERC).*"
     r"|NASDAQ(?:GLOBAL|CAPITAL|STOCKMARKET|NMS|\().*|ISLAND"
 )
 OTHER_EXCHANGE_PATTERN = re.compile(
@@ -17,7 +17,7 @@ OTHER_EXCHANGE_PATTERN = re.compile(
 )
 FOREIGN_NAME_PATTERN = re.compile(
     r".*(?:STOCKEXCHANGE|B[OÖ]E?RS[AE]|BOLSA|BOURSE|EURONEXT).*|LONDON|FRANKFURT|PARIS|MILAN|TORONTO"
-    r"|TOKYO|HONGKONG|SYDNEY|UK|GB|DE|FR|CA|AU|JP|HK"
+    r"|TOKYO|HONGKONG|SYDNEY|UK|GB|FR|AU|JP|HK"
 )
 # Values that name no particular exchange.
 GENERIC_VALUE_PATTERN = re.compile(r"|NA|NONE|UNKNOWN|OTHER|CFDS?|STOCKS?|SHARES?|EQUIT(?:Y|IES)")

@@ -3,46 +3,30 @@
 import re
 from collections.abc import Iterable
 from itertools import chain, dropwhile
-from typing import NamedTuple
 
 from app.core.csv_reader import CsvSyntaxError, decode_text, read_csv
 from app.core.errors import InvalidInputError
 from app.features.watchlists.exchanges import is_exchange
-from app.markets.resolver import MAX_QUERY_LENGTH, normalize_spelling, resolve_symbol
-
-Row = list[str]
+from app.features.watchlists.headings import (
+    is_heading,
+    rank_heading,
+)
+from app.features.watchlists.tables import (
+    SAMPLE_SIZE,
+    Listing,
+    Row,
+    has_exchanges,
+    read_table,
+    resolve_cells,
+)
+from app.markets.resolver import MAX_QUERY_LENGTH, resolve_symbol
 
 MAX_SYMBOL_COUNT = 5000
-# The file's layout is inferred from this many rows and columns, which bounds the cost.
-SAMPLE_SIZE = 30
-MAX_COLUMN_COUNT = 100
-# Normalized headings of the symbol column, best first.
-SYMBOL_HEADING_PATTERNS = [
-    re.compile(pattern)
-    for pattern in (
-        "SYMBOLS?",
-        "TICKERS?",
-        "[A-Z]*(?:SYMBOL|TICKER)(?:S|CODE|NAME|CUSIP)?",
-        "(?:FINANCIAL)?INSTRUMENTS?|(?:CURRENCY)?PAIRS?|EPIC|RIC|(?:STOCK|SECURITY)?CODE",
-        "(?:COMPANY|SECURITY|STOCK|INSTRUMENT)?NAME|ASSET",
-        "MARKET",
-    )
-]
-EXCHANGE_HEADING_PATTERN = re.compile(
-    "(?:LISTING|PRIMARY|STOCK)?(?:EXCHANGE|EXCH|VENUE)(?:CODE|NAME)?|MIC"
-)
 # A TradingView section such as "###GOLD", a comment, Excel's delimiter hint or a code fence.
 ANNOTATION_PATTERN = re.compile(r"###|# |//|sep=|```")
 TITLE_PATTERN = re.compile(r"\s|list", re.IGNORECASE)
-TOTAL_PATTERN = re.compile(r"(?:account |grand |sub)?totals?:?", re.IGNORECASE)
 FIGURE_PATTERN = re.compile(r"[-+$€£]?[\d.,]+%?")
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x19]")
-
-
-class Listing(NamedTuple):
-    spelling: str
-    # Empty unless the file has an exchange column.
-    exchange: str = ""
 
 
 def parse_watchlist(content: bytes) -> list[Listing]:
@@ -73,7 +57,7 @@ def _check_symbol_count(symbol_count: int) -> None:
 
 def _count_recognized_cells(row: Row) -> int:
     cells = _blank_annotations(row[:SAMPLE_SIZE])
-    return sum(map(_is_heading, cells)) + len(_resolve_cells(cells))
+    return sum(map(is_heading, cells)) + len(resolve_cells(cells))
 
 
 def _blank_annotations(row: Row) -> Row:
@@ -83,11 +67,13 @@ def _blank_annotations(row: Row) -> Row:
 def _list_listings(rows: list[Row]) -> Iterable[Listing]:
     """Return the symbol column of a table, or every cell of a plain list."""
     header_index = _find_header(rows)
+    if header_index is None and _is_aligned_table(rows):
+        rows, header_index = [row[0].split() for row in rows], 0
     if header_index is not None:
-        return _read_table(rows[header_index], rows[header_index + 1 :])
+        return read_table(rows[header_index], rows[header_index + 1 :])
     rows = [*dropwhile(_is_title, rows[:SAMPLE_SIZE]), *rows[SAMPLE_SIZE:]] or rows[-1:]
     if _is_table(rows):
-        return _read_table([], rows)
+        return read_table([], rows)
     cells = list(dict.fromkeys(chain.from_iterable(rows)))
     # Checked before splitting, which resolves each cell and word.
     _check_symbol_count(max(len(cells), len(set(" ".join(cells).split()))))
@@ -98,11 +84,22 @@ def _list_listings(rows: list[Row]) -> Iterable[Listing]:
 def _find_header(rows: list[Row]) -> int | None:
     """Return the index of the row of several cells that has the best heading."""
     ranked_rows = [
-        (min(map(_rank_heading, row)), row_index)
+        (min(map(rank_heading, row)), row_index)
         for row_index, row in enumerate(rows[:SAMPLE_SIZE])
-        if _count_filled_cells(row) > 1 and any(map(_is_heading, row))
+        if _count_filled_cells(row) > 1 and any(map(is_heading, row))
     ]
     return min(ranked_rows)[1] if ranked_rows else None
+
+
+def _is_aligned_table(rows: list[Row]) -> bool:
+    """Whether spaces separate the columns, as in a table copied from a terminal."""
+    word_counts = {len(row[0].split()) if len(row) == 1 else 0 for row in rows}
+    return (
+        len(rows) > 1
+        and len(word_counts) == 1
+        and min(word_counts) > 1
+        and (is_heading(rows[0][0].split()[0]) and not is_heading(rows[0][0]))
+    )
 
 
 def _is_table(rows: list[Row]) -> bool:
@@ -112,11 +109,11 @@ def _is_table(rows: list[Row]) -> bool:
         return False
     cells = [cell for row in sample for cell in row if cell]
     if len(sample) == 1:
-        return len(_resolve_cells(cell for cell in cells if not is_exchange(cell))) <= 1 and (
+        return len(resolve_cells(cell for cell in cells if not is_exchange(cell))) <= 1 and (
             any(map(is_exchange, cells)) and any(map(FIGURE_PATTERN.fullmatch, cells))
         )
     columns = list(zip(*sample, strict=True))
-    column_symbols = [_resolve_cells(column) for column in columns if not _is_exchanges(column)]
+    column_symbols = [resolve_cells(column) for column in columns if not has_exchanges(column)]
     best_symbols = max(column_symbols, key=len, default=set())
     # A wrapped list has markets in several columns, and no figures or repeats.
     return not (
@@ -126,54 +123,12 @@ def _is_table(rows: list[Row]) -> bool:
     )
 
 
-def _read_table(header: Row, rows: list[Row]) -> list[Listing]:
-    sample = rows[:SAMPLE_SIZE]
-    indexes = range(min(len(header or rows[0]), MAX_COLUMN_COUNT))
-    columns = [[_get_cell(row, index) for row in sample] for index in indexes]
-    headings = [_get_cell(header, index) for index in indexes]
-    exchange_indexes = [
-        index for index in indexes if _is_exchange_column(headings[index], columns[index])
-    ]
-    symbol_index = min(
-        indexes,
-        key=lambda index: (
-            index in exchange_indexes,
-            _rank_heading(headings[index]),
-            -len(_resolve_cells(columns[index])),
-        ),
-    )
-    exchange_index = next((index for index in exchange_indexes if index != symbol_index), None)
-    return [
-        Listing(
-            _get_cell(row, symbol_index),
-            "" if exchange_index is None else _get_cell(row, exchange_index)[:MAX_QUERY_LENGTH],
-        )
-        for row in rows
-        if not TOTAL_PATTERN.fullmatch(row[0])
-    ]
-
-
-def _is_exchange_column(heading: str, cells: list[str]) -> bool:
-    """A column headed "Market", or not headed, may hold exchanges, symbols or asset classes."""
-    key = normalize_spelling(heading)
-    if key in ("", "MARKET"):
-        return _is_exchanges(cells)
-    return EXCHANGE_HEADING_PATTERN.fullmatch(key) is not None
-
-
-def _is_exchanges(cells: Iterable[str]) -> bool:
-    """Whether some cells are exchanges and no other cell is a market. NASDAQ is both."""
-    filled_cells = [cell for cell in cells if cell]
-    other_cells = [cell for cell in filled_cells if not is_exchange(cell)]
-    return len(other_cells) * 2 <= len(filled_cells) > 0 and not _resolve_cells(other_cells)
-
-
 def _split_cell(cell: str, is_only_cell: bool = False) -> list[str]:
     """Split "AAPL MSFT NVDA", and keep "US Tech 100" and "BA LN Equity" whole."""
     words = cell.split()
     if len(words) < 2 or resolve_symbol(cell):
         return [cell]
-    market_count = len(_resolve_cells(words[:SAMPLE_SIZE]))
+    market_count = len(resolve_cells(words[:SAMPLE_SIZE]))
     is_mostly_markets = market_count > len(words[:SAMPLE_SIZE]) / 2
     has_several_markets = market_count > 1 and (is_mostly_markets or _has_no_prose(words))
     return words if has_several_markets or (is_only_cell and cell.isupper()) else [cell]
@@ -184,38 +139,21 @@ def _has_no_prose(words: list[str]) -> bool:
     return all(word[:2] == word[:2].upper() for word in words) or "".join(words).islower()
 
 
-def _get_cell(row: Row, index: int) -> str:
-    return row[index] if index < len(row) else ""
-
-
-def _resolve_cells(cells: Iterable[str]) -> set[str]:
-    return {market.symbol for cell in cells if (market := resolve_symbol(cell))}
-
-
 def _count_filled_cells(row: Row) -> int:
     return sum(map(bool, row))
 
 
-def _rank_heading(cell: str) -> int:
-    """Return the index in SYMBOL_HEADING_PATTERNS, or its length for another text."""
-    key = normalize_spelling(cell)
-    ranks = (rank for rank, pattern in enumerate(SYMBOL_HEADING_PATTERNS) if pattern.fullmatch(key))
-    return next(ranks, len(SYMBOL_HEADING_PATTERNS))
-
-
-def _is_heading(cell: str) -> bool:
-    return _rank_heading(cell) < len(SYMBOL_HEADING_PATTERNS) or bool(
-        EXCHANGE_HEADING_PATTERN.fullmatch(normalize_spelling(cell))
-    )
-
-
 def _is_title(row: Row) -> bool:
     text = "".join(row)
-    is_title_text = _is_heading(text) or TITLE_PATTERN.search(text) is not None
-    return _count_filled_cells(row) == 1 and is_title_text and not _resolve_cells(_split_cell(text))
+    if _count_filled_cells(row) > 1 or resolve_cells(_split_cell(text)):
+        return False
+    # "BA LN Equity" is a symbol that is not covered.
+    first_word = text.split()[0]
+    starts_with_ticker = first_word.isupper() and resolve_symbol(first_word) is not None
+    return not starts_with_ticker and (is_heading(text) or TITLE_PATTERN.search(text) is not None)
 
 
 def _is_spelling(cell: str) -> bool:
     """Asian exchanges use numbers as tickers: Toyota is 7203."""
     is_ticker = cell.isdecimal() or any(character.isalpha() for character in cell)
-    return is_ticker and len(cell) <= MAX_QUERY_LENGTH and not _is_heading(cell)
+    return is_ticker and len(cell) <= MAX_QUERY_LENGTH and not is_heading(cell)

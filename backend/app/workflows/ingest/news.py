@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from app.domain.headlines.items import NewsItem
+from app.domain.headlines.keys import build_item_key, find_known_keys
 from app.domain.source_health.models import SourceHealth
 from app.services.container import Services
 from app.services.sources.feeds import FeedSource
@@ -37,13 +38,23 @@ def poll_feed(services: Services, feed: FeedSource, health: SourceHealth) -> Non
     # Set if the feed's URL had `{symbol}` under the same name.
     health.reached_symbols = None
     if document.body is not None:
-        items = parse_feed(document, feed, now).items
+        items = _drop_known_undated_items(services, parse_feed(document, feed, now).items)
         ingest_items(services, items)
         # Set only after the commit: a validator saved earlier would hide items that a crash lost.
         health.etag = document.headers.get("ETag")
         health.last_modified = document.headers.get("Last-Modified")
         record_newest_item(health, items, now)
     check_silence(health, feed, now)
+
+
+def _drop_known_undated_items(services: Services, items: list[NewsItem]) -> list[NewsItem]:
+    """Every fetch stamps an undated item anew, so a frozen feed would otherwise look current."""
+    if not any(item.is_undated for item in items):
+        return items
+    items_by_key = {build_item_key(item): item for item in items}
+    with services.open_session() as session:
+        known_keys = find_known_keys(session, items_by_key)
+    return [item for key, item in items_by_key.items() if key not in known_keys]
 
 
 def record_newest_item(health: SourceHealth, items: Sequence[NewsItem], now: datetime) -> None:
