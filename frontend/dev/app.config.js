@@ -8,4 +8,9 @@ module.exports = {
   // Expo resolves this one against the working directory.
   web: { ...config.web, favicon: require.resolve('../assets/favicon.png') },
   experiments: { ...config.experiments, typedRoutes: false },
+  extra: {
+    ...config.extra,
+    privacyUrl: process.env.HEFT_PRIVACY_URL ?? 'https://example.com/privacy',
+    termsUrl: process.env.HEFT_TERMS_URL ?? 'https://example.com/terms',
+  },
 };

@@ -32,6 +32,7 @@ test('pins up to the limit, and the rest after an upgrade', async ({
   await captureScreen('import-preview');
   await page.getByRole('button', { name: 'Pin 5 markets' }).click();
   await expect(page.getByText('5/5')).toBeVisible();
+  await expect.poll(() => backend.listPinnedSymbols()).toHaveLength(5);
 
   await backend.setPlan('pro');
   await page.goto('/import');

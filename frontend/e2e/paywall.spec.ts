@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { signInWith } from './support/provider-page';
+import { getTimeAfter } from './support/record';
 
 const pressButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).last().click();
@@ -86,4 +87,46 @@ test('Restore moves a subscription to a new account once its owner is deleted', 
   await page.goto('/paywall');
   await expect(page.getByText('You have Heft Pro')).toBeVisible();
   await captureScreen('paywall-pro');
+});
+
+test('a purchase that the server missed gives Pro after a restart', async ({
+  page,
+  backend,
+  signIn,
+  captureScreen,
+}) => {
+  await signIn();
+  await page.route('**/billing/purchases', (route) => route.abort());
+  await page.goto('/paywall');
+  await pressButton(page, 'Start 7-day free trial');
+  await pressButton(page, 'Confirm purchase');
+  await expect(page.getByText('Your purchase went through')).toBeVisible();
+  await captureScreen('paywall-unconfirmed');
+
+  await page.goto('/metadata.json');
+  await page.unrouteAll();
+  await page.goto('/');
+  await expect(page.getByText('0/30')).toBeVisible();
+
+  // The store refunds an unfinished purchase after three days.
+  await backend.setClock(getTimeAfter(5 * 24));
+  expect(await backend.send('GET', '/me')).toMatchObject({ plan: 'pro' });
+});
+
+test('a pending purchase survives a restart and gives Pro once approved', async ({
+  page,
+  signIn,
+  captureScreen,
+}) => {
+  await signIn();
+  await page.goto('/paywall');
+  await pressButton(page, 'Start 7-day free trial');
+  await pressButton(page, 'Ask to Buy');
+  await expect(page.getByText('Your purchase is pending')).toBeVisible();
+  await captureScreen('paywall-pending');
+
+  await page.goto('/');
+  await pressButton(page, 'Approve');
+
+  await expect(page.getByText('0/30')).toBeVisible();
 });

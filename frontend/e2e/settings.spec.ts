@@ -71,3 +71,40 @@ test('deleting the account warns about store billing first', async ({
   await expect(page.getByRole('alert')).toHaveText('Your account is deleted.');
   await expect(backend.send('GET', '/me')).rejects.toThrow('401');
 });
+
+test('an offline sign-out revokes the session on reconnecting', async ({
+  page,
+  context,
+  backend,
+  signIn,
+  captureScreen,
+}) => {
+  await signIn();
+  await page.goto('/settings');
+  await expect(page.getByRole('heading', { name: 'Free plan' })).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await captureScreen('settings-offline-sign-out');
+  await page.getByRole('button', { name: 'Sign out anyway' }).click();
+  await expect(page).toHaveURL('/sign-in');
+
+  await context.setOffline(false);
+
+  await expect.poll(() => backend.send('GET', '/me').catch(String)).toContain('401');
+});
+
+test('a deletion whose response is lost is reported as done', async ({ page, signIn }) => {
+  await signIn();
+  await page.goto('/settings');
+  await page.route('**/me', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete account' }).last().click();
+
+  await expect(page).toHaveURL('/sign-in');
+  await expect(page.getByRole('alert')).toHaveText('Your account is deleted.');
+});

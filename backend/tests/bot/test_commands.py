@@ -6,6 +6,9 @@ from sqlmodel import update
 from app.delivery.bot import replies
 from app.domain.accounts.changes import get_user_topic
 from app.domain.reads.models import Read, ReadKind
+from app.services.sources.feeds import FeedSource
+from app.workflows.ingest.tasks import dispatch_sources
+from tests.support.sources import use_sources
 
 FIVE_MARKETS = ["EURUSD", "GBPUSD", "USDJPY", "XAUUSD", "BTCUSD"]
 
@@ -150,3 +153,17 @@ def test_add_above_the_limit_says_how_many_markets_must_go(scenario, chat, link_
     scenario.set_plan(user, "free")
 
     assert "Remove 3 markets" in chat.send("/add gold")
+
+
+@pytest.mark.parametrize("command", ["/board", "/weigh"])
+def test_market_without_a_source_is_not_called_quiet(
+    services, source_server, chat, link_user, command
+):
+    link_user(pins=["AAPL"])
+    feed = FeedSource(name="Wire", url=source_server.url, desks=["macro"])
+    dispatch_sources(use_sources(services, [feed]))
+
+    reply = chat.send(command)
+
+    assert "No news source" in reply
+    assert "Quiet" not in reply

@@ -93,7 +93,7 @@ def format_board(board: Board) -> str:
 
 
 def format_scale(scale: Scale, strong_read: AnyRead | None) -> str:
-    summary = [LEAN_LABELS[scale.lean], f"net {format_signed(scale.net_weight)}"]
+    summary = [_format_lean(scale), f"net {format_signed(scale.net_weight)}"]
     if scale.is_thin:
         summary.append("rests on little news")
     if scale.is_news_delayed:
@@ -103,18 +103,22 @@ def format_scale(scale: Scale, strong_read: AnyRead | None) -> str:
     lines = [format_market(scale), " · ".join(summary)]
     if strong_read:
         lines.append(_format_strong_read(strong_read))
-    if not scale.blocks:
+    if not scale.blocks and not scale.is_news_unavailable:
         lines.append("No headlines in the last 24 hours.")
     lines += _format_side(scale, Direction.BULL, scale.bull_pct)
     lines += _format_side(scale, Direction.BEAR, scale.bear_pct)
     return "\n".join([*lines, "", DISCLAIMER])
 
 
+def _format_lean(market: ActiveBoardRow | Scale) -> str:
+    return "No news source" if market.is_news_unavailable else LEAN_LABELS[market.lean]
+
+
 def _format_row(row: ActiveBoardRow | FrozenBoardRow) -> str:
     symbol = f"<b>{escape(row.symbol)}</b>"
     if isinstance(row, FrozenBoardRow):
         return f"{symbol} Frozen"
-    lean = LEAN_LABELS[row.lean]
+    lean = _format_lean(row)
     facts = [lean if row.lean == Lean.QUIET else f"{lean} {row.strength}"]
     if row.change_pct is not None:
         facts.append(f"{format_signed(row.change_pct, 2)}% since read")

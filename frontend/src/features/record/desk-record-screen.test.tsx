@@ -4,8 +4,10 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { STALL_TIMEOUT_MS } from '@/lib/stall-timeout';
 import { createDeskRecord, createGradedRead, EMPTY_STATS } from '@tests/record-factory';
 import { renderScreen } from '@tests/render';
+import { advanceTime } from '@tests/timers';
 
 import { DeskRecordScreen } from './desk-record-screen';
 
@@ -85,6 +87,16 @@ test("a market in the breakdown opens that market's reads", async () => {
   await waitFor(() => expect(api.requests.at(-1).query).toMatchObject({ symbol: 'TSLA' }));
 });
 
+test('choosing a market keeps the result filter', async () => {
+  await renderDesk();
+  await pressControl('radio', 'Misses');
+
+  await pressControl('tab', 'Markets');
+  await pressControl('button', /Tesla/);
+
+  expect(await screen.findByRole('radio', { name: 'Misses' })).toBeChecked();
+});
+
 test('a subtotal of few reads is too few to judge', async () => {
   await renderDesk();
 
@@ -149,6 +161,38 @@ test('exports the CSV through the share sheet', async () => {
   expect(File.downloadFileAsync.mock.lastCall[0]).toBe(
     'http://api.test/record/stocks/export?period=all',
   );
+});
+
+test('the export has the period, result and market of the list', async () => {
+  File.downloadFileAsync.mockResolvedValue({ uri: 'file:///record.csv' });
+  await renderDesk();
+  await pressControl('radio', '7 days');
+  await pressControl('radio', 'Misses');
+  await pressControl('tab', 'Markets');
+  await pressControl('button', /Tesla/);
+
+  await pressControl('button', 'Export CSV');
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(File.downloadFileAsync.mock.lastCall[0]).toBe(
+    'http://api.test/record/stocks/export?period=7d&result=miss&symbol=TSLA',
+  );
+});
+
+test('an export ends once it stops making progress', async () => {
+  File.downloadFileAsync.mockReturnValue(new Promise(() => {}));
+  await renderDesk();
+  await pressControl('button', 'Export CSV');
+  await advanceTime(STALL_TIMEOUT_MS - 1000);
+  const [, , { signal, onProgress }] = File.downloadFileAsync.mock.lastCall;
+
+  onProgress();
+  await advanceTime(STALL_TIMEOUT_MS - 1000);
+  expect(screen.getByText('Exporting…')).toBeOnTheScreen();
+  await advanceTime(1100);
+
+  expect(screen.getByText("Couldn't export the record.")).toBeOnTheScreen();
+  expect(signal.aborted).toBe(true);
 });
 
 test('a failed export says so', async () => {

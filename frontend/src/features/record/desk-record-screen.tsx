@@ -67,15 +67,16 @@ export function DeskRecordScreen() {
 function DeskRecordList({ desk }: { desk: Desk }) {
   const [filter, setFilter] = useState<RecordFilter>({ period: 'all' });
   const [section, setSection] = useState<Section>('Reads');
+  const periodFilter = { period: filter.period };
   // Without a result or symbol filter the two share one query.
-  const { query: summaryQuery } = useDeskRecord(desk, { period: filter.period });
+  const { query: summaryQuery } = useDeskRecord(desk, periodFilter);
   const { query: listQuery, paging } = useDeskRecord(desk, filter);
 
   const record = summaryQuery.data?.pages[0];
   const isListShown = section === 'Reads' && record !== undefined && countGrades(record) > 0;
   const reads = (isListShown && listQuery.data?.pages.flatMap((page) => page.items)) || [];
   const showMarketReads = (symbol: string) => {
-    setFilter({ period: filter.period, symbol });
+    setFilter({ ...filter, symbol });
     setSection('Reads');
   };
 
@@ -120,7 +121,7 @@ function DeskRecordList({ desk }: { desk: Desk }) {
               record && (
                 <>
                   <SummaryCard summary={record} />
-                  <RecordActions desk={desk} period={filter.period} />
+                  <RecordActions desk={desk} filter={section === 'Reads' ? filter : periodFilter} />
                   {renderSections(record)}
                 </>
               )
@@ -135,7 +136,7 @@ function DeskRecordList({ desk }: { desk: Desk }) {
                   <EmptyState
                     icon="search"
                     title="No reads match"
-                    message="Try another result or a longer period."
+                    message={`Try another result${filter.period === 'all' ? '' : ' or a longer period'}.`}
                   />
                 )}
               </QueryView>

@@ -4,11 +4,12 @@ import { createURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { Desk, Period } from '@/generated';
+import type { Desk } from '@/generated';
 import { Chip, IconButton, showErrorToast, showToast } from '@/components/ui';
 import { shareLink } from '@/actions/share';
 import { useServices } from '@/services/services';
 
+import type { RecordFilter } from './queries';
 import { shareCsvFile } from './share-csv-file';
 
 /** Returns a link to the web app where one is configured, since it opens without Heft installed. */
@@ -28,16 +29,23 @@ export function ShareButton({ title, path }: { title: string; path: string }) {
   );
 }
 
-/** The export covers every graded read of `period`, whatever the list is filtered by. */
-export function RecordActions({ desk, period }: { desk: Desk; period: Period }) {
+/** The export holds the reads that `filter` lists, on every page. */
+export function RecordActions({ desk, filter }: { desk: Desk; filter: RecordFilter }) {
   const { apiUrl } = useServices();
   const exportCsv = useMutation({
-    mutationFn: () =>
-      shareCsvFile(
-        `${apiUrl}/record/${desk}/export?period=${period}`,
-        `heft-${desk}-record-${period}.csv`,
-      ),
-    onError: () => showToast({ message: "Couldn't export the record. Try again in a moment." }),
+    mutationFn: () => {
+      const parameters = Object.entries(filter).filter(([, value]) => value !== undefined);
+      const nameParts = ['heft', desk, 'record', ...parameters.map(([, value]) => value)];
+      return shareCsvFile(
+        `${apiUrl}/record/${desk}/export?${new URLSearchParams(parameters)}`,
+        `${nameParts.join('-')}.csv`,
+      );
+    },
+    onError: (): void =>
+      showToast({
+        message: "Couldn't export the record.",
+        action: { label: 'Retry', onPress: () => exportCsv.mutate() },
+      }),
   });
   return (
     <View className="mt-1.5 flex-row flex-wrap gap-x-2">

@@ -1,13 +1,7 @@
 import { format, isSameYear, parseISO } from 'date-fns';
 
 import type { ChartBucket, DeskSummary, GradedRead, RecordStats } from '@/generated';
-import {
-  formatCount,
-  formatNumber,
-  formatShare,
-  formatSignedPercent,
-  MISSING_VALUE,
-} from '@/lib/number-format';
+import { formatCount, formatNumber, formatSignedPercent, MISSING_VALUE } from '@/lib/number-format';
 
 export const RESULT_STYLES = {
   hit: { label: 'Hit', icon: 'check', tone: 'bull' },
@@ -28,20 +22,41 @@ export function countGrades({ hitCount, missCount, flatCount }: ResultCounts): n
   return hitCount + missCount + flatCount;
 }
 
-export function formatRate(rate: number | null): string {
-  return rate === null ? MISSING_VALUE : formatShare(rate);
+/** A move of this size or less, either way, is flat. */
+const FLAT_BOUNDARIES = [-0.1, 0.1];
+/** No hits, a coin toss and no misses. */
+const RATE_BOUNDARIES = [0, 50, 100];
+const MAX_FRACTION_DIGITS = 12;
+
+/** Returns the fewest digits, from `minDigits`, that do not round `value` onto a boundary. */
+function countFractionDigits(value: number, boundaries: number[], minDigits: number): number {
+  const isRoundedOntoBoundary = (digits: number) =>
+    boundaries.some(
+      (boundary) =>
+        value !== boundary && formatNumber(value, digits) === formatNumber(boundary, digits),
+    );
+  let digits = minDigits;
+  while (digits < MAX_FRACTION_DIGITS && isRoundedOntoBoundary(digits)) digits += 1;
+  return digits;
 }
 
-/** "48–63%" */
+function formatPercentage(rate: number): string {
+  return formatNumber(rate * 100, countFractionDigits(rate * 100, RATE_BOUNDARIES, 0));
+}
+
+export function formatRate(rate: number | null): string {
+  return rate === null ? MISSING_VALUE : `${formatPercentage(rate)}%`;
+}
+
+/** "48–63%", or "50.2–63%" where "50" would contradict the verdict. */
 export function formatInterval(interval: RecordStats['interval']): string {
   if (!interval) return MISSING_VALUE;
-  return `${formatNumber(interval.low * 100)}–${formatShare(interval.high)}`;
+  return `${formatPercentage(interval.low)}–${formatRate(interval.high)}`;
 }
 
-/** Adds a digit at ±0.10%, where two digits would make a hit or a miss look like a flat. */
+/** "+0.92%", or "+0.1004%" where "+0.10%" would make a hit or a miss look like a flat. */
 export function formatMove(movePct: number): string {
-  const isAtFlatBoundary = formatNumber(Math.abs(movePct), 2) === '0.10';
-  return formatSignedPercent(movePct, isAtFlatBoundary ? 3 : 2);
+  return formatSignedPercent(movePct, countFractionDigits(movePct, FLAT_BOUNDARIES, 2));
 }
 
 export function formatResultCounts({ hitCount, missCount, flatCount }: ResultCounts) {
@@ -67,7 +82,7 @@ export function describeVerdict(summary: DeskSummary): string {
     case 'within_chance':
       return 'The likely range includes 50%, so it could be chance.';
     case 'below_chance':
-      return 'The likely range is below 50%: most reads missed.';
+      return 'The likely range is below 50%: misses outnumber hits.';
   }
 }
 

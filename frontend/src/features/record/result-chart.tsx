@@ -14,7 +14,7 @@ type ResultBarsProps = {
 
 /** Hits above the axis and misses below it, on one scale. */
 export function ResultBars({ buckets, halfHeight, selectedIndex = null }: ResultBarsProps) {
-  const maxCount = Math.max(1, ...buckets.flatMap((each) => [each.hitCount, each.missCount]));
+  const maxCount = Math.max(1, ...buckets.flatMap((bucket) => [bucket.hitCount, bucket.missCount]));
   const getHeight = (count: number) => (count / maxCount) * halfHeight;
   return (
     <View aria-hidden className="flex-row">
