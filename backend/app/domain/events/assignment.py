@@ -18,7 +18,15 @@ from app.domain.events.grouping import (
     list_lookup_terms,
 )
 from app.domain.events.models import EventKind, NewsEvent
-from app.domain.events.profiles import Facet, Profile, Style, build_profile, find_event_kind
+from app.domain.events.profiles import (
+    TERM_SEPARATOR,
+    Facet,
+    Profile,
+    Style,
+    build_profile,
+    find_event_kind,
+    parse_profile,
+)
 from app.domain.events.relevance import diminish_relevance
 from app.domain.events.reports import load_reports
 from app.domain.headlines.models import Headline
@@ -38,7 +46,8 @@ RECAP_DURATIONS = {
 FIGURES_RECAP_DURATION = timedelta(days=4)
 
 _CANDIDATES_QUERY = text("""
-    SELECT recent.published_at, event_terms, event_id, first_published_at, subject, report_count
+    SELECT recent.published_at, array_to_string(event_terms, :separator) AS joined_terms,
+        event_id, first_published_at, subject, report_count
     FROM (
         SELECT published_at, event_terms, event_id FROM headline
         WHERE published_at BETWEEN :start AND :end AND corrected_by_id IS NULL
@@ -94,16 +103,17 @@ def _load_index(
         "start": new_reports[0].headline.published_at - MAX_EVENT_DURATION,
         "end": new_reports[-1].headline.published_at + MAX_EVENT_DURATION,
         "terms": list({term for profile in profiles for term in list_lookup_terms(profile)}),
+        "separator": TERM_SEPARATOR,
         "scan_limit": MAX_SCANNED_REPORT_COUNT,
         "limit": MAX_CANDIDATE_COUNT,
     }
     index = ReportIndex()
     groups: dict[UUID, Group] = {}
-    for row in session.connection().execute(_CANDIDATES_QUERY, parameters):
+    for row in session.connection().execute(_CANDIDATES_QUERY, parameters).all():
         group = groups.setdefault(
             row.event_id, Group(row.event_id, row.first_published_at, row.subject, row.report_count)
         )
-        index.add_report(Report(row.published_at, Profile.from_terms(row.event_terms), group))
+        index.add_report(Report(row.published_at, parse_profile(row.joined_terms), group))
     return index
 
 

@@ -3,12 +3,14 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import timedelta
-from math import log1p, sqrt
+from math import fsum, log1p, sqrt
 
 from app.domain.events.profiles import Facet, Profile, Style
 
 # Rarity is a word's inverse document frequency divided by that of an unseen word.
 UNSEEN_RARITY = 1.0
+
+_FACET_NAMES = {facet: facet.name.lower() for facet in Facet}
 
 
 @dataclass(frozen=True)
@@ -21,7 +23,7 @@ class WordStatistics:
         return self.rarities.get(word, UNSEEN_RARITY)
 
     def sum_weights(self, words: Iterable[str]) -> float:
-        return sum(self.get_rarity(word) ** 2 for word in sorted(words))
+        return fsum([self.rarities.get(word, UNSEEN_RARITY) ** 2 for word in words])
 
     def sum_name_weights(self, words: Iterable[str]) -> float:
         return self.sum_weights(
@@ -31,7 +33,7 @@ class WordStatistics:
 
 def _compare_facet(first: Profile, second: Profile, facet: Facet) -> dict[str, float]:
     is_shared = bool(first[facet] & second[facet])
-    name = facet.name.lower()
+    name = _FACET_NAMES[facet]
     return {
         f"same_{name}": is_shared,
         f"different_{name}": bool(first[facet] and second[facet]) and not is_shared,
@@ -49,6 +51,7 @@ def calculate_features(
 ) -> dict[str, float]:
     words = first[Facet.WORD], second[Facet.WORD]
     shared_words = words[0] & words[1]
+    shared_names = statistics.sum_name_weights(shared_words)
     shared_weight = statistics.sum_weights(shared_words)
     totals = [statistics.sum_weights(side) or 1 for side in words]
     other_names = [statistics.sum_name_weights(side - shared_words) for side in words]
@@ -65,11 +68,10 @@ def calculate_features(
         "containment": shared_weight / min(totals),
         "shared_weight": log1p(shared_weight),
         "shared_word_count": log1p(len(shared_words)),
-        "shared_names": log1p(statistics.sum_name_weights(shared_words)),
-        "shared_plain_words": log1p(shared_weight - statistics.sum_name_weights(shared_words)),
+        "shared_names": log1p(shared_names),
+        "shared_plain_words": log1p(shared_weight - shared_names),
         "conflicting_names": log1p(min(other_names)),
         "conflicting_leads": min(lead_conflicts),
-        "shared_leads": statistics.sum_name_weights(first[Facet.LEAD] & second[Facet.LEAD]),
         "other_names": log1p(max(other_names)),
         "shared_precise_figure": any(len(figure.strip("0.")) > 1 for figure in shared_figures),
         "same_announcement": bool(topics[0] & topics[1]),
@@ -79,7 +81,6 @@ def calculate_features(
         "one_commentary": commentary_count == 1,
         "both_commentary": commentary_count == 2,
         "one_preview": Style.PREVIEW in differing_styles,
-        "roundup": Style.ROUNDUP in first[Facet.STYLE] | second[Facet.STYLE],
         "one_speaker": bool(first[Facet.SPEAKER]) != bool(second[Facet.SPEAKER]),
     }
     for facet in (Facet.FIGURE, Facet.COMPANY, Facet.BANK, Facet.SPEAKER, Facet.EFFECT):

@@ -21,9 +21,7 @@ FIRST_REPORTS_DURATION = timedelta(minutes=30)
 MIN_SAME_EVENT_PROBABILITY = 0.55
 # A report is compared with earlier ones that share one of this many of its rarest words.
 LOOKUP_WORD_COUNT = 5
-MAX_COMPARISON_COUNT = 12
-
-_LOOKUP_FACETS = (Facet.WORD, Facet.SUBJECT, Facet.COMPANY, Facet.SPEAKER)
+MAX_COMPARISON_COUNT = 10
 
 
 @dataclass(eq=False)
@@ -61,7 +59,7 @@ class ReportIndex:
     _reports_by_term: dict[str, list[Report]] = field(default_factory=lambda: defaultdict(list))
 
     def add_report(self, report: Report) -> None:
-        for term in report.profile.list_terms(_LOOKUP_FACETS):
+        for term in report.profile.indexed_terms:
             self._reports_by_term[term].append(report)
 
     def find_group(self, profile: Profile, published_at: datetime) -> Group | None:
@@ -80,9 +78,7 @@ class ReportIndex:
 def _match_announcement(
     profile: Profile, published_at: datetime, reports: Iterable[Report]
 ) -> Group | None:
-    is_statement_line = not (
-        profile.subject or profile[Facet.SPEAKER] or Style.PREVIEW in profile[Facet.STYLE]
-    )
+    is_statement_line = not (profile.subject or Style.PREVIEW in profile[Facet.STYLE])
     decisions = {f"{economy}:{RATE_DECISION}" for economy in profile[Facet.BANK]}
     matches = []
     for report in reports:
@@ -90,12 +86,26 @@ def _match_announcement(
         if subject and subject == profile.subject:
             is_match = report.group.report_count > 1 or gap < MAX_UNCONFIRMED_DURATION
         else:
-            is_match = (subject in profile[Facet.MENTION] and report.group.report_count > 1) or (
-                is_statement_line and subject in decisions and gap < FIRST_REPORTS_DURATION
-            )
+            is_mentioned = subject in profile[Facet.MENTION] and report.group.report_count > 1
+            is_stated = is_statement_line and subject in decisions and gap < FIRST_REPORTS_DURATION
+            is_match = (is_mentioned or is_stated) and not _is_separate_news(profile, report.group)
         if is_match:
             matches.append(report)
     return max(matches, key=lambda report: report.published_at).group if matches else None
+
+
+def _is_separate_news(profile: Profile, group: Group) -> bool:
+    """Whether a report that states no outcome has news of its own, next to an announcement's.
+
+    In the announcement's event it would lose its weight, and add markets that are not touched.
+    """
+    if group.subject is None:
+        return False
+    owner = group.subject.partition(":")[0]
+    if companies := profile[Facet.COMPANY]:
+        return companies != {owner}
+    is_about_prices = Style.COMMENTARY in profile[Facet.STYLE]
+    return is_about_prices or Style.ROUNDUP in profile[Facet.STYLE] or bool(profile[Facet.SPEAKER])
 
 
 def _can_join(profile: Profile, published_at: datetime, report: Report) -> bool:
@@ -106,7 +116,9 @@ def _can_join(profile: Profile, published_at: datetime, report: Report) -> bool:
     group = report.group
     if Style.ROUNDUP in report.profile[Facet.STYLE] and group.report_count > 1:
         return False
-    return profile.subject is None or (
+    if profile.subject is None:
+        return not _is_separate_news(profile, group)
+    return (
         group.subject is None
         and Style.PREVIEW not in report.profile[Facet.STYLE]
         and published_at - group.first_published_at < FIRST_REPORTS_DURATION

@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cached_property, lru_cache
 
 from app.domain.events import wording
 from app.domain.events.models import EventKind
@@ -23,6 +24,7 @@ MAX_STEM_LENGTH = 7
 # A company's name and ticker take at most this many words before its earnings verb.
 MAX_COMPANY_WORD_COUNT = 5
 LEAD_WORD_COUNT = 2
+TERM_SEPARATOR = "|"
 EARNINGS = "earnings"
 
 _FIGURE_PATTERN = re.compile(r"-?\d[\d.]*")
@@ -51,6 +53,8 @@ class Style(StrEnum):
     COMMENTARY = "commentary"
     PREVIEW = "preview"
     ROUNDUP = "roundup"
+    # The title gives an announcement as the cause of something else.
+    REACTION = "reaction"
     # A first-hand report of a rate decision, a first-tier release or a covered company's earnings.
     FIRST_TIER = "first_tier"
     # The title compares a figure with its forecast.
@@ -61,18 +65,16 @@ class Style(StrEnum):
 class Profile:
     facets: dict[Facet, frozenset[str]]
 
-    @classmethod
-    def from_terms(cls, terms: Iterable[str]) -> "Profile":
-        texts: dict[str, set[str]] = defaultdict(set)
-        for term in terms:
-            texts[term[0]].add(term[1:])
-        return cls({facet: frozenset(texts[facet]) for facet in Facet})
-
     def __getitem__(self, facet: Facet) -> frozenset[str]:
         return self.facets[facet]
 
     def list_terms(self, facets: Iterable[Facet] = Facet) -> list[str]:
         return [f"{facet}{text}" for facet in facets for text in sorted(self[facet])]
+
+    @cached_property
+    def indexed_terms(self) -> list[str]:
+        """The terms under which later reports look this one up."""
+        return self.list_terms([Facet.WORD, Facet.SUBJECT, Facet.COMPANY, Facet.SPEAKER])
 
     def remove_style(self, style: Style) -> "Profile":
         return Profile(self.facets | {Facet.STYLE: self[Facet.STYLE] - {style}})
@@ -80,6 +82,16 @@ class Profile:
     @property
     def subject(self) -> str | None:
         return min(self[Facet.SUBJECT], default=None)
+
+
+# A day's reports are compared again and again.
+@lru_cache(maxsize=4096)
+def parse_profile(joined_terms: str) -> Profile:
+    """Return the profile of terms that are joined by TERM_SEPARATOR."""
+    texts: dict[str, set[str]] = defaultdict(set)
+    for term in joined_terms.split(TERM_SEPARATOR):
+        texts[term[:1]].add(term[1:])
+    return Profile({facet: frozenset(texts[facet]) for facet in Facet})
 
 
 def find_event_kind(subject: str | None) -> EventKind:
@@ -122,7 +134,7 @@ def build_profile(title: str, scores: Sequence[MarketScore]) -> Profile:
     terms = [f"{facet}{text}" for facet, facet_texts in texts.items() for text in facet_texts]
     if Style.ROUNDUP not in texts[Facet.STYLE]:
         terms += _list_announcement_terms(title) or _list_earnings_terms(title, companies)
-    return Profile.from_terms(terms)
+    return parse_profile(TERM_SEPARATOR.join(terms))
 
 
 def _list_styles(title: str, scores: Sequence[MarketScore]) -> list[str]:
@@ -143,6 +155,8 @@ def _list_announcement_terms(title: str) -> list[str]:
     if not announcement.is_outcome_stated:
         return [f"{Facet.MENTION}{announcement.subject}"]
     terms = [f"{Facet.SUBJECT}{announcement.subject}"]
+    if announcement.stage == Stage.REACTION:
+        terms.append(f"{Facet.STYLE}{Style.REACTION}")
     is_first_hand = announcement.stage == Stage.REPORT or announcement.release == RATE_DECISION
     if announcement.tier == 1 and (is_first_hand or announcement.outcome.is_against_forecast):
         terms.append(f"{Facet.STYLE}{Style.FIRST_TIER}")

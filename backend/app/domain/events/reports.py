@@ -8,24 +8,31 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import any_, bindparam, func, select
 from sqlmodel import Session, col
 
-from app.domain.events.profiles import Profile
+from app.domain.events.profiles import TERM_SEPARATOR, Profile, parse_profile
 from app.domain.headlines.models import Headline, HeadlineScore
 from app.domain.headlines.weight import calculate_weight
 from app.scoring.types import Direction
 
 _REPORTS_QUERY = (
     select(
-        Headline,
+        col(Headline.id),
+        col(Headline.event_id),
+        col(Headline.title),
+        col(Headline.source),
+        col(Headline.other_sources),
+        col(Headline.published_at),
+        col(Headline.corrected_by_id),
+        func.array_to_string(Headline.event_terms, TERM_SEPARATOR).label("joined_terms"),
         col(HeadlineScore.market_id),
         col(HeadlineScore.direction),
         col(HeadlineScore.strength),
         col(HeadlineScore.relevance),
         col(HeadlineScore.driver),
     )
-    .outerjoin(HeadlineScore)
+    .outerjoin_from(Headline, HeadlineScore)
     .where(col(Headline.event_id) == any_(bindparam("event_ids")))
     .order_by(col(Headline.published_at), col(Headline.id))
 )
@@ -55,7 +62,8 @@ def load_reports(session: Session, event_ids: Collection[UUID]) -> dict[UUID, li
     reports: dict[UUID, list[StoredReport]] = defaultdict(list)
     if not event_ids:
         return reports
-    for row in session.connection().execute(_REPORTS_QUERY, {"event_ids": list(event_ids)}):
+    rows = session.connection().execute(_REPORTS_QUERY, {"event_ids": list(event_ids)}).all()
+    for row in rows:
         event_reports = reports[row.event_id]
         if not event_reports or event_reports[-1].id != row.id:
             event_reports.append(
@@ -65,7 +73,7 @@ def load_reports(session: Session, event_ids: Collection[UUID]) -> dict[UUID, li
                     sources=[row.source, *row.other_sources],
                     published_at=row.published_at,
                     is_corrected=row.corrected_by_id is not None,
-                    profile=Profile.from_terms(row.event_terms),
+                    profile=parse_profile(row.joined_terms),
                 )
             )
         if row.market_id:

@@ -59,7 +59,7 @@ def choose_lead_report(
                 for market_id, score in report.scores.items()
             ),
             Style.FIRST_TIER in styles,
-            not styles & _SECOND_HAND_STYLES,
+            not styles & {*_SECOND_HAND_STYLES, Style.REACTION},
             report.published_at - reports[0].published_at <= TITLE_DURATION,
             len(report.title) in READABLE_TITLE_LENGTHS and "?" not in report.title,
             any(score.direction != Direction.NEUTRAL for score in report.scores.values()),
