@@ -38,9 +38,7 @@ def test_similar_reports_of_different_things_are_two_events(report, list_events,
 
 
 def test_event_is_titled_by_its_first_hand_report(report, list_events):
-    report(
-        "Euro firms as ECB hikes rates, with traders looking to the press conference for a signal on the autumn meetings"
-    )
+    report("Euro firms as ECB hikes rates")
     report(DECISION)
 
     assert [event.title for event in list_events()] == [DECISION]
