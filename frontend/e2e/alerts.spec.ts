@@ -94,3 +94,27 @@ test('denied notifications show a banner that links to the system settings', asy
 
   await expect(page.getByText('Notifications are off')).toBeHidden();
 });
+
+test('quiet hours, set in Settings, hold back a push', async ({
+  page,
+  backend,
+  signIn,
+  captureScreen,
+}) => {
+  await signIn('pro');
+  await backend.pin('XAUUSD');
+  await page.goto('/settings');
+  await page.getByRole('switch', { name: 'Quiet hours' }).click();
+  await page.getByRole('button', { name: 'Quiet from 22:00' }).click();
+  await captureScreen('quiet-hours-picker');
+  // The device is in London, where it is 15:14.
+  await page.getByRole('radio', { name: '15:00' }).click();
+  await expect
+    .poll(async () => (await backend.send('GET', '/me/alert-settings')).quietHours?.start)
+    .toBe('15:00');
+  await captureScreen('alert-settings');
+
+  await backend.addHeadline(GOLD_HEADLINE);
+
+  expect(await backend.send('GET', '/dev/pushes')).toEqual([]);
+});

@@ -21,8 +21,9 @@ export function createFakePushService(permission, answer = 'granted') {
 
 export function createAlert(overrides = {}) {
   return {
-    readId: 'read-1',
+    alertId: 'alert-1',
     symbol: 'XAUUSD',
+    isSilent: false,
     title: 'Gold: strong bullish read',
     body: 'Strength 60\nGold climbs to a record',
     ...overrides,

@@ -15,6 +15,7 @@ from sqlalchemy.exc import ArgumentError, DBAPIError
 from app.core.database import create_database_engine, create_temporary_database
 from app.core.settings import DatabaseSettings
 from app.wiring.schema_setup import prepare_database
+from app.workflows.replay.alerts import open_push_recorder
 from app.workflows.replay.events_file import write_events_file
 from app.workflows.replay.inputs import InputReader
 from app.workflows.replay.service import replay_history
@@ -40,6 +41,21 @@ def replay_files(
     prices: Annotated[
         Path, typer.Option(exists=True, dir_okay=False, help="CSV: quoted_at,symbol,price")
     ],
+    calendar: Annotated[
+        Path | None,
+        typer.Option(
+            exists=True,
+            dir_okay=False,
+            help="CSV: scheduled_at,currency,title,impact,actual,forecast,previous",
+        ),
+    ] = None,
+    board: Annotated[
+        str | None, typer.Option(help="Comma-separated markets of the user of --alerts-file.")
+    ] = None,
+    alerts_file: Annotated[
+        Path | None,
+        typer.Option(dir_okay=False, help="Write each push to a Pro user as a JSON line."),
+    ] = None,
     time_format: Annotated[
         str | None, typer.Option(help="strptime layout of times that do not start with the year.")
     ] = None,
@@ -54,14 +70,26 @@ def replay_files(
     """Run recorded headlines and prices through the pipeline, and print the graded result."""
     if time_zone not in available_timezones():
         raise typer.BadParameter(f"unknown time zone {time_zone!r}; expected an IANA name")
+    if (board is None) != (alerts_file is None):
+        raise typer.BadParameter("--board and --alerts-file are used together")
     reader = InputReader(TimeFormat(time_format, ZoneInfo(time_zone)))
     try:
         items, quotes = reader.read_headlines(headlines), reader.read_prices(prices)
+        listings = reader.read_calendar(calendar) if calendar else []
         _report_skipped_cells(reader.skipped_cells)
-        with _open_database(keep) as engine, _create_progress_bar() as progress:
+        with (
+            open_push_recorder(board, alerts_file) as push_recorder,
+            _open_database(keep) as engine,
+            _create_progress_bar() as progress,
+        ):
             task_id = progress.add_task("Replaying headlines", total=len(items))
             result = replay_history(
-                engine, items, quotes, lambda count: progress.update(task_id, completed=count)
+                engine,
+                items,
+                quotes,
+                lambda count: progress.update(task_id, completed=count),
+                listings=listings,
+                push_recorder=push_recorder,
             )
             if events_file:
                 write_events_file(engine, items, events_file)

@@ -185,3 +185,22 @@ def test_split_messages_fit_and_lose_nothing(lines):
 
     assert "\n".join(messages) == text
     assert max(map(count_utf16_units, messages)) <= MAX_MESSAGE_LENGTH
+
+
+def test_the_documented_429_response_delays_the_message(services, session, scenario, chat):
+    flood_response = {
+        "ok": False,
+        "error_code": 429,
+        "description": "Too Many Requests: retry after 44",
+        "parameters": {"retry_after": 44},
+    }
+    add_replies(session, scenario, chat, ["Hello"])
+    transport = httpx.MockTransport(lambda _: httpx.Response(429, json=flood_response))
+    with httpx.Client(transport=transport) as http_client:
+        send_bot_messages(replace(services, http_client=http_client))
+
+    scenario.advance_time(seconds=43)
+    assert chat.messages == []
+
+    scenario.advance_time(seconds=1)
+    assert chat.messages == ["Hello"]

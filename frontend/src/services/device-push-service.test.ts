@@ -1,4 +1,5 @@
 import { createAlert } from '@tests/fake-push-service';
+import remotePushes from '@tests/remote-pushes.json';
 import { startRuntime } from '@tests/render';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -6,7 +7,7 @@ import { Platform } from 'react-native';
 import { devicePushService } from './device-push-service';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { HIGH: 6, LOW: 4 },
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -21,7 +22,7 @@ jest.mock('expo-notifications', () => ({
 const notifications = jest.mocked(Notifications);
 const ALERT = createAlert();
 
-function createNotification(data = { readId: ALERT.readId, symbol: ALERT.symbol }) {
+function createNotification(data = { alertId: ALERT.alertId, symbol: ALERT.symbol }) {
   return { request: { content: { title: ALERT.title, body: ALERT.body, data } } };
 }
 
@@ -35,7 +36,7 @@ test.each([
   expect(await devicePushService.getPermission()).toBe(expectedPermission);
 });
 
-test('only Android creates a channel, and does so before the prompt', async () => {
+test('only Android creates channels, and does so before the prompt', async () => {
   let channelCount;
   notifications.requestPermissionsAsync.mockImplementation(async () => {
     channelCount = notifications.setNotificationChannelAsync.mock.calls.length;
@@ -44,7 +45,7 @@ test('only Android creates a channel, and does so before the prompt', async () =
 
   await devicePushService.requestPermission();
 
-  expect(channelCount).toBe(Platform.OS === 'android' ? 1 : 0);
+  expect(channelCount).toBe(Platform.OS === 'android' ? 2 : 0);
 });
 
 test('the device token is sent with its platform', async () => {
@@ -80,6 +81,27 @@ test('the tap that launched the app is reported and cleared', () => {
 
   expect(listener).toHaveBeenCalledWith(ALERT);
   expect(notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+/**
+ * Returns the content that expo-notifications reports for the server's message. On iOS it keeps
+ * only the `body` key. On Android it parses `data.body`, and a tap from the tray has no text.
+ */
+function convertRemotePush() {
+  const { apns, fcm } = remotePushes;
+  return Platform.OS === 'ios'
+    ? { ...apns.aps.alert, data: apns.body }
+    : { title: null, body: null, data: JSON.parse(fcm.data.body) };
+}
+
+test("a tap on the server's remote push reports its market", () => {
+  const listener = jest.fn();
+  devicePushService.addTapListener(listener);
+  const [handleResponse] = notifications.addNotificationResponseReceivedListener.mock.calls[0];
+
+  handleResponse({ notification: { request: { content: convertRemotePush() } } });
+
+  expect(listener).toHaveBeenCalledWith(expect.objectContaining({ symbol: 'XAUUSD' }));
 });
 
 test('a tap on a notification without a market is ignored', () => {

@@ -3,9 +3,13 @@ import { Linking, Platform } from 'react-native';
 
 import { registerDeviceToken } from '@/generated';
 
-import type { PushPermission, PushService, ReadAlert } from './push-service';
+import type { PushPermission, PushService, MarketAlert } from './push-service';
 
-const ANDROID_CHANNEL_ID = 'strong-reads';
+/** The server names a channel by its id, and Android keeps a user's choices under it. */
+const ANDROID_CHANNELS = [
+  { id: 'strong-reads', name: 'Alerts', importance: Notifications.AndroidImportance.HIGH },
+  { id: 'silent-alerts', name: 'Silent updates', importance: Notifications.AndroidImportance.LOW },
+];
 
 // In the foreground the app shows its own banner.
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
@@ -15,12 +19,11 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
-async function createAndroidChannel(): Promise<void> {
+async function createAndroidChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-    name: 'Strong reads',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+  for (const { id, ...channel } of ANDROID_CHANNELS) {
+    await Notifications.setNotificationChannelAsync(id, channel);
+  }
 }
 
 // Android 13 reports `denied` before its first prompt, so `canAskAgain` decides and not `status`.
@@ -34,11 +37,17 @@ function convertPermission({
 
 function reportAlert(
   notification: Notifications.Notification,
-  listener: (alert: ReadAlert) => void,
+  listener: (alert: MarketAlert) => void,
 ): void {
   const { title, body, data } = notification.request.content;
-  if (typeof data?.readId !== 'string' || typeof data.symbol !== 'string') return;
-  listener({ readId: data.readId, symbol: data.symbol, title: title ?? '', body: body ?? '' });
+  if (typeof data?.alertId !== 'string' || typeof data.symbol !== 'string') return;
+  listener({
+    alertId: data.alertId,
+    symbol: data.symbol,
+    title: title ?? '',
+    body: body ?? '',
+    isSilent: data.isSilent === true,
+  });
 }
 
 export const devicePushService: PushService = {
@@ -46,7 +55,7 @@ export const devicePushService: PushService = {
 
   async requestPermission() {
     // Android 13 shows no prompt until a channel exists.
-    await createAndroidChannel();
+    await createAndroidChannels();
     return convertPermission(await Notifications.requestPermissionsAsync());
   },
 
@@ -54,7 +63,7 @@ export const devicePushService: PushService = {
 
   async registerToken() {
     // Earlier Android versions grant the permission without `requestPermission`.
-    await createAndroidChannel();
+    await createAndroidChannels();
     const { data: token } = await Notifications.getDevicePushTokenAsync();
     const platform = Platform.OS === 'android' ? 'android' : 'ios';
     await registerDeviceToken({ body: { token, platform }, throwOnError: true });

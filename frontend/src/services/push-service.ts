@@ -2,7 +2,13 @@
 export type PushPermission = 'granted' | 'askable' | 'denied' | 'unsupported';
 
 /** The fields that a push notification and the socket's `alert` event share. */
-export type ReadAlert = { readId: string; symbol: string; title: string; body: string };
+export type MarketAlert = {
+  alertId: string;
+  symbol: string;
+  title: string;
+  body: string;
+  isSilent: boolean;
+};
 
 /** The device's side of push. The server's `PushService` does the sending. */
 export type PushService = {
@@ -12,9 +18,9 @@ export type PushService = {
   /** Sends the device's token to the server. Rejects when the device has none or the call fails. */
   registerToken: () => Promise<void>;
   /** Reports pushes that arrive in the foreground. Returns a function that removes `listener`. */
-  addReceiveListener: (listener: (alert: ReadAlert) => void) => () => void;
+  addReceiveListener: (listener: (alert: MarketAlert) => void) => () => void;
   /** Reports each tapped push once, including one that launched the app. Returns a remover. */
-  addTapListener: (listener: (alert: ReadAlert) => void) => () => void;
+  addTapListener: (listener: (alert: MarketAlert) => void) => () => void;
 };
 
 export const unsupportedPushService: PushService = {

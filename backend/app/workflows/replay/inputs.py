@@ -1,4 +1,4 @@
-"""Reads the replay's headline and price files."""
+"""Reads the replay's headline, price and calendar files."""
 
 from collections import defaultdict
 from collections.abc import Callable, Sequence
@@ -11,7 +11,10 @@ from pathlib import Path
 from statistics import median_low
 from typing import NamedTuple, TypeVar
 
+from pydantic import ValidationError
+
 from app.core.urls import is_web_url
+from app.domain.calendar.listings import Listing
 from app.domain.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
 from app.domain.prices.quotes import Quote, build_quote_series
 from app.markets.resolver import resolve_symbol
@@ -71,6 +74,14 @@ class InputReader:
             )
         ]
 
+    def read_calendar(self, path: Path) -> list[Listing]:
+        rows = read_rows(
+            path,
+            required=["scheduled_at", "currency", "title", "impact"],
+            optional=["symbol", "actual", "forecast", "previous"],
+        )
+        return self._parse_rows(rows, self._parse_listing)
+
     def _parse_rows(self, rows: Sequence[Row], parse_row: Callable[[Row], Value]) -> list[Value]:
         """Raise the first error if no row is usable, since the file's format is then at fault."""
         values, errors = [], []
@@ -97,6 +108,14 @@ class InputReader:
         if item.url != url:
             self.skipped_cells.append(str(row.build_error("url", "expected an http or https link")))
         return item
+
+    def _parse_listing(self, row: Row) -> Listing:
+        scheduled_at = row.parse_time("scheduled_at", self.time_format)
+        try:
+            return Listing.model_validate({**row.cells, "scheduled_at": scheduled_at})
+        except ValidationError as error:
+            problem = error.errors()[0]
+            raise row.build_error(str(problem["loc"][0]), problem["msg"].lower()) from None
 
     def _parse_price(self, decimal_separator: str, row: Row) -> _PriceEntry:
         market = resolve_symbol(row.cells["symbol"])

@@ -8,12 +8,15 @@ from sqlalchemy import Engine, func
 from sqlmodel import Session, select
 
 from app.core.schemas import ApiModel
+from app.domain.calendar.listings import Listing
+from app.domain.calendar.storage import replace_entries
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.models import Headline
 from app.domain.prices.quotes import Quote, add_quotes
 from app.domain.reads.models import Read, ReadKind
 from app.domain.record.models import Grade
 from app.domain.record.rules import GradeResult
+from app.workflows.replay.alerts import PushRecorder
 from app.workflows.replay.simulation import Simulation, open_simulation_session
 
 # Covers the last headline's expiry, a weekend pause, a read's 24 hours and the wait for a quote.
@@ -40,6 +43,9 @@ def replay_history(
     items: Sequence[NewsItem],
     quotes: Sequence[Quote],
     report_progress: Callable[[int], None] = lambda _item_count: None,
+    *,
+    listings: Sequence[Listing] = (),
+    push_recorder: PushRecorder | None = None,
 ) -> ReplayResult:
     """Run `items` through the pipeline in `engine`'s migrated, empty database.
 
@@ -48,9 +54,15 @@ def replay_history(
     times = sorted(item.published_at for item in items)
     with open_simulation_session(engine) as session:
         add_quotes(session, quotes)
+        if listings:
+            replace_entries(session, None, listings, listings[0].scheduled_at)
+        if push_recorder:
+            push_recorder.add_user(session)
         simulation = Simulation(session)
         simulation.schedule_items(items)
         for now in simulation.run_steps():
+            if push_recorder:
+                push_recorder.deliver_alerts(session, now)
             report_progress(bisect_right(times, now))
         if times:
             simulation.settle_reads(times[-1] + SETTLEMENT_DELAY)

@@ -1,13 +1,15 @@
 import { createAlert, createFakePushService } from '@tests/fake-push-service';
 import { renderScreen } from '@tests/render';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { emitSocketEvent } from '@/api/socket/events';
 
 import { AlertBannerHost, BANNER_DURATION_MS } from './alert-banner';
 
 const GOLD_ALERT = createAlert();
-const OIL_ALERT = createAlert({ readId: 'read-2', symbol: 'WTI', title: 'Oil: strong read' });
+const OIL_ALERT = createAlert({ alertId: 'alert-2', symbol: 'WTI', title: 'Oil: strong read' });
 
 async function renderHost(options = {}) {
   const push = createFakePushService('granted');
@@ -28,6 +30,15 @@ test('a tap on the banner opens its market', async () => {
   expect(screen.queryByText(GOLD_ALERT.title)).toBeNull();
 });
 
+test("on iOS the banner clears the window's top inset, also when the app's own is zero", async () => {
+  const inset = jest.replaceProperty(initialWindowMetrics.insets, 'top', 59);
+  await renderHost();
+  emitAlert(GOLD_ALERT);
+
+  expect(screen.getByTestId('alert-banner')).toHaveStyle({ top: Platform.OS === 'ios' ? 67 : 8 });
+  inset.restore();
+});
+
 test('alerts take turns, each for the whole duration', async () => {
   await renderHost();
   emitAlert(GOLD_ALERT);
@@ -46,7 +57,7 @@ test('a newer alert replaces the one for the same market', async () => {
   await renderHost();
   emitAlert(GOLD_ALERT);
 
-  emitAlert(createAlert({ readId: 'read-3', title: 'Gold: strong bearish read' }));
+  emitAlert(createAlert({ alertId: 'alert-3', title: 'Gold: strong bearish read' }));
 
   expect(screen.getByText('Gold: strong bearish read')).toBeOnTheScreen();
   dismissAlert();
@@ -61,7 +72,7 @@ test('a push in the foreground shows the banner when the socket has not', async 
   expect(screen.getByText(GOLD_ALERT.title)).toBeOnTheScreen();
 });
 
-test('a read that arrives by socket and by push shows once', async () => {
+test('an alert that arrives by socket and by push shows once', async () => {
   const push = await renderHost();
   emitAlert(GOLD_ALERT);
   dismissAlert();

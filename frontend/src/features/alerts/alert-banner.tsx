@@ -1,19 +1,19 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DismissButton, Icon, Text, WindowOverlay } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { openMarket } from '@/lib/navigation';
-import type { ReadAlert } from '@/services/push-service';
+import type { MarketAlert } from '@/services/push-service';
 
 import { useAlertQueue } from './use-alert-queue';
 
 export const BANNER_DURATION_MS = 8000;
 const TOP_OFFSET = 8;
 
-type AlertBannerProps = { alert: ReadAlert; onDismiss: () => void };
+type AlertBannerProps = { alert: MarketAlert; onDismiss: () => void };
 
 function AlertBanner({ alert, onDismiss }: AlertBannerProps) {
   const handleTimeout = useEffectEvent(onDismiss);
@@ -21,11 +21,11 @@ function AlertBanner({ alert, onDismiss }: AlertBannerProps) {
 
   useEffect(() => {
     // Browsers refuse a vibration that no tap preceded.
-    if (Platform.OS !== 'web') playHaptic('impact');
+    if (Platform.OS !== 'web' && !alert.isSilent) playHaptic('impact');
     AccessibilityInfo.announceForAccessibility(description);
     const timer = setTimeout(() => handleTimeout(), BANNER_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [description]);
+  }, [description, alert.isSilent]);
 
   return (
     <Animated.View entering={FadeIn.duration(150)}>
@@ -56,18 +56,25 @@ function AlertBanner({ alert, onDismiss }: AlertBannerProps) {
   );
 }
 
+/** On iOS the overlay spans the window, whose inset applies even where the app starts lower. */
+function useOverlayTopInset(): number {
+  const { top } = useSafeAreaInsets();
+  return Platform.OS === 'ios' ? Math.max(top, initialWindowMetrics?.insets.top ?? 0) : top;
+}
+
 /** Shows the alerts that arrive while the app is open, one at a time, above every screen. */
 export function AlertBannerHost() {
-  const insets = useSafeAreaInsets();
+  const topInset = useOverlayTopInset();
   const { currentAlert, dismissAlert } = useAlertQueue();
   if (!currentAlert) return null;
   return (
     <WindowOverlay>
       <View
+        testID="alert-banner"
         className="absolute w-full max-w-content self-center px-3"
-        style={{ top: insets.top + TOP_OFFSET }}
+        style={{ top: topInset + TOP_OFFSET }}
       >
-        <AlertBanner key={currentAlert.readId} alert={currentAlert} onDismiss={dismissAlert} />
+        <AlertBanner key={currentAlert.alertId} alert={currentAlert} onDismiss={dismissAlert} />
       </View>
     </WindowOverlay>
   );

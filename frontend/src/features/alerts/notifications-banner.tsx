@@ -31,7 +31,7 @@ export function NotificationsBanner() {
       <Banner
         icon="bell"
         title="Get alerts while Heft is closed"
-        message="Only strong reads on your markets."
+        message="Only for news on your markets."
         action={{ label: 'Turn on', onPress: () => requestPermission() }}
         className="mb-2"
       />

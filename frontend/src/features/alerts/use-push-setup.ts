@@ -7,6 +7,7 @@ import { useServices } from '@/services/services';
 import { selectBoardQueue } from '@/store/board-queue-slice';
 import { useAppSelector } from '@/store/hooks';
 
+import { useQuietHoursTimeZoneSync } from './alert-settings';
 import { usePushPermission } from './queries';
 import { usePermissionPrompt } from './use-permission-prompt';
 
@@ -37,10 +38,11 @@ function useTokenRegistration(): void {
   }, [push, isGranted, isOnline, isForeground]);
 }
 
-/** Handles permission, the device token and taps on notifications for the signed-in session. */
+/** Handles permission, the device's token and time zone, and notification taps for the signed-in session. */
 export function usePushSetup(): void {
   const { push } = useServices();
   usePromptAfterPin();
   useTokenRegistration();
+  useQuietHoursTimeZoneSync();
   useEffect(() => push.addTapListener(({ symbol }) => openMarket(symbol)), [push]);
 }

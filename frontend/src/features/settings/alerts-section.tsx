@@ -10,6 +10,7 @@ import {
   SkeletonRows,
   SwitchRow,
 } from '@/components/ui';
+import { AlertPreferences } from '@/features/alerts/alert-preferences';
 import { NotificationsBanner } from '@/features/alerts/notifications-banner';
 import { useBoard, useSetAlerts, type BoardEntry } from '@/features/board';
 
@@ -70,8 +71,10 @@ export function AlertsSection() {
   const boardQuery = useBoard();
   return (
     <>
-      <SectionLabel>Strong read alerts</SectionLabel>
+      <SectionLabel>Alerts</SectionLabel>
       <NotificationsBanner />
+      <AlertPreferences />
+      <SectionLabel>Markets that alert</SectionLabel>
       <SectionQueryView query={boardQuery} skeleton={<SkeletonRows rowCount={3} />}>
         {(board) => <AlertList entries={board.entries} />}
       </SectionQueryView>

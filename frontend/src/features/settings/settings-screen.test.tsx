@@ -21,6 +21,7 @@ async function renderSettings(routes = {}, options = {}) {
   const runtime = await renderScreen(<SettingsScreen />, {
     routes: {
       'GET /board': createBoard([createBoardRow()]),
+      'GET /me/alert-settings': { level: 'important', quietHours: null },
       'GET /billing/entitlement': FREE_ENTITLEMENT,
       'GET /auth/providers': createProviderOptions(),
       'GET /me/identities': { items: [GOOGLE_IDENTITY] },
