@@ -8,6 +8,7 @@ from sqlalchemy import func, update
 from sqlmodel import Session, col, select
 
 from app.delivery.alerts.models import Alert
+from app.domain.calendar.storage import replace_entries
 from app.domain.headlines.models import Headline, HeadlineScore
 from app.domain.market_state.models import MarketState
 from app.domain.market_state.window import WINDOW_DURATION
@@ -23,6 +24,7 @@ from dev.samples.analysis import backfill_analysis
 from dev.samples.news import list_sample_items
 from dev.samples.noise import calculate_noise
 from dev.samples.prices import build_prices, list_grid_times
+from dev.samples.releases import list_sample_listings
 
 HISTORY_DURATION = timedelta(days=14)
 BRIEF_HISTORY_DURATION = timedelta(hours=20)
@@ -43,6 +45,7 @@ def seed_history(services: Services) -> None:
         if start >= now:
             return
         _store_prices(session, last_activity, start, now)
+        replace_entries(session, None, list_sample_listings(now), now)
         simulation = Simulation(session, lambda time: _find_step_time(time, now))
         simulation.schedule_expiries(_list_weighing_scores(session, start))
         simulation.schedule_items(list_sample_items(start, now))

@@ -1,6 +1,5 @@
 """Invented headlines: a function of the date alone, so history and the live feeds agree."""
 
-import re
 import tomllib
 from datetime import UTC, date, datetime, time, timedelta
 from functools import cache, lru_cache
@@ -9,24 +8,19 @@ from random import Random
 
 from pydantic import BaseModel
 
-from app.domain.headlines.items import NewsItem, build_news_item
+from app.domain.headlines.items import NewsItem
 from app.markets.calendars import TRADING_WEEKDAYS
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk
 from dev.samples.noise import calculate_noise
+from dev.samples.publishing import fill_pattern, publish_reports
+from dev.samples.releases import build_release_items
+from dev.samples.stories import build_story_items
 
-# Feed name in the URL to the invented publisher.
-PUBLISHERS = {
-    "northlight": "Northlight Wire",
-    "ledgerline": "Ledgerline",
-    "tidewater": "Tidewater Markets",
-    "brassbell": "Brass Bell Daily",
-    "quillstone": "Quillstone News",
-}
-CHOICE_PATTERN = re.compile(r"\[([^\[\]]*)\]")
 WEEKEND_VOLUME = 0.45
 NEUTRAL_PROBABILITY = 0.1
 COPY_PROBABILITY = 0.15
+MAX_COPY_DELAY = timedelta(minutes=25)
 # A topic's mood drifts over this period, and tilts its news by at most MOOD_BIAS either way.
 MOOD_PERIOD = timedelta(hours=20)
 MOOD_BIAS = 0.55
@@ -75,9 +69,9 @@ def _load_templates() -> Templates:
 
 def list_sample_items(start: datetime, end: datetime) -> list[NewsItem]:
     """Return the items published in (start, end], oldest first."""
-    # A copy can appear on the day after its original.
+    # A day's reports can fall on the next day, and its previews on the one before.
     first_day = start.astimezone(UTC).date() - timedelta(days=1)
-    day_count = (end.astimezone(UTC).date() - first_day).days + 1
+    day_count = (end.astimezone(UTC).date() - first_day).days + 2
     items = (
         item
         for offset in range(day_count)
@@ -89,6 +83,12 @@ def list_sample_items(start: datetime, end: datetime) -> list[NewsItem]:
 
 @lru_cache(maxsize=32)
 def _build_day(day: date) -> list[NewsItem]:
+    stories = build_story_items(day) if day.weekday() in TRADING_WEEKDAYS else []
+    return [*build_release_items(day), *stories, *_build_routine_items(day)]
+
+
+def _build_routine_items(day: date) -> list[NewsItem]:
+    """Return the day's price recaps, officials' remarks and company news."""
     templates = _load_templates()
     is_weekend = day.weekday() not in TRADING_WEEKDAYS
     midnight = datetime.combine(day, time.min, UTC)
@@ -112,32 +112,12 @@ def _build_day(day: date) -> list[NewsItem]:
             else:
                 frame = random.choice(frames.bullish if is_bullish else frames.bearish)
                 pattern = frame.replace("{event}", events.pop())
-            items += _publish_title(_fill_pattern(pattern, topic, random), published_at, random)
+            title = fill_pattern(pattern, random, subject=topic.subject)
+            copy_count = 2 if random.random() < COPY_PROBABILITY else 1
+            items += publish_reports([title] * copy_count, published_at, MAX_COPY_DELAY, random)
     return items
 
 
 def _calculate_bullish_probability(topic: Topic, published_at: datetime) -> float:
     position = published_at.timestamp() / MOOD_PERIOD.total_seconds()
     return 0.5 + MOOD_BIAS * calculate_noise(f"mood:{topic.subject}", position)
-
-
-def _fill_pattern(pattern: str, topic: Topic, random: Random) -> str:
-    title = CHOICE_PATTERN.sub(
-        lambda match: random.choice(match[1].split("|")),
-        pattern.replace("{subject}", topic.subject),
-    )
-    return title[0].upper() + title[1:]
-
-
-def _publish_title(title: str, published_at: datetime, random: Random) -> list[NewsItem]:
-    """Return the original and, sometimes, another publisher's later copy."""
-    feed_names = random.sample(list(PUBLISHERS), 2 if random.random() < COPY_PROBABILITY else 1)
-    return [
-        build_news_item(
-            title,
-            PUBLISHERS[feed_name],
-            f"https://{feed_name}.example/markets/{random.getrandbits(48):012x}",
-            published_at + index * timedelta(minutes=random.randint(2, 25)),
-        )
-        for index, feed_name in enumerate(feed_names)
-    ]

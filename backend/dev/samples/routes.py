@@ -12,11 +12,14 @@ from pydantic import AwareDatetime
 
 from app.core.errors import NotFoundError, UnavailableError
 from app.core.schemas import ApiModel
+from app.domain.calendar.listings import Listing
 from app.markets.dependencies import MarketDep, require_market
 from app.services.dependencies import NowDep, ServicesDep
 from dev.samples.history import seed_history
-from dev.samples.news import PUBLISHERS, list_sample_items
+from dev.samples.news import list_sample_items
 from dev.samples.prices import build_prices, list_grid_times
+from dev.samples.publishing import PUBLISHERS
+from dev.samples.releases import list_sample_listings
 from dev.samples.sources import BAR_SECONDS, HISTORY_HOURS
 
 FEED_DURATION = timedelta(hours=24)
@@ -67,6 +70,11 @@ def get_sample_feed(
         return Response(status_code=HTTPStatus.NOT_MODIFIED)
     body = FEED_TEMPLATE.render(publisher=publisher, items=items, format_datetime=format_datetime)
     return Response(body, media_type="application/rss+xml", headers={"ETag": etag})
+
+
+@router.get("/calendar", dependencies=SOURCE_DEPENDENCIES)
+def get_sample_calendar(now: NowDep) -> list[Listing]:
+    return list_sample_listings(now)
 
 
 @router.get("/quotes", dependencies=SOURCE_DEPENDENCIES)

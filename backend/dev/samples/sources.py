@@ -4,12 +4,13 @@ from collections.abc import Callable
 
 from app.markets.catalog import get_catalog
 from app.markets.types import Desk
+from app.services.sources.calendars import CalendarSource
 from app.services.sources.feeds import FeedSource
 from app.services.sources.prices import IntradayEndpoint, LatestEndpoint, PriceSource
 from app.services.sources.source_list import SourceList, load_source_list
 from dev.clock import DevClock
 from dev.example_sources import EXAMPLE_SOURCES_PATH
-from dev.samples.news import PUBLISHERS
+from dev.samples.publishing import PUBLISHERS
 from dev.settings import DevSettings
 
 POLL_INTERVAL_SECONDS = 20
@@ -56,4 +57,15 @@ def build_sample_sources(server_url: str) -> SourceList:
             max_age_hours=HISTORY_HOURS,
         ),
     )
-    return SourceList(feeds=feeds, prices=[prices])
+    calendar = CalendarSource(
+        name="Sample calendar",
+        url=f"{base_url}/calendar",
+        time="scheduled_at",
+        currency="currency",
+        title="title",
+        impact="impact",
+        forecast="forecast",
+        previous="previous",
+        actual="actual",
+    )
+    return SourceList(feeds=feeds, prices=[prices], calendars=[calendar])

@@ -14,11 +14,14 @@ from app.domain.record.models import Grade
 from app.domain.source_health.models import SourceHealth
 from app.features.analysis.models import Brief
 from app.markets.catalog import get_catalog
+from app.scoring.announcements.reader import read_announcement
+from app.scoring.announcements.subjects import read_calendar_title
 from app.scoring.scorer import score_headline
 from app.workflows.ingest.news import ingest_items
 from app.workflows.ingest.tasks import dispatch_sources
 from dev.samples import history
 from dev.samples.news import list_sample_items
+from dev.samples.releases import list_sample_listings
 from dev.samples.sources import build_sample_sources
 from dev.settings import DevSettings
 from tests.support.scenario import START_TIME
@@ -57,7 +60,9 @@ def test_history_is_seeded_and_topped_up(client, session, scenario, monkeypatch)
 def test_sample_sources_pass_through_the_real_ingest_code(services, client, session, monkeypatch):
     monkeypatch.setattr("app.workflows.ingest.prices.polling.BACKFILL_SECONDS", 0)
     sources = build_sample_sources(str(client.base_url))
-    client.app.state.services = use_sources(services, sources.feeds, sources.prices)
+    client.app.state.services = use_sources(
+        services, sources.feeds, sources.prices, sources.calendars
+    )
 
     def forward_request(request):
         response = client.get(str(request.url))
@@ -65,8 +70,10 @@ def test_sample_sources_pass_through_the_real_ingest_code(services, client, sess
 
     http_client = httpx.Client(transport=httpx.MockTransport(forward_request))
     polling_services = replace(services, http_client=http_client)
-    dispatch_sources(use_sources(polling_services, sources.feeds[:1], sources.prices))
-    assert session.exec(select(SourceHealth.last_error)).all() == [None, None]
+    dispatch_sources(
+        use_sources(polling_services, sources.feeds[:1], sources.prices, sources.calendars)
+    )
+    assert session.exec(select(SourceHealth.last_error)).all() == [None] * 3
     assert count_rows(session, Headline) > 0
     assert load_latest_quotes(session, get_catalog(), START_TIME).keys() == get_catalog().keys()
 
@@ -89,3 +96,18 @@ def test_sample_mode_refuses_a_database_with_real_news(services):
     )
     with pytest.raises(SystemExit, match="holds real news"):
         history.require_matching_data(services, is_sample_data=True)
+
+
+def test_each_weekday_has_a_rate_decision_that_several_publishers_report():
+    decisions = [item for item in list_sample_listings(START_TIME) if "Decision" in item.title]
+    assert len({decision.scheduled_at.date() for decision in decisions}) == 20
+
+    for decision in decisions:
+        subject = read_calendar_title(decision.currency, decision.title).subject
+        items = list_sample_items(decision.scheduled_at, decision.scheduled_at + timedelta(hours=1))
+        publishers = {
+            item.source
+            for item in items
+            if (announcement := read_announcement(item.title)) and announcement.subject == subject
+        }
+        assert len(publishers) >= 3, decision
