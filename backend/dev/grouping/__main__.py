@@ -2,6 +2,7 @@
 
 import gzip
 import json
+from collections import defaultdict
 from pathlib import Path
 from typing import Annotated
 
@@ -55,16 +56,11 @@ def evaluate_events(
 ) -> None:
     """Print the precision and recall of a replay's events on labelled pairs."""
     events = map(json.loads, events_file.read_text(encoding="utf-8").splitlines())
-    event_indexes: dict[str, set[int]] = {}
+    event_indexes: dict[str, set[int]] = defaultdict(set)
     for index, event in enumerate(events):
         for title in event["titles"]:
-            event_indexes.setdefault(title, set()).add(index)
-    # A copy of a stored story is no headline of its own, so the file does not list its title.
-    pairs = [
-        pair
-        for pair in read_pairs(pairs_file, read_corpus(headlines))
-        if pair.first.stored_title in event_indexes and pair.second.stored_title in event_indexes
-    ]
+            event_indexes[title].add(index)
+    pairs = read_pairs(pairs_file, read_corpus(headlines))
     merged_pairs = [
         pair
         for pair in pairs

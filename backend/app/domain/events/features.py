@@ -62,6 +62,7 @@ def calculate_features(
     commentary_count = sum(Style.COMMENTARY in side[Facet.STYLE] for side in (first, second))
     differing_styles = first[Facet.STYLE] ^ second[Facet.STYLE]
     topics = [side[Facet.SUBJECT] | side[Facet.MENTION] for side in (first, second)]
+    log_gap = log1p(abs(gap) / timedelta(minutes=10))
     shared_figures = first[Facet.FIGURE] & second[Facet.FIGURE]
     features = {
         "cosine": sqrt(cosine),
@@ -74,9 +75,12 @@ def calculate_features(
         "conflicting_leads": min(lead_conflicts),
         "other_names": log1p(max(other_names)),
         "shared_precise_figure": any(len(figure.strip("0.")) > 1 for figure in shared_figures),
-        "same_announcement": bool(topics[0] & topics[1]),
+        "same_announcement": bool(
+            first[Facet.SUBJECT] & topics[1] or second[Facet.SUBJECT] & topics[0]
+        ),
+        "speaker_gap": log_gap if first[Facet.SPEAKER] & second[Facet.SPEAKER] else 0,
         "different_announcement": all(topics) and not topics[0] & topics[1],
-        "gap": log1p(abs(gap) / timedelta(minutes=10)),
+        "gap": log_gap,
         "opposite_effect": _has_opposite_effect(first, second),
         "one_commentary": commentary_count == 1,
         "both_commentary": commentary_count == 2,

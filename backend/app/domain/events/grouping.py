@@ -7,20 +7,22 @@ from datetime import datetime, timedelta
 from statistics import fmean
 from uuid import UUID
 
+from app.domain.events.models import EventKind
 from app.domain.events.pair_model import load_pair_model
-from app.domain.events.profiles import Facet, Profile, Style
+from app.domain.events.profiles import Facet, Profile, Style, find_event_kind
 from app.scoring.announcements.types import RATE_DECISION
 
 # A report later than this after an event's first one starts another event.
 MAX_EVENT_DURATION = timedelta(hours=24)
 # A lone report of an announcement may be a misread preview, which must not absorb the real one.
 MAX_UNCONFIRMED_DURATION = timedelta(hours=6)
-# How long the lines of a decision's statement follow it, and an announcement's first reports
-# may leave out its economy or company.
-FIRST_REPORTS_DURATION = timedelta(minutes=30)
+# How long the lines of a decision's statement follow it.
+STATEMENT_DURATION = timedelta(minutes=30)
+# How long an announcement's first reports may leave out what it is: "Prices rose 3.1% in May".
+MAX_UNNAMED_DURATION = timedelta(minutes=75)
 MIN_SAME_EVENT_PROBABILITY = 0.55
 # A report is compared with earlier ones that share one of this many of its rarest words.
-LOOKUP_WORD_COUNT = 5
+LOOKUP_WORD_COUNT = 6
 MAX_COMPARISON_COUNT = 10
 
 
@@ -50,7 +52,7 @@ def list_lookup_terms(profile: Profile) -> list[str]:
     return [
         *(f"{Facet.WORD}{word}" for word in words[:LOOKUP_WORD_COUNT]),
         *(f"{Facet.SUBJECT}{subject}" for subject in (*subjects, *decisions)),
-        *profile.list_terms([Facet.COMPANY, Facet.SPEAKER]),
+        *profile.list_terms([Facet.COMPANY, Facet.SPEAKER, Facet.FIGURE]),
     ]
 
 
@@ -87,7 +89,7 @@ def _match_announcement(
             is_match = report.group.report_count > 1 or gap < MAX_UNCONFIRMED_DURATION
         else:
             is_mentioned = subject in profile[Facet.MENTION] and report.group.report_count > 1
-            is_stated = is_statement_line and subject in decisions and gap < FIRST_REPORTS_DURATION
+            is_stated = is_statement_line and subject in decisions and gap < STATEMENT_DURATION
             is_match = (is_mentioned or is_stated) and not _is_separate_news(profile, report.group)
         if is_match:
             matches.append(report)
@@ -102,8 +104,8 @@ def _is_separate_news(profile: Profile, group: Group) -> bool:
     if group.subject is None:
         return False
     owner = group.subject.partition(":")[0]
-    if companies := profile[Facet.COMPANY]:
-        return companies != {owner}
+    if profile[Facet.COMPANY] or find_event_kind(group.subject) == EventKind.EARNINGS:
+        return profile[Facet.COMPANY] != {owner}
     is_about_prices = Style.COMMENTARY in profile[Facet.STYLE]
     return is_about_prices or Style.ROUNDUP in profile[Facet.STYLE] or bool(profile[Facet.SPEAKER])
 
@@ -121,7 +123,7 @@ def _can_join(profile: Profile, published_at: datetime, report: Report) -> bool:
     return (
         group.subject is None
         and Style.PREVIEW not in report.profile[Facet.STYLE]
-        and published_at - group.first_published_at < FIRST_REPORTS_DURATION
+        and published_at - group.first_published_at < MAX_UNNAMED_DURATION
     )
 
 

@@ -74,7 +74,9 @@ class Profile:
     @cached_property
     def indexed_terms(self) -> list[str]:
         """The terms under which later reports look this one up."""
-        return self.list_terms([Facet.WORD, Facet.SUBJECT, Facet.COMPANY, Facet.SPEAKER])
+        return self.list_terms(
+            [Facet.WORD, Facet.FIGURE, Facet.SUBJECT, Facet.COMPANY, Facet.SPEAKER]
+        )
 
     def remove_style(self, style: Style) -> "Profile":
         return Profile(self.facets | {Facet.STYLE: self[Facet.STYLE] - {style}})
