@@ -11,7 +11,6 @@ from app.core.schemas import ApiModel, StorableText
 from app.domain.accounts.dependencies import ViewerDep
 from app.domain.accounts.plans import Plan
 from app.domain.accounts.sessions import issue_session_token
-from app.features.analysis.tasks import refresh_desk_notes
 from app.features.auth.identities import find_or_create_user
 from app.markets.dependencies import require_market
 from app.scoring.types import Direction
@@ -122,7 +121,6 @@ def add_headline(request: HeadlineRequest, services: ServicesDep) -> CreatedHead
         request.strength,
         request.relevance,
     )
-    refresh_desk_notes(services)
     return CreatedHeadline(headline_id=headline_id)
 
 

@@ -2,7 +2,15 @@ import { SERVER_TIME } from './api-stub';
 
 function createPoint(time, netWeight, netChange = 0, headlineTitle = null) {
   const headlineId = headlineTitle && 'headline-2';
-  return { time, netWeight, netChange, price: 2680, headlineId, headlineTitle };
+  return {
+    time,
+    netWeight,
+    netChange,
+    price: 2680,
+    isCorrection: false,
+    headlineId,
+    headlineTitle,
+  };
 }
 
 /** A 24-hour day with an expiry step at hour 6 and a headline step at hour 15.5. */
@@ -23,7 +31,11 @@ export function createShift(overrides = {}) {
   return {
     symbol: 'XAUUSD',
     name: 'Gold',
+    previousLean: 'mixed',
     lean: 'bullish',
+    previousStrength: 9,
+    strength: 52,
+    cause: 'headline',
     previousNetWeight: -9,
     netWeight: 52,
     netChange: 61,
@@ -39,6 +51,14 @@ export function createShift(overrides = {}) {
 }
 
 export function createFocusItem(overrides = {}) {
-  const status = { isThin: false, isPaused: false };
+  const status = { events: [], nextRelease: null, isThin: false, isPaused: false };
   return createShift({ pricePrecision: 2, chart: DAY_CHART, ...status, ...overrides });
 }
+
+export const RELEASE = {
+  id: 'release-1',
+  scheduledAt: '2027-01-12T16:30:00Z',
+  label: 'US retail sales',
+  forecast: '0.3%',
+  previous: null,
+};

@@ -67,3 +67,38 @@ export function createDeskRecord(overrides = {}) {
     ...overrides,
   };
 }
+
+const START_TIME = '2027-01-08T14:31:00Z';
+const END_TIME = '2027-01-09T14:31:00Z';
+
+export const EVIDENCE = {
+  ...createGradedRead({ postedAt: START_TIME }),
+  market: { symbol: 'TSLA', name: 'Tesla', desk: 'stocks', pricePrecision: 2 },
+  triggerType: 'headline',
+  isLeadWithdrawn: false,
+  netWeight: -49,
+  isThin: false,
+  flatMovePct: 0.1,
+  start: { time: START_TIME, quotedAt: START_TIME, price: 250, wasMarketClosed: false },
+  end: { time: END_TIME, quotedAt: '2027-01-08T21:00:00Z', price: 252.3, wasMarketClosed: true },
+  splitRatio: 1,
+  pricePath: [
+    { time: START_TIME, price: 250, isMarketClosed: false },
+    { time: END_TIME, price: 252.3, isMarketClosed: true },
+  ],
+  bullShare: 0.2,
+  bearShare: 0.69,
+  neutralShare: 0.11,
+  headlineCount: 1,
+  headlines: [
+    {
+      id: 'headline-1',
+      title: 'Tesla cuts prices again',
+      source: 'Sample Wire',
+      url: 'https://news.example/tesla',
+      publishedAt: START_TIME,
+      direction: 'bear',
+      weightShare: 0.69,
+    },
+  ],
+};

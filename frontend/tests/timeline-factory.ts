@@ -36,11 +36,35 @@ export const LOCKED_READ = {
 
 export const UNLOCKED_READ = createRead({
   id: LOCKED_READ.id,
+  eventId: 'event-2',
   direction: 'bear',
   title: 'The dollar surges',
   postedAt: '2027-01-12T14:14:10Z',
 });
 
+export function createEvent(overrides = {}) {
+  return {
+    id: 'event-1',
+    headlineId: 'headline-1',
+    title: 'US inflation cools',
+    firstPublishedAt: '2027-01-12T13:30:00Z',
+    isMajor: false,
+    isWithdrawn: false,
+    isCommentary: false,
+    publishers: ['Wire', 'Post', 'Herald'],
+    markets: [{ symbol: 'XAUUSD', direction: 'bull', changePct: 0.42 }],
+    ...overrides,
+  };
+}
+
 export function createTimelinePage(items, overrides = {}) {
-  return { items, results: {}, nextCursor: null, ...overrides };
+  return {
+    symbols: ['XAUUSD'],
+    items,
+    results: {},
+    events: [],
+    strongReadDelaySeconds: 3600,
+    nextCursor: null,
+    ...overrides,
+  };
 }

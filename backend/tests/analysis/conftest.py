@@ -3,29 +3,24 @@ from contextlib import contextmanager
 import pytest
 from sqlalchemy import event
 
-from app.domain.headlines.models import Headline
-from app.domain.headlines.storage import store_scored_headlines
-from app.scoring.types import Direction, MarketScore
-from app.workflows.pipeline.tasks import evaluate_markets
+from app.domain.calendar.listings import Listing
+from app.domain.calendar.storage import replace_entries
 
 
 @pytest.fixture
-def add_story(services):
-    """Return a function that stores one headline with a given driver, bypassing the scorer."""
+def add_release(scenario, session):
+    """Return a function that lists a high-impact US release."""
 
-    def add(symbols, direction, strength, driver, title="A title"):
-        now = services.clock.now()
-        headline = Headline(
-            title=title, source="Wire", url="https://news.example", published_at=now, fetched_at=now
+    def add(scheduled_at):
+        listing = Listing(
+            scheduled_at=scheduled_at.isoformat(),
+            currency="USD",
+            title="CPI y/y",
+            impact="High",
+            forecast="3.1%",
         )
-        scores = [
-            MarketScore(symbol, Direction(direction), strength, 1, driver, "", ())
-            for symbol in symbols
-        ]
-        with services.open_session() as session:
-            store_scored_headlines(session, [(headline, scores)])
-            session.commit()
-        evaluate_markets(services, symbols)
+        replace_entries(session, None, [listing], scenario.now)
+        session.commit()
 
     return add
 

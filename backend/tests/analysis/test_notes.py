@@ -1,127 +1,122 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlmodel import select
 
-from app.features.analysis.models import Note, NoteKind
-from app.features.analysis.notes.service import find_desk_note
-from app.features.analysis.tasks import refresh_desk_notes
+from tests.support.news import add_report, correct_report
+
+FRIDAY_10_00 = datetime(2027, 1, 15, 15, tzinfo=UTC)
 
 
 @pytest.fixture
-def refresh_note(services):
-    def refresh():
-        refresh_desk_notes(services)
-        with services.open_session() as session:
-            return find_desk_note(session, "XAUUSD")
+def get_paragraphs(scenario, client):
+    def get(plan="pro"):
+        response = client.get("/markets/XAUUSD", headers=scenario.create_user(plan).headers)
+        return response.json()["note"]["paragraphs"]
 
-    return refresh
+    return get
 
 
-def test_note_states_the_lean_evidence_price_and_expiry(scenario, add_story, refresh_note):
-    scenario.add_price("XAUUSD", 2000)
-    add_story(["XAUUSD"], "bear", 20, "us_rates", "Fed signals another rate hike")
+def test_note_leads_with_the_event_and_the_price_then_what_is_due(
+    scenario, add_release, get_paragraphs
+):
+    add_report(scenario, ["XAUUSD"], "bear", 20, "us_rates", "Fed signals another rate hike")
     scenario.advance_time(hours=4)
+    scenario.add_price("XAUUSD", 2000)
+    add_report(scenario, ["XAUUSD"], "bull", 80, "us_yields", "Treasury yields slide")
+    scenario.advance_time(minutes=30)
     scenario.add_price("XAUUSD", 2010)
-    add_story(["XAUUSD"], "bull", 80, "us_inflation", "US inflation cools more than expected")
+    add_release(datetime(2027, 1, 13, 13, 30, tzinfo=UTC))
 
-    assert refresh_note().body.split("\n\n") == [
-        "News on gold leans bullish, led by US inflation. Until now it had been bearish.",
-        "Of two headlines, one is bullish and carries 80% of the weight: “US inflation cools more "
-        "than expected” (Wire). The pushback is one bearish headline on Fed policy, with 20%.",
-        "Over the last four hours the net rose from −100 to +60, and the price rose 0.50% to "
-        "2,010.00. Without fresh headlines, the news stays bullish until 14:14 ET on Wednesday.",
+    assert get_paragraphs() == [
+        "News on gold leans bullish, led by “Treasury yields slide” (Wire, 14:14 ET). "
+        "The price is up 0.50% since.",
+        "On the bearish side: “Fed signals another rate hike” (Wire, 10:14 ET).",
+        "Due next: US inflation at 08:30 ET on Wednesday (forecast 3.1%).",
+        "The net is +60 on two headlines: 80% bullish and 20% bearish. Four hours ago the net "
+        "was −100. It turned from bearish to bullish at 14:14 ET.",
+        "Without fresh headlines, the news stays bullish until 14:14 ET on Wednesday.",
     ]
 
 
-def test_thin_news_is_called_out(scenario, refresh_note):
+def test_free_excerpt_is_the_first_paragraph(scenario, get_paragraphs):
+    scenario.add_headline("XAUUSD")
+
+    assert get_paragraphs("free") == get_paragraphs("pro")[:1]
+
+
+def test_note_follows_a_small_change_at_once(scenario, get_paragraphs):
+    for direction, strength in (("bull", 60), ("bear", 20), ("bull", 20)):
+        scenario.add_headline("XAUUSD", direction, strength)
+    scenario.advance_time(minutes=30)
+    scenario.add_headline("XAUUSD", "bear", 45)
+    assert "The net is +10 on four headlines" in " ".join(get_paragraphs())
+
+    scenario.add_headline("XAUUSD", "bull", 15)
+
+    assert "The net is +19 on five headlines" in " ".join(get_paragraphs())
+
+
+def test_thin_news_is_stated(scenario, get_paragraphs):
     scenario.add_headline("XAUUSD", "bear", 20)
 
-    assert "That is little news to go on." in refresh_note().body
+    assert "That is little news to go on." in " ".join(get_paragraphs())
 
 
-def test_note_dates_an_earlier_turn(scenario, refresh_note):
-    scenario.add_headline("XAUUSD", "bear", 20)
-    scenario.advance_time(minutes=10)
-    scenario.add_headline("XAUUSD", "bull", 60)
-    scenario.advance_time(minutes=10)
-    scenario.add_headline("XAUUSD", "bull", 60)
+def test_news_leads_ahead_of_heavier_price_commentary(scenario, get_paragraphs):
+    add_report(scenario, ["XAUUSD"], "bull", 80, "price_move", "Gold jumps")
+    assert "led by price commentary: “Gold jumps”" in get_paragraphs()[0]
 
-    assert "It turned from bearish to bullish at 10:24 ET." in refresh_note().body
+    add_report(scenario, ["XAUUSD"], "bull", 40, "us_yields", "Yields slide")
 
-
-def test_price_commentary_is_not_named_as_a_cause(add_story, refresh_note):
-    add_story(["XAUUSD"], "bull", 60, "price_move")
-    add_story(["XAUUSD"], "bull", 60, "technical")
-
-    assert refresh_note().preview.endswith("leans bullish, mostly on price and chart commentary.")
+    assert "led by “Yields slide”" in get_paragraphs()[0]
 
 
-def test_note_says_when_expiry_alone_turns_the_lean(scenario, refresh_note):
+def test_major_event_without_a_direction_leads(scenario, get_paragraphs):
+    add_report(scenario, ["XAUUSD"], "bull", 60, "us_yields")
+    add_report(scenario, ["XAUUSD"], "neutral", 10, title="Fed holds rates", is_major=True)
+
+    assert get_paragraphs()[0] == (
+        "News on gold leans bullish. The main event has no clear direction: “Fed holds rates” "
+        "(Wire, 10:14 ET)."
+    )
+
+
+def test_note_drops_a_withdrawn_report_and_says_so(scenario, get_paragraphs):
+    add_report(scenario, ["XAUUSD"], "bear", 30)
+    report = add_report(scenario, ["XAUUSD"], "bull", 90, title="A false report")
+    scenario.advance_time(minutes=5)
+
+    correct_report(scenario, report)
+
+    text = " ".join(get_paragraphs())
+    assert "One earlier report was corrected or withdrawn and no longer counts." in text
+    assert "A false report" not in text
+
+
+def test_note_says_when_expiry_alone_turns_the_lean(scenario, get_paragraphs):
     scenario.add_headline("XAUUSD", "bull", 90)
     scenario.advance_time(hours=1)
     scenario.add_headline("XAUUSD", "bear", 20)
 
-    assert "turns bearish at 10:14 ET on Wednesday as older ones" in refresh_note().body
+    assert "turns bearish at 10:14 ET on Wednesday as older ones" in get_paragraphs()[-1]
 
 
-def test_note_goes_quiet_with_its_market(scenario, refresh_note):
+def test_note_is_quiet_once_the_window_is_empty(scenario, get_paragraphs):
     scenario.add_headline("XAUUSD")
     scenario.advance_time(hours=24)
 
-    assert refresh_note().preview == "News on gold is quiet: no headlines in the last 24 hours."
+    assert get_paragraphs() == ["News on gold is quiet: no headlines in the last 24 hours."]
 
 
-def test_friday_note_promises_no_change_during_the_pause(scenario, refresh_note):
-    scenario.set_time(datetime(2027, 1, 15, 15, tzinfo=UTC))
-    scenario.add_headline("XAUUSD")
+@pytest.mark.parametrize("hours_after_news", [0, 24], ids=["Friday", "Saturday"])
+def test_friday_forecast_accounts_for_the_pause(scenario, get_paragraphs, hours_after_news):
+    scenario.set_time(FRIDAY_10_00)
+    scenario.add_headline("XAUUSD", "bull", 80)
+    scenario.set_time(FRIDAY_10_00 + timedelta(hours=5))
+    scenario.add_headline("XAUUSD", "bear", 30)
+    scenario.advance_time(hours=hours_after_news)
 
-    assert refresh_note().body.endswith("stays bullish into the weekend pause at 17:00 ET.")
-
-
-@pytest.mark.parametrize(
-    ("neutral_weight", "minute_count", "is_rewritten"),
-    [(10, 59, False), (11, 1, True), (1, 60, True)],
-    ids=["9 points", "10 points", "small change after an hour"],
-)
-def test_only_a_material_change_rewrites_the_note(
-    scenario, refresh_note, neutral_weight, minute_count, is_rewritten
-):
-    scenario.add_headline("XAUUSD", "bull", 100)
-    first_note = refresh_note()
-    scenario.advance_time(minutes=minute_count)
-
-    scenario.add_headline("XAUUSD", "neutral", neutral_weight)
-
-    assert (refresh_note().id != first_note.id) == is_rewritten
-
-
-def test_market_keeps_one_desk_note(scenario, session, refresh_note):
-    for direction in ("bull", "bear", "bear"):
-        scenario.add_headline("XAUUSD", direction)
-        refresh_note()
-
-    (note,) = session.exec(select(Note).where(Note.kind == NoteKind.ANALYSIS))
-
-    assert note.lean == "bearish"
-
-
-def test_task_takes_one_query_when_nothing_changed(
-    scenario, services, refresh_note, record_queries
-):
-    scenario.add_headline("XAUUSD")
-    refresh_note()
-
-    with record_queries() as statements:
-        refresh_desk_notes(services)
-
-    assert len(statements) == 1
-
-
-def test_detail_reports_a_pending_note_until_the_task_runs(scenario, client, refresh_note):
-    headers = scenario.create_user().headers
-    scenario.add_headline("XAUUSD")
-
-    assert client.get("/markets/XAUUSD", headers=headers).json()["isNotePending"]
-    refresh_note()
-    assert not client.get("/markets/XAUUSD", headers=headers).json()["isNotePending"]
+    assert get_paragraphs()[-1] == (
+        "Without fresh headlines, the news stays bullish through the weekend pause and goes quiet "
+        "at 17:00 ET on Sunday."
+    )

@@ -74,6 +74,19 @@ INSERT INTO state_change (id, market_id, changed_at, lean, net_weight, strength,
     (pg_temp.build_id(25), 'XAUUSD', '2027-01-12 15:00Z', 'BEARISH', -100, 70, pg_temp.build_id(22));
 
 -- A graded read, a superseded story, a superseded read without a price, and a locked read.
+INSERT INTO brief (id, starts_at, ends_at) VALUES
+    (pg_temp.build_id(26), '2027-01-12 13:00Z', '2027-01-12 17:00Z');
+
+INSERT INTO note (
+    id, market_id, kind, brief_id, body, preview, posted_at, lean, net_weight, strength,
+    previous_net_weight, strength_change, headline_id
+) VALUES
+    (pg_temp.build_id(27), 'XAUUSD', 'BRIEF', pg_temp.build_id(26), 'A bearish headline.',
+        'News on gold turns bearish', '2027-01-12 17:00Z', 'BEARISH', -100, 70, 0, -70,
+        pg_temp.build_id(22)),
+    (pg_temp.build_id(28), 'XAUUSD', 'ANALYSIS', NULL, 'News on gold leans bearish.',
+        'News on gold leans bearish.', '2027-01-12 15:00Z', 'BEARISH', -100, 70, 0, -70, NULL);
+
 INSERT INTO read (
     id, market_id, desk, kind, direction, strength, net_weight, total_weight, trigger_type,
     headline_id, title, price_at_read, price_quoted_at, target_move_pct, posted_at, is_repeat,

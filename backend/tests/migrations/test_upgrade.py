@@ -1,5 +1,6 @@
 """Upgrades a database that release 1.0 filled."""
 
+from datetime import UTC, datetime
 from pathlib import Path
 from types import SimpleNamespace
 from uuid import UUID
@@ -8,6 +9,7 @@ import pytest
 from alembic import command
 from sqlalchemy import MetaData, select, text
 from sqlalchemy.exc import IntegrityError
+from sqlmodel import Session
 
 from app.core.database import (
     create_alembic_config,
@@ -15,6 +17,9 @@ from app.core.database import (
     create_temporary_database,
 )
 from app.core.settings import DatabaseSettings
+from app.domain.accounts.plans import Plan
+from app.domain.accounts.sessions import Viewer
+from app.features.analysis.briefs.reading import build_brief_detail
 from app.wiring.schema_setup import prepare_database
 
 RELEASED_REVISION = "0002"
@@ -22,6 +27,7 @@ RELEASED_DATA_PATH = Path(__file__).with_name("released_data.sql")
 PRESERVED_TABLE_NAMES = [
     "account",
     "board_entry",
+    "brief",
     "daily_grade_total",
     "device_token",
     "grade",
@@ -30,6 +36,7 @@ PRESERVED_TABLE_NAMES = [
     "headline_key",
     "headline_score",
     "identity",
+    "note",
     "pending_grade",
     "price_quote",
     "pro_grant",
@@ -85,3 +92,14 @@ def test_a_locked_read_still_awaits_its_unlock_event(upgrade):
 def test_a_read_graded_before_the_upgrade_stays_protected(upgrade):
     with upgrade.engine.connect() as connection, pytest.raises(IntegrityError):
         connection.execute(text("UPDATE read SET strength = 1 WHERE market_id = 'AAPL'"))
+
+
+def test_a_released_brief_opens(upgrade):
+    viewer, now = Viewer(UUID(int=0x10), Plan.PRO), datetime(2027, 1, 12, 18, tzinfo=UTC)
+
+    with Session(upgrade.engine) as session:
+        brief = build_brief_detail(session, viewer, UUID(int=0x26), now)
+
+    (section,) = brief.sections
+    assert (brief.title, brief.events) == ("News on gold turns bearish", [])
+    assert (section.previous_lean, section.previous_strength, section.strength) == ("quiet", 0, 70)

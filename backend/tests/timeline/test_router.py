@@ -6,6 +6,7 @@ from sqlalchemy import event
 
 from app.core.pagination import PAGE_SIZE
 from app.domain.reads.models import ReadKind
+from tests.support.news import add_report
 from tests.support.reads import store_graded_read, store_read
 from tests.support.scenario import START_TIME
 
@@ -39,7 +40,7 @@ def test_empty_board_has_an_empty_timeline(client, scenario):
 
     page = get_page(client, scenario.create_user())
 
-    assert page == {"items": [], "results": {}, "nextCursor": None}
+    assert (page["items"], page["events"], page["nextCursor"]) == ([], [], None)
 
 
 def test_timeline_merges_the_board_markets_newest_first(client, scenario):
@@ -137,6 +138,72 @@ def test_pages_cover_every_read_once_while_new_reads_arrive(client, scenario, se
     items = first_page["items"] + last_page["items"]
     assert [item["id"] for item in items] == [str(read.id) for read in reads]
     assert last_page["nextCursor"] is None
+
+
+def test_event_comes_once_with_its_publishers_and_the_readers_markets(client, scenario):
+    user = scenario.create_user("pro", ["EURUSD", "DAX"])
+    first = add_report(scenario, ["EURUSD", "DAX", "EURGBP"])
+    add_report(scenario, ["EURUSD"], strength=20, event_id=first.event_id, source="Post")
+
+    page = get_page(client, user)
+
+    (event,) = page["events"]
+    assert {item["eventId"] for item in page["items"]} == {event["id"]}
+    assert sorted(event["publishers"]) == ["Post", "Wire"]
+    assert [market["symbol"] for market in event["markets"]] == ["EURUSD", "DAX"]
+
+
+def test_major_event_without_a_read_comes_with_the_price_move(client, scenario):
+    user = scenario.create_user("free", ["XAUUSD"])
+    scenario.add_price("XAUUSD", 2000)
+    add_report(scenario, ["XAUUSD"], "neutral", is_major=True)
+    add_report(scenario, ["WTI"], "neutral", is_major=True)
+    scenario.advance_time(minutes=1)
+    scenario.add_price("XAUUSD", 1990)
+
+    page = get_page(client, user)
+
+    assert page["items"] == []
+    assert [event["markets"] for event in page["events"]] == [
+        [{"symbol": "XAUUSD", "direction": "neutral", "changePct": -0.5}]
+    ]
+    assert get_page(client, user, kind="strong")["events"] == []
+
+
+def test_locked_read_brings_no_event(client, scenario):
+    user = scenario.create_user("free", ["XAUUSD"])
+    scenario.add_headline("XAUUSD", "bull", 20)
+
+    page = get_page(client, user)
+
+    assert ([item["isLocked"] for item in page["items"]], page["events"]) == ([True], [])
+    assert page["strongReadDelaySeconds"] == 3600
+
+
+def test_pages_cover_every_read_and_major_event_once(client, scenario, session):
+    user = scenario.create_user("pro", ["AAPL"])
+    times = [START_TIME - timedelta(days=2, minutes=index) for index in range(PAGE_SIZE + 10)]
+    read_ids = [str(store_read(session, posted_at=time).id) for time in times]
+    session.commit()
+    reports = [
+        add_report(scenario, ["AAPL"], "neutral", is_major=True, published_at=time)
+        for time in [*times[::10], START_TIME - timedelta(days=9)]
+    ]
+
+    first_page = get_page(client, user)
+    pages = [first_page, get_page(client, user, cursor=first_page["nextCursor"])]
+
+    assert [item["id"] for page in pages for item in page["items"]] == read_ids
+    event_ids = [event["id"] for page in pages for event in page["events"]]
+    assert event_ids == [str(report.event_id) for report in reports]
+
+
+def test_graded_read_by_id_has_its_result(client, scenario, session):
+    read = store_graded_read(session, -1)
+
+    response = client.get(f"/reads/{read.id}", headers=scenario.create_user().headers)
+
+    assert response.json()["result"] == "miss"
 
 
 def test_query_count_does_not_depend_on_the_market_count(client, scenario, engine):

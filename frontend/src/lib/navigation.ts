@@ -17,6 +17,10 @@ export function openHeadline(headlineId: string, symbol: string): void {
   router.push({ pathname: '/headlines/[headlineId]', params: { headlineId, symbol } });
 }
 
+export function openRead(readId: string): void {
+  router.push({ pathname: '/reads/[readId]', params: { readId } });
+}
+
 export function openMarket(symbol: string): void {
   router.push({ pathname: '/markets/[symbol]', params: { symbol } });
 }

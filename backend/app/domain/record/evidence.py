@@ -54,6 +54,7 @@ def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
         market=MarketSummary.from_catalog(market),
         title=read.title,
         trigger_type=read.trigger_type,
+        is_lead_withdrawn=read.headline.corrected_by_id is not None,
         net_weight=read.net_weight,
         is_thin=is_thin_news(read.total_weight),
         target_move_pct=float(read.target_move_pct),

@@ -135,6 +135,8 @@ class GradeEvidence(ApiModel):
     market: MarketSummary
     title: str
     trigger_type: TriggerType
+    # The headline that titles the read was corrected or retracted afterwards.
+    is_lead_withdrawn: bool
     net_weight: int
     is_thin: bool
     target_move_pct: float

@@ -2,16 +2,17 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 from uuid_utils.compat import uuid7
 
 from app.domain.market_state.weights import Lean
-
-IS_DESK_NOTE = text("kind = 'ANALYSIS'")
+from app.domain.reads.models import TriggerType
+from app.scoring.types import Direction
 
 
 class NoteKind(StrEnum):
+    # Stored by earlier releases. A desk note is now composed for each request.
     ANALYSIS = "analysis"
     BRIEF = "brief"
 
@@ -25,18 +26,15 @@ class Brief(SQLModel, table=True):
 
 
 class Note(SQLModel, table=True):
-    """Text about one market: its only desk note, or its section of a brief."""
+    """One market's section of a brief."""
 
-    __table_args__ = (
-        Index("ux_note_desk", "market_id", unique=True, postgresql_where=IS_DESK_NOTE),
-        Index("ux_note_brief", "brief_id", "market_id", unique=True),
-    )
+    __table_args__ = (Index("ux_note_brief", "brief_id", "market_id", unique=True),)
 
     id: UUID = Field(default_factory=uuid7, primary_key=True)
     market_id: str = Field(foreign_key="market.id")
     kind: NoteKind
     brief_id: UUID | None = Field(default=None, foreign_key="brief.id", ondelete="CASCADE")
-    # Paragraphs are separated by a blank line.
+    # The reason for the change, and the title that it gives a brief without events.
     body: str
     preview: str
     # The time and the state that the text describes.
@@ -44,8 +42,25 @@ class Note(SQLModel, table=True):
     lean: Lean
     net_weight: int
     strength: int
-    # Both compare with the start of the brief's period, or with 4 hours before a desk note.
+    # The next three compare with the start of the brief's period.
+    previous_lean: Lean
     previous_net_weight: int
     strength_change: int
+    cause: TriggerType
     # The heaviest new headline behind that change.
     headline_id: UUID | None = None
+
+
+class BriefEvent(SQLModel, table=True):
+    """One of the events that led a market's news in a brief's period."""
+
+    __tablename__ = "brief_event"
+
+    brief_id: UUID = Field(foreign_key="brief.id", ondelete="CASCADE", primary_key=True)
+    event_id: UUID = Field(foreign_key="news_event.id", primary_key=True)
+    market_id: str = Field(foreign_key="market.id", primary_key=True)
+    # The order of prominence among all of the brief's rows, from 0.
+    position: int
+    direction: Direction
+    # The price's move from the event's first report to the period's end.
+    change_pct: float | None

@@ -38,7 +38,7 @@ def get_focus(viewer: ViewerDep, session: SessionDep, now: NowDep) -> Focus:
 def list_briefs(
     viewer: ProViewerDep, session: SessionDep, cursor: CursorDep, now: NowDep
 ) -> BriefPage:
-    """Answers 403 `pro_required` on the free plan."""
+    """Returns 403 `pro_required` on the free plan."""
     return reading.list_briefs(session, viewer, cursor, now)
 
 
@@ -46,5 +46,5 @@ def list_briefs(
 def get_brief(
     viewer: ProViewerDep, brief_id: UUID, session: SessionDep, now: NowDep
 ) -> BriefDetail:
-    """Answers 403 `pro_required` on the free plan, and 404 `brief_not_found`."""
+    """Returns 403 `pro_required` on the free plan, and 404 `brief_not_found`."""
     return reading.build_brief_detail(session, viewer, brief_id, now)

@@ -2,11 +2,11 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from decimal import Decimal
 
 from app.markets.pause import NEW_YORK
 from app.scoring.assets import get_assets
 
+MIN_REPORTED_MOVE_PCT = 0.05
 NUMBER_WORDS = ("no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
 
 
@@ -22,17 +22,6 @@ def format_number(number: int) -> str:
 def format_count(count: int, singular: str, plural: str | None = None) -> str:
     """Return "one headline", "three headlines" or "12 headlines"."""
     return f"{format_number(count)} {singular if count == 1 else plural or f'{singular}s'}"
-
-
-def format_share(share: float) -> str:
-    """Return a percentage that reads 0% or 100% only when `share` is exactly 0 or 1."""
-    if 0 < share < 0.01:
-        return "under 1%"
-    return "over 99%" if 0.99 < share < 1 else f"{share:.0%}"
-
-
-def format_price(price: Decimal, precision: int) -> str:
-    return f"{price:,.{precision}f}"
 
 
 def format_eastern_time(time: datetime, reference_time: datetime) -> str:

@@ -10,12 +10,11 @@ from sqlmodel import Session
 from app.domain.events.prominence import Period, rank_events
 from app.domain.events.schemas import MarketEvent
 from app.domain.market_state.window import get_desk_time
-from app.domain.prices.moves import adjust_price, calculate_move_pct, load_splits
+from app.domain.prices.moves import adjust_price, load_splits
 from app.domain.prices.quotes import find_quotes_at
-from app.domain.prices.staleness import is_quote_usable
-from app.domain.reads.visibility import round_change_pct
 from app.features.chart.sampling import SampleTime, list_sample_times
 from app.features.chart.schemas import ChartRange, MarketChart, MarketChartPoint, PricedEvent
+from app.features.price_moves import load_price_moves
 from app.markets.catalog import CatalogMarket
 
 # Events are ranked within equal parts of the chart's width, so that markers spread over it.
@@ -54,17 +53,11 @@ def price_events(
     session: Session, market_id: str, events: Sequence[MarketEvent], end: datetime
 ) -> list[PricedEvent]:
     """Add the move from each event's first report to `end`."""
-    times = [event.first_published_at for event in events]
-    *quotes, last_quote = find_quotes_at(session, [(market_id, time) for time in (*times, end)])
-    splits = load_splits(session, [market_id])[market_id]
-    priced_events = []
-    for event, time, quote in zip(events, times, quotes, strict=True):
-        change_pct = None
-        if quote and last_quote and quote != last_quote and is_quote_usable(quote, time):
-            price = adjust_price(quote, splits, last_quote.quoted_at)
-            change_pct = round_change_pct(calculate_move_pct(price, last_quote.price))
-        priced_events.append(PricedEvent(**dict(event), change_pct=change_pct))
-    return priced_events
+    starts = [(market_id, event.first_published_at) for event in events]
+    return [
+        PricedEvent(**dict(event), change_pct=change_pct)
+        for event, change_pct in zip(events, load_price_moves(session, starts, end), strict=True)
+    ]
 
 
 def _split_into_periods(market_id: str, samples: Sequence[SampleTime]) -> list[Period]:

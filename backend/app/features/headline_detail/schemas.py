@@ -44,6 +44,8 @@ class HeadlineDetail(ApiModel):
     scores: list[MarketWeighing]
     # The headline's share of the first market's window; null when it is not in that window.
     weight_share: float | None
+    # That share as the scale rounds it.
+    share_pct: int | None
     is_major_event: bool
     # The event's other reports, oldest first, up to a limit.
     other_reports: list[EventReport]

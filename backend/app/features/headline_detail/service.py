@@ -8,7 +8,7 @@ from app.core.errors import NotFoundError
 from app.domain.events.models import NewsEvent
 from app.domain.headlines.models import Headline, HeadlineScore
 from app.domain.headlines.weight import calculate_weight
-from app.domain.market_state.weights import calculate_balance
+from app.domain.market_state.shares import calculate_shares
 from app.domain.market_state.window import load_current_window
 from app.features.headline_detail.schemas import EventReport, HeadlineDetail, MarketWeighing, Phrase
 from app.markets.catalog import get_catalog
@@ -29,6 +29,9 @@ def build_headline_detail(
         (_build_weighing(headline.title, score) for score in scores),
         key=lambda weighing: (weighing.symbol != first_symbol, -weighing.weight, weighing.symbol),
     )
+    weight_share, share_pct = (
+        _find_share(session, headline_id, weighings[0].symbol, now) if weighings else (None, None)
+    )
     event = session.get(NewsEvent, headline.event_id)
     other_reports, other_report_count = _load_other_reports(session, headline)
     return HeadlineDetail(
@@ -41,11 +44,8 @@ def build_headline_detail(
         corrected_by_id=headline.corrected_by_id,
         is_withdrawn=_is_withdrawn(session, headline),
         scores=weighings,
-        weight_share=(
-            _find_weight_share(session, headline_id, weighings[0].symbol, now)
-            if weighings
-            else None
-        ),
+        weight_share=weight_share,
+        share_pct=share_pct,
         is_major_event=event is not None and event.major_at is not None,
         other_reports=other_reports,
         other_report_count=other_report_count,
@@ -60,12 +60,16 @@ def _is_withdrawn(session: Session, headline: Headline) -> bool:
     return session.exec(scored_update).first() is None
 
 
-def _find_weight_share(
+def _find_share(
     session: Session, headline_id: UUID, symbol: str, now: datetime
-) -> float | None:
+) -> tuple[float | None, int | None]:
+    """Return the headline's exact share of the scale, and the percentage that its block shows."""
     window = load_current_window(session, get_catalog()[symbol], now)
     weight = next((entry.weight for entry in window if entry.headline_id == headline_id), None)
-    return None if weight is None else calculate_balance(window).calculate_share(weight)
+    if weight is None:
+        return None, None
+    shares = calculate_shares(window)
+    return shares.balance.calculate_share(weight), shares.headline_percents[headline_id]
 
 
 def _load_other_reports(session: Session, headline: Headline) -> tuple[list[EventReport], int]:

@@ -8,6 +8,7 @@ import {
   EmptyState,
   getSignTone,
   Icon,
+  MajorEventBadge,
   QueryView,
   Row,
   Screen,
@@ -16,7 +17,8 @@ import {
   StackHeader,
   Text,
 } from '@/components/ui';
-import { formatSigned } from '@/lib/number-format';
+import { MarketChips } from '@/features/events';
+import { formatPoints } from '@/features/focus/chart-text';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { formatPeriod } from './period-text';
@@ -68,19 +70,23 @@ function BriefRow({ brief }: { brief: BriefListItem }) {
   return (
     <Row onPress={() => router.push(`/briefs/${brief.id}`)}>
       <View className="flex-1 gap-0.5 py-0.5">
-        <Text variant="secondary" isTabular>
-          {formatPeriod(brief, timeFormat)}
-        </Text>
-        <Text variant="callout" weight="semibold">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="secondary" isTabular>
+            {formatPeriod(brief, timeFormat)}
+          </Text>
+          {brief.leadEvent?.isMajor && <MajorEventBadge />}
+        </View>
+        <Text variant="callout" weight="semibold" numberOfLines={4}>
           {brief.title}
         </Text>
         <Text variant="secondary">{brief.summary}</Text>
-        {brief.movers.length > 0 && (
+        {brief.leadEvent && <MarketChips markets={brief.leadEvent.markets} />}
+        {!brief.leadEvent && brief.movers.length > 0 && (
           <View className="mt-1 flex-row flex-wrap gap-1.5">
             {brief.movers.map(({ symbol, netChange }) => (
               <Badge
                 key={symbol}
-                label={`${symbol} ${formatSigned(netChange)} pts`}
+                label={`${symbol} ${formatPoints(netChange)}`}
                 tone={getSignTone(netChange)}
               />
             ))}

@@ -2,10 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { getErrorCode } from '@/api/api-error';
-import type { BriefDetail, ShiftSummary } from '@/generated';
+import type { BriefDetail, EventDigest } from '@/generated';
 import {
   Button,
-  Card,
   Disclaimer,
   EmptyState,
   ListCard,
@@ -16,16 +15,29 @@ import {
   StackHeader,
   Text,
 } from '@/components/ui';
-import { LeadHeadlineRow, ShiftHeading } from '@/features/focus/shift-parts';
+import { UpNextRow } from '@/features/calendar';
+import {
+  describePublishers,
+  describeReactions,
+  EventContent,
+  MarketChips,
+  TimedRow,
+} from '@/features/events';
+import { ShareButton } from '@/features/record/record-actions';
+import { ReadRow } from '@/features/timeline/read-rows';
+import { openHeadline } from '@/lib/navigation';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { formatPeriod } from './period-text';
 import { ProGate } from './pro-gate';
 import { useBrief } from './queries';
-import { MaturedReadRow, PostedReadRow } from './read-rows';
+import { ReadOutcomeRow } from './read-outcome-row';
+import { ShiftList } from './shift-rows';
 
 /** A link with a malformed id fails validation. */
 const MISSING_BRIEF_CODES = ['brief_not_found', 'invalid_request'];
+/** A longer title is set smaller, so that the events stay in view. */
+const LONG_TITLE_LENGTH = 90;
 
 export function BriefScreen() {
   return (
@@ -43,7 +55,15 @@ function BriefReader() {
     `${timeFormat.formatDate(query.data.startsAt)} · ${formatPeriod(query.data, timeFormat)}`;
   return (
     <Screen
-      header={<StackHeader title="Market Brief" subtitle={subtitle} />}
+      header={
+        <StackHeader
+          title="Market Brief"
+          subtitle={subtitle}
+          action={
+            query.data && <ShareButton title={query.data.title} path={`/briefs/${query.data.id}`} />
+          }
+        />
+      }
       onRefresh={query.refetch}
     >
       {MISSING_BRIEF_CODES.includes(getErrorCode(query.error) ?? '') ? (
@@ -65,29 +85,66 @@ function BriefReader() {
 }
 
 function BriefContent({ brief }: { brief: BriefDetail }) {
-  const { sections, unchangedSymbols, postedReads, maturedReads, otherSections } = brief;
+  const { events, releases, sections, unchangedSymbols } = brief;
+  const { postedReads, maturedReads, otherSections } = brief;
+  const hasEvents = events.length > 0;
   return (
     <>
       <View className="mt-2 gap-1.5 px-1">
-        <Text role="heading" variant="headline">
+        <Text
+          role="heading"
+          variant={brief.title.length > LONG_TITLE_LENGTH ? 'heading' : 'headline'}
+        >
           {brief.title}
         </Text>
-        <Text variant="callout" tone="muted">
-          {brief.summary}
-        </Text>
+        {!hasEvents && (
+          <Text variant="callout" tone="muted">
+            {brief.summary}
+          </Text>
+        )}
       </View>
-      <ShiftSection title="Your markets" shifts={sections} />
-      {sections.length > 0 && unchangedSymbols.length > 0 && (
-        <Text variant="secondary" className="mx-1 mt-2">
-          No change: {unchangedSymbols.join(', ')}
-        </Text>
+      {hasEvents && (
+        <>
+          <SectionLabel>What happened</SectionLabel>
+          <ListCard>
+            {events.map((event) => (
+              <EventRow key={event.id} event={event} endsAt={brief.endsAt} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {releases.length > 0 && (
+        <>
+          <SectionLabel>Before the next brief</SectionLabel>
+          <ListCard>
+            {releases.map((release) => (
+              <UpNextRow key={release.id} item={release} now={Date.parse(brief.endsAt)} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {sections.length > 0 && (
+        <>
+          <SectionLabel>Your markets</SectionLabel>
+          <ShiftList shifts={sections} isLeadHeadlineShown={!hasEvents} />
+          {unchangedSymbols.length > 0 && (
+            <Text variant="secondary" className="mx-1 mt-2">
+              No change: {unchangedSymbols.join(', ')}
+            </Text>
+          )}
+          {hasEvents && (
+            <Text variant="secondary" className="mx-1 mt-2">
+              {brief.summary}
+            </Text>
+          )}
+        </>
       )}
       {postedReads.length > 0 && (
         <>
           <SectionLabel>Strong reads posted</SectionLabel>
           <ListCard>
             {postedReads.map((read) => (
-              <PostedReadRow key={read.id} read={read} />
+              <ReadRow key={read.id} read={read} />
             ))}
           </ListCard>
         </>
@@ -96,34 +153,41 @@ function BriefContent({ brief }: { brief: BriefDetail }) {
         <>
           <SectionLabel>Earlier reads at 24 hours</SectionLabel>
           <ListCard>
-            {maturedReads.map((matured) => (
-              <MaturedReadRow key={matured.read.id} matured={matured} />
+            {maturedReads.map((outcome) => (
+              <ReadOutcomeRow key={outcome.read.id} outcome={outcome} />
             ))}
           </ListCard>
         </>
       )}
-      <ShiftSection title="Elsewhere" shifts={otherSections} />
+      {otherSections.length > 0 && (
+        <>
+          <SectionLabel>Elsewhere</SectionLabel>
+          <ShiftList shifts={otherSections} isLeadHeadlineShown />
+        </>
+      )}
       <Disclaimer />
     </>
   );
 }
 
-function ShiftSection({ title, shifts }: { title: string; shifts: ShiftSummary[] }) {
-  if (shifts.length === 0) return null;
+function EventRow({ event, endsAt }: { event: EventDigest; endsAt: string }) {
+  const { formatClock } = useTimeFormat();
+  const reactions = describeReactions(event.markets);
   return (
-    <>
-      <SectionLabel>{title}</SectionLabel>
-      <View className="gap-2">
-        {shifts.map((shift) => (
-          <Card key={shift.symbol} isPadded={false}>
-            <ShiftHeading shift={shift} />
-            {shift.leadHeadline && (
-              <LeadHeadlineRow symbol={shift.symbol} headline={shift.leadHeadline} />
-            )}
-          </Card>
-        ))}
-      </View>
-    </>
+    <TimedRow
+      time={event.firstPublishedAt}
+      onPress={() => openHeadline(event.headlineId, event.markets[0].symbol)}
+    >
+      <EventContent
+        event={event}
+        details={[
+          describePublishers(event.publishers),
+          reactions && `${reactions} by\u00A0${formatClock(endsAt)}`,
+        ]}
+      >
+        <MarketChips markets={event.markets} />
+      </EventContent>
+    </TimedRow>
   );
 }
 

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createErrorResponse } from '@tests/api-stub';
-import { createShift } from '@tests/focus-factory';
+import { createShift, RELEASE } from '@tests/focus-factory';
+import { createEvent, createRead } from '@tests/timeline-factory';
 import { renderScreen } from '@tests/render';
 
 import { BriefListScreen } from './brief-list-screen';
@@ -13,6 +14,16 @@ const BRIEF_HEADING = {
   endsAt: '2027-01-12T13:00:00Z',
   title: 'News on gold turns bullish',
   summary: 'The news changed on one of your two markets.',
+};
+const BRIEF = {
+  ...BRIEF_HEADING,
+  events: [],
+  releases: [],
+  sections: [createShift()],
+  unchangedSymbols: ['WTI'],
+  postedReads: [],
+  maturedReads: [],
+  otherSections: [],
 };
 const READ = {
   id: 'read-1',
@@ -53,17 +64,37 @@ test('an empty list says when the first brief posts', async () => {
   expect(await screen.findByText('The first one posts at 12:00 ET.')).toBeOnTheScreen();
 });
 
+test('a brief shows what happened, then what is due, then the markets', async () => {
+  await renderBrief({ ...BRIEF, events: [createEvent()], releases: [RELEASE] });
+  await screen.findByText('Wire and 2 more · XAUUSD +0.42% by 08:00');
+
+  const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
+
+  expect(headings.slice(2)).toEqual(['What happened', 'Before the next brief', 'Your markets']);
+  expect(screen.getByText('Mixed 9 →')).toBeOnTheScreen();
+});
+
+test('a brief without events shows its summary and lead headlines', async () => {
+  await renderBrief(BRIEF);
+
+  expect(await screen.findByText(BRIEF.summary)).toBeOnTheScreen();
+  expect(screen.getByText('US inflation cools')).toBeOnTheScreen();
+  expect(screen.queryByText('What happened')).toBeNull();
+});
+
+test('a read that a correction caused says so', async () => {
+  await renderBrief({ ...BRIEF, postedReads: [createRead({ triggerType: 'correction' })] });
+
+  expect(await screen.findByText(/after a report was corrected or withdrawn/)).toBeOnTheScreen();
+});
+
 test('a graded read opens its evidence, and an ungraded one is pending', async () => {
   await renderBrief({
-    ...BRIEF_HEADING,
-    sections: [createShift()],
-    unchangedSymbols: ['WTI'],
-    postedReads: [],
+    ...BRIEF,
     maturedReads: [
       { read: READ, result: 'miss', movePct: 1.2 },
       { read: { ...READ, id: 'read-2' }, result: null, movePct: null },
     ],
-    otherSections: [],
   });
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
 

@@ -4,8 +4,8 @@ import { useMe } from '@/hooks/me';
 import { ListCard, ListRow, LockCard, Screen, SectionLabel, StackHeader } from '@/components/ui';
 
 const BRIEF_CONTENTS = [
-  { icon: 'focus', title: 'What changed', subtitle: 'Your markets first, largest shift on top.' },
-  { icon: 'brief', title: 'Why it changed', subtitle: 'The headlines behind it, and the price.' },
+  { icon: 'brief', title: 'What happened', subtitle: 'The main events, and how prices reacted.' },
+  { icon: 'focus', title: 'What changed', subtitle: 'The lean on each of your markets, and why.' },
   { icon: 'bell', title: 'Which reads posted', subtitle: 'Every strong read on your markets.' },
   { icon: 'record', title: 'How earlier reads did', subtitle: 'Hits and misses at 24 hours.' },
 ] as const;

@@ -1,1 +1,1 @@
-export { UpNextSection, UpNextStrip } from './up-next';
+export { UpNextRow, UpNextSection, UpNextStrip } from './up-next';

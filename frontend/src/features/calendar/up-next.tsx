@@ -65,9 +65,9 @@ export function UpNextSection({ symbol }: { symbol: string }) {
   );
 }
 
-type UpNextRowProps = { item: CalendarItem; symbol: string; now: number };
+type UpNextRowProps = { item: CalendarItem; symbol?: string; now: number };
 
-function UpNextRow({ item, symbol, now }: UpNextRowProps) {
+export function UpNextRow({ item, symbol, now }: UpNextRowProps) {
   const timeFormat = useTimeFormat();
   const weekday = formatOtherWeekday(item.scheduledAt, now, timeFormat);
   const expectation = formatExpectation(item);

@@ -4,7 +4,10 @@ import type { TimeFormat } from '@/lib/time-format';
 
 import { isStep } from './chart-geometry';
 
-export const EXPIRY_STEP_TITLE = 'Older news left the 24-hour window.';
+export function describeStepCause({ isCorrection, headlineTitle }: ChartPoint): string {
+  if (isCorrection) return 'A report was corrected or withdrawn.';
+  return headlineTitle ?? 'Older news left the 24-hour window.';
+}
 
 /** "Net +52 · 2,684.10" */
 export function formatPointValues(point: ChartPoint, pricePrecision: number): string {
@@ -25,6 +28,11 @@ export function describeChart({ symbol, chart }: FocusItem, timeFormat: TimeForm
 
 export function describePoint(point: ChartPoint, item: FocusItem, timeFormat: TimeFormat): string {
   const values = formatPointValues(point, item.pricePrecision);
-  const cause = isStep(point) ? `. ${point.headlineTitle ?? EXPIRY_STEP_TITLE}` : '';
+  const cause = isStep(point) ? `. ${describeStepCause(point)}` : '';
   return `${timeFormat.formatRecentTime(point.time)}, ${values}${cause}`;
+}
+
+/** "+61 pts" or "−1 pt" */
+export function formatPoints(netChange: number): string {
+  return `${formatSigned(netChange)} ${Math.abs(netChange) === 1 ? 'pt' : 'pts'}`;
 }

@@ -15,6 +15,7 @@ const SESSION_STYLES: Record<
   new_york: { label: 'New York', tone: 'warning', anchor: 'end' },
 };
 const BAND_OPACITY = 0.08;
+const MIN_LABELED_BAND_WIDTH = 40;
 const LABEL_INSET = 6;
 const LABEL_BASELINE = 15;
 const MARKER_RADIUS = 4;
@@ -36,7 +37,7 @@ export function DayPlot({ chart, width, tone, markedPoint, hasCursor }: DayPlotP
   return (
     <Svg width={width} height={CHART_HEIGHT}>
       {chart.bands.map((band) => (
-        <Band key={band.session} band={band} chart={chart} width={width} />
+        <Band key={band.startsAt} band={band} chart={chart} width={width} />
       ))}
       <Line x2={width} y1={zeroY} y2={zeroY} stroke={colors.axis} strokeDasharray="3 3" />
       {hasCursor && <Line x1={markerX} x2={markerX} y2={CHART_HEIGHT} stroke={colors.muted} />}
@@ -70,16 +71,18 @@ function Band({ band, chart, width }: { band: SessionBand; chart: DayChart; widt
         fill={colors[tone]}
         opacity={BAND_OPACITY}
       />
-      <SvgText
-        x={anchor === 'start' ? startX + LABEL_INSET : endX - LABEL_INSET}
-        y={LABEL_BASELINE}
-        textAnchor={anchor}
-        fill={colors[tone]}
-        fontFamily={fonts.semibold}
-        fontSize={textStyles.caption.fontSize}
-      >
-        {label}
-      </SvgText>
+      {endX - startX >= MIN_LABELED_BAND_WIDTH && (
+        <SvgText
+          x={anchor === 'start' ? startX + LABEL_INSET : endX - LABEL_INSET}
+          y={LABEL_BASELINE}
+          textAnchor={anchor}
+          fill={colors[tone]}
+          fontFamily={fonts.semibold}
+          fontSize={textStyles.caption.fontSize}
+        >
+          {label}
+        </SvgText>
+      )}
     </>
   );
 }

@@ -3,7 +3,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { emitSocketEvent } from '@/api/socket/events';
 import { createBoardRow } from '@tests/board-factory';
-import { createFocusItem } from '@tests/focus-factory';
+import { createFocusItem, DAY_CHART, RELEASE } from '@tests/focus-factory';
+import { createEvent } from '@tests/timeline-factory';
 import { renderScreen } from '@tests/render';
 
 import { FocusScreen } from './focus-screen';
@@ -31,6 +32,27 @@ test('a card opens its market', async () => {
   fireEvent.press(await screen.findByText('+61 pts'));
 
   expect(screen).toHavePathname('/markets/XAUUSD');
+});
+
+test('a card shows its event, the price since, and what is due', async () => {
+  const events = [createEvent({ isMajor: true, headlineId: 'headline-9' })];
+  await renderFocus({ items: [createFocusItem({ events, nextRelease: RELEASE })] });
+  expect(await screen.findByText('08:30 ET · Wire and 2 more')).toBeOnTheScreen();
+  expect(screen.getByText('Price +0.42% since')).toBeOnTheScreen();
+  expect(screen.getByText('US retail sales')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Major event'));
+
+  expect(screen).toHavePathname('/headlines/headline-9');
+});
+
+test('a step that a correction caused says so', async () => {
+  const points = [DAY_CHART.points[0], { ...DAY_CHART.points[1], isCorrection: true }];
+  await renderFocus({ items: [createFocusItem({ chart: { ...DAY_CHART, points } })] });
+
+  expect(await screen.findByRole('adjustable')).toHaveAccessibilityValue({
+    text: /A report was corrected or withdrawn/,
+  });
 });
 
 test('dragging to a step shows its headline', async () => {
@@ -75,11 +97,12 @@ test('state events of one headline share a refetch', async () => {
   expect(api.requests.filter(({ route }) => route === 'GET /focus')).toHaveLength(2);
 });
 
-test('with no shift, the nearest candidate is shown', async () => {
-  await renderFocus({ items: [], nearest: createFocusItem({ netChange: -1 }) });
+test('with no shift, the nearest market gets one line and no card', async () => {
+  await renderFocus({ items: [], nearest: { symbol: 'WTI', name: 'Crude', netChange: -14 } });
 
   expect(await screen.findByText('Nothing is shifting')).toBeOnTheScreen();
-  expect(screen.getByText('−1 pt')).toBeOnTheScreen();
+  expect(screen.getByText('Closest: WTI, −14 pts')).toBeOnTheScreen();
+  expect(screen.queryByRole('adjustable')).toBeNull();
 });
 
 test('an empty board offers Symbol Search', async () => {

@@ -11,12 +11,14 @@ import {
   EmptyState,
   QueryView,
   Screen,
-  SectionLabel,
   Skeleton,
   TabHeader,
   Text,
+  TextButton,
 } from '@/components/ui';
+import { openMarket } from '@/lib/navigation';
 
+import { formatPoints } from './chart-text';
 import { FocusCard } from './focus-card';
 import { useFocus } from './queries';
 
@@ -69,21 +71,19 @@ function EmptyFocus({ focus: { marketCount, nearest, thresholdPoints } }: { focu
     );
   }
   return (
-    <>
-      <EmptyState
-        icon="focus"
-        title="Nothing is shifting"
-        message={`A market appears here when its net weight moves ${thresholdPoints} points or more in 4 hours.`}
-      />
+    <EmptyState
+      icon="focus"
+      title="Nothing is shifting"
+      message={`A market appears here when its net weight moves ${thresholdPoints} points or more in 4 hours.`}
+    >
       {nearest && (
-        <>
-          <View className="-mb-3">
-            <SectionLabel>Closest to a shift</SectionLabel>
-          </View>
-          <FocusCard item={nearest} />
-        </>
+        <TextButton
+          label={`Closest: ${nearest.symbol}, ${formatPoints(nearest.netChange)}`}
+          className="self-center"
+          onPress={() => openMarket(nearest.symbol)}
+        />
       )}
-    </>
+    </EmptyState>
   );
 }
 

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef } from 'react';
 
 import { getFocusOptions } from '@/generated/@tanstack/react-query.gen';
 import { useSocketEvent } from '@/api/socket';
+import { useBatchedCallback } from '@/lib/use-batched-callback';
 
 /** The four-hour comparison moves with the clock, without a socket event. */
 const REFETCH_INTERVAL_MS = 60_000;
@@ -20,13 +20,9 @@ export function useFocus() {
     refetchInterval: REFETCH_INTERVAL_MS,
   });
 
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const scheduleRefetch = () => {
-    clearTimeout(timer.current);
-    if (isShown) timer.current = setTimeout(query.refetch, EVENT_BATCH_DELAY_MS);
-  };
+  const batchRefetch = useBatchedCallback(query.refetch, EVENT_BATCH_DELAY_MS);
+  const scheduleRefetch = () => isShown && batchRefetch();
   useSocketEvent('state', scheduleRefetch);
   useSocketEvent('board', scheduleRefetch);
-  useEffect(() => () => clearTimeout(timer.current), []);
   return query;
 }

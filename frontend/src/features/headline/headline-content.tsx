@@ -10,39 +10,78 @@ import {
   LeanLabel,
   ListCard,
   ListRow,
+  MajorEventBadge,
   Meter,
   SectionLabel,
   Text,
 } from '@/components/ui';
-import { formatBlockShare } from '@/features/weigh-in/scale-text';
 import { formatCount, formatNumber, formatShare } from '@/lib/number-format';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { getTranslucentColor } from '@/theme/tokens';
 
+import { OtherReports } from './other-reports';
+
 export function HeadlineContent({ headline }: { headline: HeadlineDetail }) {
   const { formatDateTime } = useTimeFormat();
-  const [score, ...otherScores] = headline.scores;
-  const { correctedById, sourceCount } = headline;
+  const score = headline.scores.at(0);
+  const { sourceCount } = headline;
   const byline = [headline.source, formatDateTime(headline.publishedAt)];
   if (sourceCount > 1) byline.push(`also in ${formatCount(sourceCount - 1, 'other source')}`);
 
   return (
     <>
-      {correctedById && (
-        <Banner
-          icon="info"
-          tone="warning"
-          title="This headline was corrected"
-          message="It no longer counts on the scale."
-          action={{
-            label: 'See update',
-            onPress: () => router.setParams({ headlineId: correctedById }),
-          }}
-        />
+      <CorrectionBanner headline={headline} />
+      <View className="mx-1 mb-1.5 mt-3 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        {headline.isMajorEvent && <MajorEventBadge />}
+        <Text variant="secondary" className="shrink">
+          {byline.join(' · ')}
+        </Text>
+      </View>
+      {score ? (
+        <Weighing score={score} sharePct={headline.sharePct} />
+      ) : (
+        <Text role="heading" variant="headline" tone="muted" className="mx-1">
+          {headline.title}
+        </Text>
       )}
-      <Text variant="secondary" className="mx-1 mb-1.5 mt-3">
-        {byline.join(' · ')}
-      </Text>
+      <OtherReports headline={headline} />
+      {headline.scores.length > 1 && <OtherMarkets scores={headline.scores.slice(1)} />}
+    </>
+  );
+}
+
+function CorrectionBanner({ headline }: { headline: HeadlineDetail }) {
+  const { correctedById, isWithdrawn, scores } = headline;
+  if (correctedById) {
+    return (
+      <Banner
+        icon="info"
+        tone="warning"
+        title={`This headline was ${isWithdrawn ? 'withdrawn' : 'corrected'}`}
+        message="It no longer counts on the scale."
+        action={{
+          label: 'See update',
+          onPress: () => router.setParams({ headlineId: correctedById }),
+        }}
+      />
+    );
+  }
+  if (scores.length > 0) return null;
+  return (
+    <Banner
+      icon="info"
+      tone="warning"
+      title="The source withdrew its earlier report"
+      message="This is its notice. It weighs on no market."
+    />
+  );
+}
+
+type WeighingProps = { score: MarketWeighing; sharePct: number | null };
+
+function Weighing({ score, sharePct }: WeighingProps) {
+  return (
+    <>
       <HighlightedTitle score={score} />
       <View className="mt-4 flex-row flex-wrap gap-2">
         <Figure label="Direction">
@@ -55,13 +94,12 @@ export function HeadlineContent({ headline }: { headline: HeadlineDetail }) {
         </Figure>
         <Figure label="Relevance">
           <Text variant="heading" isTabular>
-            {formatShare(score.relevance)}
+            {score.relevance > 0 && score.relevance < 0.01 ? '<1%' : formatShare(score.relevance)}
           </Text>
         </Figure>
       </View>
       <SectionLabel>Why it weighs this way</SectionLabel>
-      <Reasoning score={score} weightShare={headline.weightShare} />
-      {otherScores.length > 0 && <OtherMarkets scores={otherScores} />}
+      <Reasoning score={score} sharePct={sharePct} />
     </>
   );
 }
@@ -92,22 +130,18 @@ function Figure({ label, children }: { label: string; children: ReactNode }) {
   );
 }
 
-function Reasoning({ score, weightShare }: { score: MarketWeighing; weightShare: number | null }) {
+function Reasoning({ score, sharePct }: WeighingProps) {
   const weight = `Weight ${formatNumber(score.weight)}`;
   return (
     <Card>
       <Text>{score.explanation}</Text>
-      {weightShare !== null && (
-        <Meter
-          percent={weightShare * 100}
-          tone={LEAN_STYLES[score.direction].tone}
-          className="mt-3"
-        />
+      {sharePct !== null && (
+        <Meter percent={sharePct} tone={LEAN_STYLES[score.direction].tone} className="mt-3" />
       )}
       <Text variant="secondary" className="mt-1.5">
-        {weightShare === null
+        {sharePct === null
           ? `${weight} · not on the current ${score.symbol} scale`
-          : `${weight} · ${formatBlockShare(weightShare)} of the ${score.symbol} scale`}
+          : `${weight} · ${sharePct === 0 ? 'under 1' : sharePct}% of the ${score.symbol} scale`}
       </Text>
     </Card>
   );

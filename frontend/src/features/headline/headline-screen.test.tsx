@@ -22,7 +22,7 @@ function createScore(symbol, name, direction) {
   };
 }
 
-async function renderHeadline(overrides = {}) {
+async function renderHeadline(overrides = {}, otherHeadline = {}) {
   const scores = [createScore('XAUUSD', 'Gold', 'bear'), createScore('USDJPY', 'Yen', 'bull')];
   const respond = ({ query }) => ({
     id: 'a',
@@ -32,14 +32,22 @@ async function renderHeadline(overrides = {}) {
     url: 'https://news.example/a',
     publishedAt: SERVER_TIME,
     correctedById: null,
-    weightShare: 0.31,
+    isWithdrawn: false,
+    isMajorEvent: false,
+    sharePct: 31,
+    otherReports: [],
+    otherReportCount: 0,
+    otherSources: [],
     scores: query.symbol === 'USDJPY' ? [...scores].reverse() : scores,
     ...overrides,
   });
   await renderScreen(<HeadlineScreen />, {
     route: 'headlines/[headlineId]',
     url: '/headlines/a?symbol=XAUUSD',
-    routes: { 'GET /headlines/a': respond },
+    routes: {
+      'GET /headlines/a': respond,
+      'GET /headlines/b': (request) => ({ ...respond(request), ...otherHeadline }),
+    },
   });
   await screen.findByText('Why it weighs on XAUUSD');
 }
@@ -69,7 +77,36 @@ test('tapping another market shows how the headline weighs there', async () => {
 });
 
 test('a corrected headline says so', async () => {
-  await renderHeadline({ correctedById: 'b', weightShare: null });
+  await renderHeadline({ correctedById: 'b', sharePct: null });
 
   expect(screen.getByText('This headline was corrected')).toBeOnTheScreen();
+});
+
+test('See update on a withdrawn headline opens the notice', async () => {
+  await renderHeadline(
+    { correctedById: 'b', isWithdrawn: true },
+    { correctedById: null, scores: [] },
+  );
+  expect(screen.getByText('This headline was withdrawn')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'See update' }));
+
+  expect(await screen.findByText('The source withdrew its earlier report')).toBeOnTheScreen();
+});
+
+test("the event's other reports are listed, and each opens", async () => {
+  const report = {
+    headlineId: 'b',
+    title: 'Greenback jumps',
+    source: 'Post',
+    publishedAt: SERVER_TIME,
+  };
+  await renderHeadline(
+    { otherReports: [report], otherReportCount: 1 },
+    { source: 'Post', otherReports: [] },
+  );
+
+  fireEvent.press(screen.getByText(report.title));
+
+  expect(await screen.findByText(/^Post · Today/)).toBeOnTheScreen();
 });

@@ -23,12 +23,13 @@ export function HeadlineScreen() {
     getHeadlineOptions({ path: { headline_id: headlineId }, query: { symbol } }),
   );
   const headline = query.data;
+  const marketName = headline ? headline.scores.at(0)?.name : symbol;
 
   const header = (
     <StackHeader
       isModal
       title="Headline"
-      subtitle={`As weighed for ${headline?.scores[0].name ?? symbol ?? 'its market'}`}
+      subtitle={marketName && `As weighed for ${marketName}`}
       action={
         headline && (
           <IconButton
@@ -50,7 +51,8 @@ export function HeadlineScreen() {
     />
   );
   return (
-    <Screen header={header} footer={footer}>
+    // A new key returns to the top when another report or market is chosen.
+    <Screen key={`${headlineId} ${symbol}`} header={header} footer={footer}>
       <QueryView query={query} skeleton={<HeadlineSkeleton />}>
         {(data) => <HeadlineContent headline={data} />}
       </QueryView>

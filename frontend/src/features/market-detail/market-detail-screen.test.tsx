@@ -46,7 +46,6 @@ function createDetail(overrides = {}) {
     frames: [{ name: '1d', lean: 'bullish', netWeight: 52, headlineCount: 11 }],
     conflict: null,
     note: { postedAt: SERVER_TIME, paragraphs: ['News on gold leans bullish.'], isExcerpt: true },
-    isNotePending: false,
     ...overrides,
   };
 }

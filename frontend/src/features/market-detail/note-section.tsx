@@ -4,12 +4,13 @@ import type { MarketDetail } from '@/generated';
 import { Card, LockCard, SectionLabel, Text } from '@/components/ui';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
-export function NoteSection({ detail: { note, isNotePending } }: { detail: MarketDetail }) {
+export function NoteSection({ detail: { note } }: { detail: MarketDetail }) {
   const { formatRecentTime } = useTimeFormat();
-  const status = isNotePending ? 'updating' : note && formatRecentTime(note.postedAt);
   return (
     <>
-      <SectionLabel>{status ? `Desk note · ${status}` : 'Desk note'}</SectionLabel>
+      <SectionLabel>
+        {note ? `Desk note · ${formatRecentTime(note.postedAt)}` : 'Desk note'}
+      </SectionLabel>
       <View className="gap-2">
         <Card className="gap-2.5">
           {note ? (
@@ -19,17 +20,13 @@ export function NoteSection({ detail: { note, isNotePending } }: { detail: Marke
               </Text>
             ))
           ) : (
-            <Text tone="muted">
-              {isNotePending
-                ? 'The first note is on its way.'
-                : 'A note follows the first headline on this market.'}
-            </Text>
+            <Text tone="muted">A note follows the next headline on this market.</Text>
           )}
         </Card>
         {note?.isExcerpt && (
           <LockCard
             title="Read the full note"
-            message="The evidence, the price, and when the lean runs out."
+            message="The other side, what is due, and when the lean runs out."
           />
         )}
       </View>

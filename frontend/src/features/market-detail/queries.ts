@@ -6,7 +6,6 @@ import { useMarketSubscription, useSocketEvent } from '@/api/socket';
 import { useBoard } from '@/features/board';
 import { useServerDeadline } from '@/lib/server-clock';
 
-const PENDING_NOTE_REFETCH_INTERVAL_MS = 3000;
 /** Headlines leave the short frames without a socket event. */
 const FRAME_REFETCH_INTERVAL_MS = 60_000;
 
@@ -17,8 +16,7 @@ export function useMarketDetail(symbol: string, frame: FrameName) {
     // Events are missed while the screen is closed, so cached data always refetches.
     staleTime: 0,
     placeholderData: keepPreviousData,
-    refetchInterval: ({ state }) =>
-      state.data?.isNotePending ? PENDING_NOTE_REFETCH_INTERVAL_MS : FRAME_REFETCH_INTERVAL_MS,
+    refetchInterval: FRAME_REFETCH_INTERVAL_MS,
   });
   // A link may carry a broker's spelling, while events carry the canonical symbol.
   const canonicalSymbol = query.data?.market.symbol;

@@ -29,5 +29,7 @@ export function listCaveats(evidence: GradeEvidence): string[] {
     isRepeat && 'This read repeated one from the previous 24 hours.',
     isThin && 'This read rested on little news.',
     triggerType === 'expiry' && 'This read posted because older news left the 24-hour window.',
+    triggerType === 'correction' && 'This read posted because a report was corrected or withdrawn.',
+    evidence.isLeadWithdrawn && 'The report that led this read was later corrected or withdrawn.',
   ].filter((caveat) => caveat !== false);
 }

@@ -2,46 +2,12 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { createErrorResponse } from '@tests/api-stub';
-import { createGradedRead } from '@tests/record-factory';
+import { EVIDENCE } from '@tests/record-factory';
 import { renderScreen } from '@tests/render';
 
 import { EvidenceScreen } from './evidence-screen';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
-
-const START_TIME = '2027-01-08T14:31:00Z';
-const END_TIME = '2027-01-09T14:31:00Z';
-
-const EVIDENCE = {
-  ...createGradedRead({ postedAt: START_TIME }),
-  market: { symbol: 'TSLA', name: 'Tesla', desk: 'stocks', pricePrecision: 2 },
-  triggerType: 'headline',
-  netWeight: -49,
-  isThin: false,
-  flatMovePct: 0.1,
-  start: { time: START_TIME, quotedAt: START_TIME, price: 250, wasMarketClosed: false },
-  end: { time: END_TIME, quotedAt: '2027-01-08T21:00:00Z', price: 252.3, wasMarketClosed: true },
-  splitRatio: 1,
-  pricePath: [
-    { time: START_TIME, price: 250, isMarketClosed: false },
-    { time: END_TIME, price: 252.3, isMarketClosed: true },
-  ],
-  bullShare: 0.2,
-  bearShare: 0.69,
-  neutralShare: 0.11,
-  headlineCount: 1,
-  headlines: [
-    {
-      id: 'headline-1',
-      title: 'Tesla cuts prices again',
-      source: 'Sample Wire',
-      url: 'https://news.example/tesla',
-      publishedAt: START_TIME,
-      direction: 'bear',
-      weightShare: 0.69,
-    },
-  ],
-};
 
 function renderEvidence(response = EVIDENCE) {
   return renderScreen(<EvidenceScreen />, {
@@ -84,4 +50,14 @@ test('an ungraded read says when its grade is due', async () => {
   await renderEvidence(createErrorResponse(404, 'grade_not_found'));
 
   expect(await screen.findByText('No grade here yet')).toBeOnTheScreen();
+});
+
+test('says when a correction caused the read, and when its lead report was withdrawn', async () => {
+  await renderEvidence({ ...EVIDENCE, triggerType: 'correction', isLeadWithdrawn: true });
+
+  expect(
+    await screen.findByText(/posted because a report was corrected or withdrawn/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/led this read was later corrected or withdrawn/)).toBeOnTheScreen();
+  expect(screen.queryByText(/24-hour window/)).toBeNull();
 });

@@ -69,7 +69,7 @@ export function EvidenceScreen() {
   );
 }
 
-function Evidence({ evidence }: { evidence: GradeEvidence }) {
+export function Evidence({ evidence }: { evidence: GradeEvidence }) {
   const { market, start, end } = evidence;
   return (
     <>

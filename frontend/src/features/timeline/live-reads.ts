@@ -1,23 +1,8 @@
-import { subMinutes } from 'date-fns';
+import type { LockedRead, TimelineKind, VisibleRead } from '@/generated';
 
-import type { GetReadResponse, TimelineKind, VisibleRead } from '@/generated';
-
-export type TimelineRead = GetReadResponse;
+export type TimelineRead = LockedRead | VisibleRead;
 
 export type TimelineFilter = { kind?: TimelineKind; symbol?: string };
-
-const UNLOCK_DELAY_MINUTES = 60;
-
-/** Returns the posting time in epoch milliseconds. A locked read carries only its unlock time. */
-export function getPostedTime(read: TimelineRead): number {
-  return read.isLocked
-    ? subMinutes(read.unlocksAt, UNLOCK_DELAY_MINUTES).getTime()
-    : Date.parse(read.postedAt);
-}
-
-function isVisibleStrongRead(read: TimelineRead): read is VisibleRead {
-  return !read.isLocked && read.kind === 'strong';
-}
 
 function matchesKind(read: TimelineRead, kind: TimelineKind | undefined): boolean {
   if (!kind) return true;
@@ -25,58 +10,51 @@ function matchesKind(read: TimelineRead, kind: TimelineKind | undefined): boolea
   return kind === 'superseded' ? read.supersededAt !== null : read.kind === kind;
 }
 
-/** The server's order: by posting time, then by id. */
-function isNewer(read: TimelineRead, other: TimelineRead): boolean {
-  const difference = getPostedTime(read) - getPostedTime(other);
-  return difference === 0 ? read.id > other.id : difference > 0;
+/** A read only moves forward: locked, then visible, then superseded. */
+function getStage(read: TimelineRead | undefined): number {
+  if (!read) return 0;
+  if (read.isLocked) return 1;
+  return read.supersededAt === null ? 2 : 3;
 }
 
-function supersedePreviousRead(reads: TimelineRead[], successor: VisibleRead): TimelineRead[] {
-  return reads.map((read) =>
-    isVisibleStrongRead(read) &&
-    read.symbol === successor.symbol &&
-    read.supersededAt === null &&
-    isNewer(successor, read)
-      ? { ...read, supersededAt: successor.postedAt, supersededById: successor.id }
-      : read,
+/** Returns the `arrivals` that are new, or at a later stage than in `loadedReads`. */
+export function listUnloadedArrivals(loadedReads: TimelineRead[], arrivals: TimelineRead[]) {
+  const loadedReadsById = new Map(loadedReads.map((read) => [read.id, read]));
+  return arrivals.filter(
+    (arrival) => getStage(arrival) > getStage(loadedReadsById.get(arrival.id)),
   );
 }
 
-function addArrival(reads: TimelineRead[], arrival: TimelineRead, hasNextPage: boolean) {
-  const otherReads = reads.filter(({ id }) => id !== arrival.id);
-  const nextIndex = otherReads.findIndex((read) => isNewer(arrival, read));
-  const belongsToUnloadedPage = hasNextPage && nextIndex < 0 && otherReads.length === reads.length;
-  if (belongsToUnloadedPage) return reads;
-  const index = nextIndex < 0 ? otherReads.length : nextIndex;
-  const merged = [...otherReads.slice(0, index), arrival, ...otherReads.slice(index)];
-  return isVisibleStrongRead(arrival) ? supersedePreviousRead(merged, arrival) : merged;
-}
-
-/** Returns the `arrivals` that add something to `loadedReads`: a new read, or an unlocked one. */
-export function listUnloadedArrivals(loadedReads: TimelineRead[], arrivals: TimelineRead[]) {
-  const loadedReadsById = new Map(loadedReads.map((read) => [read.id, read]));
-  return arrivals.filter(({ id, isLocked }) => {
-    const loadedRead = loadedReadsById.get(id);
-    return !loadedRead || (loadedRead.isLocked && !isLocked);
-  });
-}
-
 type MergeInput = {
+  /** Newest first. */
   loadedReads: TimelineRead[];
   hasNextPage: boolean;
-  /** The socket's reads, in order of arrival. */
+  /** The socket's reads, in any order. */
   arrivals: TimelineRead[];
   kind: TimelineKind | undefined;
 };
 
-/** Returns `loadedReads` with `arrivals` merged in, newest first. */
+/** Returns each read of `loadedReads` and `arrivals` once, at its latest stage. */
 export function mergeArrivals({ loadedReads, hasNextPage, arrivals, kind }: MergeInput) {
-  return listUnloadedArrivals(loadedReads, arrivals)
-    .filter((arrival) => matchesKind(arrival, kind))
-    .reduce((reads, arrival) => addArrival(reads, arrival, hasNextPage), loadedReads);
+  const reads = new Map(loadedReads.map((read) => [read.id, read]));
+  const oldestRead = hasNextPage ? loadedReads.findLast((read) => !read.isLocked) : undefined;
+  const isOnUnloadedPage = (read: TimelineRead) =>
+    oldestRead !== undefined &&
+    !read.isLocked &&
+    !reads.has(read.id) &&
+    Date.parse(read.postedAt) < Date.parse(oldestRead.postedAt);
+  for (const arrival of arrivals) {
+    const isLater = getStage(arrival) > getStage(reads.get(arrival.id));
+    if (isLater && matchesKind(arrival, kind) && !isOnUnloadedPage(arrival)) {
+      reads.set(arrival.id, arrival);
+    }
+  }
+  return [...reads.values()];
 }
 
-/** Returns the earliest unlock time among `reads`, which are newest first. */
 export function findNextUnlockTime(reads: TimelineRead[]): string | undefined {
-  return reads.filter((read) => read.isLocked).at(-1)?.unlocksAt;
+  return reads
+    .filter((read) => read.isLocked)
+    .map((read) => read.unlocksAt)
+    .sort((first, second) => Date.parse(first) - Date.parse(second))[0];
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import type { VisibleRead } from '@/generated';
+import type { ReadDetail } from '@/generated';
 import {
   Badge,
   Card,
@@ -12,16 +12,22 @@ import {
   LockCard,
   QueryView,
   Screen,
+  SectionLabel,
+  SectionQueryView,
   Skeleton,
   StackHeader,
   Text,
 } from '@/components/ui';
+import { STRUCK_STYLE } from '@/features/events';
 import { ImpliedMove } from '@/features/market-detail/strong-read-card';
+import { Evidence } from '@/features/record/evidence-screen';
+import { useGradeEvidence } from '@/features/record/queries';
 import { openHeadline, openMarket } from '@/lib/navigation';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
 import { useRead } from './queries';
-import { listReadNotes } from './read-presenter';
+import { KIND_LABELS, listReadNotes } from './read-presenter';
+import { GradeBadge } from './read-rows';
 import { SupersededLink } from './superseded-link';
 
 export function ReadScreen() {
@@ -55,6 +61,7 @@ export function ReadScreen() {
                 onPress={() => openMarket(read.symbol)}
               />
             </ListCard>
+            {!read.isLocked && read.result && <GradeSection readId={read.id} />}
           </View>
         )}
       </QueryView>
@@ -62,25 +69,38 @@ export function ReadScreen() {
   );
 }
 
-function ReadCard({ read }: { read: VisibleRead }) {
+function ReadCard({ read }: { read: ReadDetail }) {
   const { formatDateTime } = useTimeFormat();
   const isSuperseded = read.supersededAt !== null;
-  const tone = isSuperseded ? 'muted' : LEAN_STYLES[read.direction].tone;
+  const tone = isSuperseded || read.isLeadWithdrawn ? 'muted' : LEAN_STYLES[read.direction].tone;
   return (
     <Card accentTone={tone} className="gap-2">
       <View className="flex-row flex-wrap items-center gap-2">
-        <Badge label={read.kind === 'strong' ? 'Strong read' : 'Story'} tone={tone} />
+        <Badge label={KIND_LABELS[read.kind]} tone={tone} />
         {isSuperseded && <Badge label="Superseded" />}
+        {read.result && <GradeBadge result={read.result} />}
       </View>
       <LeanLabel lean={read.direction} strength={read.strength} size="title" tone={tone} />
-      <Text variant="callout" style={isSuperseded && { textDecorationLine: 'line-through' }}>
+      <Text variant="callout" style={(isSuperseded || read.isLeadWithdrawn) && STRUCK_STYLE}>
         {read.title}
       </Text>
       <Text variant="secondary">
         {[formatDateTime(read.postedAt), ...listReadNotes(read)].join(' · ')}
       </Text>
-      <ImpliedMove read={read} />
+      {!read.result && <ImpliedMove read={read} />}
       <SupersededLink read={read} />
     </Card>
+  );
+}
+
+function GradeSection({ readId }: { readId: string }) {
+  const query = useGradeEvidence(readId);
+  return (
+    <View className="-mt-3">
+      <SectionLabel>Graded at 24 hours</SectionLabel>
+      <SectionQueryView query={query} skeleton={<Skeleton className="h-80" />}>
+        {(evidence) => <Evidence evidence={evidence} />}
+      </SectionQueryView>
+    </View>
   );
 }

@@ -1,19 +1,20 @@
-import { router } from 'expo-router';
+import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
 import type { VisibleRead } from '@/generated';
 import { Text } from '@/components/ui';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { openRead } from '@/lib/navigation';
 
 /** Leads to the read that superseded `read`. Renders nothing for a current read. */
-export function SupersededLink({ read }: { read: VisibleRead }) {
+export function SupersededLink({ read, className }: { read: VisibleRead; className?: string }) {
   const { formatClock, formatDate } = useTimeFormat();
   const { postedAt, supersededAt, supersededById } = read;
   if (!supersededAt) return null;
   if (!supersededById) {
     return (
-      <View className="min-h-11 justify-center">
-        <Text variant="secondary">The source corrected this headline.</Text>
+      <View className={clsx('pb-3', className)}>
+        <Text variant="secondary">The source corrected or withdrew this report.</Text>
       </View>
     );
   }
@@ -22,8 +23,8 @@ export function SupersededLink({ read }: { read: VisibleRead }) {
   return (
     <Pressable
       role="link"
-      className="min-h-11 justify-center self-start active:opacity-60"
-      onPress={() => router.push(`/reads/${supersededById}`)}
+      className={clsx('min-h-11 justify-center self-start active:opacity-60', className)}
+      onPress={() => openRead(supersededById)}
     >
       <Text variant="compact" tone="accent">
         {`See the ${formatClock(supersededAt)} read${daySuffix}`}

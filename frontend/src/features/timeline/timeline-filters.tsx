@@ -13,6 +13,10 @@ const KIND_OPTIONS = [
   { value: 'superseded', label: 'Superseded' },
 ] as const;
 
+export function parseKind(text: string | undefined): TimelineFilter['kind'] {
+  return KIND_OPTIONS.find(({ value }) => value === text)?.value ?? undefined;
+}
+
 const TIME_ZONE_OPTIONS = [
   { value: 'ET', label: 'ET' },
   { value: 'local', label: 'Local' },

@@ -3,11 +3,13 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getTimelineInfiniteQueryKey } from '@/generated/@tanstack/react-query.gen';
 import { meQueryOptions } from '@/api/me-query';
+import { boardQueryOptions } from '@/features/board';
 import { emitSocketEvent } from '@/api/socket/events';
 import { createErrorResponse } from '@tests/api-stub';
 import { createBoard, createBoardRow } from '@tests/board-factory';
 import { createUser, renderScreen } from '@tests/render';
 import {
+  createEvent,
   createRead,
   createTimelinePage,
   LOCKED_READ,
@@ -21,7 +23,11 @@ const READ = createRead();
 
 async function renderTimeline(response, { routes = {}, ...options } = {}) {
   const runtime = await renderScreen(<TimelineScreen />, {
-    routes: { 'GET /board': createBoard([createBoardRow()]), 'GET /timeline': response, ...routes },
+    routes: {
+      'GET /board': createBoard([createBoardRow({ sinceRead: null })]),
+      'GET /timeline': response,
+      ...routes,
+    },
     ...options,
   });
   await advanceTime(10);
@@ -33,7 +39,11 @@ const emitRead = (read) => act(() => emitSocketEvent({ type: 'read', read }));
 const listTimelineRequests = (api) => api.requests.filter(({ route }) => route === 'GET /timeline');
 
 test('groups reads by Eastern day', async () => {
-  const lateRead = createRead({ id: 'read-0', postedAt: '2027-01-12T04:59:00Z' });
+  const lateRead = createRead({
+    id: 'read-0',
+    eventId: 'event-0',
+    postedAt: '2027-01-12T04:59:00Z',
+  });
   await renderTimeline(createTimelinePage([READ, lateRead]));
 
   expect(await screen.findByText('Today · Tue 12 Jan')).toBeOnTheScreen();
@@ -41,10 +51,79 @@ test('groups reads by Eastern day', async () => {
   expect(screen.getByText('23:59')).toBeOnTheScreen();
 });
 
-test('says when a read came from older news expiring', async () => {
+test('an event is one row, with its publishers, markets and price move', async () => {
+  const markets = [
+    { symbol: 'XAUUSD', direction: 'bull', changePct: null },
+    { symbol: 'USDJPY', direction: 'bear', changePct: null },
+  ];
+  const stories = markets.map(({ symbol }) => createRead({ id: symbol, symbol, kind: 'story' }));
+  await renderTimeline(createTimelinePage(stories, { events: [createEvent({ markets })] }));
+
+  expect(await screen.findAllByText(READ.title)).toHaveLength(1);
+  expect(screen.getByText('Wire and 2 more · XAUUSD +0.42% since')).toBeOnTheScreen();
+  expect(screen.getByLabelText('USDJPY bearish')).toBeOnTheScreen();
+});
+
+test('a page saved by the previous release opens', async () => {
+  const story = createRead({ kind: 'story', eventId: undefined, isLeadWithdrawn: undefined });
+  await renderTimeline({ items: [LOCKED_READ, story], results: {}, nextCursor: null });
+
+  expect(await screen.findByText(story.title)).toBeOnTheScreen();
+});
+
+test('expiry reads fold into a line that opens', async () => {
   await renderTimeline(createTimelinePage([createRead({ triggerType: 'expiry' })]));
+  expect(screen.queryByText(/Posted as older news expired/)).toBeNull();
+
+  await pressControl('button', /1 strong read as older news expired/);
 
   expect(await screen.findByText(/Posted as older news expired/)).toBeOnTheScreen();
+});
+
+test("a read shows the Board's live figure, badge and delay", async () => {
+  const { queryClient } = await renderTimeline(createTimelinePage([READ]));
+  await screen.findByText('+0.42% since read');
+  const setRow = (fields) => {
+    const row = createBoardRow({ sinceRead: { id: READ.id }, changePct: 1.1, ...fields });
+    act(() => void queryClient.setQueryData(boardQueryOptions.queryKey, createBoard([row])));
+  };
+
+  setRow({ chaseStatus: 'no_chase' });
+  expect(await screen.findByText('+1.10% since read')).toBeOnTheScreen();
+  expect(screen.getByText('NO-CHASE')).toBeOnTheScreen();
+
+  setRow({ chaseStatus: null, isPriceStale: true });
+  expect(await screen.findByText('+1.10% since read · price delayed')).toBeOnTheScreen();
+  expect(screen.queryByText('NO-CHASE')).toBeNull();
+});
+
+test('price events share one refetch, which updates the other reads', async () => {
+  const { api } = await renderTimeline(createTimelinePage([READ]));
+  api.routes['GET /timeline'] = createTimelinePage([{ ...READ, changePct: 0.5 }]);
+
+  act(() => {
+    emitSocketEvent({ type: 'price', row: createBoardRow() });
+    emitSocketEvent({ type: 'price', row: createBoardRow() });
+  });
+  await advanceTime(1_000);
+
+  expect(await screen.findByText('+0.50% since read')).toBeOnTheScreen();
+  expect(listTimelineRequests(api)).toHaveLength(2);
+});
+
+test('a story that is corrected while the list is open is struck through', async () => {
+  const story = createRead({ kind: 'story' });
+  await renderTimeline(createTimelinePage([story], { events: [createEvent()] }));
+
+  emitRead({ ...story, supersededAt: '2027-01-12T15:14:00Z', isLeadWithdrawn: true });
+
+  expect(screen.getByText(story.title)).toHaveStyle({ textDecorationLine: 'line-through' });
+});
+
+test('an unknown market is not covered yet', async () => {
+  await renderTimeline(createErrorResponse(404, 'market_not_covered'), { url: '/?symbol=NOPE' });
+
+  expect(await screen.findByText('Not covered yet')).toBeOnTheScreen();
 });
 
 test('a superseded read is struck through and leads to the newer read', async () => {
@@ -162,7 +241,11 @@ test('with 5,000 reads loaded, only a screenful is mounted', async () => {
   const pages = Array.from({ length: 100 }, (_, pageIndex) =>
     createTimelinePage(
       Array.from({ length: 50 }, (_, index) =>
-        createRead({ id: `${pageIndex}-${index}`, title: 'Loaded' }),
+        createRead({
+          id: `${pageIndex}-${index}`,
+          eventId: `${pageIndex}-${index}`,
+          title: 'Loaded',
+        }),
       ),
     ),
   );
@@ -179,7 +262,9 @@ test('with 5,000 reads loaded, only a screenful is mounted', async () => {
 });
 
 test('a page of reads makes no request per row', async () => {
-  const reads = Array.from({ length: 50 }, (_, index) => createRead({ id: `read-${index}` }));
+  const reads = Array.from({ length: 50 }, (_, index) =>
+    createRead({ id: `read-${index}`, eventId: `event-${index}` }),
+  );
   const { api } = await renderTimeline(createTimelinePage(reads));
 
   await screen.findAllByText(READ.title);

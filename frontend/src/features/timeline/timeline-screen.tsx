@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 
-import type { TimelineKind } from '@/generated';
+import type { MarketRow } from '@/generated';
 import { useIsPro } from '@/hooks/me';
-import { useMarketSubscription } from '@/api/socket';
+import { getErrorCode } from '@/api/api-error';
 import {
   Button,
   EmptyState,
@@ -18,21 +17,20 @@ import { listActiveEntries, useBoard } from '@/features/board';
 
 import type { TimelineFilter } from './live-reads';
 import { useTimeline } from './queries';
-import { TimelineFilters } from './timeline-filters';
+import { parseKind, TimelineFilters } from './timeline-filters';
 import { TimelineList } from './timeline-list';
 
 export function TimelineScreen() {
-  // The market is a route parameter, so that other screens can link to one market's reads.
-  const symbol = useLocalSearchParams<{ symbol?: string }>().symbol?.toUpperCase() || undefined;
-  const [kind, setKind] = useState<TimelineKind>();
+  // The filter is in the route, so that a link to one market's reads replaces all of it.
+  const params = useLocalSearchParams<{ symbol?: string; kind?: string }>();
+  const symbol = params.symbol?.toUpperCase() || undefined;
+  const kind = parseKind(params.kind);
   const board = useBoard().data;
   const isPro = useIsPro();
   const markets = listActiveEntries(board?.entries ?? []);
   const filter = { kind, symbol };
-  const changeFilter = (newFilter: TimelineFilter) => {
-    setKind(newFilter.kind);
-    router.setParams({ symbol: newFilter.symbol });
-  };
+  const changeFilter = (newFilter: TimelineFilter) =>
+    router.setParams({ symbol: newFilter.symbol, kind: newFilter.kind });
 
   return (
     <Screen header={<TabHeader title="Timeline" />} isScrollable={false}>
@@ -41,7 +39,7 @@ export function TimelineScreen() {
       <TimelineContent
         key={[kind, symbol, isPro].join()}
         filter={filter}
-        symbols={symbol ? [symbol] : markets.map((market) => market.symbol)}
+        markets={markets}
         isBoardEmpty={board?.entries.length === 0}
         onClearFilter={() => changeFilter({})}
       />
@@ -55,9 +53,19 @@ type EmptyTimelineProps = {
   onClearFilter: () => void;
 };
 
-function TimelineContent({ symbols, ...props }: EmptyTimelineProps & { symbols: string[] }) {
-  const timeline = useTimeline(props.filter, symbols);
-  useMarketSubscription(...symbols);
+function TimelineContent({ markets, ...props }: EmptyTimelineProps & { markets: MarketRow[] }) {
+  const timeline = useTimeline(props.filter);
+  if (getErrorCode(timeline.query.error) === 'market_not_covered') {
+    return (
+      <EmptyState
+        icon="search"
+        title="Not covered yet"
+        message={`Heft doesn't follow ${props.filter.symbol}.`}
+      >
+        <Button variant="secondary" label="Show all reads" onPress={props.onClearFilter} />
+      </EmptyState>
+    );
+  }
   const skeleton = (
     <>
       <Skeleton className="mx-1 mb-2 mt-4 h-3 w-32" />
@@ -66,9 +74,11 @@ function TimelineContent({ symbols, ...props }: EmptyTimelineProps & { symbols: 
   );
   return (
     <>
-      {timeline.reads.length > 0 && <LastUpdatedBanner query={timeline.query} className="mt-1" />}
+      {timeline.entries.length > 0 && <LastUpdatedBanner query={timeline.query} className="mt-1" />}
       <TimelineList
         timeline={timeline}
+        markets={new Map(markets.map((market) => [market.symbol, market]))}
+        canFold={props.filter.kind !== 'superseded'}
         empty={
           <QueryView query={timeline.query} skeleton={skeleton}>
             {() => <EmptyTimeline {...props} />}

@@ -5,36 +5,40 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import case, func
+from sqlalchemy import func
 from sqlmodel import Session, col, select
 
 from app.core.errors import NotFoundError
 from app.core.pagination import Cursor, split_page
 from app.domain.accounts.sessions import Viewer
-from app.domain.reads.models import Read, ReadKind
-from app.domain.reads.queries import NEWEST_FIRST
+from app.domain.calendar.queries import list_key_releases
+from app.domain.reads.models import Read, ReadKind, TriggerType
+from app.domain.reads.queries import NEWEST_FIRST, WITH_HEADLINE
 from app.domain.reads.rules import READ_LIFETIME
 from app.domain.reads.schemas import VisibleRead
 from app.domain.reads.snapshot import load_snapshots
 from app.domain.reads.visibility import present_read
 from app.domain.record.models import Grade
+from app.features.analysis.briefs.events import load_brief_events
 from app.features.analysis.briefs.periods import Period, find_next_boundary
 from app.features.analysis.briefs.schemas import (
     BriefDetail,
     BriefListItem,
     BriefMover,
     BriefPage,
-    MaturedRead,
+    ReadOutcome,
 )
 from app.features.analysis.briefs.text import (
     describe_coverage,
     describe_grades,
     describe_pause,
+    describe_reaction,
     describe_reads,
 )
 from app.features.analysis.models import Brief, Note
-from app.features.analysis.schemas import HeadlineLink, ShiftSummary
+from app.features.analysis.schemas import EventDigest, HeadlineLink, ShiftSummary
 from app.features.analysis.shifts.queries import load_headline_links
+from app.features.analysis.shifts.shift import calculate_signed_strength
 from app.features.analysis.wording import join_sentences
 from app.features.board.service import list_active_symbols
 from app.markets.catalog import get_catalog
@@ -43,14 +47,15 @@ from app.markets.types import Desk
 BRIEF_PAGE_SIZE = 18
 MOVER_COUNT = 3
 OTHER_SECTION_COUNT = 3
+MAX_EVENT_COUNT = 6
 UNCHANGED_TITLE = "No change on your markets"
 EMPTY_BOARD_TITLE = "Around the markets"
 
 _NET_CHANGE = col(Note.net_weight) - col(Note.previous_net_weight)
-# Largest change in signed strength first; a shift from new headlines counts double.
+# Shifts caused by expiry come last; within each group, the largest change in signed strength first.
 _SECTION_ORDER = (
-    _NET_CHANGE == 0,
-    (func.abs(Note.strength_change) * case((col(Note.headline_id).is_(None), 1), else_=2)).desc(),
+    col(Note.cause) == TriggerType.EXPIRY,
+    func.abs(Note.strength_change).desc(),
     func.abs(_NET_CHANGE).desc(),
     col(Note.market_id),
 )
@@ -79,19 +84,21 @@ def list_briefs(
         titles[brief_id].append(title)
         if net_change and len(movers[brief_id]) < MOVER_COUNT:
             movers[brief_id].append(BriefMover(symbol=symbol, net_change=net_change))
-    return BriefPage(
-        items=[
+    events = load_brief_events(session, [brief.id for brief in page], symbols, event_count=1)
+    items = []
+    for brief in page:
+        lead_event = _find_lead_event(events[brief.id])
+        reaction = describe_reaction(lead_event) if lead_event else None
+        items.append(
             BriefListItem(
                 **brief.model_dump(),
-                title=_choose_title(titles[brief.id], symbols),
-                summary=describe_coverage(len(titles[brief.id]), len(symbols)),
+                title=_choose_title(lead_event, titles[brief.id], symbols),
+                summary=reaction or describe_coverage(len(titles[brief.id]), len(symbols)),
+                lead_event=lead_event,
                 movers=movers[brief.id],
             )
-            for brief in page
-        ],
-        next_cursor=next_cursor,
-        next_brief_at=find_next_boundary(now),
-    )
+        )
+    return BriefPage(items=items, next_cursor=next_cursor, next_brief_at=find_next_boundary(now))
 
 
 def build_brief_detail(
@@ -112,16 +119,23 @@ def build_brief_detail(
     ][:OTHER_SECTION_COUNT]
     headlines = load_headline_links(session, (note.headline_id for note in own_notes + other_notes))
     posted_reads, matured_reads = _load_period_reads(session, viewer, symbols, brief, now)
+    events = load_brief_events(session, [brief.id], symbols, MAX_EVENT_COUNT)[brief.id]
+    next_period = (brief.ends_at, find_next_boundary(brief.ends_at))
 
     changed_symbols = {note.market_id for note in own_notes}
     return BriefDetail(
         **brief.model_dump(),
-        title=_choose_title([note.preview for note in own_notes], symbols),
+        title=_choose_title(
+            _find_lead_event(events), [note.preview for note in own_notes], symbols
+        ),
         summary=join_sentences(
             _describe_period(brief, len(own_notes), symbols),
             describe_reads(len(posted_reads)) if own_notes or posted_reads else None,
             describe_grades([matured.result for matured in matured_reads]),
         ),
+        # Price commentary is listed only where it is the most prominent news.
+        events=events[:1] + [event for event in events[1:] if not event.is_commentary],
+        releases=list_key_releases(session, symbols, next_period, now),
         sections=[_present_section(note, headlines.get(note.headline_id)) for note in own_notes],
         unchanged_symbols=[symbol for symbol in symbols if symbol not in changed_symbols],
         posted_reads=posted_reads,
@@ -132,7 +146,15 @@ def build_brief_detail(
     )
 
 
-def _choose_title(section_titles: Sequence[str], symbols: Collection[str]) -> str:
+def _find_lead_event(events: Sequence[EventDigest]) -> EventDigest | None:
+    return next((event for event in events if not event.is_withdrawn), None)
+
+
+def _choose_title(
+    lead_event: EventDigest | None, section_titles: Sequence[str], symbols: Collection[str]
+) -> str:
+    if lead_event:
+        return lead_event.title
     return next(iter(section_titles), UNCHANGED_TITLE if symbols else EMPTY_BOARD_TITLE)
 
 
@@ -145,13 +167,18 @@ def _describe_period(brief: Brief, changed_count: int, symbols: Collection[str])
 
 
 def _present_section(note: Note, lead_headline: HeadlineLink | None) -> ShiftSummary:
+    signed_strength = calculate_signed_strength(note.strength, note.net_weight)
     return ShiftSummary(
         symbol=note.market_id,
         name=get_catalog()[note.market_id].name,
+        previous_lean=note.previous_lean,
         lean=note.lean,
+        previous_strength=abs(signed_strength - note.strength_change),
+        strength=note.strength,
         previous_net_weight=note.previous_net_weight,
         net_weight=note.net_weight,
         net_change=note.net_weight - note.previous_net_weight,
+        cause=note.cause,
         reason=note.body,
         lead_headline=lead_headline,
     )
@@ -159,7 +186,7 @@ def _present_section(note: Note, lead_headline: HeadlineLink | None) -> ShiftSum
 
 def _load_period_reads(
     session: Session, viewer: Viewer, symbols: Collection[str], brief: Brief, now: datetime
-) -> tuple[list[VisibleRead], list[MaturedRead]]:
+) -> tuple[list[VisibleRead], list[ReadOutcome]]:
     """Return the strong reads that posted in the period, and those that reached 24 hours in it."""
     posted_rows = _load_strong_reads(session, symbols, brief.starts_at, brief.ends_at)
     matured_rows = _load_strong_reads(
@@ -172,7 +199,7 @@ def _load_period_reads(
     return (
         [visible_reads[read.id] for read, _ in posted_rows if read.id in visible_reads],
         [
-            MaturedRead(
+            ReadOutcome(
                 read=visible_reads[read.id],
                 result=grade.result if grade else None,
                 move_pct=float(grade.move_pct) if grade else None,
@@ -195,4 +222,5 @@ def _load_strong_reads(
             Read.posted_at <= end,
         )
         .order_by(*NEWEST_FIRST)
+        .options(WITH_HEADLINE)
     ).all()

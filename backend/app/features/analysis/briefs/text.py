@@ -4,23 +4,24 @@ from collections import Counter
 from collections.abc import Sequence
 
 from app.domain.market_state.weights import Lean
+from app.domain.reads.models import TriggerType
 from app.domain.record.rules import GradeResult
 from app.features.analysis.briefs.periods import Period
-from app.features.analysis.price_moves import PriceMove, describe_price_move
-from app.features.analysis.shifts.reasons import describe_reason
+from app.features.analysis.schemas import EventDigest
 from app.features.analysis.shifts.shift import ExplainedShift, Shift
 from app.features.analysis.wording import (
+    MIN_REPORTED_MOVE_PCT,
     build_sentence,
     format_count,
     format_eastern_time,
     format_number,
     get_market_label,
     join_phrases,
-    join_sentences,
 )
 from app.markets.pause import find_pause
 from app.markets.types import Desk
 
+MAX_REACTION_COUNT = 2
 RESULT_NOUNS: dict[GradeResult | None, tuple[str, str]] = {
     GradeResult.HIT: ("hit", "hits"),
     GradeResult.MISS: ("miss", "misses"),
@@ -29,7 +30,12 @@ RESULT_NOUNS: dict[GradeResult | None, tuple[str, str]] = {
 }
 
 
-def compose_section_title(shift: Shift) -> str:
+def compose_section_title(shift: ExplainedShift) -> str:
+    is_corrected = shift.cause == TriggerType.CORRECTION
+    return f"{_describe_change(shift)}{' after a correction' if is_corrected else ''}"
+
+
+def _describe_change(shift: Shift) -> str:
     subject = f"News on {get_market_label(shift.market_id)}"
     before, after = shift.before.lean, shift.after.lean
     if after == Lean.QUIET:
@@ -39,15 +45,29 @@ def compose_section_title(shift: Shift) -> str:
         return f"{subject} {'flips' if is_reversal else 'turns'} {after}"
     if shift.is_slight:
         return f"{subject} stays {after}"
+    if shift.is_net_steady:
+        has_gained = shift.after.strength > shift.before.strength
+        return f"{subject} stays {after} {'and gains' if has_gained else 'but loses'} strength"
     if after == Lean.MIXED:
         return f"{subject} {'improves' if shift.net_change > 0 else 'weakens'} but stays mixed"
     is_outward = abs(shift.after.net_weight) > abs(shift.before.net_weight)
     return f"{subject} leans {'more' if is_outward else 'less'} {after}"
 
 
-def compose_section_body(shift: ExplainedShift, price_move: PriceMove | None) -> str:
-    price_sentence = build_sentence(describe_price_move(price_move)) if price_move else None
-    return join_sentences(describe_reason(shift), price_sentence)
+def describe_reaction(event: EventDigest) -> str | None:
+    """Return "Gold rose 0.42% and EUR/USD fell 0.20% after the news.", for up to two markets."""
+    clauses = [
+        f"{get_market_label(market.symbol)} {_describe_move(market.change_pct)}"
+        for market in event.markets
+        if market.change_pct is not None
+    ][:MAX_REACTION_COUNT]
+    return build_sentence(f"{join_phrases(clauses)} after the news") if clauses else None
+
+
+def _describe_move(change_pct: float) -> str:
+    if abs(change_pct) < MIN_REPORTED_MOVE_PCT:
+        return "barely moved"
+    return f"{'rose' if change_pct > 0 else 'fell'} {abs(change_pct):.2f}%"
 
 
 def describe_coverage(changed_count: int, market_count: int) -> str:

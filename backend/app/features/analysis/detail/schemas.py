@@ -1,9 +1,9 @@
-from datetime import datetime
 from enum import StrEnum
 
 from app.core.schemas import ApiModel
 from app.domain.market_state.weights import Lean
 from app.domain.reads.schemas import AnyRead, MarketRow, VisibleRead
+from app.features.analysis.notes.schemas import DeskNote
 from app.features.chart.schemas import PricedEvent
 from app.features.weigh_in.schemas import ScaleBlock
 
@@ -51,13 +51,6 @@ class LeadEventDetail(PricedEvent):
     share_pct: int
 
 
-class DeskNote(ApiModel):
-    posted_at: datetime
-    # On the free plan, only the note's first sentence.
-    paragraphs: list[str]
-    is_excerpt: bool
-
-
 class MarketDetail(ApiModel):
     market: MarketRow
     lead_event: LeadEventDetail | None
@@ -72,5 +65,3 @@ class MarketDetail(ApiModel):
     # Null on the free plan.
     conflict: Conflict | None
     note: DeskNote | None
-    # The state has changed materially, and the note follows within seconds.
-    is_note_pending: bool

@@ -14,10 +14,8 @@ from app.domain.reads.schemas import LockedRead, VisibleRead
 from app.domain.reads.snapshot import MarketSnapshot, build_snapshots
 from app.domain.reads.visibility import present_market_row, present_read
 from app.features.analysis.detail.breakdown import build_conflict, build_frame
-from app.features.analysis.detail.schemas import DeskNote, FrameName, LeadEventDetail, MarketDetail
-from app.features.analysis.models import Note
-from app.features.analysis.notes.service import find_desk_note, is_note_outdated
-from app.features.analysis.notes.text import PARAGRAPH_SEPARATOR
+from app.features.analysis.detail.schemas import FrameName, LeadEventDetail, MarketDetail
+from app.features.analysis.notes.service import build_desk_note
 from app.features.chart.service import price_events
 from app.markets.catalog import CatalogMarket
 
@@ -34,7 +32,6 @@ def build_market_detail(
     # The stored state can trail an expiry by a minute, and the screen's figures must agree.
     state = project_state(session.get_one(MarketState, symbol), shares.balance, now)
     snapshot = build_snapshots(session, [state], now)[symbol]
-    note = find_desk_note(session, symbol)
 
     latest_read = load_latest_reads(session, [symbol], ReadKind.STRONG).get(symbol)
     strong_read = present_read(latest_read, snapshot, plan) if latest_read else None
@@ -48,8 +45,7 @@ def build_market_detail(
         stories=_list_visible_reads(_load_stories(session, snapshot), snapshot, plan),
         frames=[build_frame(name, window, get_desk_time(market, now)) for name in frame_names],
         conflict=build_conflict(window, shares) if is_pro else None,
-        note=_present_note(note, is_excerpt=not is_pro) if note else None,
-        is_note_pending=is_note_outdated(note, session.get_one(MarketState, symbol)),
+        note=build_desk_note(session, snapshot, window, shares, plan),
     )
 
 
@@ -89,8 +85,3 @@ def _list_visible_reads(
 ) -> list[VisibleRead]:
     presented_reads = (present_read(read, snapshot, plan) for read in reads)
     return [read for read in presented_reads if isinstance(read, VisibleRead)]
-
-
-def _present_note(note: Note, *, is_excerpt: bool) -> DeskNote:
-    paragraphs = [note.preview] if is_excerpt else note.body.split(PARAGRAPH_SEPARATOR)
-    return DeskNote(posted_at=note.posted_at, paragraphs=paragraphs, is_excerpt=is_excerpt)

@@ -16,7 +16,8 @@ MAX_STEP_COUNT = 40
 # For each market: the day's largest steps, and a sample at each hour and at the end. The last
 # change before the day gives the first step its size.
 _POINTS_QUERY = text("""
-    SELECT day.market_id, point.time, point.net_weight, point.net_change, point.headline_id,
+    SELECT day.market_id, point.time, point.net_weight, point.net_change,
+        point.is_correction, point.headline_id,
         (SELECT title FROM headline WHERE id = point.headline_id) AS headline_title,
         (
             SELECT CAST(price AS float) FROM price_quote
@@ -41,7 +42,7 @@ _POINTS_QUERY = text("""
             SELECT * FROM (
                 SELECT changed_at AS time, id, net_weight,
                     net_weight - lag(net_weight, 1, 0) OVER (ORDER BY changed_at, id) AS net_change,
-                    headline_id
+                    is_correction, headline_id
                 FROM change
             ) AS sized_change
             WHERE time >= starts_at AND net_change <> 0
@@ -53,7 +54,7 @@ _POINTS_QUERY = text("""
         )
         SELECT * FROM step
         UNION ALL
-        SELECT time, NULL, coalesce(state.net_weight, 0), 0, NULL
+        SELECT time, NULL, coalesce(state.net_weight, 0), 0, false, NULL
         FROM sample
         LEFT JOIN LATERAL (
             SELECT net_weight FROM state_change
@@ -79,17 +80,8 @@ def build_charts(
     }
     rows = session.connection().execute(_POINTS_QUERY, parameters).all()
     points: dict[str, list[ChartPoint]] = defaultdict(list)
-    for market_id, time, net_weight, net_change, headline_id, headline_title, price in rows:
-        points[market_id].append(
-            ChartPoint(
-                time=time,
-                net_weight=net_weight,
-                price=price,
-                net_change=net_change,
-                headline_id=headline_id,
-                headline_title=headline_title,
-            )
-        )
+    for row in rows:
+        points[row.market_id].append(ChartPoint.model_validate(row, from_attributes=True))
     return {
         market_id: DayChart(**day._asdict(), points=points[market_id])
         for market_id, day in days.items()

@@ -9,13 +9,13 @@ from sqlmodel import Session
 
 from app.features.analysis.focus.chart import build_charts
 from app.features.analysis.focus.schemas import DayChart
-from app.features.analysis.focus.trading_day import find_trading_day
+from app.features.analysis.focus.trading_day import TradingDay
 
 
 class ChartKey(NamedTuple):
     # The market's revision, which every state or price commit replaces.
     revision: UUID
-    changed_at: datetime
+    day: TradingDay
 
 
 class CachedChart(NamedTuple):
@@ -31,10 +31,7 @@ _cached_charts: dict[str, CachedChart] = {}
 def load_charts(
     session: Session, keys: Mapping[str, ChartKey], now: datetime
 ) -> dict[str, DayChart]:
-    """Return each market id's chart for the day of its latest change.
-
-    Just after 17:00 ET that is the previous day, since the new one would not show the shift.
-    """
+    """Return each market id's chart for the day in its key."""
     minute = now.replace(second=0, microsecond=0)
     charts = {
         market_id: cached.chart
@@ -43,9 +40,7 @@ def load_charts(
         and (cached.key, cached.minute) == (key, minute)
     }
     missing_days = {
-        market_id: find_trading_day(key.changed_at)
-        for market_id, key in keys.items()
-        if market_id not in charts
+        market_id: key.day for market_id, key in keys.items() if market_id not in charts
     }
     if missing_days:
         for market_id, chart in build_charts(session, missing_days, now).items():

@@ -3,7 +3,8 @@ from enum import StrEnum
 from uuid import UUID
 
 from app.core.schemas import ApiModel
-from app.features.analysis.schemas import ShiftSummary
+from app.domain.calendar.schemas import CalendarItem
+from app.features.analysis.schemas import EventDigest, ShiftSummary
 
 
 class TradingSession(StrEnum):
@@ -26,7 +27,9 @@ class ChartPoint(ApiModel):
     price: float | None
     # The step at this point; 0 on the points that only sample the price.
     net_change: int
-    # The headline behind the step. Both are null when older news left the window.
+    # A corrected or withdrawn headline caused the step.
+    is_correction: bool
+    # The new headline behind the step. Both are null when a headline only left the window.
     headline_id: UUID | None
     headline_title: str | None
 
@@ -40,10 +43,20 @@ class DayChart(ApiModel):
 
 
 class FocusItem(ShiftSummary):
+    # The event behind the shift, and a major one if it differs; most prominent first.
+    events: list[EventDigest]
+    # The market's next high-impact release, within 24 hours.
+    next_release: CalendarItem | None
     price_precision: int
     is_thin: bool
     is_paused: bool
     chart: DayChart
+
+
+class NearestShift(ApiModel):
+    symbol: str
+    name: str
+    net_change: int
 
 
 class SharedDriver(ApiModel):
@@ -52,11 +65,11 @@ class SharedDriver(ApiModel):
 
 
 class Focus(ApiModel):
-    # Largest change in signed strength first.
+    # Shifts caused by news first, then those caused by expiry.
     items: list[FocusItem]
     shared_driver: SharedDriver | None
     # With no items, the market whose net changed most; null when none changed.
-    nearest: FocusItem | None
+    nearest: NearestShift | None
     threshold_points: int
     # The board's active entries.
     market_count: int

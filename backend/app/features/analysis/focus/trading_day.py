@@ -5,6 +5,7 @@ from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from app.features.analysis.focus.schemas import SessionBand, TradingSession
+from app.features.analysis.shifts.shift import SHIFT_DURATION
 from app.markets.pause import FX_ROLLOVER_TIME, NEW_YORK
 
 # Each session is in its own zone, because the US and the UK change clocks on different dates.
@@ -39,6 +40,20 @@ def find_trading_day(instant: datetime) -> TradingDay:
             for session, (zone, opening_time, closing_time) in SESSION_HOURS.items()
         ],
     )
+
+
+def find_chart_day(shift_start: datetime, last_change: datetime) -> TradingDay:
+    """Return the day of `shift_start`, extended if the shift continues past its 17:00 ET end."""
+    day = find_trading_day(shift_start)
+    if last_change < day.ends_at:
+        return day
+    ends_at = day.ends_at + SHIFT_DURATION
+    next_bands = [
+        band.model_copy(update={"ends_at": ends_at})
+        for band in find_trading_day(day.ends_at).bands
+        if band.starts_at < ends_at
+    ]
+    return TradingDay(day.starts_at, ends_at, day.bands + next_bands)
 
 
 def _combine_in_utc(day: date, local_time: time, zone: ZoneInfo) -> datetime:

@@ -1,95 +1,117 @@
-"""Keeps one desk note per market, and rewrites it when the state changes materially."""
+"""Composes a market's desk note for each request, from the window that its screen shows."""
 
-from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from sqlalchemy import and_, tuple_
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import func, tuple_
 from sqlmodel import Session, col, select
 
+from app.domain.accounts.plans import Plan
+from app.domain.events.prominence import LEAD_HALF_LIFE, Period, rank_events
+from app.domain.events.schemas import MarketEvent
+from app.domain.headlines.models import HeadlineScore
 from app.domain.market_state.models import MarketState, StateChange
-from app.domain.market_state.window import load_windows
-from app.features.analysis.models import IS_DESK_NOTE, Note, NoteKind
-from app.features.analysis.notes.text import LeanTurn, NoteFacts, compose_body, compose_preview
-from app.features.analysis.price_moves import load_price_moves
-from app.features.analysis.shifts.queries import explain_shifts, load_shifts
+from app.domain.market_state.shares import WindowShares
+from app.domain.market_state.weights import OPPOSING_DIRECTIONS, Lean
+from app.domain.market_state.window import WINDOW_DURATION, WeighedHeadline, get_desk_time
+from app.domain.reads.snapshot import MarketSnapshot
+from app.features.analysis.events import (
+    CANDIDATE_COUNT,
+    is_notable,
+    list_upcoming_releases,
+    load_market_digests,
+)
+from app.features.analysis.notes.schemas import DeskNote
+from app.features.analysis.notes.text import (
+    LeanTurn,
+    NoteFacts,
+    compose_lead,
+    compose_paragraphs,
+)
+from app.features.analysis.schemas import EventDigest
+from app.features.analysis.shifts.queries import load_states_at
 from app.features.analysis.shifts.shift import SHIFT_DURATION
 
-MATERIAL_POINT_CHANGE = 10
-# A smaller change rewrites a note of at least this age.
-MAX_NOTE_LAG = timedelta(hours=1)
+MAX_EVENT_COUNT = 3
+MAX_RELEASE_COUNT = 2
 # A lean that has held for longer is not dated in the note.
 TURN_LOOKBACK = timedelta(days=7)
 
-_STORE_STATEMENT = insert(Note).on_conflict_do_update(
-    index_elements=["market_id"], index_where=IS_DESK_NOTE, set_=insert(Note).excluded
-)
 
-
-def is_note_outdated(note: Note | None, state: MarketState) -> bool:
-    if state.updated_at is None:
-        return False
-    return (
-        note is None
-        or note.lean != state.lean
-        or abs(note.net_weight - state.net_weight) >= MATERIAL_POINT_CHANGE
-        or abs(note.strength - state.strength) >= MATERIAL_POINT_CHANGE
-        or state.updated_at - note.posted_at >= MAX_NOTE_LAG
-    )
-
-
-def find_desk_note(session: Session, market_id: str) -> Note | None:
-    return session.exec(select(Note).where(Note.market_id == market_id, IS_DESK_NOTE)).first()
-
-
-def refresh_notes(session: Session, market_ids: Collection[str]) -> None:
-    """Rewrite the outdated notes and commit. It takes one query when none is outdated."""
-    rows = session.exec(
-        select(MarketState, Note)
-        .outerjoin(Note, and_(col(Note.market_id) == MarketState.market_id, IS_DESK_NOTE))
-        .where(col(MarketState.market_id).in_(market_ids))
-    ).all()
-    for state, note in rows:
-        if state.updated_at and is_note_outdated(note, state):
-            new_note = _build_note(session, state, state.updated_at)
-            session.connection().execute(_STORE_STATEMENT, new_note.model_dump())
-            session.commit()
-
-
-def _build_note(session: Session, state: MarketState, time: datetime) -> Note:
-    market_id = state.market_id
-    start = time - SHIFT_DURATION
-    (shift,) = explain_shifts(session, load_shifts(session, [market_id], start, time), start, time)
+def build_desk_note(
+    session: Session,
+    snapshot: MarketSnapshot,
+    window: list[WeighedHeadline],
+    shares: WindowShares,
+    plan: Plan,
+) -> DeskNote | None:
+    """Return None before the first headline, and for an empty `window` without a working source."""
+    market, now, balance = snapshot.market, snapshot.now, shares.balance
+    symbol = market.symbol
+    is_news_unknown = snapshot.is_news_delayed or snapshot.is_news_unavailable
+    if not window and (is_news_unknown or not session.get_one(MarketState, symbol).updated_at):
+        return None
+    time = get_desk_time(market, now)
+    events = _load_events(session, symbol, window, balance.lean, time)
+    if plan == Plan.FREE:
+        lead = compose_lead(symbol, balance, events, now)
+        return DeskNote(posted_at=time, paragraphs=[lead], is_excerpt=True)
     facts = NoteFacts(
-        time=time,
-        window=load_windows(session, [market_id], time)[market_id],
-        shift=shift,
-        price_move=load_price_moves(session, [market_id], start, time).get(market_id),
-        turn=_find_turn(session, state, time),
+        market=market,
+        now=now,
+        window=window,
+        balance=balance,
+        side_percents=shares.side_percents,
+        events=events,
+        releases=list_upcoming_releases(session, [symbol], now)[:MAX_RELEASE_COUNT],
+        earlier_state=load_states_at(session, [symbol], time - SHIFT_DURATION)[symbol],
+        turn=_find_turn(session, symbol, balance.lean, time),
+        corrected_count=_count_corrections(session, symbol, time),
     )
-    return Note(
-        market_id=market_id,
-        kind=NoteKind.ANALYSIS,
-        body=compose_body(facts),
-        preview=compose_preview(facts),
-        posted_at=time,
-        lean=state.lean,
-        net_weight=state.net_weight,
-        strength=state.strength,
-        previous_net_weight=shift.before.net_weight,
-        strength_change=shift.strength_change,
-        headline_id=shift.lead_headline_id,
-    )
+    return DeskNote(posted_at=time, paragraphs=compose_paragraphs(facts), is_excerpt=False)
 
 
-def _find_turn(session: Session, state: MarketState, time: datetime) -> LeanTurn | None:
-    """Return when the market took its current lean, if it had another within TURN_LOOKBACK."""
-    changes = select(StateChange).where(StateChange.market_id == state.market_id)
+def _load_events(
+    session: Session, symbol: str, window: list[WeighedHeadline], lean: Lean, time: datetime
+) -> list[EventDigest]:
+    """Return the Board's lead event, then the other major ones and the first that opposes it."""
+    period = Period(symbol, time - WINDOW_DURATION, time, OPPOSING_DIRECTIONS.get(lean))
+    weighed_ids = {headline.event_id for headline in window}
+    candidates = [
+        event
+        for _, event in rank_events(session, [period], 2 * CANDIDATE_COUNT, LEAD_HALF_LIFE)
+        if is_notable(event) and event.id in weighed_ids
+    ]
+    chosen = [(symbol, event) for event in _choose_events(candidates)]
+    return load_market_digests(session, chosen, time)[symbol]
+
+
+def _choose_events(candidates: list[MarketEvent]) -> list[MarketEvent]:
+    if not candidates:
+        return []
+    lead, *others = candidates
+    opposing = next((event for event in others if event.direction != lead.direction), None)
+    return [lead, *(event for event in others if event.is_major or event is opposing)][
+        :MAX_EVENT_COUNT
+    ]
+
+
+def _count_corrections(session: Session, symbol: str, time: datetime) -> int:
+    """Count the headlines that a correction took off the scale within SHIFT_DURATION."""
+    return session.exec(
+        select(func.count()).where(
+            HeadlineScore.market_id == symbol,
+            HeadlineScore.published_at > time - WINDOW_DURATION,
+            col(HeadlineScore.corrected_at).between(time - SHIFT_DURATION, time),
+        )
+    ).one()
+
+
+def _find_turn(session: Session, symbol: str, lean: Lean, time: datetime) -> LeanTurn | None:
+    """Return when the market took `lean`, if it had another within TURN_LOOKBACK."""
+    changes = select(StateChange).where(StateChange.market_id == symbol)
     changed_at, change_id = col(StateChange.changed_at), col(StateChange.id)
     previous = session.exec(
-        changes.where(
-            StateChange.lean != state.lean, changed_at.between(time - TURN_LOOKBACK, time)
-        )
+        changes.where(StateChange.lean != lean, changed_at.between(time - TURN_LOOKBACK, time))
         .order_by(changed_at.desc(), change_id.desc())
         .limit(1)
     ).first()

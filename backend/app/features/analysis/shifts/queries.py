@@ -3,18 +3,20 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import text
-from sqlmodel import Session, col, select
+from sqlalchemy import DateTime, Row, any_, bindparam, select, text
+from sqlmodel import Session, col
 
-from app.domain.headlines.models import Headline
+from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.headlines.weight import calculate_weight
 from app.domain.market_state.weights import Lean
-from app.domain.market_state.window import WINDOW_DURATION, get_desk_time
+from app.domain.market_state.window import WINDOW_DURATION, build_window_condition, get_desk_time
+from app.domain.reads.models import TriggerType
 from app.features.analysis.schemas import HeadlineLink, HeadlineLinks
-from app.features.analysis.shifts.shift import DriverFlow, ExplainedShift, Shift, StatePoint
+from app.features.analysis.shifts.shift import ExplainedShift, ScoreChange, Shift, StatePoint
 from app.markets.catalog import get_catalog
-from app.scoring.types import Direction
 
 # One index probe for each market, however long the history is.
 _STATES_AT_QUERY = text("""
@@ -27,30 +29,29 @@ _STATES_AT_QUERY = text("""
     ) AS state ON true
 """)
 
-# Sums the scores that are in only one of a market's two windows, as `load_windows` defines them.
-_FLOWS_QUERY = text("""
-    SELECT lookup.market_id, flow.*
-    FROM unnest(
-        CAST(:market_ids AS text[]), CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[])
-    ) AS lookup (market_id, starts_at, ends_at)
-    JOIN LATERAL (
-        SELECT is_in_last AS is_arrival, direction, driver, sum(weight) AS weight,
-            count(*) AS headline_count, max(weight) AS heaviest_weight,
-            (array_agg(headline_id ORDER BY weight DESC, headline_id DESC))[1] AS headline_id
-        FROM (
-            SELECT headline_id, direction, driver, strength * CAST(relevance AS numeric) AS weight,
-                greatest(published_at, scored_at) <= starts_at
-                    AND coalesce(corrected_at > starts_at, true) AS is_in_first,
-                published_at > ends_at - :window AND scored_at <= ends_at
-                    AND coalesce(corrected_at > ends_at, true) AS is_in_last
-            FROM headline_score
-            WHERE market_id = lookup.market_id
-                AND published_at > starts_at - :window AND published_at <= ends_at
-        ) AS score
-        WHERE is_in_first <> is_in_last
-        GROUP BY is_in_last, direction, driver
-    ) AS flow ON true
-""")
+_START = bindparam("start", type_=DateTime(timezone=True))
+_END = bindparam("end", type_=DateTime(timezone=True))
+_IS_ARRIVAL = build_window_condition(_END).self_group()
+# The scores that are in exactly one of the two windows.
+_CHANGES_QUERY = select(
+    _IS_ARRIVAL.label("is_arrival"),
+    col(HeadlineScore.market_id),
+    col(HeadlineScore.headline_id),
+    col(HeadlineScore.published_at),
+    col(HeadlineScore.corrected_at),
+    col(HeadlineScore.direction),
+    col(HeadlineScore.driver),
+    col(HeadlineScore.strength),
+    col(HeadlineScore.relevance),
+    select(col(Headline.event_id))
+    .where(col(Headline.id) == HeadlineScore.headline_id)
+    .label("event_id"),
+).where(
+    col(HeadlineScore.market_id) == any_(bindparam("market_ids")),
+    # Bounds the index range.
+    col(HeadlineScore.published_at).between(_START - WINDOW_DURATION, _END),
+    build_window_condition(_START).self_group() != _IS_ARRIVAL,
+)
 
 
 def load_states_at(
@@ -60,7 +61,9 @@ def load_states_at(
     states = dict.fromkeys(market_ids, StatePoint())
     parameters = {"market_ids": list(market_ids), "time": time}
     for row in session.connection().execute(_STATES_AT_QUERY, parameters):
-        states[row.market_id] = StatePoint(Lean[row.lean], *row[2:])
+        states[row.market_id] = StatePoint(
+            Lean[row.lean], row.net_weight, row.strength, row.changed_at
+        )
     return states
 
 
@@ -75,34 +78,49 @@ def load_shifts(
 def explain_shifts(
     session: Session, shifts: Sequence[Shift], start: datetime, end: datetime
 ) -> list[ExplainedShift]:
-    """Add the headlines that entered or left each window. A paused desk's window stands still."""
-    markets = [get_catalog()[shift.market_id] for shift in shifts]
-    parameters = {
-        "market_ids": [market.symbol for market in markets],
-        "starts": [get_desk_time(market, start) for market in markets],
-        "ends": [get_desk_time(market, end) for market in markets],
-        "window": WINDOW_DURATION,
-    }
-    flows: dict[str, list[DriverFlow]] = defaultdict(list)
-    for market_id, is_arrival, direction, *sums in session.connection().execute(
-        _FLOWS_QUERY, parameters
-    ):
-        flows[market_id].append(DriverFlow(is_arrival, Direction[direction], *sums))
+    """Add the scores that entered or left each window. A paused desk's window does not move."""
+    market_ids_by_interval: dict[tuple[datetime, datetime], list[str]] = defaultdict(list)
+    for shift in shifts:
+        market = get_catalog()[shift.market_id]
+        interval = (get_desk_time(market, start), get_desk_time(market, end))
+        market_ids_by_interval[interval].append(shift.market_id)
+    changes: dict[str, list[ScoreChange]] = defaultdict(list)
+    for (desk_start, desk_end), market_ids in market_ids_by_interval.items():
+        parameters = {"market_ids": market_ids, "start": desk_start, "end": desk_end}
+        for row in session.connection().execute(_CHANGES_QUERY, parameters).all():
+            changes[row.market_id].append(_build_change(row, desk_end))
     return [
-        ExplainedShift(shift.market_id, shift.before, shift.after, flows[shift.market_id])
+        ExplainedShift(shift.market_id, shift.before, shift.after, changes[shift.market_id])
         for shift in shifts
     ]
 
 
+def _build_change(row: Row[*tuple[Any, ...]], end: datetime) -> ScoreChange:
+    if row.is_arrival:
+        cause = TriggerType.HEADLINE
+    elif row.corrected_at and row.corrected_at <= min(end, row.published_at + WINDOW_DURATION):
+        cause = TriggerType.CORRECTION
+    else:
+        cause = TriggerType.EXPIRY
+    return ScoreChange(
+        cause=cause,
+        headline_id=row.headline_id,
+        event_id=row.event_id,
+        direction=row.direction,
+        driver=row.driver,
+        weight=calculate_weight(row.strength, row.relevance),
+    )
+
+
 def load_headline_links(session: Session, headline_ids: Iterable[UUID | None]) -> HeadlineLinks:
-    rows = session.exec(
-        select(Headline.id, Headline.title, Headline.source, Headline.published_at).where(
-            col(Headline.id).in_(set(filter(None, headline_ids)))
-        )
+    rows = session.connection().execute(
+        select(
+            col(Headline.id), col(Headline.title), col(Headline.source), col(Headline.published_at)
+        ).where(col(Headline.id).in_(set(filter(None, headline_ids))))
     )
     return {
-        headline_id: HeadlineLink(
-            headline_id=headline_id, title=title, source=source, published_at=published_at
+        row.id: HeadlineLink(
+            headline_id=row.id, title=row.title, source=row.source, published_at=row.published_at
         )
-        for headline_id, title, source, published_at in rows
+        for row in rows
     }

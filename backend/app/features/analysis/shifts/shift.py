@@ -9,12 +9,18 @@ from typing import NamedTuple
 from uuid import UUID
 
 from app.domain.market_state.weights import Lean
+from app.domain.reads.models import TriggerType
 from app.scoring.types import Direction
 
 SHIFT_DURATION = timedelta(hours=4)
 MIN_NOTABLE_NET_CHANGE = 5
+MIN_NOTABLE_STRENGTH_CHANGE = 10
 # The net of a window that holds only headlines of one direction.
 DIRECTION_NETS = {Direction.BULL: 100, Direction.NEUTRAL: 0, Direction.BEAR: -100}
+
+
+def calculate_signed_strength(strength: int, net_weight: int) -> int:
+    return -strength if net_weight < 0 else strength
 
 
 class StatePoint(NamedTuple):
@@ -25,36 +31,35 @@ class StatePoint(NamedTuple):
 
     @property
     def signed_strength(self) -> int:
-        return -self.strength if self.net_weight < 0 else self.strength
+        return calculate_signed_strength(self.strength, self.net_weight)
 
 
-class DriverFlow(NamedTuple):
-    """The headlines of one direction and driver that entered the window, or that left it."""
+class ScoreChange(NamedTuple):
+    """A score that entered the window (HEADLINE) or left it (EXPIRY or CORRECTION)."""
 
-    is_arrival: bool
+    cause: TriggerType
+    headline_id: UUID
+    event_id: UUID
     direction: Direction
     driver: str | None
     weight: Decimal
-    headline_count: int
-    heaviest_weight: Decimal
-    heaviest_headline_id: UUID
 
 
 @dataclass(frozen=True)
 class Flow:
-    """The headlines of one direction that entered the window, or that left it."""
+    """The changes that share a cause and a direction."""
 
-    is_arrival: bool
+    cause: TriggerType
     direction: Direction
-    parts: list[DriverFlow]
+    changes: list[ScoreChange]
 
     @cached_property
     def weight(self) -> Decimal:
-        return sum((part.weight for part in self.parts), Decimal(0))
+        return sum((change.weight for change in self.changes), Decimal(0))
 
     @property
-    def headline_count(self) -> int:
-        return sum(part.headline_count for part in self.parts)
+    def is_arrival(self) -> bool:
+        return self.cause == TriggerType.HEADLINE
 
 
 @dataclass(frozen=True)
@@ -72,49 +77,88 @@ class Shift:
         return self.after.signed_strength - self.before.signed_strength
 
     @property
-    def is_slight(self) -> bool:
+    def is_net_steady(self) -> bool:
         return self.before.lean == self.after.lean and abs(self.net_change) < MIN_NOTABLE_NET_CHANGE
+
+    @property
+    def is_slight(self) -> bool:
+        return self.is_net_steady and abs(self.strength_change) < MIN_NOTABLE_STRENGTH_CHANGE
+
+    @property
+    def has_changed(self) -> bool:
+        before, after = self.before, self.after
+        return bool(self.net_change) or (before.lean, before.strength) != (
+            after.lean,
+            after.strength,
+        )
 
 
 @dataclass(frozen=True)
 class ExplainedShift(Shift):
-    driver_flows: list[DriverFlow]
+    changes: list[ScoreChange]
 
     def calculate_effect(self, flow: Flow) -> Decimal:
         """Return how far `flow` moved the net in the shift's direction, times the total weight.
 
-        A headline pulls the net toward its direction's own net in proportion to its weight, and
-        its departure does the reverse. The effects sum to |net change| times the new total weight.
+        An arrival moves the net toward its direction's own net in proportion to its weight, and a
+        departure does the reverse. The effects sum to |net change| times the new total weight.
+        With a steady net, the effect is measured on the signed strength instead.
         """
-        pull = flow.weight * (DIRECTION_NETS[flow.direction] - self.before.net_weight)
-        return pull if flow.is_arrival == (self.net_change >= 0) else -pull
+        origin, change = (
+            (0, self.strength_change)
+            if self.is_net_steady
+            else (self.before.net_weight, self.net_change)
+        )
+        effect = flow.weight * (DIRECTION_NETS[flow.direction] - origin)
+        return effect if flow.is_arrival == (change >= 0) else -effect
 
     @cached_property
     def flows(self) -> list[Flow]:
         """The flows from the largest effect in the shift's direction to the largest against it."""
-        parts: dict[tuple[bool, Direction], list[DriverFlow]] = defaultdict(list)
-        for part in self.driver_flows:
-            parts[part.is_arrival, part.direction].append(part)
-        flows = [Flow(*key, parts[key]) for key in sorted(parts, reverse=True)]
+        groups: dict[tuple[TriggerType, Direction], list[ScoreChange]] = defaultdict(list)
+        for change in self.changes:
+            groups[change.cause, change.direction].append(change)
+        flows = [
+            Flow(cause, direction, groups[cause, direction])
+            for cause, direction in sorted(groups, reverse=True)
+        ]
         return sorted(flows, key=self.calculate_effect, reverse=True)
 
-    @cached_property
-    def arrivals(self) -> list[Flow]:
+    def list_flows(self, cause: TriggerType) -> list[Flow]:
         """Heaviest first."""
-        arrivals = (flow for flow in self.flows if flow.is_arrival)
-        return sorted(arrivals, key=lambda flow: flow.weight, reverse=True)
+        flows = (flow for flow in self.flows if flow.cause == cause)
+        return sorted(flows, key=lambda flow: flow.weight, reverse=True)
+
+    @property
+    def arrived_event_ids(self) -> set[UUID]:
+        return {change.event_id for change in self.changes if change.cause == TriggerType.HEADLINE}
+
+    @property
+    def has_new_information(self) -> bool:
+        return any(change.cause != TriggerType.EXPIRY for change in self.changes)
 
     @cached_property
     def main_flow(self) -> Flow | None:
-        """The largest cause of the net's change; for a slight one, the heaviest new headlines."""
-        if self.is_slight or self.net_change == 0:
-            return next(iter(self.arrivals), None)
-        return next((flow for flow in self.flows if self.calculate_effect(flow) > 0), None)
+        """The largest cause of the change; without a clear one, the heaviest new information."""
+        if not self.is_slight and (self.net_change or self.is_net_steady):
+            return next((flow for flow in self.flows if self.calculate_effect(flow) > 0), None)
+        causes = (TriggerType.HEADLINE, TriggerType.CORRECTION, TriggerType.EXPIRY)
+        return next((flow for cause in causes for flow in self.list_flows(cause)), None)
+
+    @property
+    def cause(self) -> TriggerType:
+        return self.main_flow.cause if self.main_flow else TriggerType.EXPIRY
+
+    @cached_property
+    def causing_event_ids(self) -> set[UUID]:
+        """The events of the main flow, when that flow is an arrival."""
+        flow = self.main_flow
+        return {change.event_id for change in flow.changes} if flow and flow.is_arrival else set()
 
     @cached_property
     def lead_headline_id(self) -> UUID | None:
-        """The heaviest headline of the main flow, unless that flow is older news leaving."""
+        """The heaviest headline of the main flow, when that flow is an arrival."""
         flow = self.main_flow
         if flow is None or not flow.is_arrival:
             return None
-        return max((part.heaviest_weight, part.heaviest_headline_id) for part in flow.parts)[1]
+        return max(flow.changes, key=lambda change: (change.weight, change.headline_id)).headline_id

@@ -1,0 +1,52 @@
+"""Selects a stored brief's events for the markets of one reader."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import Session
+
+from app.domain.events.queries import load_event_summaries
+from app.features.analysis.events import build_digest
+from app.features.analysis.schemas import EventDigest, MarketReaction
+from app.scoring.types import Direction
+
+_EVENTS_QUERY = text("""
+    SELECT effect.*
+    FROM unnest(CAST(:brief_ids AS uuid[])) AS brief (id)
+    CROSS JOIN LATERAL (
+        SELECT event_id, min(position) AS position,
+            (SELECT is_withdrawn FROM news_event WHERE id = event_id) AS is_withdrawn
+        FROM brief_event
+        WHERE brief_id = brief.id AND market_id = ANY(:symbols)
+        GROUP BY event_id
+        ORDER BY is_withdrawn, position LIMIT :limit
+    ) AS event
+    JOIN brief_event AS effect ON effect.brief_id = brief.id AND effect.event_id = event.event_id
+    WHERE effect.market_id = ANY(:symbols)
+    ORDER BY event.is_withdrawn, event.position, effect.position
+""")
+
+
+def load_brief_events(
+    session: Session, brief_ids: Collection[UUID], symbols: Collection[str], event_count: int
+) -> dict[UUID, list[EventDigest]]:
+    """Return up to `event_count` events of each brief, most prominent first.
+
+    An event that was withdrawn later comes last, so that it does not title the brief.
+    """
+    parameters = {"brief_ids": list(brief_ids), "symbols": list(symbols), "limit": event_count}
+    rows = session.connection().execute(_EVENTS_QUERY, parameters).all()
+    summaries = load_event_summaries(session, {row.event_id for row in rows})
+    reactions: dict[tuple[UUID, UUID], list[MarketReaction]] = defaultdict(list)
+    for row in rows:
+        reactions[row.brief_id, row.event_id].append(
+            MarketReaction(
+                symbol=row.market_id, direction=Direction[row.direction], change_pct=row.change_pct
+            )
+        )
+    digests: dict[UUID, list[EventDigest]] = defaultdict(list)
+    for (brief_id, event_id), event_reactions in reactions.items():
+        digests[brief_id].append(build_digest(summaries[event_id], event_reactions))
+    return digests
