@@ -8,12 +8,15 @@ import asyncio
 import zlib
 from threading import Lock, Thread
 
+import anyio
 import httpx
 
 DEFAULT_TIMEOUT_SECONDS = 10.0
 MAX_RESPONSE_BYTES = 10 * 1024 * 1024
 MAX_ENCODING_COUNT = 2
 COMPRESSED_ENCODINGS = ("gzip", "x-gzip", "deflate")
+# The calling threads bound the connections, so a stalled host never makes another request wait.
+CONNECTION_LIMITS = httpx.Limits(max_connections=None, max_keepalive_connections=20)
 # Accepts a gzip or a zlib header.
 AUTOMATIC_HEADER_WBITS = zlib.MAX_WBITS | 32
 
@@ -57,7 +60,7 @@ class BoundedTransport(httpx.BaseTransport):
             if self._running is None:
                 loop = asyncio.new_event_loop()
                 Thread(target=_run_loop, args=(loop,), name="http-client", daemon=True).start()
-                self._running = loop, httpx.AsyncClient()
+                self._running = loop, httpx.AsyncClient(limits=CONNECTION_LIMITS)
             return self._running
 
 
@@ -82,7 +85,8 @@ async def _send_request(
     timeout_seconds = request.extensions.get("timeout", {}).get("read") or DEFAULT_TIMEOUT_SECONDS
     body = bytearray()
     try:
-        async with asyncio.timeout(timeout_seconds):
+        # httpcore shields its cleanup from anyio's cancellation, and not from asyncio's.
+        with anyio.fail_after(timeout_seconds):
             response = await client.send(request, stream=True)
             try:
                 async for chunk in response.aiter_raw():
