@@ -19,7 +19,7 @@ from app.services.container import Services
 from app.services.task_queue import ALL_QUEUES
 from app.wiring.schema_setup import prepare_database
 from app.worker import run_beat, run_worker
-from app.workflows.replay.inputs import read_headlines, read_prices
+from app.workflows.replay.inputs import InputReader
 from app.workflows.replay.tables import InputError, TimeFormat
 from dev.api import create_dev_app
 from dev.inline_tasks import use_inline_tasks
@@ -88,8 +88,8 @@ def serve_replay(
         if not has_headlines(services):
             typer.echo(f"Replaying the {days} days up to {now}...")
             try:
-                items = [item for path in headlines for item in read_headlines(path, TimeFormat())]
-                quotes = read_prices(prices, TimeFormat())
+                reader = InputReader(TimeFormat())
+                items, quotes = reader.read_headlines(headlines), reader.read_prices(prices)
                 seed_replay(services, items, quotes, now - timedelta(days=days))
             except InputError as error:
                 sys.exit(str(error))
