@@ -7,9 +7,9 @@ from sqlmodel import select
 
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.models import Headline
-from app.domain.prices.quotes import Quote, add_quotes
+from app.domain.prices.gaps import INITIAL_HISTORY
+from app.domain.prices.quotes import Quote
 from app.services.container import Services
-from app.workflows.ingest.prices.backfill import INITIAL_HISTORY
 from app.workflows.replay.simulation import Simulation, open_simulation_session
 from app.workflows.replay.tables import InputError
 from dev.samples.analysis import backfill_analysis
@@ -32,8 +32,8 @@ def seed_replay(
         raise InputError(f"No headline was published from {start} to {now}.")
     period_quotes = [quote for quote in quotes if start - INITIAL_HISTORY <= quote.quoted_at <= now]
     with open_simulation_session(services.engine) as session:
-        add_quotes(session, period_quotes)
         simulation = Simulation(session)
+        simulation.store_prices(period_quotes)
         simulation.schedule_items(period_items)
         for _ in simulation.run_steps(end=now):
             pass

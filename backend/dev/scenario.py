@@ -5,7 +5,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session
+from sqlmodel import Session, col, delete
 
 from app.domain.accounts.models import User
 from app.domain.accounts.plans import Plan
@@ -13,8 +13,12 @@ from app.domain.accounts.sessions import issue_session_token
 from app.domain.events.storage import refresh_events
 from app.domain.headlines.models import Headline
 from app.domain.headlines.storage import store_scored_headlines
-from app.domain.prices.models import PriceQuote
-from app.domain.prices.quotes import Quote
+from app.domain.prices.models import HeldQuote, PriceQuote
+from app.domain.prices.quotes import Quote, load_latest_quotes
+from app.domain.prices.staleness import is_quote_stale
+from app.domain.prices.storage import SourceTraits, store_source_data
+from app.domain.prices.updates import add_price_updates
+from app.domain.reads.rules import READ_LIFETIME
 from app.features.billing.entitlement import commit_plan_change, grant_pro, revoke_pro
 from app.features.billing.models import ProGrant
 from app.scoring.scorer import score_headline
@@ -23,6 +27,7 @@ from app.services.container import Services
 from app.workflows.pipeline.tasks import apply_prices, evaluate_markets
 
 QUOTE_INTERVAL_SECONDS = 60
+OUTLIER_FACTOR = 5
 
 
 def create_user(services: Services, plan: Plan) -> tuple[UUID, str]:
@@ -101,10 +106,26 @@ def store_quotes(session: Session, quotes: Sequence[Quote]) -> None:
         ),
         [quote._asdict() for quote in quotes],
     )
+    for quote in quotes:
+        session.exec(delete(HeldQuote).where(col(HeldQuote.market_id) == quote.market_id))
+        add_price_updates(session, {quote.market_id: quote.quoted_at - READ_LIFETIME})
+
+
+def _is_outlier(session: Session, quote: Quote) -> bool:
+    previous = load_latest_quotes(session, [quote.market_id], quote.quoted_at).get(quote.market_id)
+    if previous is None or previous.quoted_at == quote.quoted_at:
+        return False
+    factor = max(quote.price / previous.price, previous.price / quote.price)
+    return factor >= OUTLIER_FACTOR and not is_quote_stale(previous, quote.quoted_at)
 
 
 def add_price(services: Services, symbol: str, price: Decimal) -> None:
+    """Store `price` as given, unless it is a sudden multiple or fraction of the last one."""
+    quote = Quote(symbol, services.clock.now(), price, QUOTE_INTERVAL_SECONDS)
     with services.open_session() as session:
-        store_quotes(session, [Quote(symbol, services.clock.now(), price, QUOTE_INTERVAL_SECONDS)])
+        if _is_outlier(session, quote):
+            store_source_data(session, SourceTraits(), quote.quoted_at, [quote])
+        else:
+            store_quotes(session, [quote])
         session.commit()
     apply_prices(services, [symbol])

@@ -7,9 +7,11 @@ from typing import Annotated
 import typer
 from sqlmodel import Session
 
+from app.core.clock import SystemClock
 from app.core.database import create_database_engine
 from app.core.settings import DatabaseSettings, load_settings
-from app.domain.prices.splits import build_split, store_splits
+from app.domain.prices.splits import build_split
+from app.domain.prices.storage import SourceTraits, store_source_data
 from app.markets.catalog import list_desk_symbols
 from app.markets.types import Desk
 from app.workflows.pipeline.evaluation import apply_stored_prices
@@ -30,7 +32,9 @@ def record_split(
     if symbol not in list_desk_symbols(Desk.STOCKS):
         raise typer.BadParameter(f"{symbol!r} is not a market of the stocks desk")
     with Session(create_database_engine(load_settings(DatabaseSettings))) as session:
-        store_splits(session, [build_split(symbol, day.date(), Decimal(new_shares) / old_shares)])
+        split = build_split(symbol, day.date(), Decimal(new_shares) / old_shares)
+        traits = SourceTraits(has_history=True, reports_splits=True)
+        store_source_data(session, traits, SystemClock().now(), splits=[split])
         apply_stored_prices(session, [symbol])
         session.commit()
     typer.echo(f"Recorded a {new_shares}-for-{old_shares} split of {symbol} on {day.date()}.")

@@ -12,12 +12,12 @@ from app.domain.calendar.storage import replace_entries
 from app.domain.headlines.models import Headline, HeadlineScore
 from app.domain.market_state.models import MarketState
 from app.domain.market_state.window import WINDOW_DURATION
+from app.domain.prices.gaps import INITIAL_HISTORY
 from app.domain.prices.quotes import add_quotes, build_quote_series
 from app.domain.reads.rules import READ_LIFETIME
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_next_open
 from app.services.container import Services
-from app.workflows.ingest.prices.backfill import INITIAL_HISTORY
 from app.workflows.pipeline.evaluation import run_evaluation
 from app.workflows.replay.simulation import Simulation, open_simulation_session
 from dev.samples.analysis import backfill_analysis
@@ -101,7 +101,7 @@ def _store_prices(
         # Reads from before a long absence are still waiting for their 24-hour price.
         spans.append((last_activity - HOUR, last_activity + READ_LIFETIME, HOUR))
     for span_start, span_end, step in spans:
-        times = list_grid_times(span_start, span_end, step)
+        times = [*list_grid_times(span_start, span_end, step), span_end]
         interval_seconds = int(min(step, HOUR).total_seconds())
         quotes = []
         for market in get_catalog().values():

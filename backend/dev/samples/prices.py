@@ -8,7 +8,7 @@ from functools import cache
 from math import exp, prod, sqrt
 from pathlib import Path
 
-from app.domain.reads.rules import DEFAULT_DAILY_MOVE_PCT
+from app.domain.prices.moves import DEFAULT_DAILY_MOVE_PCT
 from app.markets.catalog import CatalogMarket
 from app.markets.hours import find_last_close
 from dev.samples.noise import calculate_noise

@@ -7,14 +7,23 @@ import pytest
 
 from app.domain.prices.models import StockSplit
 from app.domain.prices.quotes import Quote, add_quotes
+from app.domain.reads import pricing
 from app.domain.record import grading
-from app.domain.record.grading import grade_due_reads
+from app.domain.record.grading import grade_in_batches
 from app.markets.types import Desk
 from dev.scenario import store_quotes
 from tests.support.reads import DAY, store_read
 from tests.support.scenario import START_TIME
 
 DUE_TIME = START_TIME + DAY
+
+
+def grade_due_reads(session, desk, now):
+    graded_count = 0
+    for batch_count in grade_in_batches(session, desk, now):
+        session.commit()
+        graded_count += batch_count
+    return graded_count
 
 
 def post_read(scenario, symbol="AAPL", direction="bull", price=100):
@@ -168,6 +177,30 @@ def test_pending_reads_do_not_block_later_reads(session, list_grades, monkeypatc
     grade_due_reads(session, Desk.STOCKS, DUE_TIME)
 
     assert [grade.market_id for grade in list_grades()] == ["AAPL"]
+
+
+def test_sweep_looks_up_no_price_for_reads_that_had_none(scenario, session, monkeypatch):
+    store_read(session, "MSFT", price_at_read=None, price_quoted_at=None)
+    store_read(session, "NVDA")
+    session.commit()
+    scenario.advance_time(minutes=1)
+    lookups = []
+    monkeypatch.setattr(grading, "load_brackets", lambda _session, marks: lookups.extend(marks))
+    monkeypatch.setattr(pricing, "find_start_quotes", lambda _session, times: lookups.extend(times))
+
+    scenario.advance_time(minutes=1)
+
+    assert lookups == []
+
+
+def test_outlier_from_the_dev_route_is_not_graded(scenario, list_grades):
+    post_read(scenario, price=200)
+    for minute, price in [(-1, 198), (0, 19800), (1, 198)]:
+        scenario.set_time(DUE_TIME + timedelta(minutes=minute), run_tasks=False)
+        scenario.add_price("AAPL", price)
+        scenario.advance_time(seconds=1)
+
+    assert [(grade.result, grade.move_pct) for grade in list_grades()] == [("miss", -1)]
 
 
 def test_superseded_reads_are_graded_and_stories_are_not(scenario, session, list_grades):

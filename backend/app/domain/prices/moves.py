@@ -13,7 +13,16 @@ from sqlmodel import Session, col, select
 from app.domain.prices.models import StockSplit
 from app.domain.prices.quotes import Quote
 from app.markets.pause import FX_ROLLOVER_TIME, NEW_YORK
+from app.markets.types import AssetClass
 
+DEFAULT_DAILY_MOVE_PCT = {
+    AssetClass.FX: Decimal("0.4"),
+    AssetClass.METALS: Decimal("1.0"),
+    AssetClass.ENERGY: Decimal("1.7"),
+    AssetClass.CRYPTO: Decimal("2.2"),
+    AssetClass.INDICES: Decimal("0.8"),
+    AssetClass.STOCKS: Decimal("1.4"),
+}
 DAILY_MOVE_COUNT = 20
 MIN_DAILY_MOVE_COUNT = 5
 # Calendar days that hold DAILY_MOVE_COUNT trading days, holidays included.

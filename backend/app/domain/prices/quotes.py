@@ -5,8 +5,11 @@ from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple
 
+from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
+
+STALE_INTERVAL_COUNT = 3
 
 
 class Quote(NamedTuple):
@@ -30,14 +33,20 @@ _QUOTES_AT_QUERY = text("""
     ) AS quote ON true
     ORDER BY lookup.number
 """)
-_ADD_QUOTES_STATEMENT = text("""
-    INSERT INTO price_quote (market_id, quoted_at, price, interval_seconds, confirmed_until)
-    SELECT DISTINCT ON (market_id, quoted_at) * FROM unnest(
-        CAST(:market_id AS text[]), CAST(:quoted_at AS timestamptz[]), CAST(:price AS numeric[]),
-        CAST(:interval_seconds AS integer[]), CAST(:confirmed_until AS timestamptz[])
-    ) AS quote (market_id, quoted_at, price, interval_seconds, confirmed_until)
-    ON CONFLICT (market_id, quoted_at) DO UPDATE SET confirmed_until = excluded.confirmed_until
-    WHERE excluded.confirmed_until > price_quote.confirmed_until
+# A quote can price the reads from up to its maximum age before it.
+_ADD_QUOTES_STATEMENT = text(f"""
+    WITH changed AS (
+        INSERT INTO price_quote (market_id, quoted_at, price, interval_seconds, confirmed_until)
+        SELECT DISTINCT ON (market_id, quoted_at) market_id, quoted_at, price, interval_seconds,
+            confirmed_until
+        FROM json_populate_recordset(NULL::price_quote, CAST(:quotes AS json))
+        ON CONFLICT (market_id, quoted_at) DO UPDATE SET confirmed_until = excluded.confirmed_until
+        WHERE excluded.confirmed_until > price_quote.confirmed_until
+        RETURNING *
+    )
+    INSERT INTO price_update (market_id, starts_at)
+    SELECT market_id, min(quoted_at - {STALE_INTERVAL_COUNT} * interval_seconds * interval '1 s')
+    FROM changed GROUP BY market_id
 """)
 
 
@@ -53,11 +62,10 @@ def build_quote_series(
 
 
 def add_quotes(session: Session, quotes: Sequence[Quote]) -> None:
-    """Insert a source's quotes. A stored price never changes, since sources rewrite history."""
+    """Insert screened quotes. A stored price never changes, since sources rewrite history."""
     if quotes:
-        columns = map(list, zip(*quotes, strict=True))
-        parameters = dict(zip(Quote._fields, columns, strict=True))
-        session.connection().execute(_ADD_QUOTES_STATEMENT, parameters)
+        rows = to_json([quote._asdict() for quote in quotes]).decode()
+        session.connection().execute(_ADD_QUOTES_STATEMENT, {"quotes": rows})
 
 
 def find_quotes_at(session: Session, lookups: Sequence[tuple[str, datetime]]) -> list[Quote | None]:
@@ -69,7 +77,7 @@ def find_quotes_at(session: Session, lookups: Sequence[tuple[str, datetime]]) ->
         "times": [time for _, time in lookups],
     }
     rows = session.connection().execute(_QUOTES_AT_QUERY, parameters)
-    return [Quote(*row) if row.market_id else None for row in rows]
+    return [Quote(**row) if row["market_id"] else None for row in rows.mappings()]
 
 
 def load_latest_quotes(

@@ -5,11 +5,9 @@ from datetime import datetime, timedelta
 
 from sqlmodel import Session
 
-from app.domain.prices.quotes import Quote, find_quotes_at
+from app.domain.prices.quotes import STALE_INTERVAL_COUNT, Quote, find_quotes_at
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_last_close, is_market_open
-
-STALE_INTERVAL_COUNT = 3
 
 
 def calculate_max_age(quote: Quote) -> timedelta:
@@ -35,17 +33,19 @@ def is_quote_usable(quote: Quote, time: datetime) -> bool:
     return not (is_quote_stale(quote, time) or is_close_missing(quote, time))
 
 
-def is_quote_final(quote: Quote, newest_quote: Quote, time: datetime, now: datetime) -> bool:
-    """Whether no later poll of the source is expected to replace `quote` as the price at `time`."""
-    has_source = quote.confirmed_until is not None
-    is_poll_awaited = newest_quote.quoted_at < time and now < time + calculate_max_age(quote)
-    return not (has_source and is_poll_awaited)
+def limit_confirmation(quote: Quote) -> Quote:
+    """Confirm `quote` only until it turns stale, since a stalled source proves no close."""
+    stale_at = quote.quoted_at + calculate_max_age(quote)
+    if quote.confirmed_until is None or quote.confirmed_until <= stale_at:
+        return quote
+    is_open = is_market_open(get_catalog()[quote.market_id], stale_at)
+    return quote._replace(confirmed_until=stale_at) if is_open else quote
 
 
 def find_usable_quotes(
     session: Session, lookups: Sequence[tuple[str, datetime]]
 ) -> list[Quote | None]:
-    """Return the quote that prices a read or a grade at each (market id, time), or None."""
+    """Return the quote that stands for the price at each (market id, time), or None."""
     quotes = find_quotes_at(session, lookups)
     return [
         quote if quote and is_quote_usable(quote, time) else None

@@ -43,7 +43,12 @@ class Read(SQLModel, table=True):
             "id",
             postgresql_where=text("superseded_at IS NOT NULL"),
         ),
-        Index("ix_read_unpriced", "market_id", postgresql_where=text("price_at_read IS NULL")),
+        Index(
+            "ix_read_unpriced",
+            "market_id",
+            "posted_at",
+            postgresql_where=text("price_at_read IS NULL"),
+        ),
     )
 
     id: UUID = Field(default_factory=uuid7, primary_key=True)
@@ -59,7 +64,7 @@ class Read(SQLModel, table=True):
     # A story's own headline, or the headline that leads a strong read.
     headline_id: UUID = Field(foreign_key="headline.id")
     title: str
-    # None while the price at posting was stale; filled in from history.
+    # None until a quote from the time of posting arrives.
     price_at_read: Decimal | None = None
     price_quoted_at: datetime | None = None
     target_move_pct: Decimal

@@ -1,6 +1,6 @@
 """Posts and supersedes reads. The caller holds the markets' locks and commits."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import datetime
 from decimal import Decimal
 
@@ -10,18 +10,12 @@ from sqlmodel import Session, col, select
 from app.domain.headlines.models import Headline
 from app.domain.market_state.service import Evaluation
 from app.domain.market_state.window import WINDOW_DURATION
-from app.domain.prices.moves import calculate_mean_daily_moves
-from app.domain.prices.opening import find_opening_quote
-from app.domain.prices.quotes import find_quotes_at
-from app.domain.prices.staleness import find_usable_quotes, is_quote_usable
+from app.domain.prices.brackets import find_start_quotes
+from app.domain.prices.moves import DEFAULT_DAILY_MOVE_PCT, calculate_mean_daily_moves
 from app.domain.reads.drafts import ReadDraft, draft_reads
 from app.domain.reads.models import Read, ReadEvidence, ReadKind
 from app.domain.reads.queries import load_latest_reads
-from app.domain.reads.rules import (
-    DEFAULT_DAILY_MOVE_PCT,
-    READ_LIFETIME,
-    calculate_target_move_pct,
-)
+from app.domain.reads.rules import READ_LIFETIME, calculate_target_move_pct
 from app.markets.catalog import get_catalog
 from app.markets.hours import is_market_open
 
@@ -44,8 +38,8 @@ def post_reads(session: Session, evaluations: Sequence[Evaluation], now: datetim
     if not drafts:
         return []
     market_ids = sorted({draft.evaluation.market_id for draft in drafts})
-    usable_quotes = find_usable_quotes(session, [(market_id, now) for market_id in market_ids])
-    quotes = dict(zip(market_ids, usable_quotes, strict=True))
+    start_quotes = find_start_quotes(session, [(market_id, now) for market_id in market_ids])
+    quotes = dict(zip(market_ids, start_quotes, strict=True))
     daily_moves = calculate_mean_daily_moves(session, market_ids, now)
 
     reads = []
@@ -128,21 +122,3 @@ def supersede_corrected_stories(
             )
         ).first()
     return [story for story, _ in corrected_stories]
-
-
-def fill_missing_prices(session: Session, market_ids: Collection[str]) -> None:
-    """Price the reads that posted on a stale price, where history now covers their time."""
-    lookups = session.exec(
-        select(Read.id, Read.market_id, Read.posted_at).where(
-            col(Read.market_id).in_(market_ids), col(Read.price_at_read).is_(None)
-        )
-    ).all()
-    last_quotes = find_quotes_at(session, [(market_id, time) for _, market_id, time in lookups])
-    for (read_id, _, time), last_quote in zip(lookups, last_quotes, strict=True):
-        if last_quote is None:
-            continue
-        is_usable = is_quote_usable(last_quote, time)
-        quote = last_quote if is_usable else find_opening_quote(session, last_quote, time)
-        if quote:
-            read = session.get_one(Read, read_id)
-            read.price_at_read, read.price_quoted_at = quote.price, quote.quoted_at

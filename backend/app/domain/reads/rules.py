@@ -4,7 +4,6 @@ from datetime import timedelta
 from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum
 
-from app.markets.types import AssetClass
 from app.scoring.types import Direction
 
 STRONG_READ_THRESHOLD = 40
@@ -14,14 +13,6 @@ STORY_MIN_WEIGHT = 30
 READ_LIFETIME = timedelta(hours=24)
 
 MIN_TARGET_MOVE_PCT = Decimal("0.2")
-DEFAULT_DAILY_MOVE_PCT = {
-    AssetClass.FX: Decimal("0.4"),
-    AssetClass.METALS: Decimal("1.0"),
-    AssetClass.ENERGY: Decimal("1.7"),
-    AssetClass.CRYPTO: Decimal("2.2"),
-    AssetClass.INDICES: Decimal("0.8"),
-    AssetClass.STOCKS: Decimal("1.4"),
-}
 
 STRETCHED_PCT = 75
 NO_CHASE_PCT = 100

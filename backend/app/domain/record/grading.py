@@ -1,46 +1,62 @@
 """Grades each strong read once, against its market's price 24 hours after posting."""
 
-from collections.abc import Sequence
-from datetime import UTC, datetime
+from collections.abc import Iterator, Mapping, Sequence
+from datetime import datetime
+from uuid import UUID
 
+from sqlalchemy import update
 from sqlmodel import Session, col, select, tuple_
 
+from app.domain.market_state.service import lock_states
+from app.domain.prices.brackets import Bracket, choose_end_quote, is_poll_awaited, load_brackets
+from app.domain.prices.gaps import load_split_check_starts
 from app.domain.prices.models import StockSplit
 from app.domain.prices.moves import calculate_move_pct, calculate_split_ratio, load_splits
-from app.domain.prices.opening import is_previous_close
-from app.domain.prices.quotes import Quote, find_quotes_at, load_latest_quotes
-from app.domain.prices.staleness import find_usable_quotes, is_quote_final, is_quote_usable
-from app.domain.reads.models import Read
+from app.domain.prices.quotes import Quote
+from app.domain.prices.staleness import find_usable_quotes
+from app.domain.reads.models import Read, ReadKind
+from app.domain.reads.pricing import build_posted_since_condition
 from app.domain.reads.rules import READ_LIFETIME
 from app.domain.record.models import Grade, PendingGrade
 from app.domain.record.rules import PRICE_PATH_STEP, find_grade_result
 from app.domain.record.totals import store_grades
-from app.markets.catalog import get_catalog
-from app.markets.hours import find_session_start
+from app.markets.catalog import get_catalog, list_desk_symbols
+from app.markets.hours import find_session_start, is_market_open
 from app.markets.types import Desk
 
 BATCH_SIZE = 200
 PRICE_PATH_STEP_COUNT = READ_LIFETIME // PRICE_PATH_STEP
 
 
-def grade_due_reads(session: Session, desk: Desk, now: datetime) -> int:
-    """Grade the desk's due reads that have both prices, commit, and return how many."""
-    graded_count = 0
+def grade_in_batches(session: Session, desk: Desk, now: datetime) -> Iterator[int]:
+    """Grade the desk's due reads, and yield each batch's grade count for the caller to commit."""
     last_read = None
-    while reads := _lock_due_reads(session, desk, now, last_read):
-        grades = _build_grades(session, reads, now)
-        store_grades(session, grades)
-        session.commit()
-        graded_count += len(grades)
+    while True:
+        # Excludes other graders, and `resume_grading` between a price lookup and its outcome.
+        lock_states(session, list_desk_symbols(desk))
+        reads = _list_due_reads(session, desk, now, last_read)
+        yield _grade_reads(session, reads, now) if reads else 0
+        if len(reads) < BATCH_SIZE:
+            return
         last_read = reads[-1]
-    session.commit()
-    return graded_count
 
 
-def _lock_due_reads(
+def resume_grading(session: Session, price_starts: Mapping[str, datetime]) -> None:
+    """Retry the reads whose 24 hours reach a market's new prices. The caller holds its lock."""
+    starts = {market_id: start - READ_LIFETIME for market_id, start in price_starts.items()}
+    read_ids = select(Read.id).where(
+        Read.kind == ReadKind.STRONG, build_posted_since_condition(starts)
+    )
+    session.connection().execute(
+        update(PendingGrade)
+        .where(col(PendingGrade.is_price_missing), col(PendingGrade.read_id).in_(read_ids))
+        .values(is_price_missing=False)
+    )
+
+
+def _list_due_reads(
     session: Session, desk: Desk, now: datetime, last_read: Read | None
 ) -> Sequence[Read]:
-    """Return the batch after `last_read`. A concurrent grader waits, then skips graded rows."""
     sort_key = (col(PendingGrade.posted_at), col(PendingGrade.read_id))
     query = (
         select(Read)
@@ -48,30 +64,52 @@ def _lock_due_reads(
         .where(
             PendingGrade.desk == desk,
             PendingGrade.posted_at <= now - READ_LIFETIME,
-            col(Read.price_at_read).is_not(None),
+            ~col(PendingGrade.is_price_missing),
         )
         .order_by(*sort_key)
         .limit(BATCH_SIZE)
-        .with_for_update(of=PendingGrade)
+        .execution_options(populate_existing=True)
     )
     if last_read:
         query = query.where(tuple_(*sort_key) > (last_read.posted_at, last_read.id))
     return session.exec(query).all()
 
 
-def _build_grades(session: Session, reads: Sequence[Read], now: datetime) -> list[Grade]:
+def _grade_reads(session: Session, reads: Sequence[Read], now: datetime) -> int:
     marks = [(read.market_id, read.posted_at + READ_LIFETIME) for read in reads]
-    quotes = find_quotes_at(session, marks)
+    brackets = load_brackets(session, marks)
     market_ids = {read.market_id for read in reads}
+    # Loaded before the splits, because a check ends in the transaction that stores its split.
+    split_check_starts = load_split_check_starts(session, market_ids)
     splits = load_splits(session, market_ids)
-    newest_quotes = load_latest_quotes(session, market_ids, datetime.max.replace(tzinfo=UTC))
-    return [
-        _build_grade(session, read, quote, splits[read.market_id], now)
-        for read, (_, mark), quote in zip(reads, marks, quotes, strict=True)
-        if quote
-        and (is_quote_usable(quote, mark) or is_previous_close(session, quote, mark))
-        and is_quote_final(quote, newest_quotes[read.market_id], mark, now)
-    ]
+    grades = []
+    unpriced_ids: list[UUID] = []
+    for read, bracket in zip(reads, brackets, strict=True):
+        quote = _find_final_quote(read, bracket)
+        if quote is None:
+            unpriced_ids.append(read.id)
+            continue
+        is_split_awaited = split_check_starts.get(read.market_id, quote.quoted_at) < quote.quoted_at
+        if not (is_split_awaited or is_poll_awaited(bracket, now)):
+            grades.append(_build_grade(session, read, quote, splits[read.market_id], now))
+    store_grades(session, grades)
+    if unpriced_ids:
+        is_unpriced = col(PendingGrade.read_id).in_(unpriced_ids)
+        session.connection().execute(
+            update(PendingGrade).where(is_unpriced).values(is_price_missing=True)
+        )
+    return len(grades)
+
+
+def _find_final_quote(read: Read, bracket: Bracket) -> Quote | None:
+    """Return None unless the read has both of its prices."""
+    quote = choose_end_quote(bracket)
+    if quote is None or read.price_quoted_at is None or quote.quoted_at < read.price_quoted_at:
+        return None
+    # With sparse prices, one quote can be both the first after posting and the last by the mark.
+    is_start_quote = quote.quoted_at == read.price_quoted_at
+    is_open = is_market_open(get_catalog()[read.market_id], bracket.time)
+    return None if is_start_quote and is_open and read.posted_at < quote.quoted_at else quote
 
 
 def _build_grade(
@@ -89,7 +127,7 @@ def _build_grade(
     inner_quotes = find_usable_quotes(session, [(read.market_id, time) for time in inner_times])
     later_prices = [
         float(quote.price * calculate_split_ratio(splits, start_time, quote.quoted_at))
-        if quote
+        if quote and quote.quoted_at >= start_time
         else None
         for quote in [*inner_quotes, final_quote]
     ]

@@ -5,7 +5,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Column, Float, Index
+from sqlalchemy import ARRAY, Column, Float, Index, false, text
 from sqlmodel import Field, SQLModel
 
 from app.domain.record.rules import GradeResult
@@ -46,11 +46,22 @@ class PendingGrade(SQLModel, table=True):
     """One row for each strong read that has no grade yet. A trigger on `read` inserts it."""
 
     __tablename__ = "pending_grade"
-    __table_args__ = (Index("ix_pending_grade_desk", "desk", "posted_at", "read_id"),)
+    __table_args__ = (
+        Index("ix_pending_grade_desk", "desk", "posted_at", "read_id"),
+        Index(
+            "ix_pending_grade_due",
+            "desk",
+            "posted_at",
+            "read_id",
+            postgresql_where=text("NOT is_price_missing"),
+        ),
+    )
 
     read_id: UUID = Field(foreign_key="read.id", primary_key=True, ondelete="CASCADE")
     desk: Desk
     posted_at: datetime
+    # The grader skips the read until new prices arrive for its 24 hours.
+    is_price_missing: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
 
 
 class Dimension(StrEnum):

@@ -1,7 +1,7 @@
 """A `[[prices]]` entry of the source list."""
 
 from collections.abc import Iterable
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime, timedelta
 from typing import Annotated, Literal, Self
 from urllib.parse import quote
 from zoneinfo import ZoneInfo
@@ -17,6 +17,9 @@ from pydantic import (
 from app.markets.catalog import get_catalog, list_desk_symbols
 from app.markets.types import Desk
 from app.services.sources.base import ConfigModel, Source, validate_url
+
+MONTH_CODES = "FGHJKMNQUVXZ"
+CONTRACT_PLACEHOLDER = "{contract}"
 
 
 def format_price_url(template: str, symbols: Iterable[str], start: datetime, end: datetime) -> str:
@@ -86,11 +89,34 @@ class IntradayEndpoint(HistoryEndpoint):
     max_age_hours: int = Field(default=120, ge=1, le=24 * 366)
 
 
+class FuturesSchedule(ConfigModel):
+    """Which dated contract stands for a market."""
+
+    # The codes of the delivery months to use.
+    months: str = Field(default=MONTH_CODES, pattern=f"^[{MONTH_CODES}]+$")
+    # The next contract is used from this many days before the current one's delivery month.
+    roll_days: int = Field(ge=0, le=120)
+
+    def get_contract(self, day: date) -> str:
+        """Return the month code and two-digit year in use on `day`, such as G27."""
+        roll_day = day + timedelta(days=self.roll_days)
+        later_months = (divmod(roll_day.month + offset, 12) for offset in range(12))
+        return next(
+            f"{MONTH_CODES[month_index]}{(roll_day.year + year_offset) % 100:02}"
+            for year_offset, month_index in later_months
+            if MONTH_CODES[month_index] in self.months
+        )
+
+
 class PriceSource(Source):
     # Canonical symbol to the source's spelling.
     symbols: dict[str, str] = Field(default_factory=dict)
     # Desks whose other markets the source spells as Heft does.
     desks: list[Desk] = Field(default_factory=list)
+    # The markets whose spelling holds `{contract}`.
+    futures: dict[str, FuturesSchedule] = Field(default_factory=dict)
+    # How far the source's latest quote lags the market.
+    lag_seconds: int = Field(default=0, ge=0, le=3600)
     request_delay_seconds: float = Field(default=0, ge=0, le=30)
     latest: LatestEndpoint
     history: IntradayEndpoint | None = None
@@ -100,6 +126,18 @@ class PriceSource(Source):
     def spellings(self) -> dict[str, str]:
         desk_symbols = (symbol for desk in self.desks for symbol in list_desk_symbols(desk))
         return {symbol: symbol for symbol in desk_symbols} | self.symbols
+
+    @property
+    def reports_splits(self) -> bool:
+        endpoints = (self.latest, self.history, self.daily)
+        return any(endpoint and endpoint.splits for endpoint in endpoints)
+
+    def get_spelling(self, market_id: str, day: date) -> str:
+        spelling = self.symbols.get(market_id, market_id)
+        schedule = self.futures.get(market_id)
+        return spelling.replace(
+            CONTRACT_PLACEHOLDER, schedule.get_contract(day) if schedule else ""
+        )
 
     @field_validator("symbols")
     @classmethod
@@ -112,4 +150,11 @@ class PriceSource(Source):
     def validate_markets(self) -> Self:
         if not self.spellings:
             raise ValueError("expected at least one market in `symbols` or `desks`")
+        dated_symbols = {
+            key for key, value in self.symbols.items() if CONTRACT_PLACEHOLDER in value
+        }
+        if unmatched_symbols := sorted(dated_symbols ^ self.futures.keys()):
+            raise ValueError(
+                f"expected a `futures` entry and {CONTRACT_PLACEHOLDER} for {unmatched_symbols}"
+            )
         return self

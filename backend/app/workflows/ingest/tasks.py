@@ -4,6 +4,7 @@ from datetime import timedelta
 
 import structlog
 
+from app.domain.source_health.models import SourceHealth
 from app.services.container import Services
 from app.services.sources.base import Source
 from app.services.sources.calendars import CalendarSource
@@ -15,7 +16,7 @@ from app.workflows.ingest import health as source_health
 from app.workflows.ingest.calendars import poll_calendar, schedule_release_fetch
 from app.workflows.ingest.http import FetchError
 from app.workflows.ingest.news import poll_feed
-from app.workflows.ingest.prices.polling import calculate_max_poll_duration, poll_prices
+from app.workflows.ingest.prices.polling import PollResult, calculate_max_poll_duration, poll_prices
 from app.workflows.ingest.symbol_feeds import poll_symbol_feed
 
 logger = structlog.get_logger()
@@ -51,26 +52,33 @@ def fetch_source(services: Services, name: str) -> None:
     if health is None:
         return
     try:
-        if isinstance(source, FeedSource):
-            poll = poll_symbol_feed if source.is_per_symbol else poll_feed
-            poll(services, source, health)
-            partial_failure = None
-        elif isinstance(source, CalendarSource):
-            poll_calendar(services, source)
-            partial_failure = None
-        else:
-            partial_failure = poll_prices(services, source)
+        result = _poll_source(services, source, health)
     except FetchError as error:
         source_health.record_failure(health, source, error, services.clock.now())
     else:
         source_health.record_success(health, source, started_at)
-        health.last_error = partial_failure
+        health.last_error = result.error
+        if result.is_stalled:
+            health.delayed_at = started_at
     if health.last_error:
         logger.warning("source_failed", source=name, error=health.last_error)
     with services.open_session() as session:
         schedule_release_fetch(session, source, health, started_at)
         source_health.save_health(session, health)
         session.commit()
+
+
+def _poll_source(
+    services: Services, source: CalendarSource | FeedSource | PriceSource, health: SourceHealth
+) -> PollResult:
+    if isinstance(source, PriceSource):
+        return poll_prices(services, source)
+    if isinstance(source, CalendarSource):
+        poll_calendar(services, source)
+    else:
+        poll = poll_symbol_feed if source.is_per_symbol else poll_feed
+        poll(services, source, health)
+    return PollResult(error=None, is_stalled=False)
 
 
 def _calculate_lease(source: Source) -> timedelta:

@@ -11,8 +11,11 @@ from app.core.clock import Clock
 from app.delivery.alerts.outbox import add_alerts
 from app.domain.market_state.models import MarketState
 from app.domain.market_state.service import lock_states, update_states
+from app.domain.prices.updates import take_price_updates
 from app.domain.reads.models import Read
-from app.domain.reads.posting import fill_missing_prices, post_reads, supersede_corrected_stories
+from app.domain.reads.posting import post_reads, supersede_corrected_stories
+from app.domain.reads.pricing import fill_missing_prices
+from app.domain.record.grading import resume_grading
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 
@@ -48,7 +51,9 @@ def evaluate_states(
 
 
 def apply_stored_prices(session: Session, market_ids: Collection[str]) -> None:
-    """Price the reads that were waiting for history, and invalidate cached rows."""
+    """Give new prices to the reads that wait for them, and invalidate cached rows."""
     for state in lock_states(session, market_ids):
         state.revision = uuid4()
-    fill_missing_prices(session, market_ids)
+    if starts := take_price_updates(session, market_ids):
+        fill_missing_prices(session, starts)
+        resume_grading(session, starts)

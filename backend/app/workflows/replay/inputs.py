@@ -17,7 +17,9 @@ from app.core.urls import is_web_url
 from app.domain.calendar.listings import Listing
 from app.domain.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
 from app.domain.prices.quotes import Quote, build_quote_series
+from app.domain.prices.staleness import limit_confirmation
 from app.markets.resolver import resolve_symbol
+from app.workflows.replay.contracts import find_contract, join_contracts
 from app.workflows.replay.tables import (
     InputError,
     Row,
@@ -38,6 +40,8 @@ Value = TypeVar("Value")
 class _PriceEntry(NamedTuple):
     row: Row
     symbol: str
+    # Empty unless the row is of a dated future.
+    contract: str
     quoted_at: datetime
     price: Decimal
 
@@ -58,21 +62,20 @@ class InputReader:
         return mark_shared_identifiers(items)
 
     def read_prices(self, path: Path) -> list[Quote]:
-        rows = read_rows(path, required=["quoted_at", "symbol", "price"])
+        rows = read_rows(path, required=["quoted_at", "symbol", "price"], optional=["contract"])
         parse_price = partial(self._parse_price, find_decimal_separator(rows, "price"))
-        prices: dict[str, dict[datetime, Decimal]] = defaultdict(dict)
+        contracts: dict[str, dict[str, dict[datetime, Decimal]]] = defaultdict(dict)
         for entry in self._parse_rows(rows, parse_price):
-            if prices[entry.symbol].setdefault(entry.quoted_at, entry.price) != entry.price:
+            prices = contracts[entry.symbol].setdefault(entry.contract, {})
+            if prices.setdefault(entry.quoted_at, entry.price) != entry.price:
                 raise entry.row.build_error(
                     "price", "an earlier line has another price for the same time"
                 )
-        return [
-            quote
-            for symbol, series in prices.items()
-            for quote in build_quote_series(
-                symbol, series, _infer_interval(list(series)), max(series)
-            )
-        ]
+        quotes: list[Quote] = []
+        for symbol, prices_by_contract in contracts.items():
+            prices = join_contracts(prices_by_contract.values())
+            quotes += build_quote_series(symbol, prices, _infer_interval(list(prices)), max(prices))
+        return [limit_confirmation(quote) for quote in quotes]
 
     def read_calendar(self, path: Path) -> list[Listing]:
         rows = read_rows(
@@ -123,7 +126,8 @@ class InputReader:
             raise row.build_error("symbol", "expected a market that Heft covers")
         quoted_at = row.parse_time("quoted_at", self.time_format)
         price = row.parse_price("price", decimal_separator)
-        return _PriceEntry(row, market.symbol, quoted_at, price)
+        contract = row.cells["contract"] or find_contract(market, row.cells["symbol"])
+        return _PriceEntry(row, market.symbol, contract, quoted_at, price)
 
 
 def _infer_interval(times: list[datetime]) -> int:

@@ -12,7 +12,7 @@ from app.domain.calendar.listings import Listing
 from app.domain.calendar.storage import replace_entries
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.models import Headline
-from app.domain.prices.quotes import Quote, add_quotes
+from app.domain.prices.quotes import Quote
 from app.domain.reads.models import Read, ReadKind
 from app.domain.record.models import Grade
 from app.domain.record.rules import GradeResult
@@ -53,12 +53,12 @@ def replay_history(
     """
     times = sorted(item.published_at for item in items)
     with open_simulation_session(engine) as session:
-        add_quotes(session, quotes)
         if listings:
             replace_entries(session, None, listings, listings[0].scheduled_at)
         if push_recorder:
             push_recorder.add_user(session)
         simulation = Simulation(session)
+        simulation.store_prices(quotes)
         simulation.schedule_items(items)
         for now in simulation.run_steps():
             if push_recorder:

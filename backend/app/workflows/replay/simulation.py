@@ -14,7 +14,9 @@ from app.core.urls import normalize_url
 from app.domain.headlines.items import NewsItem
 from app.domain.market_state.service import load_states
 from app.domain.market_state.window import WINDOW_DURATION
-from app.domain.record.grading import grade_due_reads
+from app.domain.prices.quotes import Quote
+from app.domain.prices.storage import SourceTraits, store_source_data
+from app.domain.record.grading import grade_in_batches
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 from app.markets.types import Desk
@@ -56,7 +58,7 @@ class Step:
 
 
 class Simulation:
-    """Must be the database's only writer. The caller stores the prices first."""
+    """Must be the database's only writer."""
 
     def __init__(
         self, session: Session, find_step_time: Callable[[datetime], datetime] = lambda time: time
@@ -70,6 +72,12 @@ class Simulation:
         # Items that can change no market are stored in one batch with the next item that can.
         self._waiting_items: list[NewsItem] = []
         self._scored_urls: set[str] = set()
+
+    def store_prices(self, quotes: Sequence[Quote]) -> None:
+        """Screen and store a file's quotes. Call it before the steps run."""
+        if quotes:
+            end = max(quote.quoted_at for quote in quotes)
+            store_source_data(self._session, SourceTraits(is_complete=True), end, quotes)
 
     def schedule_items(self, items: Sequence[NewsItem]) -> None:
         for item in items:
@@ -96,11 +104,11 @@ class Simulation:
         self._session.commit()
 
     def settle_reads(self, now: datetime) -> None:
-        """Price the reads that wait for a quote, grade those that are due at `now`, and commit."""
+        """Price any read that waits for a quote, grade those that are due at `now`, and commit."""
         apply_stored_prices(self._session, get_catalog())
         for desk in Desk:
-            grade_due_reads(self._session, desk, now)
-        self._session.commit()
+            for _ in grade_in_batches(self._session, desk, now):
+                self._session.commit()
 
     def _has_step(self, end: datetime | None) -> bool:
         return bool(self._step_times) and (end is None or self._step_times[0] <= end)

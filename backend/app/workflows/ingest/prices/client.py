@@ -2,7 +2,7 @@
 
 import json
 import time
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 
 import httpx
@@ -19,17 +19,25 @@ class PriceClient:
         self.source = source
         self._http_client = http_client
         self._clock = clock
-        self._spellings = source.spellings
         self._next_request_time = time.monotonic()
 
     def fetch_documents(
         self, endpoint: PriceEndpoint, market_ids: Sequence[str], start: datetime
     ) -> list[PriceDocument]:
         """Make one request for `market_ids` from `start` on, and return its document for each."""
+        today = self._clock.now().date()
+        spellings = {
+            market_id: self.source.get_spelling(market_id, today) for market_id in market_ids
+        }
+        return self.fetch_spellings(endpoint, spellings, start)
+
+    def fetch_spellings(
+        self, endpoint: PriceEndpoint, spellings: Mapping[str, str], start: datetime
+    ) -> list[PriceDocument]:
+        """`spellings` maps each market id to the symbol to request."""
         time.sleep(max(self._next_request_time - time.monotonic(), 0))
         self._next_request_time = time.monotonic() + self.source.request_delay_seconds
-        spellings = [self._spellings[market_id] for market_id in market_ids]
-        url = format_price_url(endpoint.url, spellings, start, self._clock.now())
+        url = format_price_url(endpoint.url, spellings.values(), start, self._clock.now())
         body = fetch_document(self._http_client, self.source, url).body
         try:
             content = json.loads(body or b"")
@@ -38,5 +46,5 @@ class PriceClient:
         fetched_at = self._clock.now()
         return [
             PriceDocument(content, endpoint, get_catalog()[market_id], spelling, fetched_at)
-            for market_id, spelling in zip(market_ids, spellings, strict=True)
+            for market_id, spelling in spellings.items()
         ]

@@ -90,7 +90,7 @@ def _parse_prices(document: PriceDocument) -> Mapping[datetime, Decimal]:
         raise FetchError("response reports an error")
     rows: list[tuple[object, ...]]
     if endpoint.times is None:
-        rows = [(now.isoformat(), each) for each in _search_values(document, endpoint.prices)[:1]]
+        rows = [(now.isoformat(), value) for value in _search_values(document, endpoint.prices)[:1]]
     else:
         rows = _search_columns(document, endpoint.times, endpoint.prices)
     digit_count = document.market.price_precision + EXTRA_DIGIT_COUNT
