@@ -62,6 +62,7 @@ def serve_replay(
     at: Annotated[str, typer.Option(help="Where the clock stops: ISO 8601, UTC by default.")],
     headlines: Annotated[list[Path], typer.Option(exists=True, dir_okay=False)],
     prices: Annotated[Path, typer.Option(exists=True, dir_okay=False)],
+    calendar: Annotated[Path | None, typer.Option(exists=True, dir_okay=False)] = None,
     days: Annotated[int, typer.Option(min=1, help="Days of news to replay before --at.")] = 3,
     port: int = 8000,
     database: Annotated[
@@ -90,7 +91,8 @@ def serve_replay(
             try:
                 reader = InputReader(TimeFormat())
                 items, quotes = reader.read_headlines(headlines), reader.read_prices(prices)
-                seed_replay(services, items, quotes, now - timedelta(days=days))
+                listings = reader.read_calendar(calendar) if calendar else []
+                seed_replay(services, items, quotes, listings, now - timedelta(days=days))
             except InputError as error:
                 sys.exit(str(error))
         typer.echo(f"Serving {now} on port {port}.")

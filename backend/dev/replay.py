@@ -5,6 +5,8 @@ from datetime import datetime, timedelta
 
 from sqlmodel import select
 
+from app.domain.calendar.listings import Listing
+from app.domain.calendar.storage import replace_entries
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.models import Headline
 from app.domain.prices.gaps import INITIAL_HISTORY
@@ -23,7 +25,11 @@ def has_headlines(services: Services) -> bool:
 
 
 def seed_replay(
-    services: Services, items: Sequence[NewsItem], quotes: Sequence[Quote], start: datetime
+    services: Services,
+    items: Sequence[NewsItem],
+    quotes: Sequence[Quote],
+    listings: Sequence[Listing],
+    start: datetime,
 ) -> None:
     """Replay the news from `start` to the clock's time, with INITIAL_HISTORY of earlier prices."""
     now = services.clock.now()
@@ -32,6 +38,7 @@ def seed_replay(
         raise InputError(f"No headline was published from {start} to {now}.")
     period_quotes = [quote for quote in quotes if start - INITIAL_HISTORY <= quote.quoted_at <= now]
     with open_simulation_session(services.engine) as session:
+        replace_entries(session, None, listings, now)
         simulation = Simulation(session)
         simulation.store_prices(period_quotes)
         simulation.schedule_items(period_items)
