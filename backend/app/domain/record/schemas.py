@@ -100,7 +100,7 @@ class DeskRecord(DeskSummary):
 
 
 class EvidencePrice(ApiModel):
-    # The time that was priced, and the time of the last quote at or before it.
+    # The time that was priced, and the time of the quote that priced it.
     time: datetime
     quoted_at: datetime
     price: float

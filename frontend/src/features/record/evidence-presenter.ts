@@ -21,11 +21,14 @@ function formatSplit(ratio: number): string {
 /** Returns the circumstances that bear on how to read the grade. */
 export function listCaveats(evidence: GradeEvidence): string[] {
   const { start, end, splitRatio, isRepeat, isThin, triggerType } = evidence;
+  const adjustment =
+    evidence.market.assetClass === 'stocks'
+      ? `a ${formatSplit(splitRatio)} split`
+      : 'a roll to the next futures contract';
   return [
     start.wasMarketClosed && 'The market was closed at posting, so its last price was used.',
     end.wasMarketClosed && 'The market was closed at 24 hours, so its last price was used.',
-    splitRatio !== 1 &&
-      `The move and the chart are adjusted for a ${formatSplit(splitRatio)} split.`,
+    splitRatio !== 1 && `The move and the chart are adjusted for ${adjustment}.`,
     isRepeat && 'This read repeated one from the previous 24 hours.',
     isThin && 'This read rested on little news.',
     triggerType === 'expiry' && 'This read posted because older news left the 24-hour window.',

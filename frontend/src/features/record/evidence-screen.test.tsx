@@ -38,6 +38,13 @@ test.each([
   expect(await screen.findByText(new RegExp(`adjusted for a ${expected} split`))).toBeOnTheScreen();
 });
 
+test('the ratio of a market that is no stock is explained as a contract roll', async () => {
+  const market = { ...EVIDENCE.market, assetClass: 'energy' as const };
+  await renderEvidence({ ...EVIDENCE, market, splitRatio: 0.97 });
+
+  expect(await screen.findByText(/adjusted for a roll to the next/)).toBeOnTheScreen();
+});
+
 test('a headline opens at its source', async () => {
   await renderEvidence();
 
