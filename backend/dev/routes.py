@@ -11,10 +11,12 @@ from app.core.schemas import ApiModel, StorableText
 from app.domain.accounts.dependencies import ViewerDep
 from app.domain.accounts.plans import Plan
 from app.domain.accounts.sessions import issue_session_token
+from app.domain.calendar.listings import Listing
+from app.domain.calendar.storage import replace_entries
 from app.features.auth.identities import find_or_create_user
 from app.markets.dependencies import require_market
 from app.scoring.types import Direction
-from app.services.dependencies import ServicesDep
+from app.services.dependencies import NowDep, ServicesDep, SessionDep
 from dev import scenario
 from dev.database import clear_database
 from dev.inline_tasks import run_scheduled_tasks, use_inline_tasks
@@ -127,3 +129,9 @@ def add_headline(request: HeadlineRequest, services: ServicesDep) -> CreatedHead
 @router.post("/prices")
 def add_price(request: PriceRequest, services: ServicesDep) -> None:
     scenario.add_price(services, require_market(request.symbol).symbol, request.price)
+
+
+@router.put("/calendar")
+def set_calendar(listings: list[Listing], session: SessionDep, now: NowDep) -> None:
+    replace_entries(session, None, listings, now)
+    session.commit()

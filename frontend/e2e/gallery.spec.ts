@@ -18,6 +18,7 @@ const SIGNED_IN_PATHS = {
   detail: '/markets/XAUUSD',
   'weigh-in': '/weigh-in/XAUUSD',
   briefs: '/briefs',
+  calendar: '/calendar',
   settings: '/settings',
 };
 const LOADED_PATHS = {

@@ -20,8 +20,8 @@ WHERE read.id = alert.id
 """
 # Reversals alerted, so the last alert is the latest strong read that is not still pending.
 FILL_LAST_ALERTS = """
-INSERT INTO last_alert (user_id, market_id, direction)
-SELECT entry.user_id, entry.market_id, latest.direction
+INSERT INTO last_alert (user_id, market_id, direction, raised_at)
+SELECT entry.user_id, entry.market_id, latest.direction, latest.posted_at
 FROM board_entry AS entry, LATERAL (
     SELECT direction, posted_at FROM read
     WHERE market_id = entry.market_id AND kind = 'STRONG' AND (
@@ -55,7 +55,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_news_event_major",
         "news_event",
-        ["first_published_at"],
+        ["major_at"],
         postgresql_where="major_at IS NOT NULL",
     )
 
@@ -74,6 +74,7 @@ def upgrade() -> None:
         sa.Column(
             "direction", postgresql.ENUM(name="direction", create_type=False), nullable=False
         ),
+        sa.Column("raised_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.execute(FILL_LAST_ALERTS)
     op.create_table(

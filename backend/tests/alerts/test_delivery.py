@@ -114,7 +114,7 @@ def test_alert_after_an_outage_states_when_its_read_posted(services, scenario, u
 
     assert count_pushes(services) == {user.id: 1 for user in [*users, free_user]}
     assert {push.body for push in services.push.list_pushes()} == {
-        "Strength 60 · posted Tue 10:14 ET\nOil jumps"
+        "Oil jumps\nStrength 60 · posted Tue 10:14 ET"
     }
 
 

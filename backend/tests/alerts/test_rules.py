@@ -21,7 +21,7 @@ def test_pro_user_is_alerted_at_posting(scenario, list_pushes):
     [push] = list_pushes(user)
     assert (push.symbol, push.read_id) == ("XAUUSD", scenario.list_reads("XAUUSD")[0].id)
     assert push.title == "Gold: strong bullish read"
-    assert push.body == "Strength 80\nGold climbs to a record"
+    assert push.body == "Gold climbs to a record\nStrength 80"
 
 
 def test_alerts_off_for_oil_sends_no_push(client, scenario, list_pushes):
@@ -73,7 +73,7 @@ def test_free_user_is_alerted_at_unlock_and_not_before(services, scenario, list_
 
     scenario.advance_time(seconds=1)
     assert [push.body for push in list_pushes(user)] == [
-        "Strength 60 · posted Tue 10:14 ET\nOil jumps"
+        "Oil jumps\nStrength 60 · posted Tue 10:14 ET"
     ]
 
 

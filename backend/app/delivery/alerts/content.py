@@ -6,8 +6,8 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from app.delivery.alerts.importance import MIN_NAMED_RELEVANCE
 from app.delivery.alerts.models import Alert
-from app.delivery.alerts.outbox import MIN_EVENT_RELEVANCE
 from app.domain.accounts.plans import Plan
 from app.domain.events.models import EventMarket, NewsEvent
 from app.domain.reads.models import Read
@@ -15,14 +15,13 @@ from app.domain.reads.queries import WITH_HEADLINE
 from app.domain.reads.schemas import VisibleRead
 from app.domain.reads.snapshot import load_snapshots
 from app.domain.reads.visibility import get_visibility_cutoff, present_read
-from app.scoring.types import Direction
 
 
 @dataclass(frozen=True)
 class AlertContent:
     event: NewsEvent | None
-    # By market, heaviest first.
-    event_directions: dict[str, Direction]
+    # The markets that the event touches, most relevant first.
+    event_market_ids: list[str]
     major_market_ids: frozenset[str]
     # By market, strongest first.
     reads: dict[str, VisibleRead]
@@ -36,7 +35,7 @@ class AlertContent:
     @property
     def market_ids(self) -> list[str]:
         """The markets that a push may name, most affected first."""
-        return list(dict.fromkeys([*self.reads, *self.event_directions]))
+        return list(dict.fromkeys([*self.reads, *self.event_market_ids]))
 
 
 def load_contents(session: Session, alert: Alert, now: datetime) -> dict[Plan, AlertContent]:
@@ -44,7 +43,7 @@ def load_contents(session: Session, alert: Alert, now: datetime) -> dict[Plan, A
     event = (
         session.get(NewsEvent, alert.event_id, populate_existing=True) if alert.event_id else None
     )
-    event_directions = _load_event_directions(session, event, alert) if event else {}
+    event_market_ids = _list_event_markets(session, event, alert) if event else []
     reads = session.exec(
         select(Read)
         .where(col(Read.id).in_(alert.read_ids))
@@ -64,26 +63,25 @@ def load_contents(session: Session, alert: Alert, now: datetime) -> dict[Plan, A
         )
         contents[plan] = AlertContent(
             event=event,
-            event_directions=event_directions,
-            major_market_ids=frozenset(event_directions.keys() & alert.major_market_ids),
+            event_market_ids=event_market_ids,
+            major_market_ids=frozenset(event_market_ids).intersection(alert.major_market_ids),
             reads={read.symbol: read for read in presented_reads if isinstance(read, VisibleRead)},
             important_read_ids=frozenset(alert.important_read_ids),
         )
     return contents
 
 
-def _load_event_directions(
-    session: Session, event: NewsEvent, alert: Alert
-) -> dict[str, Direction]:
-    if event.is_withdrawn:
-        return {}
-    rows = session.exec(
-        select(EventMarket.market_id, EventMarket.direction)
+def _list_event_markets(session: Session, event: NewsEvent, alert: Alert) -> list[str]:
+    """A minor read's alert is about its own market, whatever else its event touches."""
+    if event.is_withdrawn or not (alert.major_market_ids or alert.important_read_ids):
+        return []
+    query = (
+        select(EventMarket.market_id)
         .where(
             EventMarket.event_id == event.id,
-            (col(EventMarket.relevance) >= MIN_EVENT_RELEVANCE)
+            (col(EventMarket.relevance) >= MIN_NAMED_RELEVANCE)
             | col(EventMarket.market_id).in_(alert.major_market_ids),
         )
-        .order_by(col(EventMarket.weight).desc(), col(EventMarket.market_id))
+        .order_by(col(EventMarket.relevance).desc(), col(EventMarket.market_id))
     )
-    return {market_id: Direction(direction) for market_id, direction in rows}
+    return list(session.exec(query))

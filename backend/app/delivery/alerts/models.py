@@ -57,13 +57,14 @@ class AlertReceipt(SQLModel, table=True):
 
 
 class LastAlert(SQLModel, table=True):
-    """The direction that the latest alert sent to a user gave for a market."""
+    """The direction that the latest alert sent to a user gave for a market, if it gave one."""
 
     __tablename__ = "last_alert"
 
     user_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE", primary_key=True)
     market_id: str = Field(primary_key=True)
     direction: Direction
+    raised_at: datetime
 
 
 class AlertLevel(StrEnum):

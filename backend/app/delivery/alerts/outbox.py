@@ -8,32 +8,32 @@ from uuid import UUID
 from sqlalchemy import Row, any_, bindparam, exists, select
 from sqlmodel import Session, col
 
-from app.delivery.alerts.importance import is_important_read
+from app.delivery.alerts.importance import is_important_read, is_major_for_market
 from app.delivery.alerts.models import Alert
 from app.domain.events.models import EventMarket, NewsEvent
+from app.domain.headlines.models import Headline
 from app.domain.reads.models import Read, ReadKind, TriggerType
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 
-# An older event is no longer news: a feed's backlog on the first fetch must not alert.
+# An event without a report this recent is no longer news, such as one in a feed's backlog.
 MAX_EVENT_AGE = timedelta(hours=3)
-# An event touches a market when its heaviest report is at least this relevant to it.
-MIN_EVENT_RELEVANCE = 0.3
 
 _UNANNOUNCED_EFFECTS_QUERY = (
-    select(col(EventMarket.event_id), col(EventMarket.market_id))
+    select(EventMarket, col(NewsEvent.kind), col(NewsEvent.subject))
     .join_from(NewsEvent, EventMarket)
     .where(
-        col(NewsEvent.major_at).is_not(None),
-        col(NewsEvent.first_published_at) > bindparam("start"),
+        col(NewsEvent.major_at) > bindparam("start"),
         ~col(NewsEvent.is_withdrawn),
-        col(EventMarket.relevance) >= MIN_EVENT_RELEVANCE,
+        exists().where(
+            col(Headline.event_id) == NewsEvent.id, col(Headline.published_at) > bindparam("start")
+        ),
         ~exists().where(
             col(Alert.event_id) == EventMarket.event_id,
             col(EventMarket.market_id) == any_(col(Alert.major_market_ids)),
         ),
     )
-    .order_by(col(NewsEvent.first_published_at))
+    .order_by(col(NewsEvent.major_at))
 )
 
 
@@ -59,7 +59,7 @@ def add_alerts(session: Session, reads: Sequence[Read], now: datetime) -> None:
         is_news = read.trigger_type == TriggerType.HEADLINE
         alert = get_alert(read.headline.event_id if is_news else read.trigger_type)
         alert.read_ids.append(read.id)
-        if is_important_read(read):
+        if is_important_read(session, read):
             alert.important_read_ids.append(read.id)
     session.add_all(alerts.values())
 
@@ -68,4 +68,9 @@ def _list_unannounced_effects(session: Session, now: datetime) -> list[Row[Any]]
     # A replay evaluates many times in one transaction, and the query must see earlier alerts.
     session.flush()
     rows = session.connection().execute(_UNANNOUNCED_EFFECTS_QUERY, {"start": now - MAX_EVENT_AGE})
-    return [row for row in rows if not find_pause(get_catalog()[row.market_id].desk, now)]
+    return [
+        row
+        for row in rows
+        if is_major_for_market(row.kind, row.subject, row.market_id, row.relevance)
+        and not find_pause(get_catalog()[row.market_id].desk, now)
+    ]

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -10,9 +10,13 @@ from sqlalchemy import Row, text
 from sqlmodel import Session
 
 from app.delivery.alerts.models import Alert, AlertLevel
+from app.delivery.alerts.outbox import MAX_EVENT_AGE
 from app.delivery.alerts.preferences import is_quiet_time
 from app.domain.accounts.plans import PLAN_LIMITS, Plan, get_current_plan
 from app.scoring.types import Direction
+
+# An alert stands for its read's 24 hours, and for the expiry of its news just after them.
+STANDING_DURATION = timedelta(hours=30)
 
 _NEXT_USERS_QUERY = text("""
     SELECT DISTINCT entry.user_id
@@ -38,11 +42,14 @@ _USERS_QUERY = text("""
     )
     ORDER BY account.id FOR KEY SHARE OF account
 """)
-_EVENT_ALERTS_QUERY = text("SELECT id FROM alert WHERE event_id = :event_id AND id <> :alert_id")
+_EVENT_ALERTS_QUERY = text(
+    "SELECT id FROM alert WHERE event_id = :event_id AND id <> :alert_id AND raised_at > :start"
+)
 _ENTRIES_QUERY = text("""
     SELECT user_id, market_id, position, added_at, (
         SELECT direction FROM last_alert
         WHERE user_id = board_entry.user_id AND market_id = board_entry.market_id
+            AND raised_at > :standing_start
     ) AS last_direction
     FROM board_entry
     WHERE user_id = ANY (:user_ids) AND market_id = ANY (:market_ids) AND alerts_on
@@ -52,10 +59,11 @@ _ADD_RECEIPTS_STATEMENT = text("""
     SELECT :alert_id, * FROM unnest(CAST(:user_ids AS uuid[]), CAST(:sent_flags AS boolean[]))
 """)
 _STORE_DIRECTIONS_STATEMENT = text("""
-    INSERT INTO last_alert (user_id, market_id, direction)
-    SELECT unnest(CAST(:user_ids AS uuid[])), :market_id, CAST(:direction AS direction)
-    ON CONFLICT (user_id, market_id) DO UPDATE SET direction = excluded.direction
-    WHERE last_alert.direction <> excluded.direction
+    INSERT INTO last_alert (user_id, market_id, direction, raised_at)
+    SELECT unnest(CAST(:user_ids AS uuid[])), :market_id, CAST(:direction AS direction),
+        :raised_at
+    ON CONFLICT (user_id, market_id)
+    DO UPDATE SET direction = excluded.direction, raised_at = excluded.raised_at
 """)
 
 
@@ -65,9 +73,9 @@ class Recipient:
     plan: Plan
     level: AlertLevel
     is_quiet: bool
-    # An earlier alert of the same event was sent.
+    # A recent alert of the same event was sent.
     has_event_alert: bool
-    # The subscribed markets, each with the direction of its last alert.
+    # The subscribed markets, each with the direction of its standing alert or NEUTRAL.
     last_directions: dict[str, Direction] = field(default_factory=dict)
 
 
@@ -98,10 +106,15 @@ def load_recipients(
     plan could see the alert. For a user who `has_upgraded`, that time is now.
     """
     connection = session.connection()
-    alert_keys = {"alert_id": alert.id, "event_id": alert.event_id}
+    alert_keys = {
+        "alert_id": alert.id,
+        "event_id": alert.event_id,
+        "start": alert.raised_at - MAX_EVENT_AGE,
+    }
     parameters = {
         "alert_id": alert.id,
         "event_alert_ids": list(connection.scalars(_EVENT_ALERTS_QUERY, alert_keys)),
+        "standing_start": alert.raised_at - STANDING_DURATION,
         "user_ids": user_ids,
         "market_ids": list(market_ids),
     }
@@ -137,7 +150,12 @@ def add_receipts(session: Session, alert_id: UUID, sent_flags: dict[UUID, bool])
 
 
 def store_last_direction(
-    session: Session, user_ids: Sequence[UUID], market_id: str, direction: Direction
+    session: Session, alert: Alert, user_ids: Sequence[UUID], market_id: str, direction: Direction
 ) -> None:
-    parameters = {"user_ids": list(user_ids), "market_id": market_id, "direction": direction.name}
+    parameters = {
+        "user_ids": list(user_ids),
+        "market_id": market_id,
+        "direction": direction.name,
+        "raised_at": alert.raised_at,
+    }
     session.connection().execute(_STORE_DIRECTIONS_STATEMENT, parameters)

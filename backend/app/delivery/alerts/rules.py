@@ -16,6 +16,8 @@ class Variant(NamedTuple):
     plan: Plan
     # Most affected first.
     symbols: tuple[str, ...]
+    # Those of `symbols` whose read reverses the user's last alert.
+    reversed_symbols: frozenset[str]
     is_silent: bool
 
 
@@ -23,7 +25,10 @@ def choose_variant(content: AlertContent, recipient: Recipient) -> Variant | Non
     """Return None when `recipient` does not get the alert."""
     last_directions = recipient.last_directions
     reads = [read for symbol, read in content.reads.items() if symbol in last_directions]
-    if any(_is_reversal(read, last_directions[read.symbol]) for read in reads):
+    reversed_symbols = frozenset(
+        read.symbol for read in reads if _is_reversal(read, last_directions[read.symbol])
+    )
+    if reversed_symbols:
         is_silent = recipient.is_quiet
     elif recipient.is_quiet:
         return None
@@ -32,7 +37,7 @@ def choose_variant(content: AlertContent, recipient: Recipient) -> Variant | Non
     else:
         return None
     symbols = tuple(symbol for symbol in content.market_ids if symbol in last_directions)
-    return Variant(recipient.plan, symbols, is_silent)
+    return Variant(recipient.plan, symbols, reversed_symbols, is_silent)
 
 
 def _is_reversal(read: VisibleRead, last_direction: Direction) -> bool:
@@ -52,9 +57,9 @@ def _has_news(content: AlertContent, recipient: Recipient, reads: list[VisibleRe
 
 
 def list_stated_directions(content: AlertContent, symbols: tuple[str, ...]) -> dict[str, Direction]:
-    """Return the direction that the alert's text gives for each of `symbols` that has one."""
-    is_major = content.event is not None and content.event.major_at is not None
-    directions = (content.event_directions if is_major else {}) | {
-        symbol: read.direction for symbol, read in content.reads.items()
+    """Return what becomes each market's last alert. Only a strong read states a direction."""
+    return {
+        symbol: content.reads[symbol].direction if symbol in content.reads else Direction.NEUTRAL
+        for symbol in symbols
+        if symbol in content.reads or symbol in content.major_market_ids
     }
-    return {symbol: directions[symbol] for symbol in symbols if symbol in directions}

@@ -76,7 +76,7 @@ class AlertSender:
 
     def _build_text(self, variant: Variant, *, is_late: bool) -> AlertText:
         raised_at = self._alert.raised_at if is_late else None
-        return build_alert_text(self._contents[variant.plan], variant.symbols, raised_at)
+        return build_alert_text(self._contents[variant.plan], variant, raised_at)
 
     def _build_event(self, variant: Variant) -> AlertEvent:
         text = self._build_text(variant, is_late=self._now - self._alert.raised_at > MAX_LIVE_AGE)
@@ -114,7 +114,7 @@ class AlertSender:
             ).items():
                 user_ids[item].append(user_id)
         for (market_id, direction), market_user_ids in user_ids.items():
-            store_last_direction(self._session, market_user_ids, market_id, direction)
+            store_last_direction(self._session, self._alert, market_user_ids, market_id, direction)
 
     def _add_socket_messages(self, sent: dict[UUID, Variant]) -> None:
         payloads = {

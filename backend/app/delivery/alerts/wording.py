@@ -1,11 +1,10 @@
 """The text of an alert, which push, the socket and the bot share."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 
 from app.delivery.alerts.content import AlertContent
-from app.delivery.alerts.rules import list_stated_directions
+from app.delivery.alerts.rules import Variant
 from app.domain.events.models import EventKind, NewsEvent
 from app.domain.reads.models import TriggerType
 from app.domain.reads.schemas import VisibleRead
@@ -17,17 +16,11 @@ from app.features.wording import (
 )
 from app.markets.catalog import get_catalog
 from app.scoring.announcements.subjects import describe_subject
-from app.scoring.types import Direction
 
 CAUSE_PREFIXES = {
     TriggerType.HEADLINE: "",
     TriggerType.EXPIRY: "Older news left the 24-hour window. Now leading: ",
     TriggerType.CORRECTION: "A report was corrected or withdrawn. Now leading: ",
-}
-EFFECT_LABELS = {
-    Direction.BULL: "Bullish for",
-    Direction.BEAR: "Bearish for",
-    Direction.NEUTRAL: "No clear lean for",
 }
 
 
@@ -37,68 +30,59 @@ class AlertText(NamedTuple):
 
 
 def build_alert_text(
-    content: AlertContent, symbols: tuple[str, ...], raised_at: datetime | None
+    content: AlertContent, variant: Variant, raised_at: datetime | None
 ) -> AlertText:
-    """Name `symbols` and the cause. A late alert passes `raised_at`, which the text then states."""
-    reads = [content.reads[symbol] for symbol in symbols if symbol in content.reads]
-    directions = list_stated_directions(content, symbols)
-    time_facts = [f"posted {format_weekday_time(raised_at)}"] if raised_at else []
-    event = content.event
-    if event and event.major_at and not event.is_withdrawn:
-        title = _name_event(event, content)
-        lines = [
-            shorten_headline(event.title),
-            " · ".join([*_list_effects(directions), *time_facts]),
-            *(f"{_name_read(read)} · {_describe_read(read)}" for read in reads),
-        ]
+    """Name the user's markets and the cause. A late alert passes `raised_at`, to state it."""
+    reads = [content.reads[symbol] for symbol in variant.symbols if symbol in content.reads]
+    other_symbols = ", ".join(symbol for symbol in variant.symbols if symbol not in content.reads)
+    if content.event and content.major_market_ids:
+        title, cause = _name_event(content.event), shorten_headline(content.event.title)
     elif len(reads) == 1:
-        title = f"{get_catalog()[reads[0].symbol].name}: strong {_name_side(reads[0])} read"
-        lines = [" · ".join([_describe_read(reads[0]), *time_facts]), _describe_cause(reads[0])]
+        title, cause = (
+            _name_read(reads[0], get_catalog()[reads[0].symbol].name),
+            _describe_cause(reads[0]),
+        )
     else:
         title = f"Strong reads on {', '.join(read.symbol for read in reads)}"
-        lines = [
-            _describe_cause(reads[0]),
-            *(f"{_name_read(read)} · {_describe_read(read)}" for read in reads),
-            *(fact[0].upper() + fact[1:] for fact in time_facts),
+        cause = _describe_cause(reads[0])
+    is_read_in_title = len(reads) == 1 and not content.major_market_ids
+    lines = [
+        [
+            *([] if is_read_in_title else [_name_read(read, read.symbol)]),
+            *_list_facts(read, variant),
         ]
-    if other_symbols := [symbol for symbol in symbols if symbol not in directions]:
-        lines.append(f"Also touches {', '.join(other_symbols)}")
-    return AlertText(title, "\n".join(lines))
-
-
-def _name_event(event: NewsEvent, content: AlertContent) -> str:
-    if event.kind == EventKind.EARNINGS:
-        return f"{get_catalog()[next(iter(content.event_directions))].name} earnings"
-    if event.subject and event.kind != EventKind.OTHER:
-        return describe_subject(event.subject)
-    return "Major event"
-
-
-def _list_effects(directions: dict[str, Direction]) -> Sequence[str]:
-    return [
-        f"{label} {', '.join(symbols)}"
-        for direction, label in EFFECT_LABELS.items()
-        if (symbols := [symbol for symbol in directions if directions[symbol] == direction])
+        for read in reads
     ]
+    if other_symbols:
+        lines.append([f"{'Also touches' if reads else 'Touches'} {other_symbols}"])
+    if raised_at:
+        lines[-1].append(f"posted {format_weekday_time(raised_at)}")
+    return AlertText(title, "\n".join([cause, *map(" · ".join, lines)]))
 
 
-def _name_side(read: VisibleRead) -> str:
-    return DIRECTION_LABELS[read.direction]
+def _name_event(event: NewsEvent) -> str:
+    if event.subject is None:
+        return "Major event"
+    if event.kind == EventKind.EARNINGS:
+        return f"{get_catalog()[event.subject.partition(':')[0]].name} earnings"
+    return describe_subject(event.subject)
 
 
-def _name_read(read: VisibleRead) -> str:
-    return f"{read.symbol}: strong {_name_side(read)} read"
+def _name_read(read: VisibleRead, market_name: str) -> str:
+    return f"{market_name}: strong {DIRECTION_LABELS[read.direction]} read"
 
 
-def _describe_read(read: VisibleRead) -> str:
+def _list_facts(read: VisibleRead, variant: Variant) -> list[str]:
     facts = [f"Strength {read.strength}"]
+    if read.symbol in variant.reversed_symbols:
+        facts.append("reverses your last alert")
     if read.is_thin:
         facts.append("rests on little news")
     if read.chase_status:
         facts.append(CHASE_LABELS[read.chase_status])
     if read.superseded_at:
         facts.append("since superseded")
-    return " · ".join(facts)
+    return facts
 
 
 def _describe_cause(read: VisibleRead) -> str:

@@ -21,7 +21,7 @@ class NewsEvent(SQLModel, table=True):
     __tablename__ = "news_event"
     __table_args__ = (
         Index("ix_news_event_subject", "subject", "first_published_at"),
-        Index("ix_news_event_major", "first_published_at", postgresql_where="major_at IS NOT NULL"),
+        Index("ix_news_event_major", "major_at", postgresql_where="major_at IS NOT NULL"),
     )
 
     id: UUID = Field(primary_key=True)

@@ -16,7 +16,7 @@ MAJOR_BURST_DURATION = timedelta(minutes=15)
 TITLE_DURATION = timedelta(hours=1)
 READABLE_TITLE_LENGTHS = range(25, 111)
 
-_SECOND_HAND_STYLES = {Style.COMMENTARY, Style.PREVIEW, Style.ROUNDUP}
+SECOND_HAND_STYLES = {Style.COMMENTARY, Style.PREVIEW, Style.ROUNDUP}
 
 
 def calculate_effects(reports: Sequence[StoredReport]) -> dict[str, ReportScore]:
@@ -59,7 +59,7 @@ def choose_lead_report(
                 for market_id, score in report.scores.items()
             ),
             Style.FIRST_TIER in styles,
-            not styles & {*_SECOND_HAND_STYLES, Style.REACTION},
+            not styles & {*SECOND_HAND_STYLES, Style.REACTION},
             report.published_at - reports[0].published_at <= TITLE_DURATION,
             len(report.title) in READABLE_TITLE_LENGTHS and "?" not in report.title,
             any(score.direction != Direction.NEUTRAL for score in report.scores.values()),
@@ -78,9 +78,7 @@ def is_major_event(reports: Sequence[StoredReport]) -> bool:
     if any(Style.FIRST_TIER in report.profile[Facet.STYLE] for report in current_reports):
         return True
     first_hand_reports = [
-        report
-        for report in current_reports
-        if not report.profile[Facet.STYLE] & _SECOND_HAND_STYLES
+        report for report in current_reports if not report.profile[Facet.STYLE] & SECOND_HAND_STYLES
     ]
     if not any(report.scores for report in first_hand_reports):
         return False

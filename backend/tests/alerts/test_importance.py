@@ -1,0 +1,79 @@
+"""The default level on news that goes through the scorer and the event grouping."""
+
+from datetime import timedelta
+
+import pytest
+
+from app.delivery.alerts.importance import is_major_for_market
+from app.domain.events.models import EventKind
+from app.domain.headlines.items import build_news_item
+from app.workflows.ingest.news import ingest_items
+
+
+@pytest.fixture
+def publish(services):
+    def ingest_title(title, source="Wire"):
+        ingest_items(services, [build_news_item(title, source, "", services.clock.now())])
+
+    return ingest_title
+
+
+def test_several_reports_of_a_rate_decision_make_one_push(scenario, list_pushes, publish):
+    user = scenario.create_user("pro", ["EURUSD", "AAPL"])
+
+    publish("ECB raises rates to 2.75% and signals more to come")
+    scenario.advance_time(minutes=2)
+    publish("European Central Bank delivers a quarter-point rate hike", "Other Wire")
+
+    assert [(push.title, push.symbols) for push in list_pushes(user)] == [
+        ("ECB rate decision", ["EURUSD"])
+    ]
+
+
+def test_a_price_recap_among_other_news_does_not_push(scenario, list_pushes, publish):
+    user = scenario.create_user("pro", ["XAUUSD"])
+    scenario.add_headline("XAUUSD", "neutral", 30)
+
+    publish("Gold surges to a record high")
+
+    assert len(scenario.list_reads("XAUUSD")) == 1
+    assert list_pushes(user) == []
+
+
+def test_a_read_that_old_news_leads_does_not_push(scenario, list_pushes):
+    user = scenario.create_user("pro", ["WTI"])
+    scenario.add_headline("WTI", "neutral", 100)
+    scenario.add_headline("WTI", "bull", 60)
+    scenario.advance_time(hours=5)
+
+    scenario.add_headline("WTI", "bull", 20)
+
+    assert len(scenario.list_reads("WTI")) == 1
+    assert list_pushes(user) == []
+
+
+@pytest.mark.parametrize(("age", "push_count"), [(timedelta(hours=25), 2), (timedelta(days=2), 1)])
+def test_an_alert_can_be_reversed_only_while_it_stands(scenario, list_pushes, age, push_count):
+    user = scenario.create_user("pro", ["WTI"])
+    scenario.add_headline("WTI", "bull", 60)
+    scenario.set_time(scenario.now + age)
+
+    scenario.add_headline("WTI", "bear", 20)
+
+    assert len(list_pushes(user)) == push_count
+
+
+@pytest.mark.parametrize(
+    ("kind", "subject", "market_id", "relevance", "expected"),
+    [
+        (EventKind.EARNINGS, "GM:earnings", "GM", 0.8, True),
+        (EventKind.EARNINGS, "GM:earnings", "SPX", 0.8, False),
+        (EventKind.RATE_DECISION, "euro_area:rate decision", "DAX", 0.3, True),
+        (EventKind.OTHER, None, "WTI", 0.3, False),
+        (EventKind.OTHER, None, "WTI", 0.8, True),
+    ],
+)
+def test_a_major_event_alerts_on_the_markets_that_it_is_about(
+    kind, subject, market_id, relevance, expected
+):
+    assert is_major_for_market(kind, subject, market_id, relevance) == expected
