@@ -34,8 +34,8 @@ def test_pro_chat_gets_the_alert_with_its_headline_escaped(scenario, chat, link_
 
     assert list_alerts(chat) == [
         "S&P 500: strong bullish read\n"
-        "Strength 60 · posted Tue 10:14 ET\n"
-        "<b>Stocks</b> & bonds rally"
+        "<b>Stocks</b> & bonds rally\n"
+        "Strength 60 · posted Tue 10:14 ET"
     ]
 
 
