@@ -5,13 +5,15 @@ from uuid import uuid4
 
 import pytest
 
-from app.domain.events.models import EventKind, NewsEvent
+from app.domain.events.models import NewsEvent
+from app.domain.events.profiles import find_event_kind
 from app.domain.events.storage import refresh_events
 from app.domain.headlines.models import Headline
 from app.domain.headlines.storage import store_scored_headlines
 from app.scoring.types import Direction, MarketScore
 from app.workflows.pipeline.tasks import enqueue_by_desk, evaluate_markets
 
+SUBJECT = "euro_area:rate decision"
 TITLE = "ECB lifts its deposit rate by a quarter point"
 
 
@@ -20,7 +22,7 @@ def add_report(services):
     """Store a report of the test's one event, with `directions` by symbol, and evaluate it."""
     event_id = uuid4()
 
-    def store_report(directions, is_major=True, strength=60, age=timedelta(0)):
+    def store_report(directions, is_major=True, strength=60, age=timedelta(0), subject=SUBJECT):
         now = services.clock.now()
         headline = Headline(
             title=TITLE,
@@ -40,8 +42,7 @@ def add_report(services):
             refresh_events(session, [event_id], now)
             if is_major:
                 event = session.get_one(NewsEvent, event_id)
-                event.major_at, event.kind = now, EventKind.RATE_DECISION
-                event.subject = "euro_area:rate decision"
+                event.major_at, event.subject, event.kind = now, subject, find_event_kind(subject)
             session.commit()
         enqueue_by_desk(services, evaluate_markets, directions)
 
@@ -117,10 +118,10 @@ def test_a_further_market_alerts_only_users_who_have_not_heard_of_the_event(
 ):
     told_user = scenario.create_user("pro", ["EURUSD", "DAX"])
     index_user = scenario.create_user("pro", ["DAX"])
-    add_report({"EURUSD": "bull"})
+    add_report({"EURUSD": "bull"}, subject=None)
     scenario.advance_time(minutes=3)
 
-    add_report({"DAX": "bear"})
+    add_report({"DAX": "bear"}, subject=None)
 
     assert [push.symbols for push in list_pushes(told_user)] == [["EURUSD"]]
     assert [push.symbols for push in list_pushes(index_user)] == [["DAX"]]

@@ -6,7 +6,6 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
-from app.delivery.alerts.importance import MIN_NAMED_RELEVANCE
 from app.delivery.alerts.models import Alert
 from app.domain.accounts.plans import Plan
 from app.domain.events.models import EventMarket, NewsEvent
@@ -15,6 +14,9 @@ from app.domain.reads.queries import WITH_HEADLINE
 from app.domain.reads.schemas import VisibleRead
 from app.domain.reads.snapshot import load_snapshots
 from app.domain.reads.visibility import get_visibility_cutoff, present_read
+
+# An alert names a market when the event's heaviest report is at least this relevant to it.
+MIN_NAMED_RELEVANCE = 0.4
 
 
 @dataclass(frozen=True)
@@ -84,4 +86,4 @@ def _list_event_markets(session: Session, event: NewsEvent, alert: Alert) -> lis
         )
         .order_by(col(EventMarket.relevance).desc(), col(EventMarket.market_id))
     )
-    return list(session.exec(query))
+    return list(dict.fromkeys([*session.exec(query), *alert.major_market_ids]))

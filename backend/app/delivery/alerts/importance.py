@@ -1,31 +1,45 @@
 """Which events and strong reads alert at the Important level."""
 
+from collections.abc import Mapping
 from datetime import timedelta
 
 from sqlmodel import Session, select
 
+from app.domain.calendar.markets import list_currency_markets
+from app.domain.calendar.models import Impact
 from app.domain.events.models import EventKind, EventMarket, NewsEvent
 from app.domain.events.profiles import TERM_SEPARATOR, Facet, parse_profile
 from app.domain.events.summary import SECOND_HAND_STYLES
 from app.domain.market_state.weights import is_thin_news
 from app.domain.reads.models import Read, TriggerType
+from app.markets.catalog import get_catalog
+from app.markets.types import AssetClass
+from app.scoring.announcements.vocabulary import ECONOMIES
 
-# An alert names a market when the event's heaviest report is at least this relevant to it.
-MIN_NAMED_RELEVANCE = 0.25
 # News that is major only by its coverage must be about a market, not merely near it.
-MIN_UNSCHEDULED_RELEVANCE = 0.5
+MIN_MAJOR_RELEVANCE = 0.5
 # A read that an older event leads was only tipped over the threshold by a minor headline.
 MAX_LEAD_EVENT_AGE = timedelta(hours=1)
 MIN_LEAD_EVENT_WEIGHT = 40
 
 
-def is_major_for_market(
-    kind: EventKind, subject: str | None, market_id: str, relevance: float
-) -> bool:
+def list_major_markets(
+    kind: EventKind, subject: str | None, relevances: Mapping[str, float]
+) -> list[str]:
+    """Return the markets on which a major event alerts. `relevances` holds its reports' links.
+
+    A scheduled event's markets follow from its subject, because its first report may link none.
+    """
+    owner = (subject or "").partition(":")[0]
     if kind == EventKind.EARNINGS:
-        return (subject or "").startswith(f"{market_id}:")
-    is_scheduled = kind != EventKind.OTHER
-    return relevance >= (MIN_NAMED_RELEVANCE if is_scheduled else MIN_UNSCHEDULED_RELEVANCE)
+        return [owner]
+    if owner in ECONOMIES and (currency := ECONOMIES[owner].currency):
+        return [
+            symbol
+            for symbol in list_currency_markets(currency, Impact.HIGH)
+            if get_catalog()[symbol].asset_class != AssetClass.STOCKS
+        ]
+    return [symbol for symbol, relevance in relevances.items() if relevance >= MIN_MAJOR_RELEVANCE]
 
 
 def is_important_read(session: Session, read: Read) -> bool:

@@ -2,16 +2,14 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, any_, bindparam, exists, select
-from sqlmodel import Session, col
+from sqlalchemy import text
+from sqlmodel import Session
 
-from app.delivery.alerts.importance import is_important_read, is_major_for_market
+from app.delivery.alerts.importance import is_important_read, list_major_markets
 from app.delivery.alerts.models import Alert
-from app.domain.events.models import EventMarket, NewsEvent
-from app.domain.headlines.models import Headline
+from app.domain.events.models import EventKind
 from app.domain.reads.models import Read, ReadKind, TriggerType
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
@@ -19,22 +17,20 @@ from app.markets.pause import find_pause
 # An event without a report this recent is no longer news, such as one in a feed's backlog.
 MAX_EVENT_AGE = timedelta(hours=3)
 
-_UNANNOUNCED_EFFECTS_QUERY = (
-    select(EventMarket, col(NewsEvent.kind), col(NewsEvent.subject))
-    .join_from(NewsEvent, EventMarket)
-    .where(
-        col(NewsEvent.major_at) > bindparam("start"),
-        ~col(NewsEvent.is_withdrawn),
-        exists().where(
-            col(Headline.event_id) == NewsEvent.id, col(Headline.published_at) > bindparam("start")
-        ),
-        ~exists().where(
-            col(Alert.event_id) == EventMarket.event_id,
-            col(EventMarket.market_id) == any_(col(Alert.major_market_ids)),
-        ),
-    )
-    .order_by(col(NewsEvent.major_at))
-)
+_MAJOR_EVENTS_QUERY = text("""
+    SELECT id, kind, subject,
+        (
+            SELECT json_object_agg(market_id, relevance) FROM event_market
+            WHERE event_id = event.id
+        ) AS relevances,
+        ARRAY(
+            SELECT unnest(major_market_ids) FROM alert WHERE event_id = event.id
+        ) AS announced_market_ids
+    FROM news_event AS event
+    WHERE major_at > :start AND NOT is_withdrawn
+        AND :start < ANY (ARRAY(SELECT published_at FROM headline WHERE event_id = event.id))
+    ORDER BY major_at
+""")
 
 
 def add_alerts(session: Session, reads: Sequence[Read], now: datetime) -> None:
@@ -51,8 +47,8 @@ def add_alerts(session: Session, reads: Sequence[Read], now: datetime) -> None:
             alerts[cause] = Alert(event_id=event_id, raised_at=now, due_at=now)
         return alerts[cause]
 
-    for effect in _list_unannounced_effects(session, now):
-        get_alert(effect.event_id).major_market_ids.append(effect.market_id)
+    for event_id, market_id in _list_unannounced_markets(session, now):
+        get_alert(event_id).major_market_ids.append(market_id)
     for read in reads:
         if read.kind != ReadKind.STRONG:
             continue
@@ -64,13 +60,17 @@ def add_alerts(session: Session, reads: Sequence[Read], now: datetime) -> None:
     session.add_all(alerts.values())
 
 
-def _list_unannounced_effects(session: Session, now: datetime) -> list[Row[Any]]:
+def _list_unannounced_markets(session: Session, now: datetime) -> list[tuple[UUID, str]]:
+    """Return the event and market of each major effect that no alert has announced."""
     # A replay evaluates many times in one transaction, and the query must see earlier alerts.
     session.flush()
-    rows = session.connection().execute(_UNANNOUNCED_EFFECTS_QUERY, {"start": now - MAX_EVENT_AGE})
+    events = session.connection().execute(_MAJOR_EVENTS_QUERY, {"start": now - MAX_EVENT_AGE})
     return [
-        row
-        for row in rows
-        if is_major_for_market(row.kind, row.subject, row.market_id, row.relevance)
-        and not find_pause(get_catalog()[row.market_id].desk, now)
+        (event.id, symbol)
+        for event in events
+        for symbol in list_major_markets(
+            EventKind[event.kind], event.subject, event.relevances or {}
+        )
+        if symbol not in event.announced_market_ids
+        and not find_pause(get_catalog()[symbol].desk, now)
     ]

@@ -19,10 +19,16 @@ OIL_PATTERN = re.compile(r"\b(crude|oil|opec|gasoline|distillates?)\b", re.IGNOR
 
 
 def list_touched_markets(currency: str, title: str, impact: Impact) -> list[str]:
-    """An oil report touches oil alone; a minor release, only the currency's own markets."""
-    markets = get_catalog().values()
+    """An oil report touches oil alone."""
     if OIL_PATTERN.search(title):
+        markets = get_catalog().values()
         return [market.symbol for market in markets if market.asset_class == AssetClass.ENERGY]
+    return list_currency_markets(currency, impact)
+
+
+def list_currency_markets(currency: str, impact: Impact) -> list[str]:
+    """A minor release touches only the currency's pairs and its index."""
+    markets = get_catalog().values()
     return [market.symbol for market in markets if _is_touched(market, currency, impact)]
 
 

@@ -20,6 +20,7 @@ from app.domain.record.grading import grade_in_batches
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 from app.markets.types import Desk
+from app.scoring.announcements.reader import read_announcement
 from app.scoring.scorer import score_headline
 from app.workflows.ingest.intake import store_news_items
 from app.workflows.pipeline.evaluation import apply_stored_prices, evaluate_states
@@ -114,12 +115,14 @@ class Simulation:
         return bool(self._step_times) and (end is None or self._step_times[0] <= end)
 
     def _can_change_market(self, item: NewsItem) -> bool:
-        """Whether `item` has a score, or may correct a story that has one."""
+        """Whether `item` has a score, may correct a story that has one, or may be a major event."""
         url = normalize_url(item.url)
         has_score = bool(score_headline(item.title))
         if has_score and url:
             self._scored_urls.add(url)
-        return has_score or item.is_correction or url in self._scored_urls
+        announcement = read_announcement(item.title)
+        is_first_tier = announcement is not None and announcement.tier == 1
+        return has_score or is_first_tier or item.is_correction or url in self._scored_urls
 
     def _run_step(self, step: Step, now: datetime, is_last: bool) -> None:
         self._waiting_items += step.items
@@ -135,7 +138,8 @@ class Simulation:
                 self._schedule_step(pause.ends_at).evaluated_market_ids.add(market_id)
             else:
                 running_states.append(self._states[market_id])
-        if running_states:
+        # An evaluation also raises the alert of a major event that links no market.
+        if running_states or urgent_items:
             evaluate_states(self._session, running_states, now)
 
     def _schedule_step(self, time: datetime) -> Step:
