@@ -24,6 +24,7 @@ from app.wiring.task_registry import SCHEDULES, TASKS_BY_NAME
 # A periodic task that waited this long is dropped, so that a stopped queue builds no backlog.
 MIN_SCHEDULE_EXPIRY_SECONDS = 60
 SHUTDOWN_TIMEOUT_SECONDS = 5
+DEFAULT_CONCURRENCY = 16
 # A desk's tasks compute and wait for each other's locks, so more threads only add connections.
 MAX_DESK_CONCURRENCY = 3
 

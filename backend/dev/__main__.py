@@ -18,7 +18,7 @@ from app.main import run_api
 from app.services.container import Services
 from app.services.task_queue import ALL_QUEUES
 from app.wiring.schema_setup import prepare_database
-from app.worker import run_beat, run_worker
+from app.worker import DEFAULT_CONCURRENCY, run_beat, run_worker
 from app.workflows.replay.inputs import InputReader
 from app.workflows.replay.tables import InputError, TimeFormat
 from dev.api import create_dev_app
@@ -107,8 +107,8 @@ def start_api() -> None:
 
 
 @cli.command("worker")
-def start_worker(queue: list[str] = ALL_QUEUES, concurrency: int = 16) -> None:
-    """Run a Celery worker."""
+def start_worker(queue: list[str] = ALL_QUEUES, concurrency: int = DEFAULT_CONCURRENCY) -> None:
+    """Run a Celery worker in one process."""
     settings = DevSettings()
     connect_task_lock(settings)
     run_worker(start_services(settings), queue, concurrency)

@@ -14,7 +14,7 @@ from app.main import create_api, create_app, run_api
 from app.services.task_queue import ALL_QUEUES
 from app.wiring.production import start_production_services
 from app.wiring.schema_setup import prepare_database
-from app.worker import run_beat, run_worker_processes
+from app.worker import DEFAULT_CONCURRENCY, run_beat, run_worker_processes
 
 logger = structlog.get_logger()
 
@@ -46,7 +46,9 @@ def start_worker(
     queues: Annotated[
         list[str], typer.Option("--queue", help="A queue to consume; repeat for several.")
     ] = ALL_QUEUES,
-    concurrency: Annotated[int, typer.Option(min=1, help="Threads in each process.")] = 16,
+    concurrency: Annotated[
+        int, typer.Option(min=1, help="Threads in each process.")
+    ] = DEFAULT_CONCURRENCY,
 ) -> None:
     """Run Celery workers: a process for ingest, one for each desk, and one for the rest."""
     if unknown_queues := sorted(set(queues) - set(ALL_QUEUES)):
