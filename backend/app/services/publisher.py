@@ -14,7 +14,7 @@ REDIS_TIMEOUT_SECONDS = 1.0
 
 
 class Message(NamedTuple):
-    """`payload` is the JSON text that each socket subscribed to `topic` receives."""
+    """`payload` is the single line of JSON that each socket subscribed to `topic` receives."""
 
     topic: str
     payload: str
@@ -22,7 +22,7 @@ class Message(NamedTuple):
 
 class EventPublisher(Protocol):
     def publish(self, messages: Sequence[Message]) -> bool:
-        """Send `messages` after the commit that they describe; return False if that failed."""
+        """Send the outbox's `messages`; return False if that failed."""
 
 
 def get_event_channel(namespace: str) -> str:
@@ -30,7 +30,7 @@ def get_event_channel(namespace: str) -> str:
 
 
 def encode_messages(messages: Sequence[Message]) -> str:
-    """Write one `topic payload` line per message; compact JSON holds no line feed."""
+    """Write one `topic payload` line per message."""
     return "\n".join(f"{message.topic} {message.payload}" for message in messages)
 
 

@@ -17,9 +17,10 @@ BATCH_SIZE = 2000
 # The key in `Session.info` of the topics that the session has added messages to.
 _TOPICS_KEY = "outbox_topics"
 
+# psycopg escapes an array's elements in Python, which for JSON text takes longer than the insert.
 _INSERT_STATEMENT = text("""
     INSERT INTO outbox_message (topic, payload)
-    SELECT * FROM unnest(CAST(:topics AS text[]), CAST(:payloads AS text[]))
+    SELECT * FROM unnest(string_to_array(:topics, chr(10)), string_to_array(:payloads, chr(10)))
 """)
 
 
@@ -50,8 +51,11 @@ def add_messages(session: Session, messages: Sequence[Message]) -> None:
     if not messages:
         return
     topics = [message.topic for message in messages]
-    payloads = [message.payload for message in messages]
-    session.connection().execute(_INSERT_STATEMENT, {"topics": topics, "payloads": payloads})
+    parameters = {
+        "topics": "\n".join(topics),
+        "payloads": "\n".join(message.payload for message in messages),
+    }
+    session.connection().execute(_INSERT_STATEMENT, parameters)
     session.info.setdefault(_TOPICS_KEY, set()).update(topics)
 
 
