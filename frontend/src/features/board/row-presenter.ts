@@ -1,47 +1,101 @@
-import type { MarketRow } from '@/generated';
-import { CHASE_BADGES, LEAN_STYLES } from '@/components/ui';
-import { formatSignedPercent } from '@/lib/number-format';
+/** A board saved by an earlier release lacks the day change, sparkline, event and read fields. */
+
+import type { Direction, MarketRow } from '@/generated';
+import { CHASE_BADGES, getSignTone, LEAN_STYLES } from '@/components/ui';
+import { formatNumber, formatSignedPercent } from '@/lib/number-format';
+import type { TimeFormat } from '@/lib/time-format';
 import type { Tone } from '@/theme/tokens';
 
 import type { ActiveEntry } from './board-view';
 
 type RowBadge = { label: string; tone: Tone };
 
-/** Returns true when a stalled source may be why the market has no news, so it is not "Quiet". */
-export function isLeanUnknown(entry: MarketRow): boolean {
-  return entry.isNewsDelayed && !entry.isPaused && entry.lean === 'quiet';
+const NEWS_GAPS = {
+  delayed: {
+    label: 'News delayed',
+    message: 'Recent headlines may be missing.',
+    icon: 'clock',
+    tone: 'warning',
+  },
+  unavailable: {
+    label: 'No news source',
+    message: 'No working source reports on this market.',
+    icon: 'offline',
+    tone: 'muted',
+  },
+} as const;
+
+type NewsStatus = Pick<MarketRow, 'lean' | 'isPaused' | 'isNewsDelayed' | 'isNewsUnavailable'>;
+
+/** Returns why a market without news must not be called "Quiet", if there is such a reason. */
+export function findNewsGap({ lean, isPaused, isNewsDelayed, isNewsUnavailable }: NewsStatus) {
+  if (lean !== 'quiet' || isPaused) return null;
+  if (isNewsDelayed) return NEWS_GAPS.delayed;
+  return isNewsUnavailable ? NEWS_GAPS.unavailable : null;
 }
 
-export function restsOnLittleNews(entry: ActiveEntry): boolean {
-  return entry.isThin && entry.lean !== 'quiet';
+export function opposesLean(direction: Direction, { lean }: MarketRow): boolean {
+  return (
+    (lean === 'bullish' && direction === 'bear') || (lean === 'bearish' && direction === 'bull')
+  );
 }
 
-export function getChangeCaption(entry: ActiveEntry): string {
-  return entry.isPriceStale && entry.changePct !== null ? 'price delayed' : 'since read';
+/** What a row without a leading event says in its place. */
+export function describeMissingEvent(entry: MarketRow): string | null {
+  if (entry.headlineCount > 0) return null;
+  const period = entry.isPaused ? 'on Friday' : 'in the last 24 hours';
+  return findNewsGap(entry)?.message ?? `No headlines ${period}.`;
 }
 
-export function listRowBadges(entry: ActiveEntry): RowBadge[] {
+/** "+0.21% since 08:15 read". A read that opposes the lean is named by its direction. */
+export function describeSinceRead(entry: MarketRow, { formatClock }: TimeFormat): string | null {
+  const { changePct, sinceRead } = entry;
+  if (changePct === null) return null;
+  return [
+    `${formatSignedPercent(changePct)} since`,
+    sinceRead && formatClock(sinceRead.postedAt),
+    sinceRead &&
+      opposesLean(sinceRead.direction, entry) &&
+      LEAN_STYLES[sinceRead.direction].label.toLowerCase(),
+    'read',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** The day change's color. A paused market and a change that displays as 0.00% have none. */
+export function getDayTone({ dayChangePct, isPaused }: MarketRow): Tone {
+  return isPaused ? 'muted' : getSignTone(Number((dayChangePct ?? 0).toFixed(2)));
+}
+
+/** Socket rows carry no sparkline, so the live price replaces its last value. */
+export function listSparklinePrices({ sparkline = [], price }: ActiveEntry): number[] {
+  return price === null ? [] : [...sparkline.slice(0, -1), price];
+}
+
+export function listRowBadges(entry: MarketRow): RowBadge[] {
   if (entry.isPaused) return [{ label: 'Paused', tone: 'muted' }];
   const badges: RowBadge[] = [];
   if (entry.chaseStatus) badges.push(CHASE_BADGES[entry.chaseStatus]);
-  if (entry.isNewsDelayed && !isLeanUnknown(entry))
-    badges.push({ label: 'Delayed', tone: 'warning' });
+  if (entry.isThin) badges.push({ label: 'Little news', tone: 'muted' });
+  if (entry.isNewsDelayed && !findNewsGap(entry)) badges.push(NEWS_GAPS.delayed);
+  if (entry.isPriceStale) badges.push({ label: 'Price delayed', tone: 'warning' });
   if (entry.isMarketClosed) badges.push({ label: 'Closed', tone: 'muted' });
   return badges;
 }
 
 /** Returns the row as one phrase for screen readers. */
-export function describeRow(entry: ActiveEntry): string {
+export function describeRow(entry: MarketRow, timeFormat: TimeFormat): string {
+  const { price, dayChangePct, leadEvent } = entry;
   return [
     entry.symbol,
     entry.name,
-    isLeanUnknown(entry)
-      ? 'News delayed'
-      : `${LEAN_STYLES[entry.lean].label}, strength ${entry.strength}`,
-    restsOnLittleNews(entry) && 'on little news',
-    entry.changePct !== null &&
-      `${formatSignedPercent(entry.changePct)} ${getChangeCaption(entry)}`,
+    findNewsGap(entry)?.label ?? `${LEAN_STYLES[entry.lean].label}, strength ${entry.strength}`,
+    price === null ? 'no price' : `price ${formatNumber(price, entry.pricePrecision)}`,
+    typeof dayChangePct === 'number' && `${formatSignedPercent(dayChangePct)} on the day`,
+    describeSinceRead(entry, timeFormat),
     ...listRowBadges(entry).map(({ label }) => label),
+    leadEvent && `${leadEvent.isMajor ? 'Major event: ' : ''}${leadEvent.title}`,
   ]
     .filter(Boolean)
     .join(', ');

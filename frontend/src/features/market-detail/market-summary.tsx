@@ -1,54 +1,55 @@
 import { View } from 'react-native';
 
 import type { MarketRow } from '@/generated';
-import { Badge, LeanLabel, Text } from '@/components/ui';
-import { isLeanUnknown } from '@/features/board/row-presenter';
-import { formatCount, formatNumber, formatSigned } from '@/lib/number-format';
+import { Badge, Text } from '@/components/ui';
+import { findNewsGap, getDayTone, MarketLeanPill } from '@/features/board';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { formatCount, formatNumber, formatSigned, formatSignedPercent } from '@/lib/number-format';
 
 export function MarketSummary({ market }: { market: MarketRow }) {
   return (
-    <View className="mt-1 gap-2 px-1">
-      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
-        <View>
-          {isLeanUnknown(market) ? (
-            <Text variant="title" tone="muted">
-              No lean
-            </Text>
-          ) : (
-            <LeanLabel
-              lean={market.lean}
-              size="title"
-              tone={market.isPaused ? 'muted' : undefined}
-            />
-          )}
-          <Text variant="secondary">{describeWeight(market)}</Text>
-        </View>
-        <Price market={market} />
+    <View className="gap-0.5 px-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        {market.price === null ? (
+          <Text variant="headline" tone="muted">
+            No price yet
+          </Text>
+        ) : (
+          <Text variant="price" isTabular>
+            {formatNumber(market.price, market.pricePrecision)}
+          </Text>
+        )}
+        <MarketLeanPill market={market} />
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <DayChange market={market} />
+        <Text variant="secondary">{describeWeight(market)}</Text>
       </View>
       <StatusBadges market={market} />
     </View>
   );
 }
 
-function describeWeight({ headlineCount, netWeight }: MarketRow): string {
-  if (headlineCount === 0) return 'No headlines in 24 hours';
+function describeWeight(market: MarketRow): string {
+  const { headlineCount, netWeight } = market;
+  if (headlineCount === 0) return findNewsGap(market)?.message ?? 'No headlines in 24 hours';
   return `Net ${formatSigned(netWeight)} · ${formatCount(headlineCount, 'headline')}`;
 }
 
-function Price({ market: { price, pricePrecision, priceQuotedAt } }: { market: MarketRow }) {
+function DayChange({ market }: { market: MarketRow }) {
   const { formatRecentTime } = useTimeFormat();
-  if (price === null || priceQuotedAt === null)
-    return <Text variant="secondary">No price yet</Text>;
+  const { dayChangePct, priceQuotedAt } = market;
+  if (priceQuotedAt === null) return <View />;
   return (
-    <View className="ml-auto items-end">
-      <Text variant="heading" isTabular>
-        {formatNumber(price, pricePrecision)}
-      </Text>
-      <Text variant="secondary">
-        as of {formatRecentTime(priceQuotedAt).replace('Yesterday', 'yesterday')}
-      </Text>
-    </View>
+    <Text variant="secondary">
+      {dayChangePct !== null && (
+        <Text variant="secondary" weight="semibold" tone={getDayTone(market)} isTabular>
+          {formatSignedPercent(dayChangePct)}
+        </Text>
+      )}
+      {dayChangePct === null ? 'As of ' : ' on the day · '}
+      {formatRecentTime(priceQuotedAt)}
+    </Text>
   );
 }
 
@@ -57,7 +58,7 @@ function StatusBadges({ market }: { market: MarketRow }) {
   const opensAt = market.isPaused ? null : market.opensAt;
   if (!market.isThin && !market.isPriceStale && !opensAt) return null;
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="mt-1.5 flex-row flex-wrap gap-1.5">
       {market.isThin && <Badge label="Rests on little news" tone="warning" />}
       {market.isPriceStale && <Badge label="Price delayed" tone="warning" />}
       {opensAt && <Badge label={`Closed · opens ${formatWeekdayTime(opensAt)}`} />}

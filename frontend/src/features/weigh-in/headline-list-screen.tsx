@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 
-import type { Direction, Scale } from '@/generated';
+import type { Direction, Scale, ScaleBlock, ScaleGroup } from '@/generated';
 import {
   ChipRow,
-  EmptyState,
   LEAN_STYLES,
   ListCell,
   QueryView,
@@ -15,61 +13,106 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { openHeadline, useRouteSymbol } from '@/lib/navigation';
-import { layout } from '@/theme/tokens';
+import { formatCount } from '@/lib/number-format';
+import { getTranslucentColor } from '@/theme/tokens';
 
+import { BlockList } from './block-list';
+import { DIRECTIONS, useHeadlineListFilter } from './headline-list-route';
 import { HeadlineSummary } from './headline-summary';
 import { useScale } from './queries';
+import { sumShares } from './scale-layout';
+import { countHeadlines, summarizeGroups } from './scale-text';
 
-const DIRECTIONS: Direction[] = ['bull', 'bear', 'neutral'];
+/** The height that a driver's blocks share, before each grows to fit its title. */
+const DRIVER_STACK_HEIGHT = 480;
+/** A lighter driver does not fill the stack, so that its few blocks are not oversized. */
+const MIN_STACK_SHARE = 0.25;
+const DRIVER_BLOCK_OPACITY = 0.12;
 
 export function HeadlineListScreen() {
   const symbol = useRouteSymbol();
+  const { direction, driverLabels } = useHeadlineListFilter();
   const query = useScale(symbol);
-  const subtitle = `${query.data?.name ?? symbol} · heaviest first`;
+  const groups = (query.data?.groups ?? []).filter(
+    (group) => group.direction === direction && driverLabels.includes(group.driverLabel),
+  );
+  const header =
+    groups.length > 0 ? (
+      <DriverHeader symbol={symbol} groups={groups} />
+    ) : (
+      <StackHeader title="Headlines" subtitle={`${query.data?.name ?? symbol} · heaviest first`} />
+    );
   return (
-    <Screen isScrollable={false} header={<StackHeader title="Headlines" subtitle={subtitle} />}>
+    <Screen isScrollable={false} header={header}>
       <QueryView query={query} skeleton={<SkeletonRows rowCount={7} />}>
-        {(scale) => <HeadlineList scale={scale} />}
+        {(scale) =>
+          driverLabels.length > 0 ? (
+            <BlockList
+              symbol={scale.symbol}
+              filter={{ direction, driverLabel: driverLabels }}
+              renderBlock={(block) => (
+                <DriverBlock block={block} symbol={scale.symbol} groupShare={sumShares(groups)} />
+              )}
+            />
+          ) : (
+            <AllHeadlines scale={scale} />
+          )
+        }
       </QueryView>
     </Screen>
   );
 }
 
-function HeadlineList({ scale }: { scale: Scale }) {
+function DriverHeader({ symbol, groups }: { symbol: string; groups: ScaleGroup[] }) {
+  const { name, share, headlineCount } = summarizeGroups(groups);
+  const side = LEAN_STYLES[groups[0].direction].label.toLowerCase();
+  const count = formatCount(headlineCount, `${side} headline`);
+  return <StackHeader title={name} subtitle={`${symbol} · ${count} · ${share}`} />;
+}
+
+type DriverBlockProps = { block: ScaleBlock; symbol: string; groupShare: number };
+
+function DriverBlock({ block, symbol, groupShare }: DriverBlockProps) {
+  const { tone } = LEAN_STYLES[block.direction];
+  return (
+    <Pressable
+      role="button"
+      className="mb-1 flex-row items-center rounded-lg px-3.5 py-2.5 active:opacity-70"
+      style={{
+        minHeight: (block.weightShare / Math.max(groupShare, MIN_STACK_SHARE)) * DRIVER_STACK_HEIGHT,
+        backgroundColor: getTranslucentColor(tone, DRIVER_BLOCK_OPACITY),
+      }}
+      onPress={() => openHeadline(block.headlineId, symbol)}
+    >
+      <HeadlineSummary block={block} />
+    </Pressable>
+  );
+}
+
+function AllHeadlines({ scale: { symbol, groups } }: { scale: Scale }) {
   const [direction, setDirection] = useState<Direction | null>(null);
-  const filterBlocks = (value: Direction | null) =>
-    scale.blocks.filter((block) => value === null || block.direction === value);
-  const options = [null, ...DIRECTIONS].map((value) => ({
-    value,
-    label: `${value ? LEAN_STYLES[value].label : 'All'} ${filterBlocks(value).length}`,
-  }));
-  const blocks = filterBlocks(direction);
+  const options = [null, ...DIRECTIONS].map((value) => {
+    const matches = groups.filter((group) => value === null || group.direction === value);
+    return {
+      value,
+      label: `${value ? LEAN_STYLES[value].label : 'All'} ${countHeadlines(matches)}`,
+    };
+  });
   return (
     <>
       <ChipRow label="Direction" options={options} value={direction} onChange={setDirection} />
-      <View className="mt-2 flex-1">
-        <FlashList
-          key={direction}
-          data={blocks}
-          keyExtractor={(block) => block.headlineId}
-          contentContainerStyle={{ paddingBottom: layout.gutter }}
-          ListEmptyComponent={
-            <EmptyState
-              icon="scale"
-              tone="muted"
-              title="No headlines here"
-              message="None in the last 24 hours. New ones appear as they land."
-            />
-          }
-          renderItem={({ item, index }) => (
-            <ListCell isFirst={index === 0} isLast={index === blocks.length - 1}>
-              <Row onPress={() => openHeadline(item.headlineId, scale.symbol)}>
-                <HeadlineSummary block={item} />
-              </Row>
-            </ListCell>
-          )}
-        />
-      </View>
+      <BlockList
+        key={direction}
+        symbol={symbol}
+        filter={{ direction }}
+        renderBlock={(block, position) => (
+          <ListCell {...position}>
+            <Row onPress={() => openHeadline(block.headlineId, symbol)}>
+              <HeadlineSummary block={block} />
+            </Row>
+          </ListCell>
+        )}
+      />
     </>
   );
 }

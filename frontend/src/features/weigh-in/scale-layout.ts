@@ -1,48 +1,108 @@
-import type { ScaleBlock } from '@/generated';
+import type { Scale, ScaleBlock, ScaleGroup } from '@/generated';
 
 /** The height of the row that holds the center line and the net weight. */
-export const CENTER_HEIGHT = 64;
+export const CENTER_HEIGHT = 58;
 
 /** Less than a scroll view's threshold, so that a drag on the scale previews and does not scroll. */
 export const DRAG_THRESHOLD = 6;
+/** One line of text with its gaps, at 100% text size. */
+export const MIN_LABEL_HEIGHT = 20;
+/** With more blocks than this too thin for a title, the scale is labelled by driver. */
+const MAX_UNTITLED_BLOCK_COUNT = 3;
 const MIN_FULL_BLOCK_HEIGHT = 8;
-const MIN_SCALE_HEIGHT = 220;
-const MAX_SCALE_HEIGHT = 560;
-/** The header, market chips, side labels, outlook line and list button together. */
-const SURROUNDING_HEIGHT = 312;
+const MIN_STACK_HEIGHT = 260;
+const MAX_STACK_HEIGHT = 560;
+/** The header, market chips, side labels and explanation together. */
+const SURROUNDING_HEIGHT = 270;
+/** Neutral weight draws no block. Up to this share, the scale grows to use its room. */
+const MAX_RECLAIMED_SHARE = 0.5;
 
+export type Side = 'bull' | 'bear';
 export type PositionedBlock = { block: ScaleBlock; top: number; height: number };
 
-type ScaleLayout = { bullBlocks: PositionedBlock[]; bearBlocks: PositionedBlock[] };
+/** Adjacent blocks of one side. */
+export type Band = {
+  direction: Side;
+  /** The drivers that label the band, heaviest first. None on a scale whose blocks fit their titles. */
+  groups: ScaleGroup[];
+  /** Heaviest first, which is outward from the center line. */
+  blocks: PositionedBlock[];
+  height: number;
+  /** The height of the lightest headlines, for which a very large scale has no blocks. */
+  remainderHeight: number;
+};
+
+/** Both sides' bands, each outward from the center line. */
+export type ScaleLayout = Record<Side, Band[]>;
+
+type ScaleContent = Pick<Scale, 'blocks' | 'groups' | 'bullShare'>;
 
 /** Returns the height that a share of 1 takes, so that the screen fits `availableHeight`. */
-export function calculateScaleHeight(availableHeight: number): number {
+export function calculateScaleHeight(availableHeight: number, neutralShare: number): number {
   const remainingHeight = availableHeight - SURROUNDING_HEIGHT - CENTER_HEIGHT;
-  return Math.min(MAX_SCALE_HEIGHT, Math.max(MIN_SCALE_HEIGHT, remainingHeight));
+  const stackHeight = Math.min(MAX_STACK_HEIGHT, Math.max(MIN_STACK_HEIGHT, remainingHeight));
+  return stackHeight / (1 - Math.min(neutralShare, MAX_RECLAIMED_SHARE));
 }
 
-/** Stacks `blocks`, given heaviest first, so that each side's heaviest touches the center row. */
-export function layOutScale(blocks: ScaleBlock[], scaleHeight: number): ScaleLayout {
-  let offset = 0;
-  const positionBlock = (block: ScaleBlock): PositionedBlock => {
-    const positioned = { block, top: offset, height: block.weightShare * scaleHeight };
-    offset += positioned.height;
-    return positioned;
+export function sumShares(items: { weightShare: number }[]): number {
+  return items.reduce((sum, { weightShare }) => sum + weightShare, 0);
+}
+
+/** Gives each driver a band, except that those too light for a label share the outermost one. */
+function splitIntoBands(groups: ScaleGroup[], minLabelShare: number): ScaleGroup[][] {
+  const lightGroups = groups.filter(({ weightShare }) => weightShare < minLabelShare);
+  const bands = groups.filter((group) => !lightGroups.includes(group)).map((group) => [group]);
+  return lightGroups.length > 0 ? [...bands, lightGroups] : bands;
+}
+
+/** Stacks each side outward from the center row, heaviest first. Tops count from the scale's top. */
+export function layOutScale(scale: ScaleContent, scaleHeight: number, fontScale = 1): ScaleLayout {
+  const minLabelShare = (MIN_LABEL_HEIGHT * fontScale) / scaleHeight;
+  const untitledBlocks = scale.blocks.filter(
+    ({ direction, weightShare }) => direction !== 'neutral' && weightShare < minLabelShare,
+  );
+  const isLabelled = untitledBlocks.length > MAX_UNTITLED_BLOCK_COUNT;
+  const centerTop = scale.bullShare * scaleHeight;
+
+  const layOutSide = (direction: Side): Band[] => {
+    const sideGroups = scale.groups.filter((group) => group.direction === direction);
+    const sideBlocks = scale.blocks.filter((block) => block.direction === direction);
+    const bandGroups = isLabelled ? splitIntoBands(sideGroups, minLabelShare) : [sideGroups];
+    let distance = 0;
+    const positionBlock = (block: ScaleBlock): PositionedBlock => {
+      const height = block.weightShare * scaleHeight;
+      const top =
+        direction === 'bull' ? centerTop - distance - height : centerTop + CENTER_HEIGHT + distance;
+      distance += height;
+      return { block, top, height };
+    };
+    return bandGroups.map((groups) => {
+      const labels = new Set(groups.map(({ driverLabel }) => driverLabel));
+      const height = sumShares(groups) * scaleHeight;
+      const endDistance = distance + height;
+      const blocks = sideBlocks
+        .filter(({ driverLabel }) => labels.has(driverLabel))
+        .map(positionBlock);
+      const remainderHeight = Math.max(0, endDistance - distance);
+      distance = endDistance;
+      return { direction, groups: isLabelled ? groups : [], blocks, height, remainderHeight };
+    });
   };
-  const bullBlocks = blocks
-    .filter(({ direction }) => direction === 'bull')
-    .reverse()
-    .map(positionBlock);
-  offset += CENTER_HEIGHT;
-  const bearBlocks = blocks.filter(({ direction }) => direction === 'bear').map(positionBlock);
-  return { bullBlocks, bearBlocks };
+  return { bull: layOutSide('bull'), bear: layOutSide('bear') };
+}
+
+export function listPositionedBlocks({ bull, bear }: ScaleLayout): PositionedBlock[] {
+  return [...bull, ...bear].flatMap(({ blocks }) => blocks);
 }
 
 /** Returns the block at `y`, or the nearest one when `y` is on the center row or past an end. */
-export function findNearestBlock(layout: ScaleLayout, y: number): PositionedBlock | undefined {
+export function findNearestBlock(
+  blocks: PositionedBlock[],
+  y: number,
+): PositionedBlock | undefined {
   const measureDistance = ({ top, height }: PositionedBlock) => Math.max(top - y, y - top - height);
   let nearest: PositionedBlock | undefined;
-  for (const candidate of [...layout.bullBlocks, ...layout.bearBlocks]) {
+  for (const candidate of blocks) {
     if (!nearest || measureDistance(candidate) < measureDistance(nearest)) nearest = candidate;
   }
   return nearest;

@@ -1,69 +1,63 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import { LEAN_STYLES } from '@/components/ui';
 import { colors, getTranslucentColor } from '@/theme/tokens';
 
-import { DRAG_THRESHOLD, type PositionedBlock } from './scale-layout';
+import { DRAG_THRESHOLD, findNearestBlock, type PositionedBlock } from './scale-layout';
 
-const FILL_OPACITY = 0.32;
-const MAX_GAP = 2;
-const MAX_GAP_SHARE = 0.4;
-
-/** Returns a bar with round ends, centered on `middleY`, that leaves a gap inside `height`. */
-function buildBarPath(middleY: number, height: number, width: number): string {
-  const radius = (height - Math.min(MAX_GAP, height * MAX_GAP_SHARE)) / 2;
-  const arc = `A${radius} ${radius} 0 0 1`;
-  const [topY, bottomY] = [middleY - radius, middleY + radius];
-  return `M${radius} ${topY}H${width - radius}${arc} ${width - radius} ${bottomY}H${radius}${arc} ${radius} ${topY}Z`;
-}
+const FILL_OPACITY = 0.42;
+const MAX_GAP = 1;
+const MAX_GAP_SHARE = 0.35;
 
 type ThinBlocksProps = {
   /** Adjacent blocks of one direction, at least one. */
   blocks: PositionedBlock[];
   previewedId: string | undefined;
-  /** `y` is measured from the top of the scale. */
-  onTap: (y: number) => void;
+  /** Returns the style that gives the blocks their total height. */
+  getSizeStyle: (height: number) => ViewStyle;
+  onOpen: (headlineId: string) => void;
 };
 
 /**
- * Draws a side's thin blocks as one path, because a view for each of hundreds is slow.
- * They neither animate nor take screen-reader focus; the list holds them all.
+ * Draws thin blocks as one path, because a view for each of hundreds is slow.
+ * They take no screen-reader focus; the list holds them all.
  */
-export function ThinBlocks({ blocks, previewedId, onTap }: ThinBlocksProps) {
-  const [width, setWidth] = useState(0);
-  const [{ top: startY, block: firstBlock }] = blocks;
+export function ThinBlocks({ blocks, previewedId, getSizeStyle, onOpen }: ThinBlocksProps) {
+  const { direction } = blocks[0].block;
+  const startY = Math.min(...blocks.map(({ top }) => top));
   const totalHeight = blocks.reduce((sum, { height }) => sum + height, 0);
   const preview = blocks.find(({ block }) => block.headlineId === previewedId);
-  const buildPath = ({ top, height }: PositionedBlock) =>
-    buildBarPath(top - startY + height / 2, height, width);
+  const buildPath = ({ top, height }: PositionedBlock) => {
+    const gap = Math.min(MAX_GAP, height * MAX_GAP_SHARE);
+    return `M0 ${(top - startY + gap / 2).toFixed(2)}h1v${(height - gap).toFixed(2)}H0Z`;
+  };
 
   const tapGesture = Gesture.Tap()
-    .withTestId(`thin-blocks-${firstBlock.direction}`)
+    .withTestId(`thin-blocks-${direction}`)
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
-    .onStart(({ y }) => onTap(startY + y));
+    .onStart(({ y }) => {
+      const nearest = findNearestBlock(blocks, startY + y);
+      if (nearest) onOpen(nearest.block.headlineId);
+    });
 
   return (
     <GestureDetector gesture={tapGesture}>
       <View
         aria-hidden
         collapsable={false}
-        testID={`thin-blocks-${firstBlock.direction}`}
-        style={{ height: totalHeight }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        testID={`thin-blocks-${direction}`}
+        style={getSizeStyle(totalHeight)}
       >
-        {width > 0 && (
-          <Svg width={width} height={totalHeight}>
-            <Path
-              d={blocks.map(buildPath).join('')}
-              fill={getTranslucentColor(LEAN_STYLES[firstBlock.direction].tone, FILL_OPACITY)}
-            />
-            {preview && <Path d={buildPath(preview)} fill={colors.text} />}
-          </Svg>
-        )}
+        <Svg width="100%" height="100%" viewBox={`0 0 1 ${totalHeight}`} preserveAspectRatio="none">
+          <Path
+            d={blocks.map(buildPath).join('')}
+            fill={getTranslucentColor(LEAN_STYLES[direction].tone, FILL_OPACITY)}
+          />
+          {preview && <Path d={buildPath(preview)} fill={colors.text} />}
+        </Svg>
       </View>
     </GestureDetector>
   );

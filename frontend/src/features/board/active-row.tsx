@@ -1,0 +1,141 @@
+import { Pressable, useWindowDimensions, View, type PressableProps } from 'react-native';
+
+import { Badge, LEAN_STYLES, Text } from '@/components/ui';
+import { useTimeFormat } from '@/hooks/use-time-format';
+import { formatNumber, formatSignedPercent, MISSING_VALUE } from '@/lib/number-format';
+
+import type { ActiveEntry } from './board-view';
+import { MarketLeanPill } from './market-lean-pill';
+import {
+  describeMissingEvent,
+  describeRow,
+  describeSinceRead,
+  getDayTone,
+  listRowBadges,
+  listSparklinePrices,
+  opposesLean,
+} from './row-presenter';
+import { Sparkline } from './sparkline';
+
+/** The narrowest window, in points at 100% text size, that fits the sparkline on the first line. */
+const INLINE_SPARKLINE_MIN_WIDTH = 370;
+const INLINE_SPARKLINE_WIDTH = 60;
+const STACKED_SPARKLINE_WIDTH = 52;
+const PRICE_COLUMN_WIDTH = 78;
+
+type EntryProps = { entry: ActiveEntry };
+type ActiveRowProps = EntryProps & Omit<PressableProps, 'children'> & { isCompact: boolean };
+
+/** A compact row leaves out the leading event. */
+export function ActiveRow({ entry, isCompact, ...props }: ActiveRowProps) {
+  const timeFormat = useTimeFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= INLINE_SPARKLINE_MIN_WIDTH;
+  const readLine = <ReadLine entry={entry} sinceRead={describeSinceRead(entry, timeFormat)} />;
+  const sparkline = (
+    <Sparkline
+      prices={listSparklinePrices(entry)}
+      previousClose={entry.previousClose}
+      tone={getDayTone(entry)}
+      width={isWide ? INLINE_SPARKLINE_WIDTH : STACKED_SPARKLINE_WIDTH}
+    />
+  );
+  return (
+    <Pressable
+      role="button"
+      aria-label={describeRow(entry, timeFormat)}
+      className={`gap-0.5 px-3.5 active:bg-raised ${isCompact ? 'py-1.5' : 'py-2.5'}`}
+      {...props}
+    >
+      <View className="min-h-[26px] flex-row items-center gap-1.5">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="symbol">{entry.symbol}</Text>
+          <MarketLeanPill market={entry} />
+        </View>
+        {isWide && entry.price !== null && sparkline}
+        <Price entry={entry} />
+      </View>
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">{isCompact ? readLine : <LeadEvent entry={entry} />}</View>
+        <View className="items-end">
+          <DayChange entry={entry} />
+          {!isWide && !isCompact && entry.price !== null && sparkline}
+        </View>
+      </View>
+      {!isCompact && readLine}
+    </Pressable>
+  );
+}
+
+function Price({ entry: { price, pricePrecision, isPaused, isPriceStale } }: EntryProps) {
+  return (
+    <Text
+      variant="callout"
+      weight="semibold"
+      tone={price === null || isPaused || isPriceStale ? 'muted' : 'text'}
+      isTabular
+      style={{ minWidth: price === null ? 0 : PRICE_COLUMN_WIDTH, textAlign: 'right' }}
+    >
+      {price === null ? MISSING_VALUE : formatNumber(price, pricePrecision)}
+    </Text>
+  );
+}
+
+function DayChange({ entry }: EntryProps) {
+  return (
+    <Text variant="compact" weight="medium" tone={getDayTone(entry)} isTabular>
+      {entry.price === null ? 'No price' : formatSignedPercent(entry.dayChangePct)}
+    </Text>
+  );
+}
+
+function LeadEvent({ entry }: EntryProps) {
+  const event = entry.leadEvent;
+  if (!event) {
+    return (
+      <Text variant="compact" weight="regular" tone="muted">
+        {describeMissingEvent(entry)}
+      </Text>
+    );
+  }
+  const side = LEAN_STYLES[event.direction];
+  return (
+    <Text
+      variant="compact"
+      weight="regular"
+      tone={entry.isPaused ? 'muted' : 'text'}
+      numberOfLines={2}
+    >
+      {event.isMajor && (
+        <Text variant="compact" tone={entry.isPaused ? 'muted' : 'warning'}>
+          Major ·{' '}
+        </Text>
+      )}
+      {opposesLean(event.direction, entry) && (
+        <Text variant="compact" tone={entry.isPaused ? 'muted' : side.tone}>
+          {side.label} ·{' '}
+        </Text>
+      )}
+      {event.title}
+    </Text>
+  );
+}
+
+function ReadLine({ entry, sinceRead }: EntryProps & { sinceRead: string | null }) {
+  return (
+    <View className="min-h-[18px] flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+      {sinceRead && (
+        <Text variant="secondary" isTabular>
+          {sinceRead}
+        </Text>
+      )}
+      <Text variant="secondary" numberOfLines={1} className="flex-1">
+        {sinceRead && '· '}
+        <Text variant="secondary">{entry.name}</Text>
+      </Text>
+      {listRowBadges(entry).map(({ label, tone }) => (
+        <Badge key={label} label={label} tone={tone} />
+      ))}
+    </View>
+  );
+}
