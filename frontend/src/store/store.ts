@@ -7,12 +7,13 @@ import {
 } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
 
+import { boardLayoutSlice } from './board-layout-slice';
 import { boardQueueSlice } from './board-queue-slice';
 import { saveAccountState } from './device-storage';
 import { selectUserId, sessionSlice } from './session-slice';
 import { tourSlice } from './tour-slice';
 
-const rootReducer = combineSlices(sessionSlice, boardQueueSlice, tourSlice);
+const rootReducer = combineSlices(sessionSlice, boardQueueSlice, boardLayoutSlice, tourSlice);
 
 type ThunkContext = {
   queryClient: QueryClient;
@@ -33,12 +34,12 @@ export function createAppStore(queryClient: QueryClient) {
   const persistence = createListenerMiddleware<RootState>();
   persistence.startListening({
     predicate: (_action, state, previousState) =>
-      state.boardQueue !== previousState.boardQueue || state.tour !== previousState.tour,
+      state.boardQueue !== previousState.boardQueue || state.boardLayout !== previousState.boardLayout || state.tour !== previousState.tour,
     effect: async (_action, { getState }) => {
       const state = getState();
       const userId = selectUserId(state);
-      if (userId)
-        await saveAccountState(userId, { boardQueue: state.boardQueue, tour: state.tour });
+      const { boardQueue, boardLayout, tour } = state;
+      if (userId) await saveAccountState(userId, { boardQueue, boardLayout, tour });
     },
   });
 

@@ -50,6 +50,7 @@ const defineTextStyle = (
 
 export const textStyles = {
   hero: defineTextStyle('extrabold', 40, 46, -1.2),
+  price: defineTextStyle('extrabold', 34, 42, -1),
   title: defineTextStyle('extrabold', 29, 36, -0.7),
   headline: defineTextStyle('bold', 24, 32, -0.4),
   heading: defineTextStyle('bold', 17, 22, -0.2),

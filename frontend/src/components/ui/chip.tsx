@@ -56,14 +56,18 @@ export function Chip({
   );
 }
 
+const TRAILING_WIDTH = 80;
+
 type ChipRowProps<Value> = {
   /** The group's accessible name. */
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Rendered after the options, such as an "Edit" chip. */
+  /** Scrolls with the options, after them. */
   children?: ReactNode;
+  /** A short chip, such as "Edit", that stays in view beside the options. */
+  trailing?: ReactNode;
 };
 
 /** A single-choice group that scrolls horizontally through the screen's gutters. */
@@ -73,21 +77,25 @@ export function ChipRow<Value extends string | number | null>({
   value,
   onChange,
   children,
+  trailing,
 }: ChipRowProps<Value>) {
   const scrollView = useRef<ScrollView>(null);
-  const rowWidth = Math.min(useWindowDimensions().width, layout.maxContentWidth);
+  const { width, fontScale } = useWindowDimensions();
+  const trailingWidth = trailing ? TRAILING_WIDTH * fontScale : 0;
+  const rowWidth = Math.min(width, layout.maxContentWidth) - trailingWidth;
   const scrollChipIntoView = ({ nativeEvent: { layout: chip } }: LayoutChangeEvent) => {
     const overflowWidth = chip.x + chip.width + 2 * layout.gutter - rowWidth;
     if (overflowWidth > 0) scrollView.current?.scrollTo({ x: overflowWidth, animated: false });
   };
   return (
-    <View className="-mx-4">
+    <View className="-mx-4 flex-row">
       <ScrollView
         ref={scrollView}
         horizontal
+        className="grow-0"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
+        contentContainerClassName={clsx('gap-2 pl-4', !trailing && 'pr-4')}
       >
         <View role="radiogroup" aria-label={label} className="flex-row gap-2">
           {options.map((option) => (
@@ -104,6 +112,7 @@ export function ChipRow<Value extends string | number | null>({
         </View>
         {children}
       </ScrollView>
+      {trailing && <View className="pl-2 pr-4">{trailing}</View>}
     </View>
   );
 }

@@ -78,7 +78,7 @@ export function DayList<Item extends { id: string }>({
 
 type PagingStatusProps = { paging: Paging; endMessage: string; itemName: string };
 
-function PagingStatus({ paging, endMessage, itemName }: PagingStatusProps) {
+export function PagingStatus({ paging, endMessage, itemName }: PagingStatusProps) {
   if (!paging.hasNextPage || paging.isOffline) {
     return (
       <Text variant="secondary" className="text-center">

@@ -14,6 +14,7 @@ export const ICON_SYMBOLS = {
   check: { sf: 'checkmark', md: 'check' },
   clock: { sf: 'clock', md: 'schedule' },
   close: { sf: 'xmark', md: 'close' },
+  compactRows: { sf: 'rectangle.compress.vertical', md: 'density_small' },
   copy: { sf: 'doc.on.doc', md: 'content_copy' },
   download: { sf: 'square.and.arrow.down', md: 'download' },
   expand: { sf: 'chevron.down', md: 'keyboard_arrow_down' },

@@ -5,7 +5,7 @@ export { Card } from './card';
 export { CHASE_BADGES, ChaseBadge } from './chase-badge';
 export { Chip, ChipRow } from './chip';
 export { confirmAction, ConfirmDialogHost } from './confirm-dialog';
-export { DayList } from './day-list';
+export { DayList, PagingStatus } from './day-list';
 export { DeskStatusBanners } from './desk-status-banners';
 export { Disclaimer, DISCLAIMER } from './disclaimer';
 export { EmptyState, ErrorState } from './empty-state';

@@ -40,15 +40,17 @@ type LeanPillProps = {
   strength?: number;
   /** Overrides the lean's color, such as `muted` on a paused market. */
   tone?: Tone;
+  size?: keyof typeof SIZES;
 };
 
 /** An arrow, a word and a strength: "↗ Bullish 34". */
-export function LeanPill({ lean, strength, tone = LEAN_STYLES[lean].tone }: LeanPillProps) {
+export function LeanPill({ lean, strength, tone = LEAN_STYLES[lean].tone, size }: LeanPillProps) {
   const { label, icon } = LEAN_STYLES[lean];
   return (
     <IconPill
       icon={icon}
       tone={tone}
+      size={size}
       label={strength === undefined ? label : `${label} ${strength}`}
     />
   );

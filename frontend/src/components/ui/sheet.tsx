@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/theme/tokens';
@@ -12,14 +12,22 @@ type SheetProps = {
   title: string;
   subtitle?: string;
   onClose: () => void;
+  /** Called once the sheet has left the screen. Until then iOS presents no other modal. */
+  onDismiss?: () => void;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
 /** A bottom sheet that fits its content. The backdrop and Android's back button close it. */
-export function Sheet({ isVisible, title, subtitle, onClose, footer, children }: SheetProps) {
+export function Sheet({ isVisible, title, subtitle, onClose, onDismiss, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  // Android's modal reports no dismissal, and needs no wait.
+  const handleHidden = useEffectEvent(() => Platform.OS === 'android' && onDismiss?.());
+  useEffect(() => {
+    if (!isVisible) handleHidden();
+  }, [isVisible]);
+
   return (
     <Modal
       transparent
@@ -29,6 +37,7 @@ export function Sheet({ isVisible, title, subtitle, onClose, footer, children }:
       animationType="fade"
       visible={isVisible}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <View className="flex-1 justify-end bg-black/60">
         <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />

@@ -18,7 +18,7 @@ export type TextProps = NativeTextProps & {
 };
 
 const MUTED_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label'];
-const DISPLAY_VARIANTS: TextVariant[] = ['hero', 'title'];
+const DISPLAY_VARIANTS: TextVariant[] = ['hero', 'price', 'title'];
 
 export function Text({
   variant = 'body',

@@ -1,16 +1,15 @@
-import { memo, useRef } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Icon, Row, Text, TextButton } from '@/components/ui';
+import { Icon, IconPill, Row, Text, TextButton } from '@/components/ui';
 import { openMarket } from '@/lib/navigation';
 import { useIsOnline } from '@/lib/use-is-online';
 import { colors } from '@/theme/tokens';
 
+import { ActiveRow } from './active-row';
 import { useUnpinMarket } from './board-actions';
 import type { BoardEntry } from './board-view';
-import { ChangeCell, LeanCell, RowColumns, StatusCell } from './row-cells';
-import { describeRow } from './row-presenter';
 
 const REMOVE_THRESHOLD = 88;
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove from board' }];
@@ -26,17 +25,35 @@ function renderRemoveAction() {
   );
 }
 
-function PendingCell() {
-  const isOnline = useIsOnline();
-  return isOnline ? (
-    <StatusCell icon="clock" label="Updating…" />
+function PendingPill() {
+  return useIsOnline() ? (
+    <IconPill icon="clock" label="Updating…" tone="muted" />
   ) : (
-    <StatusCell icon="offline" label="Queued" />
+    <IconPill icon="offline" label="Queued" tone="muted" />
   );
 }
 
+/** The content of a row without live data. `children` is its status. */
+function InactiveMarket({ entry, children }: { entry: BoardEntry; children: ReactNode }) {
+  return (
+    <View className="flex-1 gap-0.5">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="symbol" tone={entry.isFrozen ? 'muted' : 'text'}>
+          {entry.symbol}
+        </Text>
+        {children}
+      </View>
+      <Text variant="secondary" numberOfLines={1}>
+        {entry.name}
+      </Text>
+    </View>
+  );
+}
+
+type BoardRowProps = { entry: BoardEntry; isCompact: boolean };
+
 /** Memoized on `entry`, whose identity the query keeps until that market's data changes. */
-export const BoardRow = memo(function BoardRow({ entry }: { entry: BoardEntry }) {
+export const BoardRow = memo(function BoardRow({ entry, isCompact }: BoardRowProps) {
   const unpinMarket = useUnpinMarket();
   const isSwiping = useRef(false);
 
@@ -62,34 +79,20 @@ export const BoardRow = memo(function BoardRow({ entry }: { entry: BoardEntry })
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={removeEntry}
     >
-      {entry.status === 'active' && (
-        <Row aria-label={describeRow(entry)} {...buttonProps}>
-          <RowColumns
-            entry={entry}
-            middle={<LeanCell entry={entry} />}
-            trailing={<ChangeCell entry={entry} />}
-          />
-        </Row>
-      )}
+      {entry.status === 'active' && <ActiveRow entry={entry} isCompact={isCompact} {...buttonProps} />}
       {entry.status === 'pending' && (
         <Row {...buttonProps}>
-          <RowColumns entry={entry} middle={<PendingCell />} />
+          <InactiveMarket entry={entry}>
+            <PendingPill />
+          </InactiveMarket>
         </Row>
       )}
       {entry.status === 'frozen' && (
         <Row>
-          <RowColumns
-            entry={entry}
-            middle={<StatusCell icon="lock" label="Frozen" />}
-            trailing={
-              <TextButton
-                label="Remove"
-                aria-label={`Remove ${entry.symbol}`}
-                className="-my-1"
-                onPress={removeEntry}
-              />
-            }
-          />
+          <InactiveMarket entry={entry}>
+            <IconPill icon="lock" label="Frozen" tone="muted" />
+          </InactiveMarket>
+          <TextButton label="Remove" aria-label={`Remove ${entry.symbol}`} onPress={removeEntry} />
         </Row>
       )}
     </Swipeable>

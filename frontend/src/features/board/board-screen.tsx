@@ -1,18 +1,25 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 
 import {
   Badge,
   Disclaimer,
   Icon,
+  IconButton,
+  ListCard,
   QueryView,
   Screen,
   Skeleton,
-  SkeletonRows,
   TabHeader,
   Text,
 } from '@/components/ui';
+import { UpNextStrip } from '@/features/calendar';
+import { playHaptic } from '@/lib/haptics';
 import { groupByAssetClass } from '@/lib/market-labels';
+import { compactRowsToggled, selectHasCompactRows } from '@/store/board-layout-slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { FrozenBanner, FullBoardBanner, StatusBanners } from './board-banners';
 import { BoardSection } from './board-section';
@@ -21,15 +28,26 @@ import { EmptyBoard } from './empty-board';
 import { useBoard } from './queries';
 
 const SKELETON_ROW_COUNTS = [2, 1, 2];
+/** Only a fetch advances the sparklines. A query's own interval restarts at each live update. */
+const SPARKLINE_REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
 
 export function BoardScreen() {
   const query = useBoard();
+  const { refetch } = query;
+  useEffect(() => {
+    const timer = setInterval(refetch, SPARKLINE_REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [refetch]);
+
   const header = (
     <TabHeader title="Board" badge={query.data && <BoardCounter board={query.data} />} />
   );
   return (
     <Screen header={header} onRefresh={query.refetch}>
-      <AddMarketButton />
+      <View className="mt-1 flex-row items-center gap-2">
+        <AddMarketButton />
+        {query.data && query.data.entries.length > 0 && <CompactRowsSwitch />}
+      </View>
       <QueryView query={query} bannerClassName="mt-3" skeleton={<BoardSkeleton />}>
         {(board) => (board.entries.length === 0 ? <EmptyBoard /> : <BoardContent board={board} />)}
       </QueryView>
@@ -54,7 +72,7 @@ function AddMarketButton() {
     <Pressable
       role="button"
       aria-label="Add market"
-      className="mt-1 min-h-11 flex-row items-center gap-2 rounded-card border border-border bg-surface px-3.5 active:bg-raised"
+      className="min-h-11 flex-1 flex-row items-center gap-2 rounded-card border border-border bg-surface px-3.5 active:bg-raised"
       onPress={() => router.push('/search')}
     >
       <Icon name="search" size={18} tone="muted" />
@@ -65,9 +83,29 @@ function AddMarketButton() {
   );
 }
 
+function CompactRowsSwitch() {
+  const dispatch = useAppDispatch();
+  const isCompact = useAppSelector(selectHasCompactRows);
+  const toggleCompactRows = () => {
+    playHaptic('selection');
+    dispatch(compactRowsToggled());
+  };
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={isCompact}
+      label="Compact rows"
+      icon="compactRows"
+      tone={isCompact ? 'accent' : 'muted'}
+      onPress={toggleCompactRows}
+    />
+  );
+}
+
 function BoardContent({ board }: { board: BoardView }) {
   return (
     <>
+      <UpNextStrip />
       <StatusBanners board={board} />
       <FrozenBanner board={board} />
       {groupByAssetClass(board.entries).map(({ title, markets }) => (
@@ -83,7 +121,18 @@ function BoardSkeleton() {
   return SKELETON_ROW_COUNTS.map((rowCount, index) => (
     <View key={index}>
       <Skeleton className="mx-1 mb-2 mt-4 h-3 w-14" />
-      <SkeletonRows rowCount={rowCount} />
+      <ListCard>
+        {Array.from({ length: rowCount }, (_, rowIndex) => (
+          <View key={rowIndex} className="gap-2.5 px-3.5 py-3.5">
+            <View className="flex-row justify-between">
+              <Skeleton className="h-5 w-36" />
+              <Skeleton className="h-5 w-20" />
+            </View>
+            <Skeleton className="h-3 w-4/5" />
+            <Skeleton className="h-3 w-2/5" />
+          </View>
+        ))}
+      </ListCard>
     </View>
   ));
 }

@@ -2,6 +2,8 @@ import { View } from 'react-native';
 
 import { ListCard, SectionLabel, Text } from '@/components/ui';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { selectHasCompactRows } from '@/store/board-layout-slice';
+import { useAppSelector } from '@/store/hooks';
 
 import { BoardRow } from './board-row';
 import { listActiveEntries, type BoardEntry } from './board-view';
@@ -11,6 +13,7 @@ type BoardSectionProps = { title: string; entries: BoardEntry[] };
 
 export function BoardSection({ title, entries }: BoardSectionProps) {
   const { formatWeekdayTime } = useTimeFormat();
+  const isCompact = useAppSelector(selectHasCompactRows);
   const opensAt = findSharedOpeningTime(listActiveEntries(entries));
   return (
     <View testID={`board-section-${title}`}>
@@ -24,7 +27,7 @@ export function BoardSection({ title, entries }: BoardSectionProps) {
       </View>
       <ListCard>
         {entries.map((entry) => (
-          <BoardRow key={entry.symbol} entry={entry} />
+          <BoardRow key={entry.symbol} entry={entry} isCompact={isCompact} />
         ))}
       </ListCard>
     </View>

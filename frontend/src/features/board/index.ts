@@ -5,4 +5,6 @@ export {
   type BoardEntry,
   type BoardView,
 } from './board-view';
+export { findNewsGap, getDayTone } from './row-presenter';
 export { boardQueryOptions, storeBoard, useBoard, useSetAlerts } from './queries';
+export { MarketLeanPill } from './market-lean-pill';

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import type { Conflict, ConflictSide } from '@/generated';
 import { Icon, LEAN_STYLES, ListCard, LockCard, Row, SectionLabel, Text } from '@/components/ui';
 import { HeadlineSummary } from '@/features/weigh-in/headline-summary';
-import { formatBlockShare } from '@/features/weigh-in/scale-text';
+import { formatSharePct } from '@/features/weigh-in/scale-text';
 import { openHeadline } from '@/lib/navigation';
 import { formatCount } from '@/lib/number-format';
+import { capitalizeLabel } from '@/lib/text-format';
 import { colors } from '@/theme/tokens';
 
 type ConflictSectionProps = { conflict: Conflict | null; symbol: string };
@@ -33,7 +34,8 @@ export function ConflictSection({ conflict, symbol }: ConflictSectionProps) {
   );
 }
 
-function ConflictSummary({ conflict: { bull, bear, neutralShare } }: { conflict: Conflict }) {
+function ConflictSummary({ conflict }: { conflict: Conflict }) {
+  const { bull, bear, neutralShare, neutralPct } = conflict;
   if (bull.headlineCount + bear.headlineCount === 0) {
     return (
       <Text tone="muted" className="px-3.5 py-3.5">
@@ -60,7 +62,7 @@ function ConflictSummary({ conflict: { bull, bear, neutralShare } }: { conflict:
         <SideColumn direction="bear" side={bear} />
       </View>
       {neutralShare > 0 && (
-        <Text variant="secondary">{formatBlockShare(neutralShare)} of the weight is neutral.</Text>
+        <Text variant="secondary">{formatSharePct(neutralPct)} of the weight is neutral.</Text>
       )}
     </View>
   );
@@ -68,7 +70,7 @@ function ConflictSummary({ conflict: { bull, bear, neutralShare } }: { conflict:
 
 function SideColumn({ direction, side }: { direction: 'bull' | 'bear'; side: ConflictSide }) {
   const { label, icon, tone } = LEAN_STYLES[direction];
-  const share = side.share > 0 ? formatBlockShare(side.share) : '0%';
+  const share = side.share > 0 ? formatSharePct(side.sharePct) : '0%';
   return (
     <View className="flex-1 gap-0.5">
       <View className="flex-row items-center gap-1">
@@ -83,18 +85,13 @@ function SideColumn({ direction, side }: { direction: 'bull' | 'bear'; side: Con
       {side.drivers.map((driver) => (
         <View key={driver.label} className="flex-row justify-between gap-2">
           <Text variant="secondary" tone="text" className="shrink">
-            {formatDriverLabel(driver.label)}
+            {capitalizeLabel(driver.label)}
           </Text>
           <Text variant="secondary" isTabular>
-            {formatBlockShare(driver.share)}
+            {formatSharePct(driver.sharePct)}
           </Text>
         </View>
       ))}
     </View>
   );
-}
-
-/** The server's labels are written to fit mid-sentence. */
-function formatDriverLabel(label: string): string {
-  return label.charAt(0).toUpperCase() + label.slice(1);
 }

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { Frame, FrameName } from '@/generated';
+import type { Frame, FrameName, MarketDetail } from '@/generated';
 import {
   Card,
   ChipRow,
@@ -10,10 +11,14 @@ import {
   LeanLabel,
   LockCard,
   SectionLabel,
+  SectionQueryView,
+  Skeleton,
   Text,
 } from '@/components/ui';
 import { formatCount, formatSigned, MISSING_VALUE } from '@/lib/number-format';
 import { useIsLargeText } from '@/lib/use-is-large-text';
+
+import { useFrame } from './queries';
 
 const FRAME_DURATIONS: Record<FrameName, string> = {
   '15m': '15 minutes',
@@ -26,17 +31,11 @@ const FRAME_OPTIONS = (['15m', '1h', '4h', '1d'] as const).map((value) => ({
   label: value,
 }));
 
-type FramesSectionProps = {
-  frames: Frame[];
-  isPaused: boolean;
-  selectedName: FrameName;
-  onSelect: (name: FrameName) => void;
-};
-
-export function FramesSection({ frames, isPaused, selectedName, onSelect }: FramesSectionProps) {
+export function FramesSection({ detail: { frames, market } }: { detail: MarketDetail }) {
+  const [selectedName, setSelectedName] = useState(frames[0].name);
   return (
     <>
-      <SectionLabel>{isPaused ? 'Frames · at the pause' : 'Frames'}</SectionLabel>
+      <SectionLabel>{market.isPaused ? 'Frames · at the pause' : 'Frames'}</SectionLabel>
       {frames.length > 1 ? (
         <View className="flex-row flex-wrap gap-1.5">
           {frames.map((frame) => (
@@ -45,12 +44,24 @@ export function FramesSection({ frames, isPaused, selectedName, onSelect }: Fram
         </View>
       ) : (
         <View className="gap-2">
-          <ChipRow label="Frame" options={FRAME_OPTIONS} value={selectedName} onChange={onSelect} />
-          <SingleFrame frame={frames[0]} isLoading={frames[0].name !== selectedName} />
+          <ChipRow label="Frame" options={FRAME_OPTIONS} value={selectedName} onChange={setSelectedName} />
+          {selectedName === frames[0].name ? (
+            <SingleFrame frame={frames[0]} />
+          ) : (
+            <RequestedFrame symbol={market.symbol} name={selectedName} />
+          )}
           <LockCard title="All four frames at once" message="See a shift as it starts." />
         </View>
       )}
     </>
+  );
+}
+
+function RequestedFrame({ symbol, name }: { symbol: string; name: FrameName }) {
+  return (
+    <SectionQueryView query={useFrame(symbol, name)} skeleton={<Skeleton className="h-[67px]" />}>
+      {(frame) => <SingleFrame frame={frame} />}
+    </SectionQueryView>
   );
 }
 
@@ -90,13 +101,9 @@ function FrameTile({ frame }: { frame: Frame }) {
   );
 }
 
-function SingleFrame({ frame, isLoading }: { frame: Frame; isLoading: boolean }) {
+function SingleFrame({ frame }: { frame: Frame }) {
   return (
-    <Card
-      aria-busy={isLoading}
-      className="flex-row items-center gap-3"
-      style={{ opacity: isLoading ? 0.5 : 1 }}
-    >
+    <Card className="flex-row items-center gap-3">
       <View className="flex-1">
         <LeanLabel lean={frame.lean} />
         <Text variant="secondary">{describeHeadlineCount(frame)}</Text>

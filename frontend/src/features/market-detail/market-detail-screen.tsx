@@ -1,9 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorCode } from '@/api/api-error';
-import type { FrameName } from '@/generated';
 import {
   Button,
   DeskStatusBanners,
@@ -14,10 +13,12 @@ import {
   Skeleton,
   StackHeader,
 } from '@/components/ui';
+import { UpNextSection } from '@/features/calendar';
 import { DESK_LABELS } from '@/lib/market-labels';
 import { useRouteSymbol } from '@/lib/navigation';
 
 import { AlertsButton, BoardStatusBanner } from './board-controls';
+import { ChartSection } from './chart-section';
 import { ConflictSection } from './conflict-section';
 import { FramesSection } from './frames-section';
 import { MarketSummary } from './market-summary';
@@ -28,8 +29,8 @@ import { StrongReadSection } from './strong-read-card';
 
 export function MarketDetailScreen() {
   const routeSymbol = useRouteSymbol();
-  const [frameName, setFrameName] = useState<FrameName>('1d');
-  const query = useMarketDetail(routeSymbol, frameName);
+  const queryClient = useQueryClient();
+  const query = useMarketDetail(routeSymbol);
   const market = query.data?.market;
 
   if (getErrorCode(query.error) === 'market_not_covered') {
@@ -50,20 +51,17 @@ export function MarketDetailScreen() {
     />
   );
   return (
-    <Screen header={header} footer={footer} onRefresh={query.refetch}>
+    <Screen header={header} footer={footer} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <QueryView query={query} skeleton={<MarketDetailSkeleton />}>
         {(detail) => (
           <>
             <MarketSummary market={detail.market} />
             <DeskStatusBanners {...detail.market} />
-            <BoardStatusBanner market={detail.market} />
+            <ChartSection detail={detail} />
             <StrongReadSection detail={detail} />
-            <FramesSection
-              frames={detail.frames}
-              isPaused={detail.market.isPaused}
-              selectedName={frameName}
-              onSelect={setFrameName}
-            />
+            <BoardStatusBanner market={detail.market} />
+            <UpNextSection symbol={detail.market.symbol} />
+            <FramesSection detail={detail} />
             <ConflictSection conflict={detail.conflict} symbol={detail.market.symbol} />
             <NoteSection detail={detail} />
             <StoriesSection stories={detail.stories} symbol={detail.market.symbol} />
@@ -92,9 +90,9 @@ function MarketDetailSkeleton() {
         <Skeleton className="h-11 w-36" />
         <Skeleton className="h-11 w-20" />
       </View>
-      <Skeleton className="h-36" />
-      <Skeleton className="mt-5 h-20" />
-      <Skeleton className="mt-5 h-28" />
+      <Skeleton className="h-56" />
+      <Skeleton className="h-9 w-56" />
+      <Skeleton className="h-28" />
     </View>
   );
 }

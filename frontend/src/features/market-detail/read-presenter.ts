@@ -1,4 +1,6 @@
-import type { MarketRow, VisibleRead } from '@/generated';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { MarketRow, TriggerType, VisibleRead } from '@/generated';
 import { formatNumber } from '@/lib/number-format';
 
 const STRETCHED_PCT = 75;
@@ -8,6 +10,17 @@ const CHASE_EXPLANATIONS = {
   stretched: { minUsedPct: STRETCHED_PCT, extent: 'most of the move' },
   no_chase: { minUsedPct: NO_CHASE_PCT, extent: 'the whole move' },
 };
+
+export const TRIGGER_EXPLANATIONS: Record<TriggerType, string | null> = {
+  headline: null,
+  expiry: 'Posted when older news left the 24-hour window, not on a new headline.',
+  correction: 'Posted when an earlier headline was corrected or withdrawn.',
+};
+
+/** A read is current for 24 hours, and for as long as the weekend pause keeps its move. */
+export function isReadCurrent(read: VisibleRead, now: number): boolean {
+  return read.changePct !== null || now - Date.parse(read.postedAt) <= millisecondsInDay;
+}
 
 /** "47% of the 0.90% implied move", or why the read has no such figure. */
 export function describeImpliedMove(read: VisibleRead): string {

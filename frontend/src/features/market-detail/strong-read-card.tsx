@@ -1,7 +1,8 @@
 import { differenceInMinutes } from 'date-fns';
+import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
-import type { LockedRead, MarketDetail, MarketRow, VisibleRead } from '@/generated';
+import type { LockedRead, MarketDetail, VisibleRead } from '@/generated';
 import {
   Badge,
   Card,
@@ -11,6 +12,7 @@ import {
   LEAN_STYLES,
   LeanLabel,
   Meter,
+  Row,
   Text,
   TextButton,
 } from '@/components/ui';
@@ -20,16 +22,16 @@ import { useServerNow } from '@/lib/server-clock';
 import { useIsLargeText } from '@/lib/use-is-large-text';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
-import { describeImpliedMove, explainChaseStatus, listReadCaveats } from './read-presenter';
+import { describeImpliedMove, explainChaseStatus, isReadCurrent, listReadCaveats, TRIGGER_EXPLANATIONS } from './read-presenter';
 
 export function StrongReadSection({ detail }: { detail: MarketDetail }) {
-  const { market, strongRead, earlierStrongRead } = detail;
+  const { strongRead, earlierStrongRead } = detail;
   return (
-    <View className="mt-3 gap-2">
+    <View className="mt-2 gap-2">
       {strongRead === null && <NoReadCard />}
       {strongRead?.isLocked === true && <LockedReadCard read={strongRead} />}
-      {strongRead?.isLocked === false && <ReadCard read={strongRead} market={market} isLatest />}
-      {earlierStrongRead && <ReadCard read={earlierStrongRead} market={market} isLatest={false} />}
+      {strongRead?.isLocked === false && <LatestRead read={strongRead} detail={detail} />}
+      {earlierStrongRead && <ReadCard read={earlierStrongRead} detail={detail} isLatest={false} />}
     </View>
   );
 }
@@ -41,6 +43,25 @@ function NoReadCard() {
       <Text variant="secondary">
         One posts when the net weight reaches +40 or −40, or swings clearly to the other side.
       </Text>
+    </Card>
+  );
+}
+
+type ReadProps = { read: VisibleRead; detail: MarketDetail };
+
+function LatestRead({ read, detail }: ReadProps) {
+  const { formatRecentTime } = useTimeFormat();
+  if (isReadCurrent(read, useServerNow())) return <ReadCard read={read} detail={detail} isLatest />;
+  const lean = `${LEAN_STYLES[read.direction].label} ${read.strength}`;
+  return (
+    <Card isPadded={false}>
+      <Row onPress={() => router.push(`/reads/${read.id}`)}>
+        <Text variant="secondary" className="flex-1">
+          Last strong read: {lean} · {formatRecentTime(read.postedAt)}
+          {read.isLeadWithdrawn && ' · headline withdrawn'}
+        </Text>
+        <Icon name="next" size={16} tone="muted" />
+      </Row>
     </Card>
   );
 }
@@ -71,14 +92,14 @@ function LockedReadCard({ read }: { read: LockedRead }) {
   );
 }
 
-type ReadCardProps = { read: VisibleRead; market: MarketRow; isLatest: boolean };
-
-function ReadCard({ read, market, isLatest }: ReadCardProps) {
+function ReadCard({ read, detail: { market, leadEvent }, isLatest }: ReadProps & { isLatest: boolean }) {
   const { formatRecentTime } = useTimeFormat();
   const { tone } = LEAN_STYLES[read.direction];
+  const trigger = TRIGGER_EXPLANATIONS[read.triggerType];
+  const isTitleShownAbove = read.headlineId === leadEvent?.headlineId && !read.isLeadWithdrawn;
   const caveats = listReadCaveats(read, market);
   return (
-    <Card isPadded={false} accentTone={isLatest ? tone : undefined}>
+    <Card isPadded={false} accentTone={isLatest && !leadEvent ? tone : undefined}>
       <Pressable
         role="button"
         accessibilityHint="Opens the headline"
@@ -95,12 +116,15 @@ function ReadCard({ read, market, isLatest }: ReadCardProps) {
             {formatRecentTime(read.postedAt)}
           </Text>
         </View>
-        {read.triggerType === 'expiry' && (
-          <Text variant="secondary">
-            Posted when older news left the 24-hour window. The heaviest headline on this side:
+        {trigger && <Text variant="secondary">{trigger}</Text>}
+        {!isTitleShownAbove && (
+          <Text className={read.isLeadWithdrawn ? 'line-through' : undefined}>{read.title}</Text>
+        )}
+        {read.isLeadWithdrawn && (
+          <Text variant="secondary" tone="warning">
+            This headline was withdrawn after the read posted.
           </Text>
         )}
-        <Text>{read.title}</Text>
         <ImpliedMove read={read} />
         {caveats.length > 0 && <Text variant="secondary">{caveats.join(' ')}</Text>}
       </Pressable>

@@ -4,7 +4,7 @@ import type { ScaleBlock } from '@/generated';
 import { LeanLabel, Text } from '@/components/ui';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
-import { describeBlockSource, formatBlockShare } from './scale-text';
+import { describeBlockSource, formatSharePct } from './scale-text';
 
 type HeadlineSummaryProps = { block: ScaleBlock; titleLineCount?: number };
 
@@ -16,7 +16,7 @@ export function HeadlineSummary({ block, titleLineCount }: HeadlineSummaryProps)
       <View className="flex-row items-center justify-between">
         <LeanLabel lean={block.direction} size="compact" />
         <Text variant="compact" isTabular>
-          {formatBlockShare(block.weightShare)}
+          {formatSharePct(block.sharePct)}
         </Text>
       </View>
       <Text numberOfLines={titleLineCount}>{block.title}</Text>

@@ -12,12 +12,14 @@ import { useSelectWeighInMarkets } from './queries';
 type MarketPickerProps = {
   board: BoardView;
   onSaved: (symbols: string[]) => void;
-  onClose: () => void;
+  /** Called once the sheet has left the screen. */
+  onDismiss: () => void;
 };
 
 /** A sheet that chooses the Weigh-In markets from the board. Mount it to open it. */
-export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
+export function MarketPicker({ board, onSaved, onDismiss }: MarketPickerProps) {
   const [symbols, setSymbols] = useState(board.weighInSymbols);
+  const [closeReason, setCloseReason] = useState<'done' | 'upgrade'>();
   const selectMarkets = useSelectWeighInMarkets();
   const isPro = useIsPro();
   const proLimit = useProLimit('weighInLimit');
@@ -29,9 +31,13 @@ export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
     else if (symbols.includes(symbol)) setSymbols(symbols.filter((other) => other !== symbol));
     else setSymbols([...symbols, symbol]);
   };
-  const closeAndOpenPaywall = () => {
-    onClose();
-    openPaywall();
+  const finishSaving = () => {
+    setCloseReason('done');
+    onSaved(symbols);
+  };
+  const handleDismiss = () => {
+    onDismiss();
+    if (closeReason === 'upgrade') openPaywall();
   };
 
   const footer = (
@@ -46,7 +52,7 @@ export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
         isDisabled={symbols.length === 0}
         isLoading={selectMarkets.isPending}
         onPress={() =>
-          selectMarkets.mutate({ body: { symbols } }, { onSuccess: () => onSaved(symbols) })
+          selectMarkets.mutate({ body: { symbols } }, { onSuccess: finishSaving })
         }
       />
       {!isPro && (
@@ -54,7 +60,7 @@ export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
           variant="secondary"
           icon="lock"
           label={`Weigh ${proLimit} with Pro`}
-          onPress={closeAndOpenPaywall}
+          onPress={() => setCloseReason('upgrade')}
         />
       )}
     </>
@@ -62,11 +68,12 @@ export function MarketPicker({ board, onSaved, onClose }: MarketPickerProps) {
 
   return (
     <Sheet
-      isVisible
+      isVisible={closeReason === undefined}
       title="Markets in Weigh-In"
       subtitle={`${symbols.length} of ${board.weighInLimit} chosen from your board`}
       footer={footer}
-      onClose={onClose}
+      onClose={() => setCloseReason('done')}
+      onDismiss={handleDismiss}
     >
       <ListCard role={isSingleChoice ? 'radiogroup' : 'group'} aria-label="Board markets">
         {listActiveEntries(board.entries).map(({ symbol, name }) => {

@@ -1,44 +1,78 @@
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import type { ScaleBlock } from '@/generated';
 import { LEAN_STYLES, Text } from '@/components/ui';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { colors, getTranslucentColor, textStyles, type TextVariant } from '@/theme/tokens';
 
-import { describeBlock, describeBlockSource, formatBlockShare } from './scale-text';
+import { isThinBlock, type Band } from './scale-layout';
+import { describeBlock, describeBlockSource, formatSharePct } from './scale-text';
+import { SpringHeight } from './spring-height';
+import { ThinBlocks } from './thin-blocks';
 
 const MAX_TITLE_LINE_COUNT = 4;
 /** The most fill under which light text keeps a contrast of 4.5. */
 const MAX_FILL_OPACITY = 0.45;
 const MIN_FILL_OPACITY = 0.18;
-const RESIZE_SPRING = { duration: 450, dampingRatio: 0.85 };
+
+export type BlockHandlers = {
+  previewedId: string | undefined;
+  onOpen: (headlineId: string) => void;
+  /** As `onOpen`, but ignores the click that ends a mouse drag. */
+  onPress: (headlineId: string) => void;
+};
+
+type TitledBlocksProps = BlockHandlers & { band: Band; initialIds: Set<string> };
+
+/** A side whose blocks span the scale's width and carry their own titles. */
+export function TitledBlocks({ band, initialIds, previewedId, onOpen, onPress }: TitledBlocksProps) {
+  const thinBlocks = band.blocks.filter(isThinBlock);
+  const elements = band.blocks
+    .filter((positioned) => !isThinBlock(positioned))
+    .map(({ block, height }) => (
+      <Block
+        key={block.headlineId}
+        block={block}
+        height={height}
+        isNew={!initialIds.has(block.headlineId)}
+        isPreviewed={block.headlineId === previewedId}
+        onPress={onPress}
+      />
+    ));
+  if (thinBlocks.length > 0) {
+    elements.push(
+      <ThinBlocks
+        key="thin"
+        blocks={thinBlocks}
+        previewedId={previewedId}
+        getSizeStyle={(height) => ({ height })}
+        onOpen={onOpen}
+      />,
+    );
+  }
+  return band.direction === 'bull' ? elements.reverse() : elements;
+}
 
 type BlockProps = {
   block: ScaleBlock;
   height: number;
-  /** Grows from zero when it mounts. */
   isNew: boolean;
   isPreviewed: boolean;
   onPress: (headlineId: string) => void;
 };
 
 /** One headline, exactly `height` tall: the gap to its neighbors is drawn inside it. */
-export const Block = memo(function Block({
+const Block = memo(function Block({
   block,
   height,
   isNew,
   isPreviewed,
   onPress,
 }: BlockProps) {
-  const animatedHeight = useSharedValue(isNew ? 0 : height);
-  const animatedStyle = useAnimatedStyle(() => ({ height: Math.max(0, animatedHeight.get()) }));
-  useEffect(() => animatedHeight.set(withSpring(height, RESIZE_SPRING)), [animatedHeight, height]);
-
   const opacity = Math.min(MAX_FILL_OPACITY, MIN_FILL_OPACITY + block.weightShare);
   return (
-    <Animated.View testID={`scale-block-${block.direction}`} style={animatedStyle}>
+    <SpringHeight testID={`scale-block-${block.direction}`} height={height} isNew={isNew}>
       <Pressable
         role="button"
         aria-label={describeBlock(block)}
@@ -52,7 +86,7 @@ export const Block = memo(function Block({
       >
         <BlockText block={block} height={height} />
       </Pressable>
-    </Animated.View>
+    </SpringHeight>
   );
 });
 
@@ -86,7 +120,7 @@ function BlockText({ block, height }: Pick<BlockProps, 'block' | 'height'>) {
         )}
       </View>
       <Text variant={variant} tone="text" weight="semibold" isTabular selectable={false}>
-        {formatBlockShare(block.weightShare)}
+        {formatSharePct(block.sharePct)}
       </Text>
     </>
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -7,20 +7,21 @@ import type { Scale } from '@/generated';
 import { LEAN_STYLES, LeanLabel, Text } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { openHeadline } from '@/lib/navigation';
-import { formatShare, formatSigned } from '@/lib/number-format';
+import { formatSigned } from '@/lib/number-format';
 
 import { BlockPreview } from './block-preview';
-import { Block } from './scale-block';
+import { DriverBand } from './driver-band';
+import { openHeadlineList } from './headline-list-route';
+import { TitledBlocks, type BlockHandlers } from './scale-block';
 import {
   CENTER_HEIGHT,
   DRAG_THRESHOLD,
   findNearestBlock,
-  isThinBlock,
   layOutScale,
-  type PositionedBlock,
+  listPositionedBlocks,
+  type Band,
 } from './scale-layout';
 import { describeScale } from './scale-text';
-import { ThinBlocks } from './thin-blocks';
 
 type ScaleChartProps = { scale: Scale; scaleHeight: number };
 
@@ -29,21 +30,25 @@ export function ScaleChart({ scale, scaleHeight }: ScaleChartProps) {
   const [previewedId, setPreviewedId] = useState<string>();
   const hasDragged = useSharedValue(false);
   const { symbol } = scale;
-  const layout = layOutScale(scale.blocks, scaleHeight);
-  const preview = [...layout.bullBlocks, ...layout.bearBlocks].find(
-    ({ block }) => block.headlineId === previewedId,
-  );
+  const layout = layOutScale(scale, scaleHeight, useWindowDimensions().fontScale);
+  const blocks = listPositionedBlocks(layout);
+  const preview = blocks.find(({ block }) => block.headlineId === previewedId);
 
   const openBlock = (headlineId: string) => {
     playHaptic('selection');
     setPreviewedId(undefined);
     openHeadline(headlineId, symbol);
   };
-  // A mouse drag ends with a click on the block where it began.
-  const openTappedBlock = (headlineId: string) => !hasDragged.get() && openBlock(headlineId);
+  // A mouse drag ends with a click on the element where it began.
+  const handlers: BlockHandlers = {
+    previewedId,
+    onOpen: openBlock,
+    onPress: (headlineId) => !hasDragged.get() && openBlock(headlineId),
+  };
+  const openBand = ({ groups }: Band) => !hasDragged.get() && openHeadlineList(symbol, groups);
 
   const previewBlock = ({ y }: { y: number }) => {
-    const headlineId = findNearestBlock(layout, y)?.block.headlineId;
+    const headlineId = findNearestBlock(blocks, y)?.block.headlineId;
     if (headlineId !== previewedId) playHaptic('selection');
     setPreviewedId(headlineId);
   };
@@ -55,49 +60,32 @@ export function ScaleChart({ scale, scaleHeight }: ScaleChartProps) {
     .onUpdate(previewBlock)
     .onEnd(previewBlock);
 
-  const openBlockAt = (y: number) => {
-    const nearest = findNearestBlock(layout, y);
-    if (nearest) openBlock(nearest.block.headlineId);
-  };
-
-  const renderThinBlocks = (sideBlocks: PositionedBlock[]) => {
-    const blocks = sideBlocks.filter(isThinBlock);
-    return (
-      blocks.length > 0 && (
-        <ThinBlocks blocks={blocks} previewedId={previewedId} onTap={openBlockAt} />
-      )
+  const renderBand = (band: Band) =>
+    band.groups.length === 0 ? (
+      <TitledBlocks key="titled" band={band} initialIds={initialIds} {...handlers} />
+    ) : (
+      <DriverBand
+        key={band.groups.length === 1 ? band.groups[0].driverLabel : 'merged'}
+        band={band}
+        isNew={band.blocks.every(({ block }) => !initialIds.has(block.headlineId))}
+        onOpenBand={openBand}
+        {...handlers}
+      />
     );
-  };
-
-  const renderFullBlocks = (sideBlocks: PositionedBlock[]) =>
-    sideBlocks
-      .filter((positioned) => !isThinBlock(positioned))
-      .map(({ block, height }) => (
-        <Block
-          key={block.headlineId}
-          block={block}
-          height={height}
-          isNew={!initialIds.has(block.headlineId)}
-          isPreviewed={block.headlineId === previewedId}
-          onPress={openTappedBlock}
-        />
-      ));
 
   return (
     <View className="z-10">
       <View accessible role="img" aria-label={describeScale(scale)} className="mx-1 my-1.5">
         <Text variant="label" tone="bull">
-          Bullish {formatShare(scale.bullShare)}
+          Bullish {scale.bullPct}%
         </Text>
       </View>
       <View className="z-10">
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} testID="scale">
-            {renderThinBlocks(layout.bullBlocks)}
-            {renderFullBlocks(layout.bullBlocks)}
+            <View>{layout.bull.map(renderBand).reverse()}</View>
             <CenterLine scale={scale} />
-            {renderFullBlocks(layout.bearBlocks)}
-            {renderThinBlocks(layout.bearBlocks)}
+            <View>{layout.bear.map(renderBand)}</View>
           </View>
         </GestureDetector>
         {preview && (
@@ -110,9 +98,9 @@ export function ScaleChart({ scale, scaleHeight }: ScaleChartProps) {
       </View>
       <View className="mx-1 my-1.5 flex-row flex-wrap justify-between">
         <Text variant="label" tone="bear">
-          Bearish {formatShare(scale.bearShare)}
+          Bearish {scale.bearPct}%
         </Text>
-        <Text variant="label">Neutral {formatShare(scale.neutralShare)}</Text>
+        <Text variant="label">Neutral {scale.neutralPct}%</Text>
       </View>
     </View>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,13 +11,15 @@ import {
   Skeleton,
   Text,
 } from '@/components/ui';
+import { findNewsGap } from '@/features/board';
 import { formatCount } from '@/lib/number-format';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
+import { openHeadlineList } from './headline-list-route';
 import { useScale } from './queries';
 import { ScaleChart } from './scale-chart';
 import { calculateScaleHeight } from './scale-layout';
-import { describeOutlook } from './scale-text';
+import { explainLean } from './scale-text';
 
 /** The room that a two-line banner takes from the scale. */
 const BANNER_HEIGHT = 80;
@@ -36,8 +37,9 @@ function ScaleContent({ scale }: { scale: Scale }) {
   const insets = useSafeAreaInsets();
   const timeFormat = useTimeFormat();
   const bannerHeight = scale.isPaused || scale.isNewsDelayed ? BANNER_HEIGHT : 0;
-  const scaleHeight = calculateScaleHeight(height - insets.top - insets.bottom - bannerHeight);
-  const outlook = describeOutlook(scale, timeFormat);
+  const availableHeight = height - insets.top - insets.bottom - bannerHeight;
+  const scaleHeight = calculateScaleHeight(availableHeight, scale.neutralShare);
+  const explanation = explainLean(scale, timeFormat);
   return (
     <>
       <DeskStatusBanners resumesAt={scale.resumesAt} isNewsDelayed={scale.isNewsDelayed} />
@@ -46,19 +48,23 @@ function ScaleContent({ scale }: { scale: Scale }) {
       ) : (
         <ScaleChart scale={scale} scaleHeight={scaleHeight} />
       )}
-      {outlook !== '' && (
+      {explanation !== '' && (
         <Text variant="secondary" className="mx-1 mt-1">
-          {outlook}
+          {explanation}
         </Text>
       )}
-      {scale.blocks.length > 0 && <AllHeadlinesButton scale={scale} />}
+      {scale.headlineCount > 0 && <AllHeadlinesButton scale={scale} />}
     </>
   );
 }
 
 function QuietScale({ scale }: { scale: Scale }) {
+  const newsGap = findNewsGap(scale);
+  if (newsGap && !scale.isNewsDelayed) {
+    return <EmptyState icon={newsGap.icon} tone={newsGap.tone} title={newsGap.label} message={newsGap.message} />;
+  }
   const finding =
-    scale.blocks.length === 0
+    scale.headlineCount === 0
       ? `No headline has weighed on ${scale.symbol} in the last 24 hours.`
       : `The news on ${scale.symbol} in the last 24 hours points neither way.`;
   return (
@@ -71,14 +77,12 @@ function QuietScale({ scale }: { scale: Scale }) {
   );
 }
 
-function AllHeadlinesButton({ scale: { symbol, blocks } }: { scale: Scale }) {
+function AllHeadlinesButton({ scale: { symbol, headlineCount } }: { scale: Scale }) {
   return (
     <Card isPadded={false} className="mt-3">
       <ListRow
-        title={`${blocks.length === 1 ? 'See' : 'All'} ${formatCount(blocks.length, 'headline')}`}
-        onPress={() =>
-          router.push({ pathname: '/weigh-in/[symbol]/headlines', params: { symbol } })
-        }
+        title={`${headlineCount === 1 ? 'See' : 'All'} ${formatCount(headlineCount, 'headline')}`}
+        onPress={() => openHeadlineList(symbol)}
       />
     </Card>
   );

@@ -1,6 +1,9 @@
-import { router } from 'expo-router';
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
+import { resolveMarketOptions } from '@/generated/@tanstack/react-query.gen';
+import { getErrorCode } from '@/api/api-error';
 import {
   Button,
   EmptyState,
@@ -19,14 +22,20 @@ import { useSelectWeighInMarkets } from './queries';
 import { ScaleSkeleton } from './scale-panel';
 
 type OfferProps = { symbol: string; board: BoardView };
+type SelectionOfferProps = OfferProps & {
+  /** The market left Weigh-In while it was shown, so it must not rejoin by itself. */
+  wasRemoved: boolean;
+  onEdit: () => void;
+};
 
 /** Stands in for the scale of a market that is not among the user's Weigh-In markets. */
-export function SelectionOffer({ symbol, board, onEdit }: OfferProps & { onEdit: () => void }) {
+export function SelectionOffer({ symbol, board, wasRemoved, onEdit }: SelectionOfferProps) {
   const status = board.entries.find((entry) => entry.symbol === symbol)?.status;
   if (status === undefined) return <PinOffer symbol={symbol} />;
   if (status === 'pending') return <PendingPin symbol={symbol} />;
   if (status === 'frozen') return <FrozenNotice symbol={symbol} board={board} />;
   if (board.weighInSymbols.length < board.weighInLimit) {
+    if (wasRemoved) return <RemovalNotice symbol={symbol} onEdit={onEdit} />;
     return <AutomaticSelection symbols={[...board.weighInSymbols, symbol]} />;
   }
   if (board.weighInLimit === 1) return <SwapOffer symbol={symbol} board={board} />;
@@ -64,13 +73,7 @@ function PinOffer({ symbol }: { symbol: string }) {
       </QueryView>
     );
   }
-  if (!market) {
-    return (
-      <EmptyState icon="search" title="Not covered yet." message="Heft has no market by that name.">
-        <Button label="Search markets" onPress={() => router.push('/search')} />
-      </EmptyState>
-    );
-  }
+  if (!market) return <SymbolResolution />;
   return (
     <EmptyState
       icon="pin"
@@ -78,6 +81,42 @@ function PinOffer({ symbol }: { symbol: string }) {
       message="Weigh-In shows the markets on your board."
     >
       <Button label="Pin to board" onPress={() => pinMarket(market)} />
+    </EmptyState>
+  );
+}
+
+/** Replaces a broker's spelling in the route, such as XAUUSDm, with the canonical symbol. */
+function SymbolResolution() {
+  const { symbol } = useLocalSearchParams<{ symbol: string }>();
+  const query = useQuery(resolveMarketOptions({ query: { q: symbol } }));
+  const canonicalSymbol = query.data?.canonicalSymbol;
+  useEffect(() => {
+    if (canonicalSymbol) router.setParams({ symbol: canonicalSymbol });
+  }, [canonicalSymbol]);
+
+  if (getErrorCode(query.error) === 'market_not_covered') {
+    return (
+      <EmptyState icon="search" title="Not covered yet." message="Heft has no market by that name.">
+        <Button label="Search markets" onPress={() => router.push('/search')} />
+      </EmptyState>
+    );
+  }
+  return (
+    <QueryView query={query} skeleton={<ScaleSkeleton />}>
+      {() => <LoadingScale />}
+    </QueryView>
+  );
+}
+
+function RemovalNotice({ symbol, onEdit }: Pick<SelectionOfferProps, 'symbol' | 'onEdit'>) {
+  return (
+    <EmptyState
+      icon="scale"
+      tone="muted"
+      title={`${symbol} was removed from Weigh-In`}
+      message="It is still on your board."
+    >
+      <Button variant="secondary" label="Choose markets" onPress={onEdit} />
     </EmptyState>
   );
 }

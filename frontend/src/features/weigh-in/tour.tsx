@@ -17,7 +17,7 @@ const STEPS: { subject: TourSubject; title: string; text: string }[] = [
   {
     subject: 'heaviest',
     title: 'Taller means heavier',
-    text: "A block's height is its share of the weight: how firmly it points, times how relevant it is.",
+    text: "A block's height is its share of the weight: how firmly it points, times how relevant it is. Tap one to open it.",
   },
   {
     subject: 'net',
@@ -25,9 +25,9 @@ const STEPS: { subject: TourSubject; title: string; text: string }[] = [
     text: 'Bullish share minus bearish share, from −100 to +100. It shows the news, not what price will do.',
   },
   {
-    subject: 'thinnest',
-    title: 'Tap to see why',
-    text: 'Tap a block to open its headline. Drag along the scale to preview the thin ones.',
+    subject: 'drivers',
+    title: 'Busy days group by cause',
+    text: 'Tap a label to see its headlines, or a block to open one. Drag along the scale to preview the thin ones.',
   },
 ];
 

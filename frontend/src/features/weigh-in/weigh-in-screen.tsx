@@ -17,7 +17,6 @@ export function WeighInScreen() {
   const symbol = useRouteSymbol();
   const queryClient = useQueryClient();
   const boardQuery = useBoard();
-  const { data: user } = useMe();
   const [isTourOpen, setIsTourOpen] = useState(false);
   const board = boardQuery.data;
 
@@ -44,9 +43,6 @@ export function WeighInScreen() {
           {() => null}
         </QueryView>
       )}
-      {user && board?.weighInSymbols.includes(symbol) && (
-        <FirstVisitTour isSeenOnServer={user.tourSeen} />
-      )}
       {isTourOpen && <Tour onClose={() => setIsTourOpen(false)} />}
     </Screen>
   );
@@ -64,11 +60,16 @@ function showMarket(symbol: string): void {
 }
 
 function WeighInContent({ symbol, board }: { symbol: string; board: BoardView }) {
+  const { data: user } = useMe();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { weighInSymbols } = board;
   const openPicker = () => setIsPickerOpen(true);
-  const finishPicking = (symbols: string[]) => {
-    setIsPickerOpen(false);
+  const isSelected = weighInSymbols.includes(symbol);
+  // Tells a market that was removed while shown from one that was opened without being selected.
+  const [shownSymbol, setShownSymbol] = useState<string>();
+  if (isSelected && shownSymbol !== symbol) setShownSymbol(symbol);
+
+  const showSavedMarket = (symbols: string[]) => {
     if (!symbols.includes(symbol)) showMarket(symbols[0]);
   };
   return (
@@ -79,22 +80,22 @@ function WeighInContent({ symbol, board }: { symbol: string; board: BoardView })
           options={weighInSymbols.map((value) => ({ value, label: value }))}
           value={symbol}
           onChange={showMarket}
-        >
-          <Chip label="Edit" aria-label="Edit markets" onPress={openPicker} />
-        </ChipRow>
+          trailing={<Chip label="Edit" aria-label="Edit markets" onPress={openPicker} />}
+        />
       )}
-      {weighInSymbols.includes(symbol) ? (
+      {isSelected ? (
         <ScalePanel key={symbol} symbol={symbol} />
       ) : (
-        <SelectionOffer key={symbol} symbol={symbol} board={board} onEdit={openPicker} />
+        <SelectionOffer key={symbol} symbol={symbol} board={board} wasRemoved={shownSymbol === symbol} onEdit={openPicker} />
       )}
       {isPickerOpen && (
         <MarketPicker
           board={board}
-          onSaved={finishPicking}
-          onClose={() => setIsPickerOpen(false)}
+          onSaved={showSavedMarket}
+          onDismiss={() => setIsPickerOpen(false)}
         />
       )}
+      {user && isSelected && !isPickerOpen && <FirstVisitTour isSeenOnServer={user.tourSeen} />}
     </>
   );
 }
