@@ -3,7 +3,8 @@ export type PlotPoint = { x: number; y: number };
 /** Returns a function that maps the range of `values` onto `bottom`..`top`. A flat range is centered. */
 export function createVerticalScale(values: number[], top: number, bottom: number) {
   const [min, max] = [Math.min(...values), Math.max(...values)];
-  return (value: number) => top + (bottom - top) * (max === min ? 0.5 : (max - value) / (max - min));
+  return (value: number) =>
+    top + (bottom - top) * (max === min ? 0.5 : (max - value) / (max - min));
 }
 
 export function buildLinePath(points: PlotPoint[]): string {

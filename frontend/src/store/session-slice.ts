@@ -5,9 +5,12 @@ import type { BoardOperation } from './board-queue-slice';
 export type Credentials = { token: string; userId: string };
 
 /** The part of the store that is saved on the device for each account. */
-export type AccountState = { boardQueue: BoardOperation[]; tour: { isSeen: boolean };
+export type AccountState = {
+  boardQueue: BoardOperation[];
+  tour: { isSeen: boolean };
   /** Missing from a state that an earlier release saved. */
-  boardLayout?: { isCompact: boolean } };
+  boardLayout?: { isCompact: boolean };
+};
 
 type SessionState = { isRestored: boolean; credentials: Credentials | null };
 

@@ -34,7 +34,9 @@ export function createAppStore(queryClient: QueryClient) {
   const persistence = createListenerMiddleware<RootState>();
   persistence.startListening({
     predicate: (_action, state, previousState) =>
-      state.boardQueue !== previousState.boardQueue || state.boardLayout !== previousState.boardLayout || state.tour !== previousState.tour,
+      state.boardQueue !== previousState.boardQueue ||
+      state.boardLayout !== previousState.boardLayout ||
+      state.tour !== previousState.tour,
     effect: async (_action, { getState }) => {
       const state = getState();
       const userId = selectUserId(state);

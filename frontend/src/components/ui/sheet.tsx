@@ -20,7 +20,15 @@ type SheetProps = {
 };
 
 /** A bottom sheet that fits its content. The backdrop and Android's back button close it. */
-export function Sheet({ isVisible, title, subtitle, onClose, onDismiss, footer, children }: SheetProps) {
+export function Sheet({
+  isVisible,
+  title,
+  subtitle,
+  onClose,
+  onDismiss,
+  footer,
+  children,
+}: SheetProps) {
   const insets = useSafeAreaInsets();
   // Android's modal reports no dismissal, and needs no wait.
   const handleHidden = useEffectEvent(() => Platform.OS === 'android' && onDismiss?.());

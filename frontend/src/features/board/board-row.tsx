@@ -79,7 +79,9 @@ export const BoardRow = memo(function BoardRow({ entry, isCompact }: BoardRowPro
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={removeEntry}
     >
-      {entry.status === 'active' && <ActiveRow entry={entry} isCompact={isCompact} {...buttonProps} />}
+      {entry.status === 'active' && (
+        <ActiveRow entry={entry} isCompact={isCompact} {...buttonProps} />
+      )}
       {entry.status === 'pending' && (
         <Row {...buttonProps}>
           <InactiveMarket entry={entry}>

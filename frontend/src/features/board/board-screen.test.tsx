@@ -58,7 +58,7 @@ describe('rows', () => {
   test('a change measured on a stale price says so', async () => {
     await renderBoard(createBoard([{ ...GOLD, isPriceStale: true }]));
 
-    expect(getRow('XAUUSD')).toHaveAccessibleName(/\+0.42% price delayed/);
+    expect(getRow('XAUUSD')).toHaveAccessibleName(/\+0.42% since 08:31 read, Price delayed/);
   });
 
   test('a state event re-renders one row of 30', async () => {
@@ -71,7 +71,7 @@ describe('rows', () => {
 
     emitSocketEvent({ type: 'state', row: { ...rows[7], lean: 'bearish', strength: 90 } });
 
-    expect(await screen.findByText('Bearish')).toBeOnTheScreen();
+    expect(await screen.findByText('Bearish 90')).toBeOnTheScreen();
     expect(describeRow.mock.calls.map(([entry]) => entry.symbol)).toEqual(['STOCK7']);
   });
 
@@ -86,7 +86,7 @@ describe('rows', () => {
     await advanceTime(500);
 
     expect(getRow('WTI')).toBeOnTheScreen();
-    expect(getRow('XAUUSD')).toHaveAccessibleName(/\+1.50% since read/);
+    expect(getRow('XAUUSD')).toHaveAccessibleName(/\+1.50% since 08:31 read/);
   });
 
   test('a failed pull to refresh keeps the rows under a banner', async () => {

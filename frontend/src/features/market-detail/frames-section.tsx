@@ -44,7 +44,12 @@ export function FramesSection({ detail: { frames, market } }: { detail: MarketDe
         </View>
       ) : (
         <View className="gap-2">
-          <ChipRow label="Frame" options={FRAME_OPTIONS} value={selectedName} onChange={setSelectedName} />
+          <ChipRow
+            label="Frame"
+            options={FRAME_OPTIONS}
+            value={selectedName}
+            onChange={setSelectedName}
+          />
           {selectedName === frames[0].name ? (
             <SingleFrame frame={frames[0]} />
           ) : (

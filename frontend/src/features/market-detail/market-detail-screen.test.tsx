@@ -1,13 +1,18 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { emitSocketEvent } from '@/api/socket/events';
 import { createErrorResponse, NETWORK_FAILURE, SERVER_TIME } from '@tests/api-stub';
 import { createBoard, createBoardRow, createStockRows } from '@tests/board-factory';
+import { createChartEvent, createMarketChart } from '@tests/chart-factory';
 import { renderScreen } from '@tests/render';
+import { advanceTime } from '@tests/timers';
 
 import { MarketDetailScreen } from './market-detail-screen';
 
 const DETAIL_ROUTE = 'GET /markets/XAUUSD';
+const CHART_ROUTE = `${DETAIL_ROUTE}/chart`;
 const LOCKED_READ = {
   isLocked: true,
   id: 'read-1',
@@ -40,6 +45,7 @@ function createRead(overrides = {}) {
 function createDetail(overrides = {}) {
   return {
     market: createBoardRow(),
+    leadEvent: null,
     strongRead: createRead(),
     earlierStrongRead: null,
     stories: [],
@@ -54,14 +60,24 @@ function renderDetail(detail, routes = {}) {
   return renderScreen(<MarketDetailScreen />, {
     route: 'markets/[symbol]',
     url: '/markets/XAUUSD',
-    routes: { [DETAIL_ROUTE]: detail, 'GET /board': createBoard([createBoardRow()]), ...routes },
+    routes: {
+      [DETAIL_ROUTE]: detail,
+      [CHART_ROUTE]: createMarketChart(),
+      'GET /board': createBoard([createBoardRow()]),
+      ...routes,
+    },
   });
 }
 
 test.each([
   [{}, '47% of the 0.90% implied move'],
   [{ impliedMoveUsedPct: -12 }, 'Against the 0.90% implied move'],
-  [{ impliedMoveUsedPct: null, changePct: null }, /^Over 24 hours old/],
+  [
+    { changePct: null, postedAt: '2027-01-11T15:00:00Z' },
+    'Last strong read: Bullish 52 · Yesterday 10:00 ET',
+  ],
+  [{ triggerType: 'correction' }, /^Posted when an earlier headline was corrected/],
+  [{ isLeadWithdrawn: true }, 'This headline was withdrawn after the read posted.'],
   [{ impliedMoveUsedPct: null, priceAtRead: null }, /No price at posting yet/],
   [{ impliedMoveUsedPct: 75, chaseStatus: 'stretched' }, /most of the move this read implies/],
   [{ isRepeat: true, chaseStatus: 'no_chase' }, /the whole move an earlier read implied/],
@@ -75,7 +91,10 @@ test.each([
 test.each([
   [{ isPaused: true, resumesAt: '2027-01-17T22:00:00Z' }, /^Back Sunday 17:00 ET/],
   [{ isMarketClosed: true, opensAt: '2027-01-13T14:30:00Z' }, 'Closed · opens Wednesday 09:30 ET'],
-  [{ isNewsDelayed: true, lean: 'quiet' }, 'No lean'],
+  [{ isNewsDelayed: true, lean: 'quiet' }, 'News delayed'],
+  [{ isNewsUnavailable: true, lean: 'quiet' }, 'No news source'],
+  [{ price: null, priceQuotedAt: null }, 'No price yet'],
+  [{}, '+1.38% on the day · 10:14 ET'],
   [{ isThin: true }, 'Rests on little news'],
   [{ isPriceStale: true }, 'Price delayed'],
 ])('a market with %j says %s', async (overrides, expected) => {
@@ -108,7 +127,7 @@ test('a state event refetches the market', async () => {
 test('a frame chip requests that frame', async () => {
   await renderDetail(({ query }) =>
     createDetail({
-      frames: [{ name: query.frame, lean: 'quiet', netWeight: 0, headlineCount: 0 }],
+      frames: [{ name: query.frame ?? '1d', lean: 'quiet', netWeight: 0, headlineCount: 0 }],
     }),
   );
 
@@ -158,4 +177,82 @@ test('a failed load can be retried', async () => {
   fireEvent.press(retryButton);
 
   expect(await screen.findByText('US inflation cools')).toBeOnTheScreen();
+});
+
+test('a frame that fails to load leaves the screen, offers Retry and is not requested in a loop', async () => {
+  const { api } = await renderDetail(
+    ({ query }) => (query.frame ? NETWORK_FAILURE : createDetail()),
+    {
+      'GET /board': createBoard(),
+    },
+  );
+
+  fireEvent.press(await screen.findByRole('radio', { name: '1h' }));
+  await advanceTime(10_000);
+
+  expect(screen.getByText('US inflation cools')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(api.requests.filter(({ query }) => query.frame)).toHaveLength(2);
+});
+
+describe('chart', () => {
+  const leadEvent = createChartEvent('lead', 2, { isMajor: true, sharePct: 34, reportCount: 8 });
+  const findChart = () => screen.findByRole('adjustable');
+
+  test('a screen reader hears a summary', async () => {
+    await renderDetail(createDetail());
+
+    expect(await findChart()).toHaveAccessibleName(
+      'XAUUSD chart, 1 day. Price from 2,660.00 to 2,684.00. Low 2,660.00, High 2,684.00. Net weight from +4 to +52. 1 event marked.',
+    );
+  });
+
+  test('the leading event shows its share and the move since', async () => {
+    await renderDetail(createDetail({ leadEvent }));
+
+    expect(await screen.findByTestId('event-card')).toHaveTextContent(
+      /Major event.*Event leadPrice \+0.21% since · 34% of the scale · Gold demand · 8 reports/,
+    );
+  });
+
+  test('a marker opens its event', async () => {
+    await renderDetail(createDetail());
+
+    fireEvent.press(await screen.findByRole('button', { name: /^Bullish event.*Event a$/ }));
+
+    expect(screen).toHavePathname('/headlines/headline-a');
+  });
+
+  test('a drag shows the values and the event under the finger', async () => {
+    await renderDetail(createDetail({ leadEvent }));
+    const { left, width } = (await screen.findByRole('button', { name: /Event a$/ })).props.style;
+    const x = left + width / 2;
+
+    act(() =>
+      fireGestureHandler(getByGestureTestId('price-chart-drag'), [
+        { state: State.BEGAN, x },
+        { state: State.ACTIVE, x },
+      ]),
+    );
+
+    expect(screen.getByText('Yesterday 22:14 ET · 2,672.00 · Net +28')).toBeOnTheScreen();
+    expect(screen.getByTestId('event-card')).toHaveTextContent(/Event a/);
+  });
+
+  test('a range chip requests that range', async () => {
+    await renderDetail(createDetail(), {
+      [CHART_ROUTE]: ({ query }) => createMarketChart({ range: query.range }),
+    });
+
+    fireEvent.press(await screen.findByRole('radio', { name: '1 month' }));
+
+    expect(await screen.findByLabelText(/^XAUUSD chart, 1 month/)).toBeOnTheScreen();
+  });
+
+  test('a failed chart leaves the rest of the screen', async () => {
+    await renderDetail(createDetail(), { [CHART_ROUTE]: createErrorResponse(400, 'bad_request') });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.getByText('US inflation cools')).toBeOnTheScreen();
+  });
 });

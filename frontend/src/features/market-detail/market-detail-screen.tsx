@@ -51,7 +51,11 @@ export function MarketDetailScreen() {
     />
   );
   return (
-    <Screen header={header} footer={footer} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+    <Screen
+      header={header}
+      footer={footer}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
       <QueryView query={query} skeleton={<MarketDetailSkeleton />}>
         {(detail) => (
           <>

@@ -105,7 +105,12 @@ function Cursor({ x, y }: { x: number; y: number }) {
       <View className="absolute inset-y-0 w-px bg-muted" style={{ left: x - 0.5 }} />
       <View
         className="absolute rounded-full border-2 border-canvas bg-text"
-        style={{ left: x - offset, top: y - offset, width: CURSOR_DOT_SIZE, height: CURSOR_DOT_SIZE }}
+        style={{
+          left: x - offset,
+          top: y - offset,
+          width: CURSOR_DOT_SIZE,
+          height: CURSOR_DOT_SIZE,
+        }}
       />
     </>
   );

@@ -22,7 +22,13 @@ import { useServerNow } from '@/lib/server-clock';
 import { useIsLargeText } from '@/lib/use-is-large-text';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
-import { describeImpliedMove, explainChaseStatus, isReadCurrent, listReadCaveats, TRIGGER_EXPLANATIONS } from './read-presenter';
+import {
+  describeImpliedMove,
+  explainChaseStatus,
+  isReadCurrent,
+  listReadCaveats,
+  TRIGGER_EXPLANATIONS,
+} from './read-presenter';
 
 export function StrongReadSection({ detail }: { detail: MarketDetail }) {
   const { strongRead, earlierStrongRead } = detail;
@@ -92,7 +98,11 @@ function LockedReadCard({ read }: { read: LockedRead }) {
   );
 }
 
-function ReadCard({ read, detail: { market, leadEvent }, isLatest }: ReadProps & { isLatest: boolean }) {
+function ReadCard({
+  read,
+  detail: { market, leadEvent },
+  isLatest,
+}: ReadProps & { isLatest: boolean }) {
   const { formatRecentTime } = useTimeFormat();
   const { tone } = LEAN_STYLES[read.direction];
   const trigger = TRIGGER_EXPLANATIONS[read.triggerType];

@@ -79,7 +79,8 @@ function DriverBlock({ block, symbol, groupShare }: DriverBlockProps) {
       role="button"
       className="mb-1 flex-row items-center rounded-lg px-3.5 py-2.5 active:opacity-70"
       style={{
-        minHeight: (block.weightShare / Math.max(groupShare, MIN_STACK_SHARE)) * DRIVER_STACK_HEIGHT,
+        minHeight:
+          (block.weightShare / Math.max(groupShare, MIN_STACK_SHARE)) * DRIVER_STACK_HEIGHT,
         backgroundColor: getTranslucentColor(tone, DRIVER_BLOCK_OPACITY),
       }}
       onPress={() => openHeadline(block.headlineId, symbol)}

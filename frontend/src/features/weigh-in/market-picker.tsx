@@ -51,9 +51,7 @@ export function MarketPicker({ board, onSaved, onDismiss }: MarketPickerProps) {
         label="Save"
         isDisabled={symbols.length === 0}
         isLoading={selectMarkets.isPending}
-        onPress={() =>
-          selectMarkets.mutate({ body: { symbols } }, { onSuccess: finishSaving })
-        }
+        onPress={() => selectMarkets.mutate({ body: { symbols } }, { onSuccess: finishSaving })}
       />
       {!isPro && (
         <Button

@@ -26,7 +26,13 @@ export type BlockHandlers = {
 type TitledBlocksProps = BlockHandlers & { band: Band; initialIds: Set<string> };
 
 /** A side whose blocks span the scale's width and carry their own titles. */
-export function TitledBlocks({ band, initialIds, previewedId, onOpen, onPress }: TitledBlocksProps) {
+export function TitledBlocks({
+  band,
+  initialIds,
+  previewedId,
+  onOpen,
+  onPress,
+}: TitledBlocksProps) {
   const thinBlocks = band.blocks.filter(isThinBlock);
   const elements = band.blocks
     .filter((positioned) => !isThinBlock(positioned))
@@ -63,13 +69,7 @@ type BlockProps = {
 };
 
 /** One headline, exactly `height` tall: the gap to its neighbors is drawn inside it. */
-const Block = memo(function Block({
-  block,
-  height,
-  isNew,
-  isPreviewed,
-  onPress,
-}: BlockProps) {
+const Block = memo(function Block({ block, height, isNew, isPreviewed, onPress }: BlockProps) {
   const opacity = Math.min(MAX_FILL_OPACITY, MIN_FILL_OPACITY + block.weightShare);
   return (
     <SpringHeight testID={`scale-block-${block.direction}`} height={height} isNew={isNew}>

@@ -61,7 +61,14 @@ function ScaleContent({ scale }: { scale: Scale }) {
 function QuietScale({ scale }: { scale: Scale }) {
   const newsGap = findNewsGap(scale);
   if (newsGap && !scale.isNewsDelayed) {
-    return <EmptyState icon={newsGap.icon} tone={newsGap.tone} title={newsGap.label} message={newsGap.message} />;
+    return (
+      <EmptyState
+        icon={newsGap.icon}
+        tone={newsGap.tone}
+        title={newsGap.label}
+        message={newsGap.message}
+      />
+    );
   }
   const finding =
     scale.headlineCount === 0

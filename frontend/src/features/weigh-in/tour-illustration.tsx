@@ -76,7 +76,10 @@ function ExampleBand({ tone, label, percents }: ExampleBandProps) {
       </View>
       <View className="w-20 gap-px">
         {percents.map((percent) => (
-          <View key={percent} style={{ flex: percent, backgroundColor: getTranslucentColor(tone, 0.6) }} />
+          <View
+            key={percent}
+            style={{ flex: percent, backgroundColor: getTranslucentColor(tone, 0.6) }}
+          />
         ))}
       </View>
     </View>

@@ -86,7 +86,13 @@ function WeighInContent({ symbol, board }: { symbol: string; board: BoardView })
       {isSelected ? (
         <ScalePanel key={symbol} symbol={symbol} />
       ) : (
-        <SelectionOffer key={symbol} symbol={symbol} board={board} wasRemoved={shownSymbol === symbol} onEdit={openPicker} />
+        <SelectionOffer
+          key={symbol}
+          symbol={symbol}
+          board={board}
+          wasRemoved={shownSymbol === symbol}
+          onEdit={openPicker}
+        />
       )}
       {isPickerOpen && (
         <MarketPicker
