@@ -62,6 +62,7 @@ for (const [day, now] of Object.entries(DAYS)) {
       const scale = await backend.send('GET', '/markets/XAUUSD/weigh-in');
       await captureAll(plan, {
         ...SIGNED_IN_PATHS,
+        'detail-stock': '/markets/NVDA',
         headline: `/headlines/${scale.blocks[0].headlineId}?symbol=XAUUSD`,
       });
     }

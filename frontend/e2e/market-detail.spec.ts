@@ -140,3 +140,28 @@ test('a macro market keeps its Friday state at the weekend', async ({
   await expect(page.getByText('Net +100 · 1 headline')).toBeVisible();
   await captureScreen('detail-paused');
 });
+
+test('the chart scrubs, and a marker opens its event', async ({
+  page,
+  backend,
+  signIn,
+  captureScreen,
+}) => {
+  await signIn('pro');
+  await addGoldNews(backend);
+  await page.goto('/markets/XAUUSD');
+  const marker = page.getByTestId('chart-marker').first();
+  await expect(page.getByTestId('event-card')).toContainText(GOLD_LEAD_TITLE);
+  const { x, y, width, height } = await marker.boundingBox();
+
+  await page.mouse.move(x + 90, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 6, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByText(/^Yesterday 21:.* · 2,664.00 · Net −100$/)).toBeVisible();
+  await expect(page.getByTestId('event-card')).toContainText('Fed official');
+  await captureScreen('detail-scrubbed');
+  await marker.click();
+  await expect(page.getByRole('heading', { name: /^Fed official/ })).toBeVisible();
+});

@@ -146,6 +146,41 @@ test.describe('after the tour', () => {
     await expect(page.getByRole('heading', { name: 'Gold story number 25' })).toBeVisible();
   });
 
+  test("a driver's label opens its blocks at full size", async ({
+    page,
+    backend,
+    captureScreen,
+  }) => {
+    const news = Array.from({ length: 40 }, (_, index) => ['bull', 60 - index, `Item ${index}`]);
+    await addGoldNews(backend, news);
+    await page.goto('/weigh-in/XAUUSD');
+
+    await page.getByRole('button', { name: /^Other news, bullish, 100%/ }).click();
+
+    await expect(page.getByText('XAUUSD · 40 bullish headlines · 100%')).toBeVisible();
+    await captureScreen('weigh-in-driver');
+    await page.getByText('Item 1', { exact: true }).click();
+    await expect(page.getByRole('heading', { name: 'Item 1' })).toBeVisible();
+  });
+
+  test("a broker's spelling opens the market's scale", async ({ page }) => {
+    await page.goto('/weigh-in/XAUUSDm');
+
+    await expect(page.getByText('Nothing on the scale')).toBeVisible();
+    await expect(page).toHaveURL(/weigh-in\/XAUUSD$/);
+  });
+
+  test('a market that another device removes stays removed', async ({ page, backend }) => {
+    await backend.setPlan('pro');
+    await page.goto('/weigh-in/WTI');
+    await expect(page.getByText('Nothing on the scale')).toBeVisible();
+
+    await backend.send('PUT', '/weigh-in/markets', { symbols: ['XAUUSD'] });
+
+    await expect(page.getByText('WTI was removed from Weigh-In')).toBeVisible();
+    expect((await backend.send('GET', '/board')).weighInSymbols).toEqual(['XAUUSD']);
+  });
+
   test('tapping a thin block opens its headline', async ({ page, backend }) => {
     await addGoldNews(backend, [
       ['bull', 100, 'Gold soars'],
@@ -198,13 +233,19 @@ test.describe('after the tour', () => {
     await expect(page).toHaveURL(/weigh-in\/EURUSD/);
   });
 
-  test('the chip of the open market is in view', async ({ page, backend }) => {
+  test("with eight markets, Edit and the open market's chip are in view", async ({
+    page,
+    backend,
+    captureScreen,
+  }) => {
     await backend.setPlan('pro');
-    await backend.pin('EURUSD', 'GBPUSD', 'USDJPY', 'BTCUSD', 'NVDA');
+    await backend.pin('EURUSD', 'GBPUSD', 'USDJPY', 'BTCUSD', 'AUDUSD', 'EURJPY', 'NVDA');
 
     await page.goto('/weigh-in/NVDA');
 
     await expect(page.getByRole('radio', { name: 'NVDA' })).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('button', { name: 'Edit markets' })).toBeInViewport({ ratio: 1 });
+    await captureScreen('weigh-in-eight-markets');
   });
 
   test('an unpinned market is pinned and weighed', async ({ page, backend, captureScreen }) => {

@@ -26,8 +26,8 @@ class Period(NamedTuple):
     opposing_direction: Direction | None = None
 
 
-# A major event counts three times, and at least as a report of strength 60 however weakly it
-# points. Other events count a fifth when they only describe the price, a tenth when neutral.
+# A major event counts up to three times, by its relevance, and at least as a report of strength 60.
+# Other events count a fifth when they only describe the price, and a tenth when neutral.
 _RANKING_QUERY = text("""
     SELECT period.number, ranked.*
     FROM unnest(
@@ -39,7 +39,8 @@ _RANKING_QUERY = text("""
             event.report_count, event.major_at IS NOT NULL AS is_major,
             effect.direction, effect.driver,
             CASE
-                WHEN event.major_at IS NOT NULL THEN 3 * greatest(weight, 60 * relevance)
+                WHEN event.major_at IS NOT NULL THEN
+                    greatest(3 * relevance, 1) * greatest(weight, 60 * relevance)
                 WHEN direction = 'NEUTRAL' THEN weight / 10
                 WHEN driver = ANY(:commentary_drivers) THEN weight / 5
                 ELSE weight

@@ -10,12 +10,10 @@ from sqlmodel import Session, col
 from app.domain.accounts.plans import Plan
 from app.domain.accounts.sessions import Viewer
 from app.domain.market_state.models import MarketState
-from app.domain.reads.snapshot import load_snapshots
-from app.domain.reads.visibility import present_market_row
 from app.features.board.models import BoardEntry
+from app.features.board.row_cache import load_rows
 from app.features.board.rules import list_weigh_in_symbols
 from app.features.board.schemas import ActiveBoardRow, Board, FrozenBoardRow
-from app.features.board.sparklines import load_sparklines
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 
@@ -25,12 +23,6 @@ class EntryRow(NamedTuple):
     weigh_in_rank: int | None
     alerts_on: bool
     revision: UUID
-
-
-class CachedRow(NamedTuple):
-    revision: UUID
-    second: datetime
-    row: ActiveBoardRow
 
 
 _ENTRIES_QUERY = (
@@ -45,14 +37,10 @@ _ENTRIES_QUERY = (
     .order_by(col(BoardEntry.position))
 )
 
-# At most one row per market and plan. A row is reused while the market's revision and the
-# clock's second are both unchanged, so it never hides a commit and lags the clock by under 1 s.
-_cached_rows: dict[tuple[str, Plan], CachedRow] = {}
-
 
 def build_board(session: Session, viewer: Viewer, now: datetime) -> Board:
     rows = session.connection().execute(_ENTRIES_QUERY, {"user_id": viewer.user_id})
-    entries = [EntryRow(*row) for row in rows.all()]
+    entries = list(map(EntryRow._make, rows.all()))
     limits = viewer.limits
     return Board(
         board_limit=limits.board_limit,
@@ -68,23 +56,7 @@ def build_board(session: Session, viewer: Viewer, now: datetime) -> Board:
 def _build_active_rows(
     session: Session, entries: list[EntryRow], plan: Plan, now: datetime
 ) -> list[ActiveBoardRow]:
-    second = now.replace(microsecond=0)
-    rows = {
-        entry.market_id: cached.row
-        for entry in entries
-        if (cached := _cached_rows.get((entry.market_id, plan)))
-        and (cached.revision, cached.second) == (entry.revision, second)
-    }
-    missing_market_ids = [entry.market_id for entry in entries if entry.market_id not in rows]
-    sparklines = load_sparklines(session, missing_market_ids, now) if missing_market_ids else {}
-    for market_id, snapshot in load_snapshots(session, missing_market_ids, now).items():
-        row = ActiveBoardRow(
-            **dict(present_market_row(snapshot, plan)),
-            alerts_on=True,
-            sparkline=sparklines[market_id],
-        )
-        _cached_rows[market_id, plan] = CachedRow(snapshot.state.revision, second, row)
-        rows[market_id] = row
+    rows = load_rows(session, {entry.market_id: entry.revision for entry in entries}, plan, now)
     return [
         rows[entry.market_id]
         if entry.alerts_on

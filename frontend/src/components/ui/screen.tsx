@@ -71,6 +71,7 @@ function ScrollingContent({ bottomInset, onRefresh, children }: ScrollingContent
   const refreshProps = useRefresh(onRefresh);
   return (
     <ScrollView
+      testID="screen-content"
       tabIndex={0}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
