@@ -2,7 +2,7 @@ import { Pressable, useWindowDimensions, View, type PressableProps } from 'react
 
 import { Badge, LEAN_STYLES, Text } from '@/components/ui';
 import { useTimeFormat } from '@/hooks/use-time-format';
-import { formatNumber, formatSignedPercent, MISSING_VALUE } from '@/lib/number-format';
+import { formatNumber, formatSignedPercent } from '@/lib/number-format';
 
 import type { ActiveEntry } from './board-view';
 import { MarketLeanPill } from './market-lean-pill';
@@ -21,7 +21,7 @@ import { Sparkline } from './sparkline';
 const INLINE_SPARKLINE_MIN_WIDTH = 370;
 const INLINE_SPARKLINE_WIDTH = 60;
 const STACKED_SPARKLINE_WIDTH = 52;
-const PRICE_COLUMN_WIDTH = 78;
+const PRICE_COLUMN_WIDTH = 80;
 
 type EntryProps = { entry: ActiveEntry };
 type ActiveRowProps = EntryProps & Omit<PressableProps, 'children'> & { isCompact: boolean };
@@ -31,8 +31,14 @@ export function ActiveRow({ entry, isCompact, ...props }: ActiveRowProps) {
   const timeFormat = useTimeFormat();
   const { width, fontScale } = useWindowDimensions();
   const isWide = width / fontScale >= INLINE_SPARKLINE_MIN_WIDTH;
-  const readLine = <ReadLine entry={entry} sinceRead={describeSinceRead(entry, timeFormat)} />;
-  const sparkline = (
+  const readLine = (
+    <ReadLine
+      entry={entry}
+      sinceRead={describeSinceRead(entry, timeFormat)}
+      hasSpareWidth={isWide && !isCompact}
+    />
+  );
+  const sparkline = entry.price !== null && (
     <Sparkline
       prices={listSparklinePrices(entry)}
       previousClose={entry.previousClose}
@@ -52,14 +58,14 @@ export function ActiveRow({ entry, isCompact, ...props }: ActiveRowProps) {
           <Text variant="symbol">{entry.symbol}</Text>
           <MarketLeanPill market={entry} />
         </View>
-        {isWide && entry.price !== null && sparkline}
+        {isWide && sparkline}
         <Price entry={entry} />
       </View>
       <View className="flex-row items-start gap-3">
         <View className="flex-1">{isCompact ? readLine : <LeadEvent entry={entry} />}</View>
-        <View className="items-end">
+        <View className="items-end gap-0.5">
           <DayChange entry={entry} />
-          {!isWide && !isCompact && entry.price !== null && sparkline}
+          {!isWide && !isCompact && sparkline}
         </View>
       </View>
       {!isCompact && readLine}
@@ -68,23 +74,25 @@ export function ActiveRow({ entry, isCompact, ...props }: ActiveRowProps) {
 }
 
 function Price({ entry: { price, pricePrecision, isPaused, isPriceStale } }: EntryProps) {
+  if (price === null) return <Text variant="secondary">No price</Text>;
   return (
     <Text
       variant="callout"
       weight="semibold"
-      tone={price === null || isPaused || isPriceStale ? 'muted' : 'text'}
+      tone={isPaused || isPriceStale ? 'muted' : 'text'}
       isTabular
-      style={{ minWidth: price === null ? 0 : PRICE_COLUMN_WIDTH, textAlign: 'right' }}
+      style={{ minWidth: PRICE_COLUMN_WIDTH, textAlign: 'right' }}
     >
-      {price === null ? MISSING_VALUE : formatNumber(price, pricePrecision)}
+      {formatNumber(price, pricePrecision)}
     </Text>
   );
 }
 
 function DayChange({ entry }: EntryProps) {
+  if (typeof entry.dayChangePct !== 'number') return null;
   return (
     <Text variant="compact" weight="medium" tone={getDayTone(entry)} isTabular>
-      {entry.price === null ? 'No price' : formatSignedPercent(entry.dayChangePct)}
+      {formatSignedPercent(entry.dayChangePct)}
     </Text>
   );
 }
@@ -121,19 +129,26 @@ function LeadEvent({ entry }: EntryProps) {
   );
 }
 
-function ReadLine({ entry, sinceRead }: EntryProps & { sinceRead: string | null }) {
+type ReadLineProps = EntryProps & { sinceRead: string | null; hasSpareWidth: boolean };
+
+/** The market's name is left out where the move and the badges would truncate it to nothing. */
+function ReadLine({ entry, sinceRead, hasSpareWidth }: ReadLineProps) {
+  const badges = listRowBadges(entry);
+  const hasName = !sinceRead || badges.length <= (hasSpareWidth ? 1 : 0);
   return (
-    <View className="min-h-[18px] flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+    <View className="min-h-[18px] flex-row flex-wrap items-center gap-x-1 gap-y-0.5">
       {sinceRead && (
-        <Text variant="secondary" isTabular>
+        <Text variant="secondary" isTabular className={hasName ? undefined : 'grow'}>
           {sinceRead}
         </Text>
       )}
-      <Text variant="secondary" numberOfLines={1} className="flex-1">
-        {sinceRead && '· '}
-        <Text variant="secondary">{entry.name}</Text>
-      </Text>
-      {listRowBadges(entry).map(({ label, tone }) => (
+      {hasName && (
+        <Text variant="secondary" numberOfLines={1} className="min-w-12 flex-1">
+          {sinceRead && '· '}
+          <Text variant="secondary">{entry.name}</Text>
+        </Text>
+      )}
+      {badges.map(({ label, tone }) => (
         <Badge key={label} label={label} tone={tone} />
       ))}
     </View>

@@ -2,8 +2,10 @@ import type { MarketChart, MarketChartPoint, PricedEvent } from '@/generated';
 import { createVerticalScale, type PlotPoint } from '@/lib/chart-paths';
 
 export const PRICE_HEIGHT = 150;
+/** Without prices, the upper plot holds only a row of markers. */
+const MARKER_ROW_HEIGHT = 44;
+const NET_CAPTION_HEIGHT = 12;
 export const NET_HEIGHT = 44;
-export const PLOT_HEIGHT = PRICE_HEIGHT + NET_HEIGHT;
 const PRICE_INSET = 12;
 /** Keeps a marker at either end inside the plot. */
 const SIDE_INSET = 7;
@@ -39,7 +41,7 @@ export function findNearestIndex(x: number, pointCount: number, width: number): 
 export function interpolateY(line: PlotPoint[], x: number): number {
   const before = line.findLast((point) => point.x <= x);
   const after = line.find((point) => point.x > x);
-  if (!before || !after) return (before ?? after)?.y ?? PRICE_HEIGHT / 2;
+  if (!before || !after) return (before ?? after)?.y ?? MARKER_ROW_HEIGHT / 2;
   return before.y + ((after.y - before.y) * (x - before.x)) / (after.x - before.x);
 }
 
@@ -94,8 +96,11 @@ export function calculateGeometry(chart: MarketChart, baselinePrice: number | nu
   const line = points.flatMap(({ price }, index) =>
     price === null ? [] : { x: calculateX(index, points.length, width), y: calculateY(price) },
   );
+  const priceHeight = line.length > 0 ? PRICE_HEIGHT : MARKER_ROW_HEIGHT;
   return {
     width,
+    priceHeight,
+    height: priceHeight + NET_CAPTION_HEIGHT + NET_HEIGHT,
     line,
     baselineY: baselinePrice ? calculateY(baselinePrice) : null,
     markers: placeMarkers(chart, line, width),

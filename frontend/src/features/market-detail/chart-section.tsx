@@ -33,11 +33,8 @@ export function ChartSection({ detail: { market, leadEvent } }: { detail: Market
   };
   return (
     <>
-      <View
-        className="mb-1.5 mt-3 min-h-[227px] justify-center"
-        style={{ opacity: query.isPlaceholderData ? 0.5 : 1 }}
-      >
-        <SectionQueryView query={query} skeleton={<Skeleton className="h-[227px]" />}>
+      <View className="mb-1.5 mt-3" style={{ opacity: query.isPlaceholderData ? 0.5 : 1 }}>
+        <SectionQueryView query={query} skeleton={<Skeleton className="h-60" />}>
           {(chart) => (
             <PriceChart
               key={chart.range}

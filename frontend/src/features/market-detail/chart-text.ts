@@ -30,12 +30,12 @@ export function listTickLabels(
   });
 }
 
-/** "Low 1.0650 · High 1.0721" */
+/** "Range 1.0650 to 1.0721", of the charted prices. */
 export function describePriceRange(points: MarketChartPoint[], precision: number): string {
   const prices = listPrices(points);
   if (prices.length === 0) return 'No prices in this period';
   const [low, high] = [Math.min(...prices), Math.max(...prices)];
-  return `Low ${formatNumber(low, precision)} · High ${formatNumber(high, precision)}`;
+  return `Range ${formatNumber(low, precision)} to ${formatNumber(high, precision)}`;
 }
 
 /** "Today 08:15 ET · 1.0714 · Net +34" */
@@ -62,7 +62,7 @@ export function describeChart(chart: MarketChart, precision: number, markerCount
   return [
     `${chart.symbol} chart, ${RANGE_LABELS[chart.range]}`,
     prices.length > 0 && `Price from ${prices[0]} to ${prices.at(-1)}`,
-    describePriceRange(points, precision).replace(' ·', ','),
+    describePriceRange(points, precision),
     `Net weight from ${nets[0]} to ${nets.at(-1)}`,
     `${formatCount(markerCount, 'event')} marked.`,
   ]

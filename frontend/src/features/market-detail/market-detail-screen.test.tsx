@@ -203,7 +203,7 @@ describe('chart', () => {
     await renderDetail(createDetail());
 
     expect(await findChart()).toHaveAccessibleName(
-      'XAUUSD chart, 1 day. Price from 2,660.00 to 2,684.00. Low 2,660.00, High 2,684.00. Net weight from +4 to +52. 1 event marked.',
+      'XAUUSD chart, 1 day. Price from 2,660.00 to 2,684.00. Range 2,660.00 to 2,684.00. Net weight from +4 to +52. 1 event marked.',
     );
   });
 

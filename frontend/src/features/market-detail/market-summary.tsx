@@ -48,7 +48,7 @@ function DayChange({ market }: { market: MarketRow }) {
         </Text>
       )}
       {dayChangePct === null ? 'As of ' : ' on the day · '}
-      {formatRecentTime(priceQuotedAt)}
+      {formatRecentTime(priceQuotedAt).replace('Yesterday', 'yesterday')}
     </Text>
   );
 }

@@ -14,7 +14,6 @@ import {
   findMarkerNear,
   findNearestIndex,
   interpolateY,
-  PLOT_HEIGHT,
   type Marker,
 } from './chart-geometry';
 import { ChartPlot } from './chart-plot';
@@ -73,7 +72,7 @@ export function PriceChart({ chart, market, onSelectEvent }: PriceChartProps) {
         aria-valuemax={points.length - 1}
         aria-valuenow={valueIndex}
         aria-valuetext={valueText}
-        style={{ height: PLOT_HEIGHT }}
+        style={{ height: geometry.height }}
         onScrub={moveCursor}
         onStep={(step) => moveCursor(cursorX + (step * width) / ACCESSIBILITY_STEP_COUNT)}
         controls={geometry.markers.map((marker) => (
@@ -83,6 +82,15 @@ export function PriceChart({ chart, market, onSelectEvent }: PriceChartProps) {
         {() => (
           <>
             <ChartPlot geometry={geometry} tone={market.isPaused ? 'muted' : 'accent'} />
+            <Text
+              variant="caption"
+              allowFontScaling={false}
+              selectable={false}
+              className="absolute left-1"
+              style={{ top: geometry.priceHeight - 2 }}
+            >
+              Net weight
+            </Text>
             {hasCursor && <Cursor x={cursorX} y={interpolateY(geometry.line, cursorX)} />}
           </>
         )}

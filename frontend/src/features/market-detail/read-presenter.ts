@@ -13,7 +13,7 @@ const CHASE_EXPLANATIONS = {
 
 export const TRIGGER_EXPLANATIONS: Record<TriggerType, string | null> = {
   headline: null,
-  expiry: 'Posted when older news left the 24-hour window, not on a new headline.',
+  expiry: 'Posted when older news left the 24-hour window.',
   correction: 'Posted when an earlier headline was corrected or withdrawn.',
 };
 

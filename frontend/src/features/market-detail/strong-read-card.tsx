@@ -126,7 +126,11 @@ function ReadCard({
             {formatRecentTime(read.postedAt)}
           </Text>
         </View>
-        {trigger && <Text variant="secondary">{trigger}</Text>}
+        {trigger && (
+          <Text variant="secondary">
+            {isTitleShownAbove ? trigger : `${trigger} The heaviest event on this side:`}
+          </Text>
+        )}
         {!isTitleShownAbove && (
           <Text className={read.isLeadWithdrawn ? 'line-through' : undefined}>{read.title}</Text>
         )}
