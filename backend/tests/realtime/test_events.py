@@ -131,7 +131,7 @@ def test_downgrade_during_authentication_is_not_missed(client, services, scenari
         viewer = await authenticate(token)
         if viewer.plan == Plan.PRO:
             scenario.set_plan(user, "free")
-            hub.dispatch_messages(services.events.messages[-1:])
+            await hub.dispatch_messages(services.events.messages[-1:])
         return viewer
 
     monkeypatch.setattr(services.events, "publish", services.events.messages.extend)

@@ -1,5 +1,6 @@
 """Routes published messages to the sockets of one API process."""
 
+import asyncio
 from collections.abc import Iterable
 from datetime import datetime
 from typing import Protocol
@@ -8,6 +9,9 @@ from app.core.clock import Clock
 from app.delivery.realtime.limits import CloseCode, CloseReason, SocketCloseError, SocketLimits
 from app.domain.accounts.changes import ACCOUNT_TOPIC_PREFIX
 from app.services.publisher import Message
+
+# Waking thousands of senders at once delays requests, and its allocations trigger full collections.
+DISPATCH_BATCH_SIZE = 100
 
 
 class Subscriber(Protocol):
@@ -21,7 +25,7 @@ class Subscriber(Protocol):
 
 
 class SocketHub:
-    """Every method runs on the event loop and none awaits, so no lock is needed."""
+    """Every method runs on the event loop, so no lock is needed."""
 
     def __init__(self, clock: Clock, limits: SocketLimits) -> None:
         self.limits = limits
@@ -57,13 +61,21 @@ class SocketHub:
     def count_subscribers(self, topic: str) -> int:
         return len(self._subscribers_by_topic.get(topic, ()))
 
-    def dispatch_messages(self, messages: Iterable[Message]) -> None:
+    async def dispatch_messages(self, messages: Iterable[Message]) -> None:
+        """Queue `messages` on their topics' sockets, and let the sockets send between batches."""
         now = self._clock.now()
+        delivery_count = 0
         for message in messages:
             if message.topic.startswith(ACCOUNT_TOPIC_PREFIX):
                 self.account_event_count += 1
-            for subscriber in self._subscribers_by_topic.get(message.topic, ()):
+            for subscriber in list(self._subscribers_by_topic.get(message.topic, ())):
                 subscriber.deliver_message(message, now)
+                delivery_count += 1
+                if delivery_count % DISPATCH_BATCH_SIZE == 0:
+                    await asyncio.sleep(0)
+                    now = self._clock.now()
+        # Buffered messages arrive without a suspension, which would starve the senders.
+        await asyncio.sleep(0)
 
     def check_expiries(self) -> None:
         now = self._clock.now()

@@ -65,7 +65,5 @@ class EventSubscription:
                 self._hub.is_receiving = True
                 self.first_attempt.set()
             elif message["type"] == "message":
-                self._hub.dispatch_messages(decode_messages(message["data"]))
-                # Buffered messages arrive without a suspension, which would starve the senders.
-                await asyncio.sleep(0)
+                await self._hub.dispatch_messages(decode_messages(message["data"]))
             is_reply_pending = message is None
