@@ -7,6 +7,14 @@ revision = "0011"
 down_revision = "0010"
 
 TIMESTAMP = sa.DateTime(timezone=True)
+ADD_PENDING_GRADE = """
+CREATE OR REPLACE FUNCTION add_pending_grade() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO pending_grade (read_id, desk, posted_at, is_price_missing)
+    VALUES (NEW.id, NEW.desk, NEW.posted_at, NEW.price_at_read IS NULL);
+    RETURN NULL;
+END $$
+"""
 
 
 def upgrade() -> None:
@@ -35,6 +43,11 @@ def upgrade() -> None:
         "pending_grade",
         sa.Column("is_price_missing", sa.Boolean(), server_default=sa.false(), nullable=False),
     )
+    op.execute(ADD_PENDING_GRADE)
+    op.execute("""
+        UPDATE pending_grade SET is_price_missing = true
+        FROM read WHERE read.id = read_id AND price_at_read IS NULL
+    """)
     op.create_index(
         "ix_pending_grade_due",
         "pending_grade",

@@ -41,6 +41,8 @@ class WindowSummary(NamedTuple):
 def load_window_summaries(
     session: Session, market_ids: Collection[str], end: datetime
 ) -> dict[str, WindowSummary]:
+    if not market_ids:
+        return {}
     parameters = {"market_ids": list(market_ids), "end": end}
     rows = session.connection().execute(_SUMMARY_QUERY, parameters).all()
     updated_market_ids = [row.market_id for row in rows if row.new_ids]

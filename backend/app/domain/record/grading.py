@@ -45,8 +45,11 @@ def resume_grading(session: Session, price_starts: Mapping[str, datetime]) -> No
     """Retry the reads whose 24 hours reach a market's new prices. The caller holds its lock."""
     starts = {market_id: start - READ_LIFETIME for market_id, start in price_starts.items()}
     read_ids = select(Read.id).where(
-        Read.kind == ReadKind.STRONG, build_posted_since_condition(starts)
+        Read.kind == ReadKind.STRONG,
+        col(Read.price_at_read).is_not(None),
+        build_posted_since_condition(starts),
     )
+    session.flush()
     session.connection().execute(
         update(PendingGrade)
         .where(col(PendingGrade.is_price_missing), col(PendingGrade.read_id).in_(read_ids))

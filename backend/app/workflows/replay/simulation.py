@@ -4,13 +4,14 @@ from collections import defaultdict
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass, field
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from heapq import heappop, heappush
 
 from sqlalchemy import Engine, text
 from sqlmodel import Session
 
 from app.core.urls import normalize_url
+from app.domain.events.summary import MAJOR_BURST_DURATION
 from app.domain.headlines.items import NewsItem
 from app.domain.market_state.service import load_states
 from app.domain.market_state.window import WINDOW_DURATION
@@ -73,6 +74,8 @@ class Simulation:
         # Items that can change no market are stored in one batch with the next item that can.
         self._waiting_items: list[NewsItem] = []
         self._scored_urls: set[str] = set()
+        # Until then, a further publisher can make a scored report's event major.
+        self._burst_ends_at = datetime.min.replace(tzinfo=UTC)
 
     def store_prices(self, quotes: Sequence[Quote]) -> None:
         """Screen and store a file's quotes. Call it before the steps run."""
@@ -115,14 +118,20 @@ class Simulation:
         return bool(self._step_times) and (end is None or self._step_times[0] <= end)
 
     def _can_change_market(self, item: NewsItem) -> bool:
-        """Whether `item` has a score, may correct a story that has one, or may be a major event."""
+        """Whether `item` has a score, may correct a story that has one, or may flag an event."""
         url = normalize_url(item.url)
-        has_score = bool(score_headline(item.title))
-        if has_score and url:
-            self._scored_urls.add(url)
+        if score_headline(item.title):
+            self._burst_ends_at = item.published_at + MAJOR_BURST_DURATION
+            if url:
+                self._scored_urls.add(url)
+        if (
+            item.published_at <= self._burst_ends_at
+            or item.is_correction
+            or url in self._scored_urls
+        ):
+            return True
         announcement = read_announcement(item.title)
-        is_first_tier = announcement is not None and announcement.tier == 1
-        return has_score or is_first_tier or item.is_correction or url in self._scored_urls
+        return announcement is not None and announcement.tier == 1
 
     def _run_step(self, step: Step, now: datetime, is_last: bool) -> None:
         self._waiting_items += step.items
