@@ -19,15 +19,17 @@ REVOCATION_BATCH_SIZE = 100
 
 def revoke_refresh_tokens(services: Services) -> None:
     oldest_time = services.clock.now() - MAX_REVOCATION_AGE
-    statement = (
-        select(PendingRevocation).limit(REVOCATION_BATCH_SIZE).with_for_update(skip_locked=True)
-    )
-    with services.open_session() as session:
-        for revocation in session.exec(statement).all():
+    statement = select(PendingRevocation).limit(1).with_for_update(skip_locked=True)
+    # One transaction per token, so that none is idle for longer than one request.
+    for _ in range(REVOCATION_BATCH_SIZE):
+        with services.open_session() as session:
+            revocation = session.exec(statement).first()
+            if revocation is None:
+                return
             if revocation.created_at > oldest_time and not _send_revocation(services, revocation):
-                break
+                return
             session.delete(revocation)
-        session.commit()
+            session.commit()
 
 
 def delete_expired_sessions(services: Services) -> None:
