@@ -57,7 +57,8 @@ export function signOut(): AppThunk {
         () => true,
         () => false,
       ));
-    if (!isRevoked) {
+    // If only the response was lost, another request's 401 may have ended the session already.
+    if (!isRevoked && selectToken(getState())) {
       if (!(await confirmOfflineSignOut(unsentOperations))) return;
       await addUnrevokedToken(token);
     }
@@ -67,14 +68,20 @@ export function signOut(): AppThunk {
   };
 }
 
-/** Rejects with a transient error only when the result of the deletion is unknown. */
+/** A transient rejection means that the result of the deletion is unknown. */
 export function deleteAccount(): AppThunk {
-  return async (dispatch) => {
-    // After a lost response, the second request gets `account_deleted`, which ends the session.
-    await deleteMe({ throwOnError: true }).catch((error: unknown) => {
-      if (!isTransientError(error)) throw error;
-      return deleteMe({ throwOnError: true });
-    });
+  return async (dispatch, getState) => {
+    try {
+      // After a lost response, the second request gets `account_deleted`, which ends the session.
+      await deleteMe({ throwOnError: true }).catch((error: unknown) => {
+        if (!isTransientError(error)) throw error;
+        return deleteMe({ throwOnError: true });
+      });
+    } catch (error) {
+      // `endRejectedSession` has reported the result, which any request may have received.
+      if (!selectToken(getState())) return;
+      throw error;
+    }
     await dispatch(endSession());
     showToast({ message: 'Your account is deleted.' });
   };

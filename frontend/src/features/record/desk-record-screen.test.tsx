@@ -39,6 +39,7 @@ test('shows the hit rate with everything needed to judge it, from one request', 
   for (const text of ['48–63%', '52%', '−0.04%', '90 hits', '72 misses', '14 flat', '6 pending']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+  expect(screen.getByText('Hit rate · 90 of 162, flats left out')).toBeOnTheScreen();
   expect(screen.getByText('In line with a coin toss')).toBeOnTheScreen();
   expect(api.requests).toHaveLength(1);
 });

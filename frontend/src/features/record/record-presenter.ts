@@ -72,6 +72,14 @@ export function describeResultCounts(counts: ResultCounts): string {
   return Object.values(formatResultCounts(counts)).join(' · ');
 }
 
+/** "Hit rate · 36 of 83, flats left out" */
+export function describeRateBasis({ hitCount, missCount, flatCount }: ResultCounts): string {
+  const judgedCount = hitCount + missCount;
+  if (judgedCount === 0) return 'Hit rate';
+  const flatNote = flatCount > 0 ? ', flats left out' : '';
+  return `Hit rate · ${formatNumber(hitCount)} of ${formatNumber(judgedCount)}${flatNote}`;
+}
+
 export function describeVerdict(summary: DeskSummary): string {
   const { verdict, hitCount, missCount, minJudgedCount } = summary;
   switch (verdict) {

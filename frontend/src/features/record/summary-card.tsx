@@ -7,6 +7,7 @@ import { formatNumber, formatSignedPercent } from '@/lib/number-format';
 import { RateGauge } from './rate-gauge';
 import {
   countGrades,
+  describeRateBasis,
   describeVerdict,
   formatInterval,
   formatRate,
@@ -26,13 +27,13 @@ export function SummaryCard({ summary }: { summary: DeskSummary }) {
   return (
     <Card accentTone="accent" className="gap-3">
       <View className="gap-1.5">
+        <Text variant="secondary" className="-mb-1.5">
+          {describeRateBasis(summary)}
+        </Text>
         <View className="flex-row flex-wrap items-end justify-between gap-x-3">
-          <View accessible>
-            <Text variant="secondary">Hit rate</Text>
-            <Text variant="hero" tone={verdict === 'too_few' ? 'muted' : 'text'} isTabular>
-              {formatRate(hitRate)}
-            </Text>
-          </View>
+          <Text variant="hero" tone={verdict === 'too_few' ? 'muted' : 'text'} isTabular>
+            {formatRate(hitRate)}
+          </Text>
           <Badge {...VERDICT_STYLES[verdict]} className="mb-2.5" />
         </View>
         <View aria-hidden>

@@ -139,6 +139,18 @@ describe('deleting the account', () => {
     expect(screen.getByText('Your account is deleted.')).toBeVisible();
   });
 
+  test('keeps the confirmation when its own request fails afterwards', async () => {
+    const { api, queryClient } = await confirmDeletion(
+      () => new Promise((resolve) => setTimeout(resolve, 500, NETWORK_FAILURE)),
+    );
+
+    api.routes['GET /me'] = ACCOUNT_DELETED;
+    act(() => void queryClient.invalidateQueries());
+    await advanceTime(1100);
+
+    expect(screen.getByText('Your account is deleted.')).toBeVisible();
+  });
+
   test('reports an unknown result as unknown, until any request finds it', async () => {
     const { api, queryClient } = await confirmDeletion(NETWORK_FAILURE);
     await screen.findByText("Can't reach Heft to confirm that your account is deleted.");
