@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { addGoldNews } from './support/gold-news';
+import { addGoldNews, GOLD_LEAD_TITLE } from './support/gold-news';
 
 test('Free sees a lock card that opens the paywall', async ({ page, signIn, captureScreen }) => {
   await signIn('free');
@@ -30,11 +30,11 @@ test('Pro reads a brief, which a downgrade locks', async ({
   await page.goto('/briefs');
   const latestBrief = page.getByRole('button', { name: /08:00–12:00 ET/ }).first();
 
-  await expect(latestBrief).toContainText('The news changed on two of your three markets.');
+  await expect(latestBrief).toContainText(GOLD_LEAD_TITLE);
   await captureScreen('briefs');
   await latestBrief.click();
 
-  await expect(page.getByRole('heading', { name: 'News on gold turns bullish' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: GOLD_LEAD_TITLE })).toBeVisible();
   await expect(page.getByText('No change: AAPL')).toBeVisible();
   await expect(page.getByRole('button', { name: /WTI.*−1\.25%.*Miss/ })).toBeVisible();
   await captureScreen('brief');

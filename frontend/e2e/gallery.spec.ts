@@ -60,7 +60,11 @@ for (const [day, now] of Object.entries(DAYS)) {
       await backend.send('PATCH', '/me', { tourSeen: true });
       await backend.pin(...symbols);
       const scale = await backend.send('GET', '/markets/XAUUSD/weigh-in');
+      const briefs = plan === 'pro' && (await backend.send('GET', '/briefs'));
       await captureAll(plan, {
+        ...(briefs && { brief: `/briefs/${briefs.items[0].id}` }),
+        'timeline-strong': '/timeline?kind=strong',
+        'timeline-superseded': '/timeline?kind=superseded',
         ...SIGNED_IN_PATHS,
         'detail-stock': '/markets/NVDA',
         headline: `/headlines/${scale.blocks[0].headlineId}?symbol=XAUUSD`,

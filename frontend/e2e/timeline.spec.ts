@@ -30,16 +30,14 @@ test('a locked read opens at its unlock time and supersedes the older one', asyn
   await openWithSocket(page, '/timeline');
 
   await expect(page.getByText('Unlocks at 13:14 ET')).toBeVisible();
-  await expect(page.getByText('Strong · Bearish 30', { exact: true })).toBeVisible();
+  await expect(page.getByText('Strong read · Bearish 30', { exact: true })).toBeVisible();
   await captureScreen('timeline-locked');
 
   await backend.setClock(getTimeAfter(3));
 
-  await expect(page.getByText('Strong · Bullish 50')).toBeVisible();
+  await expect(page.getByText('Strong read · Bullish 50')).toBeVisible();
   await expect(page.getByText(/^Unlocks at/)).toHaveCount(0);
-  await expect(
-    page.getByRole('button', { name: /XAUUSD Superseded/ }).getByText(BEARISH_TITLE),
-  ).toHaveCSS('text-decoration-line', 'line-through');
+  await expect(page.getByText('Strong read · Bearish 30')).toHaveCSS('text-decoration-line', 'line-through');
   await captureScreen('timeline');
 
   await backend.setPrice('XAUUSD', 2695.4);
@@ -73,7 +71,7 @@ test('filters narrow the list, and the time zone is saved on the account', async
   await page.getByRole('radio', { name: 'Local' }).click();
 
   await expect(page.getByTestId('timeline-list').getByRole('button')).toHaveText([
-    /^15:14WTI.*Story · Bearish 60Oil falls$/,
+    /^15:14Oil fallsSample Wire.*WTI$/,
   ]);
   expect((await backend.send('GET', '/me')).timeZone).toBe('local');
 });
@@ -119,4 +117,75 @@ test('an empty board leads to Search', async ({ page, signIn, captureScreen }) =
   await page.getByRole('button', { name: 'Add market' }).click();
 
   await expect(page).toHaveURL(/\/search$/);
+});
+
+test("See all in Timeline clears the kind filter and shows that market's reads", async ({ page, backend, signIn }) => {
+  await signIn('pro');
+  await backend.pin('XAUUSD');
+  await backend.addHeadline({ symbol: 'XAUUSD', direction: 'bull', strength: 60, title: BULLISH_TITLE });
+  await page.goto('/timeline');
+  await page.getByRole('radio', { name: 'Superseded' }).click();
+  await expect(page.getByText('No reads match')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Board' }).click();
+  await page.getByRole('button', { name: /^XAUUSD, Gold/ }).click();
+  await page.getByRole('button', { name: 'See all in Timeline' }).click();
+
+  await expect(page.getByRole('radio', { name: 'All' })).toBeChecked();
+  await expect(page.getByTestId('timeline-list').getByText(BULLISH_TITLE)).toBeVisible();
+});
+
+test("an open Timeline follows the Board's figure, badge and price delay", async ({ page, backend, signIn, captureScreen }) => {
+  await signIn('pro');
+  await backend.pin('XAUUSD');
+  await backend.setPrice('XAUUSD', 2000);
+  await backend.addHeadline({ symbol: 'XAUUSD', direction: 'bull', strength: 100, title: BULLISH_TITLE });
+  await openWithSocket(page, '/timeline');
+  const list = page.getByTestId('timeline-list');
+
+  await backend.setClock(getTimeAfter(1 / 60));
+  await backend.setPrice('XAUUSD', 2022);
+
+  await expect(list.getByText('+1.10% since read', { exact: true })).toBeVisible();
+  await expect(list.getByText('NO-CHASE')).toBeVisible();
+  await captureScreen('timeline-no-chase');
+
+  await backend.setClock(getTimeAfter(0.5));
+
+  await expect(list.getByText('+1.10% since read · price delayed')).toBeVisible();
+  await expect(list.getByText('NO-CHASE')).toBeHidden();
+});
+
+test('an expiry read is folded, and its predecessor shows its grade', async ({ page, backend, signIn, captureScreen }) => {
+  await signIn('pro');
+  await backend.pin('XAUUSD');
+  const addHeadline = (direction, strength, title) => backend.addHeadline({ symbol: 'XAUUSD', direction, strength, title });
+  await addHeadline('bear', 30, BEARISH_TITLE);
+  await backend.setClock(getTimeAfter(1));
+  await backend.setPrice('XAUUSD', 2000);
+  await addHeadline('bull', 100, BULLISH_TITLE);
+  await backend.setClock(getTimeAfter(2));
+  await addHeadline('bear', 10, 'Gold demand cools in India');
+  await backend.setClock(getTimeAfter(25 - 1 / 60));
+  await backend.setPrice('XAUUSD', 2020);
+  await backend.setClock(getTimeAfter(25));
+  await page.goto('/timeline');
+
+  await page.getByRole('button', { name: /1 strong read as older news expired/ }).click();
+  await expect(page.getByText(/Posted as older news expired/)).toBeVisible();
+  await captureScreen('timeline-fold');
+  await page.getByRole('link', { name: 'See the 11:14 read', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Hit' })).toBeVisible();
+  await expect(page.getByText('The news at posting')).toBeVisible();
+  await captureScreen('read-graded');
+});
+
+test('an unknown market is not covered yet', async ({ page, signIn, captureScreen }) => {
+  await signIn();
+
+  await page.goto('/timeline?symbol=NOPE');
+
+  await expect(page.getByText('Not covered yet')).toBeVisible();
+  await captureScreen('timeline-not-covered');
 });
