@@ -37,7 +37,10 @@ test('a locked read opens at its unlock time and supersedes the older one', asyn
 
   await expect(page.getByText('Strong read · Bullish 50')).toBeVisible();
   await expect(page.getByText(/^Unlocks at/)).toHaveCount(0);
-  await expect(page.getByText('Strong read · Bearish 30')).toHaveCSS('text-decoration-line', 'line-through');
+  await expect(page.getByText('Strong read · Bearish 30')).toHaveCSS(
+    'text-decoration-line',
+    'line-through',
+  );
   await captureScreen('timeline');
 
   await backend.setPrice('XAUUSD', 2695.4);
@@ -119,10 +122,19 @@ test('an empty board leads to Search', async ({ page, signIn, captureScreen }) =
   await expect(page).toHaveURL(/\/search$/);
 });
 
-test("See all in Timeline clears the kind filter and shows that market's reads", async ({ page, backend, signIn }) => {
+test("See all in Timeline clears the kind filter and shows that market's reads", async ({
+  page,
+  backend,
+  signIn,
+}) => {
   await signIn('pro');
   await backend.pin('XAUUSD');
-  await backend.addHeadline({ symbol: 'XAUUSD', direction: 'bull', strength: 60, title: BULLISH_TITLE });
+  await backend.addHeadline({
+    symbol: 'XAUUSD',
+    direction: 'bull',
+    strength: 60,
+    title: BULLISH_TITLE,
+  });
   await page.goto('/timeline');
   await page.getByRole('radio', { name: 'Superseded' }).click();
   await expect(page.getByText('No reads match')).toBeVisible();
@@ -135,11 +147,21 @@ test("See all in Timeline clears the kind filter and shows that market's reads",
   await expect(page.getByTestId('timeline-list').getByText(BULLISH_TITLE)).toBeVisible();
 });
 
-test("an open Timeline follows the Board's figure, badge and price delay", async ({ page, backend, signIn, captureScreen }) => {
+test("an open Timeline follows the Board's figure, badge and price delay", async ({
+  page,
+  backend,
+  signIn,
+  captureScreen,
+}) => {
   await signIn('pro');
   await backend.pin('XAUUSD');
   await backend.setPrice('XAUUSD', 2000);
-  await backend.addHeadline({ symbol: 'XAUUSD', direction: 'bull', strength: 100, title: BULLISH_TITLE });
+  await backend.addHeadline({
+    symbol: 'XAUUSD',
+    direction: 'bull',
+    strength: 100,
+    title: BULLISH_TITLE,
+  });
   await openWithSocket(page, '/timeline');
   const list = page.getByTestId('timeline-list');
 
@@ -156,10 +178,16 @@ test("an open Timeline follows the Board's figure, badge and price delay", async
   await expect(list.getByText('NO-CHASE')).toBeHidden();
 });
 
-test('an expiry read is folded, and its predecessor shows its grade', async ({ page, backend, signIn, captureScreen }) => {
+test('an expiry read is folded, and its predecessor shows its grade', async ({
+  page,
+  backend,
+  signIn,
+  captureScreen,
+}) => {
   await signIn('pro');
   await backend.pin('XAUUSD');
-  const addHeadline = (direction, strength, title) => backend.addHeadline({ symbol: 'XAUUSD', direction, strength, title });
+  const addHeadline = (direction, strength, title) =>
+    backend.addHeadline({ symbol: 'XAUUSD', direction, strength, title });
   await addHeadline('bear', 30, BEARISH_TITLE);
   await backend.setClock(getTimeAfter(1));
   await backend.setPrice('XAUUSD', 2000);

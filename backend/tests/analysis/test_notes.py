@@ -81,6 +81,15 @@ def test_major_event_without_a_direction_leads(scenario, get_paragraphs):
     )
 
 
+def test_late_report_of_an_older_event_leads(scenario, get_paragraphs):
+    first = add_report(scenario, ["XAUUSD"])
+    scenario.advance_time(hours=12)
+    add_report(scenario, ["XAUUSD"], title="A late report", event_id=first.event_id)
+    scenario.advance_time(hours=13)
+
+    assert "led by “A late report” (Wire, 22:14 ET on Tuesday)" in get_paragraphs()[0]
+
+
 def test_note_drops_a_withdrawn_report_and_says_so(scenario, get_paragraphs):
     add_report(scenario, ["XAUUSD"], "bear", 30)
     report = add_report(scenario, ["XAUUSD"], "bull", 90, title="A false report")

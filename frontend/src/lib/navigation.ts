@@ -13,7 +13,7 @@ export function useRouteSymbol(): string {
   return useLocalSearchParams<{ symbol: string }>().symbol.toUpperCase();
 }
 
-export function openHeadline(headlineId: string, symbol: string): void {
+export function openHeadline(headlineId: string, symbol?: string): void {
   router.push({ pathname: '/headlines/[headlineId]', params: { headlineId, symbol } });
 }
 

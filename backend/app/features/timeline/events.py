@@ -10,6 +10,7 @@ from sqlmodel import Session, col, select
 from app.core.pagination import PAGE_SIZE, Cursor
 from app.domain.events.models import EventMarket, NewsEvent
 from app.domain.events.queries import load_event_summaries
+from app.domain.events.schemas import EventEffect, EventSummary
 from app.domain.reads.rules import READ_LIFETIME
 from app.features.analysis.events import build_digest
 from app.features.analysis.schemas import EventDigest, MarketReaction
@@ -36,6 +37,11 @@ def list_major_event_keys(
     return [Cursor(row.first_published_at, row.event_id) for row in rows]
 
 
+def _is_shown(effect: EventEffect, event: EventSummary) -> bool:
+    """An effect has no weight once every report on its market is corrected."""
+    return event.is_major if effect.direction == Direction.NEUTRAL else effect.weight > 0
+
+
 def load_timeline_events(
     session: Session, event_ids: Collection[UUID], market_ids: Collection[str], now: datetime
 ) -> list[EventDigest]:
@@ -46,8 +52,7 @@ def load_timeline_events(
             [
                 MarketReaction(symbol=effect.symbol, direction=effect.direction, change_pct=None)
                 for effect in summary.markets
-                if effect.symbol in market_ids
-                and (summary.is_major or effect.direction != Direction.NEUTRAL)
+                if effect.symbol in market_ids and _is_shown(effect, summary)
             ],
         )
         for summary in load_event_summaries(session, event_ids).values()

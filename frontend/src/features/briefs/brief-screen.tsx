@@ -20,6 +20,7 @@ import {
   describePublishers,
   describeReactions,
   EventContent,
+  EventSkeleton,
   MarketChips,
   TimedRow,
 } from '@/features/events';
@@ -178,13 +179,13 @@ function EventRow({ event, endsAt }: { event: EventDigest; endsAt: string }) {
       time={event.firstPublishedAt}
       onPress={() => openHeadline(event.headlineId, event.markets[0].symbol)}
     >
-      <EventContent
-        event={event}
-        details={[
-          describePublishers(event.publishers),
-          reactions && `${reactions} by\u00A0${formatClock(endsAt)}`,
-        ]}
-      >
+      <EventContent event={event} details={[describePublishers(event.publishers)]}>
+        {reactions && (
+          <Text
+            variant="secondary"
+            tone="text"
+          >{`${reactions} by\u00A0${formatClock(endsAt)}`}</Text>
+        )}
         <MarketChips markets={event.markets} />
       </EventContent>
     </TimedRow>
@@ -193,11 +194,9 @@ function EventRow({ event, endsAt }: { event: EventDigest; endsAt: string }) {
 
 function BriefSkeleton() {
   return (
-    <View className="mt-3 gap-3">
-      <Skeleton className="h-7 w-4/5" />
-      <Skeleton className="h-10" />
-      <Skeleton className="mt-5 h-40" />
-      <Skeleton className="h-40" />
-    </View>
+    <>
+      <Skeleton className="mx-1 mt-3 h-7 w-4/5" />
+      <EventSkeleton rowCount={4} />
+    </>
   );
 }

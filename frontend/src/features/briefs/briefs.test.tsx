@@ -66,7 +66,7 @@ test('an empty list says when the first brief posts', async () => {
 
 test('a brief shows what happened, then what is due, then the markets', async () => {
   await renderBrief({ ...BRIEF, events: [createEvent()], releases: [RELEASE] });
-  await screen.findByText('Wire and 2 more · XAUUSD +0.42% by 08:00');
+  await screen.findByText('XAUUSD +0.42% by 08:00');
 
   const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
 

@@ -6,7 +6,7 @@ import { Badge, MajorEventBadge, MarketChip, Text } from '@/components/ui';
 
 import { STRUCK_STYLE } from './timed-row';
 
-const MAX_CHIP_COUNT = 6;
+const MAX_CHIP_COUNT = 4;
 
 type EventContentProps = {
   event: Pick<EventDigest, 'title' | 'isMajor' | 'isCommentary' | 'isWithdrawn'>;
@@ -50,10 +50,12 @@ type MarketChipsProps = {
 
 export function MarketChips({ markets, children }: MarketChipsProps) {
   if (markets.length === 0 && !children) return null;
-  const hiddenCount = markets.length - MAX_CHIP_COUNT;
+  // "and 1 more" would take about as much room as the chip that it hides.
+  const chipCount = markets.length === MAX_CHIP_COUNT + 1 ? markets.length : MAX_CHIP_COUNT;
+  const hiddenCount = markets.length - chipCount;
   return (
     <View className="mt-1.5 flex-row flex-wrap items-center gap-1.5">
-      {markets.slice(0, MAX_CHIP_COUNT).map(({ symbol, direction }) => (
+      {markets.slice(0, chipCount).map(({ symbol, direction }) => (
         <MarketChip key={symbol} symbol={symbol} direction={direction} />
       ))}
       {hiddenCount > 0 && <Text variant="caption">{`and ${hiddenCount} more`}</Text>}

@@ -55,9 +55,8 @@ export function EventRow({ entry, results, markets }: EventRowProps) {
   const correctedStory = stories.find(({ supersededById }) => supersededById) ?? stories.at(0);
   const eventMarkets = listMarkets(entry);
 
-  // A current strong read's own line gives its market's direction and move.
-  const hasReadLine = (symbol: string) =>
-    strongReads.some((read) => read.symbol === symbol && !read.supersededAt);
+  // A strong read's own line gives its market's direction and move.
+  const hasReadLine = (symbol: string) => strongReads.some((read) => read.symbol === symbol);
   const candidate = findReaction(entry, markets);
   const reaction = candidate && !hasReadLine(candidate.symbol) ? candidate : undefined;
   const change =
@@ -67,7 +66,7 @@ export function EventRow({ entry, results, markets }: EventRowProps) {
     <>
       <TimedRow
         time={entry.time}
-        onPress={() => openHeadline(event.headlineId, eventMarkets[0].symbol)}
+        onPress={() => openHeadline(event.headlineId, eventMarkets.at(0)?.symbol)}
       >
         <EventContent
           event={event}

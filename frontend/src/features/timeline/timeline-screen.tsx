@@ -9,11 +9,10 @@ import {
   LastUpdatedBanner,
   QueryView,
   Screen,
-  Skeleton,
-  SkeletonRows,
   TabHeader,
 } from '@/components/ui';
 import { listActiveEntries, useBoard } from '@/features/board';
+import { EventSkeleton } from '@/features/events';
 
 import type { TimelineFilter } from './live-reads';
 import { useTimeline } from './queries';
@@ -66,12 +65,6 @@ function TimelineContent({ markets, ...props }: EmptyTimelineProps & { markets: 
       </EmptyState>
     );
   }
-  const skeleton = (
-    <>
-      <Skeleton className="mx-1 mb-2 mt-4 h-3 w-32" />
-      <SkeletonRows rowCount={7} />
-    </>
-  );
   return (
     <>
       {timeline.entries.length > 0 && <LastUpdatedBanner query={timeline.query} className="mt-1" />}
@@ -80,7 +73,7 @@ function TimelineContent({ markets, ...props }: EmptyTimelineProps & { markets: 
         markets={new Map(markets.map((market) => [market.symbol, market]))}
         canFold={props.filter.kind !== 'superseded'}
         empty={
-          <QueryView query={timeline.query} skeleton={skeleton}>
+          <QueryView query={timeline.query} skeleton={<EventSkeleton rowCount={6} />}>
             {() => <EmptyTimeline {...props} />}
           </QueryView>
         }

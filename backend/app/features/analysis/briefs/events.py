@@ -1,7 +1,7 @@
 """Selects a stored brief's events for the markets of one reader."""
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import text
@@ -11,6 +11,9 @@ from app.domain.events.queries import load_event_summaries
 from app.features.analysis.events import build_digest
 from app.features.analysis.schemas import EventDigest, MarketReaction
 from app.scoring.types import Direction
+
+# An ordinary event is listed only among this many leading ones.
+ORDINARY_EVENT_LIMIT = 4
 
 _EVENTS_QUERY = text("""
     SELECT effect.*
@@ -50,3 +53,11 @@ def load_brief_events(
     for (brief_id, event_id), event_reactions in reactions.items():
         digests[brief_id].append(build_digest(summaries[event_id], event_reactions))
     return digests
+
+
+def choose_listed_events(events: Sequence[EventDigest]) -> list[EventDigest]:
+    """Drop minor events. Price commentary stays only where it is the most prominent news."""
+    news = [*events[:1], *(event for event in events[1:] if not event.is_commentary)]
+    return [
+        event for index, event in enumerate(news) if event.is_major or index < ORDINARY_EVENT_LIMIT
+    ]

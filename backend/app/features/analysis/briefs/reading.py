@@ -19,7 +19,7 @@ from app.domain.reads.schemas import VisibleRead
 from app.domain.reads.snapshot import load_snapshots
 from app.domain.reads.visibility import present_read
 from app.domain.record.models import Grade
-from app.features.analysis.briefs.events import load_brief_events
+from app.features.analysis.briefs.events import choose_listed_events, load_brief_events
 from app.features.analysis.briefs.periods import Period, find_next_boundary
 from app.features.analysis.briefs.schemas import (
     BriefDetail,
@@ -133,8 +133,7 @@ def build_brief_detail(
             describe_reads(len(posted_reads)) if own_notes or posted_reads else None,
             describe_grades([matured.result for matured in matured_reads]),
         ),
-        # Price commentary is listed only where it is the most prominent news.
-        events=events[:1] + [event for event in events[1:] if not event.is_commentary],
+        events=choose_listed_events(events),
         releases=list_key_releases(session, symbols, next_period, now),
         sections=[_present_section(note, headlines.get(note.headline_id)) for note in own_notes],
         unchanged_symbols=[symbol for symbol in symbols if symbol not in changed_symbols],

@@ -27,9 +27,11 @@ from app.features.analysis.notes.text import (
     compose_lead,
     compose_paragraphs,
 )
-from app.features.analysis.schemas import EventDigest
+from app.features.analysis.schemas import EventDigest, MarketReaction
 from app.features.analysis.shifts.queries import load_states_at
 from app.features.analysis.shifts.shift import SHIFT_DURATION
+from app.scoring.drivers import COMMENTARY_DRIVERS
+from app.scoring.types import Direction
 
 MAX_EVENT_COUNT = 3
 MAX_RELEASE_COUNT = 2
@@ -82,7 +84,32 @@ def _load_events(
         if is_notable(event) and event.id in weighed_ids
     ]
     chosen = [(symbol, event) for event in _choose_events(candidates)]
-    return load_market_digests(session, chosen, time)[symbol]
+    return load_market_digests(session, chosen, time)[symbol] or _list_heaviest_report(
+        symbol, window, period.opposing_direction
+    )
+
+
+def _list_heaviest_report(
+    symbol: str, window: list[WeighedHeadline], opposing_direction: Direction | None
+) -> list[EventDigest]:
+    """Return the heaviest report on the lean's side, for a window whose events began before it."""
+    excluded_directions = (Direction.NEUTRAL, opposing_direction)
+    report = next((entry for entry in window if entry.direction not in excluded_directions), None)
+    if report is None:
+        return []
+    return [
+        EventDigest(
+            id=report.event_id,
+            headline_id=report.headline_id,
+            title=report.title,
+            first_published_at=report.published_at,
+            is_major=False,
+            is_withdrawn=False,
+            is_commentary=report.driver in COMMENTARY_DRIVERS,
+            publishers=[report.source],
+            markets=[MarketReaction(symbol=symbol, direction=report.direction, change_pct=None)],
+        )
+    ]
 
 
 def _choose_events(candidates: list[MarketEvent]) -> list[MarketEvent]:

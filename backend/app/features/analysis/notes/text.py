@@ -1,5 +1,6 @@
 """Composes a desk note. It takes no read as input, so no plan's note can reveal a locked one."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -53,7 +54,7 @@ def compose_paragraphs(facts: NoteFacts) -> list[str]:
     """Return the events and the price's reaction, what is due, the scale, and its forecast."""
     paragraphs = [
         compose_lead(facts.market.symbol, facts.balance, facts.events, facts.now),
-        join_sentences(*(_describe_other_event(event, facts.now) for event in facts.events[1:])),
+        _describe_other_events(facts.events, facts.now),
         _describe_releases(facts.releases, facts.now),
         join_sentences(_describe_scale(facts), _describe_corrections(facts.corrected_count)),
         _describe_next_expiry(facts),
@@ -109,17 +110,21 @@ def _describe_reaction(event: EventDigest) -> str | None:
     return f"The price is {'up' if change_pct > 0 else 'down'} {abs(change_pct):.2f}% since."
 
 
-def _describe_other_event(event: EventDigest, now: datetime) -> str:
-    direction = event.markets[0].direction
-    label = (
-        "with no clear direction"
-        if direction == Direction.NEUTRAL
-        else f"on the {DIRECTION_LABELS[direction]} side"
-    )
-    return join_sentences(
-        build_sentence(f"{label}: {_quote_event(event, now)}"),
-        _describe_reaction(event) if event.is_major else None,
-    )
+def _describe_other_events(events: Sequence[EventDigest], now: datetime) -> str:
+    """Name the events after the lead, in one sentence for each direction."""
+    quotes: dict[Direction, list[str]] = defaultdict(list)
+    for event in events[1:]:
+        quotes[event.markets[0].direction].append(_quote_event(event, now))
+    sentences = []
+    for direction, side_quotes in quotes.items():
+        if direction == Direction.NEUTRAL:
+            label = "With no clear direction"
+        elif direction == events[0].markets[0].direction:
+            label = f"Also {DIRECTION_LABELS[direction]}"
+        else:
+            label = f"On the {DIRECTION_LABELS[direction]} side"
+        sentences.append(f"{label}: {join_phrases(side_quotes)}.")
+    return join_sentences(*sentences)
 
 
 def _describe_releases(releases: Sequence[CalendarItem], now: datetime) -> str | None:
