@@ -13,16 +13,23 @@ from app.domain.events.schemas import EventEffect, EventSummary
 _EVENTS_QUERY = select(NewsEvent).where(col(NewsEvent.id) == any_(bindparam("event_ids")))
 _EFFECTS_QUERY = (
     select(EventMarket)
-    .where(col(EventMarket.event_id) == any_(bindparam("event_ids")))
+    .where(
+        col(EventMarket.event_id) == any_(bindparam("event_ids")),
+        # The concatenation keeps the planner off the market index, which spans the whole history.
+        col(EventMarket.market_id) + "" == any_(bindparam("market_ids")),
+    )
     .order_by(col(EventMarket.weight).desc(), col(EventMarket.market_id))
 )
 
 
-def load_event_summaries(session: Session, event_ids: Collection[UUID]) -> dict[UUID, EventSummary]:
+def load_event_summaries(
+    session: Session, event_ids: Collection[UUID], market_ids: Collection[str]
+) -> dict[UUID, EventSummary]:
+    """Return the events by id, each with its effects on `market_ids`."""
     if not event_ids:
         return {}
     connection = session.connection()
-    parameters = {"event_ids": list(event_ids)}
+    parameters = {"event_ids": list(event_ids), "market_ids": list(market_ids)}
     effects: dict[UUID, list[EventEffect]] = defaultdict(list)
     for row in connection.execute(_EFFECTS_QUERY, parameters):
         effects[row.event_id].append(

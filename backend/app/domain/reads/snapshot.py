@@ -1,6 +1,6 @@
 """Loads what is needed to show a set of markets and their reads, in a fixed number of queries."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -15,7 +15,7 @@ from app.domain.market_state.window import WINDOW_DURATION, get_desk_time
 from app.domain.prices.daily import load_day_quotes
 from app.domain.prices.models import StockSplit
 from app.domain.prices.moves import load_splits
-from app.domain.prices.quotes import Quote
+from app.domain.prices.quotes import Quote, find_quotes_at
 from app.domain.reads.models import Read, ReadKind
 from app.domain.reads.queries import load_latest_reads, load_strong_reads_since
 from app.domain.reads.rules import READ_LIFETIME
@@ -24,24 +24,57 @@ from app.markets.catalog import CatalogMarket, get_catalog
 
 
 @dataclass(frozen=True)
-class MarketSnapshot:
-    """A market at `now`. It holds locked reads: only `visibility.py` may show them."""
+class ReadContext:
+    """What presents a market's reads. It holds locked reads: only `visibility.py` may show them."""
 
     now: datetime
     market: CatalogMarket
-    state: MarketState
-    # During a pause, both are as of its start.
+    # During a pause, as of its start.
     quote: Quote | None
-    previous_close: Quote | None
     splits: list[StockSplit]
-    is_news_delayed: bool
-    is_news_unavailable: bool
     # Reads posted before this time no longer drive "since read" or No-Chase.
     read_cutoff: datetime
-    # Both since `read_cutoff`; strong reads are newest first.
+    # Since `read_cutoff`, newest first.
     strong_reads: list[Read]
+
+
+@dataclass(frozen=True)
+class MarketSnapshot(ReadContext):
+    """A market at `now`, with all that its row needs."""
+
+    state: MarketState
+    previous_close: Quote | None
+    is_news_delayed: bool
+    is_news_unavailable: bool
+    # Since `read_cutoff`.
     latest_story: Read | None
     lead_event: MarketEvent | None
+
+
+def load_read_contexts(
+    session: Session, market_ids: Collection[str], now: datetime
+) -> dict[str, ReadContext]:
+    lookups = [
+        (market_id, get_desk_time(get_catalog()[market_id], now)) for market_id in market_ids
+    ]
+    quotes = dict(zip(market_ids, find_quotes_at(session, lookups), strict=True))
+    return _build_read_contexts(session, quotes, now) if quotes else {}
+
+
+def _build_read_contexts(
+    session: Session, quotes: Mapping[str, Quote | None], now: datetime
+) -> dict[str, ReadContext]:
+    splits = load_splits(session, quotes)
+    contexts = {}
+    for market_id, quote in quotes.items():
+        market = get_catalog()[market_id]
+        cutoff = get_desk_time(market, now) - READ_LIFETIME
+        contexts[market_id] = ReadContext(now, market, quote, splits[market_id], cutoff, [])
+    earliest_cutoff = min(context.read_cutoff for context in contexts.values())
+    for read in load_strong_reads_since(session, quotes, earliest_cutoff):
+        if read.posted_at >= contexts[read.market_id].read_cutoff:
+            contexts[read.market_id].strong_reads.append(read)
+    return contexts
 
 
 def load_snapshots(
@@ -60,34 +93,25 @@ def build_snapshots(
     market_ids = [state.market_id for state in states]
     catalog = get_catalog()
     desk_times = {market_id: get_desk_time(catalog[market_id], now) for market_id in market_ids}
-    cutoffs = {market_id: time - READ_LIFETIME for market_id, time in desk_times.items()}
     quotes = load_day_quotes(session, desk_times)
     lead_events = find_lead_events(
         session, [_build_window_period(state, desk_times[state.market_id]) for state in states]
     )
-    splits = load_splits(session, market_ids)
+    latest_quotes = {market_id: day_quotes.latest for market_id, day_quotes in quotes.items()}
+    contexts = _build_read_contexts(session, latest_quotes, now)
     coverage = load_news_coverage(session, now)
     stories = {
         market_id: story
         for market_id, story in load_latest_reads(session, market_ids, ReadKind.STORY).items()
-        if story.posted_at >= cutoffs[market_id]
+        if story.posted_at >= contexts[market_id].read_cutoff
     }
-    strong_reads: dict[str, list[Read]] = {market_id: [] for market_id in market_ids}
-    for read in load_strong_reads_since(session, market_ids, min(cutoffs.values())):
-        if read.posted_at >= cutoffs[read.market_id]:
-            strong_reads[read.market_id].append(read)
     return {
         state.market_id: MarketSnapshot(
-            now=now,
-            market=catalog[state.market_id],
+            **vars(contexts[state.market_id]),
             state=state,
-            quote=quotes[state.market_id].latest,
             previous_close=quotes[state.market_id].previous_close,
-            splits=splits[state.market_id],
             is_news_delayed=state.market_id in coverage.delayed_symbols,
             is_news_unavailable=coverage.is_news_unavailable(state.market_id, state.lean),
-            read_cutoff=cutoffs[state.market_id],
-            strong_reads=strong_reads[state.market_id],
             latest_story=stories.get(state.market_id),
             lead_event=lead_events.get(state.market_id),
         )

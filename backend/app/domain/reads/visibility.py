@@ -13,7 +13,7 @@ from app.domain.prices.staleness import is_quote_stale
 from app.domain.reads.models import Read, ReadKind
 from app.domain.reads.rules import ChaseStatus, calculate_used_pct, find_chase_status
 from app.domain.reads.schemas import AnyRead, LockedRead, MarketRow, ReadReference, VisibleRead
-from app.domain.reads.snapshot import MarketSnapshot
+from app.domain.reads.snapshot import MarketSnapshot, ReadContext
 from app.markets.hours import find_next_open
 from app.markets.pause import find_pause
 
@@ -38,12 +38,12 @@ def is_visibly_superseded(read: Read, plan: Plan, now: datetime) -> bool:
     return read.kind == ReadKind.STORY or read.superseded_at <= get_visibility_cutoff(plan, now)
 
 
-def present_read(read: Read, snapshot: MarketSnapshot, plan: Plan) -> AnyRead:
-    if not is_read_visible(read, plan, snapshot.now):
+def present_read(read: Read, context: ReadContext, plan: Plan) -> AnyRead:
+    if not is_read_visible(read, plan, context.now):
         unlocks_at = read.posted_at + PLAN_LIMITS[plan].strong_read_delay
         return LockedRead(id=read.id, symbol=read.market_id, unlocks_at=unlocks_at)
-    is_superseded = is_visibly_superseded(read, plan, snapshot.now)
-    used_pct = _calculate_used_pct(read, snapshot)
+    is_superseded = is_visibly_superseded(read, plan, context.now)
+    used_pct = _calculate_used_pct(read, context)
     return VisibleRead(
         id=read.id,
         symbol=read.market_id,
@@ -61,10 +61,10 @@ def present_read(read: Read, snapshot: MarketSnapshot, plan: Plan) -> AnyRead:
         posted_at=read.posted_at,
         price_at_read=None if read.price_at_read is None else float(read.price_at_read),
         target_move_pct=float(read.target_move_pct),
-        change_pct=_present_change_pct(read, snapshot),
+        change_pct=_present_change_pct(read, context),
         # Rounded down, so that the figure reaches 75 and 100 together with the badge.
         implied_move_used_pct=None if used_pct is None else floor(used_pct),
-        chase_status=_find_chase_status(read, snapshot),
+        chase_status=_find_chase_status(read, context),
         superseded_at=read.superseded_at if is_superseded else None,
         superseded_by_id=read.superseded_by_id if is_superseded else None,
     )
@@ -120,9 +120,9 @@ def _opposes_lean(read: Read, snapshot: MarketSnapshot) -> bool:
     return read.direction == OPPOSING_DIRECTIONS.get(snapshot.state.lean)
 
 
-def _is_price_stale(snapshot: MarketSnapshot) -> bool:
-    desk_time = get_desk_time(snapshot.market, snapshot.now)
-    return snapshot.quote is not None and is_quote_stale(snapshot.quote, desk_time)
+def _is_price_stale(context: ReadContext) -> bool:
+    desk_time = get_desk_time(context.market, context.now)
+    return context.quote is not None and is_quote_stale(context.quote, desk_time)
 
 
 def _calculate_day_change(snapshot: MarketSnapshot) -> tuple[float, float] | tuple[None, None]:
@@ -137,43 +137,43 @@ def round_change_pct(change_pct: Decimal) -> float:
     return round(float(change_pct), CHANGE_PCT_DIGITS)
 
 
-def _calculate_change_pct(read: Read, snapshot: MarketSnapshot) -> Decimal | None:
-    quote = snapshot.quote
-    if read.posted_at < snapshot.read_cutoff or quote is None:
+def _calculate_change_pct(read: Read, context: ReadContext) -> Decimal | None:
+    quote = context.quote
+    if read.posted_at < context.read_cutoff or quote is None:
         return None
     if read.price_at_read is None or read.price_quoted_at is None:
         return None
-    split_ratio = calculate_split_ratio(snapshot.splits, read.price_quoted_at, quote.quoted_at)
+    split_ratio = calculate_split_ratio(context.splits, read.price_quoted_at, quote.quoted_at)
     return calculate_move_pct(read.price_at_read, quote.price, split_ratio)
 
 
-def _present_change_pct(read: Read, snapshot: MarketSnapshot) -> float | None:
-    change_pct = _calculate_change_pct(read, snapshot)
+def _present_change_pct(read: Read, context: ReadContext) -> float | None:
+    change_pct = _calculate_change_pct(read, context)
     return None if change_pct is None else round_change_pct(change_pct)
 
 
-def _calculate_used_pct(read: Read, snapshot: MarketSnapshot) -> Decimal | None:
-    change_pct = _calculate_change_pct(read, snapshot)
+def _calculate_used_pct(read: Read, context: ReadContext) -> Decimal | None:
+    change_pct = _calculate_change_pct(read, context)
     if change_pct is None:
         return None
     return calculate_used_pct(read.direction, change_pct, read.target_move_pct)
 
 
-def _find_chase_status(read: Read, snapshot: MarketSnapshot) -> ChaseStatus | None:
+def _find_chase_status(read: Read, context: ReadContext) -> ChaseStatus | None:
     """Return the strongest status among `read` and the earlier strong reads that it repeats."""
-    if _is_price_stale(snapshot):
+    if _is_price_stale(context):
         return None
     reads = [read]
     if read.is_repeat:
         earlier_reads = (
             other
-            for other in snapshot.strong_reads
+            for other in context.strong_reads
             if (other.posted_at, other.id) < (read.posted_at, read.id)
         )
         reads += takewhile(lambda other: other.direction == read.direction, earlier_reads)
     used_pcts = [
         used_pct
         for related_read in reads
-        if (used_pct := _calculate_used_pct(related_read, snapshot)) is not None
+        if (used_pct := _calculate_used_pct(related_read, context)) is not None
     ]
     return find_chase_status(max(used_pcts)) if used_pcts else None

@@ -69,7 +69,9 @@ def load_market_digests(
     session: Session, events: MarketEvents, now: datetime
 ) -> dict[str, list[EventDigest]]:
     """Present each event with the reaction of its own market, by market id and in order."""
-    summaries = load_event_summaries(session, {event.id for _, event in events})
+    summaries = load_event_summaries(
+        session, {event.id for _, event in events}, {market_id for market_id, _ in events}
+    )
     digests: dict[str, list[EventDigest]] = defaultdict(list)
     for (_, event), reaction in zip(events, load_reactions(session, events, now), strict=True):
         digests[reaction.symbol].append(build_digest(summaries[event.id], [reaction]))

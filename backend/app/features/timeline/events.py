@@ -52,10 +52,10 @@ def load_timeline_events(
             [
                 MarketReaction(symbol=effect.symbol, direction=effect.direction, change_pct=None)
                 for effect in summary.markets
-                if effect.symbol in market_ids and _is_shown(effect, summary)
+                if _is_shown(effect, summary)
             ],
         )
-        for summary in load_event_summaries(session, event_ids).values()
+        for summary in load_event_summaries(session, event_ids, market_ids).values()
     ]
     tracked_digests = [
         digest

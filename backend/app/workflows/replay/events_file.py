@@ -14,6 +14,7 @@ from app.domain.events.queries import load_event_summaries
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.keys import build_item_key
 from app.domain.headlines.models import Headline, HeadlineKey
+from app.markets.catalog import get_catalog
 
 _EVENT_IDS_QUERY = (
     select(HeadlineKey.key, Headline.event_id)
@@ -36,7 +37,7 @@ def write_events_file(engine: Engine, items: Sequence[NewsItem], path: Path) -> 
     with Session(engine) as session:
         for key, event_id in session.exec(_EVENT_IDS_QUERY, params={"keys": list(titles_by_key)}):
             titles[event_id].add(titles_by_key[key])
-        events = load_event_summaries(session, titles).values()
+        events = load_event_summaries(session, titles, get_catalog()).values()
     lines = (
         EventLine(
             first_published_at=event.first_published_at,

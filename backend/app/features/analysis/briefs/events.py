@@ -10,25 +10,30 @@ from sqlmodel import Session
 from app.domain.events.queries import load_event_summaries
 from app.features.analysis.events import build_digest
 from app.features.analysis.schemas import EventDigest, MarketReaction
-from app.scoring.types import Direction
 
 # An ordinary event is listed only among this many leading ones.
 ORDINARY_EVENT_LIMIT = 4
 
 _EVENTS_QUERY = text("""
-    SELECT effect.*
+    SELECT brief.id AS brief_id, event.event_id, event.effects
     FROM unnest(CAST(:brief_ids AS uuid[])) AS brief (id)
     CROSS JOIN LATERAL (
         SELECT event_id, min(position) AS position,
-            (SELECT is_withdrawn FROM news_event WHERE id = event_id) AS is_withdrawn
+            (SELECT is_withdrawn FROM news_event WHERE id = event_id) AS is_withdrawn,
+            json_agg(
+                json_build_object(
+                    'symbol', market_id,
+                    'direction', lower(CAST(direction AS text)),
+                    'change_pct', change_pct
+                )
+                ORDER BY position
+            ) AS effects
         FROM brief_event
         WHERE brief_id = brief.id AND market_id = ANY(:symbols)
         GROUP BY event_id
         ORDER BY is_withdrawn, position LIMIT :limit
     ) AS event
-    JOIN brief_event AS effect ON effect.brief_id = brief.id AND effect.event_id = event.event_id
-    WHERE effect.market_id = ANY(:symbols)
-    ORDER BY event.is_withdrawn, event.position, effect.position
+    ORDER BY event.is_withdrawn, event.position
 """)
 
 
@@ -41,17 +46,11 @@ def load_brief_events(
     """
     parameters = {"brief_ids": list(brief_ids), "symbols": list(symbols), "limit": event_count}
     rows = session.connection().execute(_EVENTS_QUERY, parameters).all()
-    summaries = load_event_summaries(session, {row.event_id for row in rows})
-    reactions: dict[tuple[UUID, UUID], list[MarketReaction]] = defaultdict(list)
-    for row in rows:
-        reactions[row.brief_id, row.event_id].append(
-            MarketReaction(
-                symbol=row.market_id, direction=Direction[row.direction], change_pct=row.change_pct
-            )
-        )
+    summaries = load_event_summaries(session, {row.event_id for row in rows}, symbols)
     digests: dict[UUID, list[EventDigest]] = defaultdict(list)
-    for (brief_id, event_id), event_reactions in reactions.items():
-        digests[brief_id].append(build_digest(summaries[event_id], event_reactions))
+    for row in rows:
+        reactions = [MarketReaction.model_validate(effect) for effect in row.effects]
+        digests[row.brief_id].append(build_digest(summaries[row.event_id], reactions))
     return digests
 
 

@@ -16,7 +16,7 @@ from app.domain.reads.models import Read, ReadKind, TriggerType
 from app.domain.reads.queries import NEWEST_FIRST, WITH_HEADLINE
 from app.domain.reads.rules import READ_LIFETIME
 from app.domain.reads.schemas import VisibleRead
-from app.domain.reads.snapshot import load_snapshots
+from app.domain.reads.snapshot import load_read_contexts
 from app.domain.reads.visibility import present_read
 from app.domain.record.models import Grade
 from app.features.analysis.briefs.events import choose_listed_events, load_brief_events
@@ -108,15 +108,12 @@ def build_brief_detail(
     if brief is None:
         raise NotFoundError("brief_not_found", "brief_id matches no stored brief.")
     symbols = list_active_symbols(session, viewer)
-    notes = session.exec(
-        select(Note).where(Note.brief_id == brief.id).order_by(*_SECTION_ORDER)
-    ).all()
-    own_notes = [note for note in notes if note.market_id in symbols]
-    other_notes = [
-        note
-        for note in notes
-        if note.market_id not in symbols and note.net_weight != note.previous_net_weight
-    ][:OTHER_SECTION_COUNT]
+    sections = select(Note).where(Note.brief_id == brief.id).order_by(*_SECTION_ORDER)
+    is_own = col(Note.market_id).in_(symbols)
+    own_notes = list(session.exec(sections.where(is_own)))
+    other_notes = list(
+        session.exec(sections.where(~is_own, _NET_CHANGE != 0).limit(OTHER_SECTION_COUNT))
+    )
     headlines = load_headline_links(session, (note.headline_id for note in own_notes + other_notes))
     posted_reads, matured_reads = _load_period_reads(session, viewer, symbols, brief, now)
     events = load_brief_events(session, [brief.id], symbols, MAX_EVENT_COUNT)[brief.id]
@@ -192,8 +189,8 @@ def _load_period_reads(
         session, symbols, brief.starts_at - READ_LIFETIME, brief.ends_at - READ_LIFETIME
     )
     reads = [read for read, _ in (*posted_rows, *matured_rows)]
-    snapshots = load_snapshots(session, {read.market_id for read in reads}, now)
-    presented_reads = (present_read(read, snapshots[read.market_id], viewer.plan) for read in reads)
+    contexts = load_read_contexts(session, {read.market_id for read in reads}, now)
+    presented_reads = (present_read(read, contexts[read.market_id], viewer.plan) for read in reads)
     visible_reads = {read.id: read for read in presented_reads if isinstance(read, VisibleRead)}
     return (
         [visible_reads[read.id] for read, _ in posted_rows if read.id in visible_reads],

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Mapping
 from datetime import datetime
 
+from pydantic import TypeAdapter
 from sqlalchemy import text
 from sqlmodel import Session
 
@@ -11,19 +12,13 @@ from app.features.analysis.focus.schemas import ChartPoint, DayChart
 from app.features.analysis.focus.trading_day import TradingDay
 
 # A busier day keeps its largest steps, so a response has a bounded size.
-MAX_STEP_COUNT = 40
+MAX_STEP_COUNT = 24
 
+_POINTS_ADAPTER = TypeAdapter(list[ChartPoint])
 # For each market: the day's largest steps, and a sample at each hour and at the end. The last
-# change before the day gives the first step its size.
+# change before the day gives the first step its size. JSON parses several times faster than rows.
 _POINTS_QUERY = text("""
-    SELECT day.market_id, point.time, point.net_weight, point.net_change,
-        point.is_correction, point.headline_id,
-        (SELECT title FROM headline WHERE id = point.headline_id) AS headline_title,
-        (
-            SELECT CAST(price AS float) FROM price_quote
-            WHERE market_id = day.market_id AND quoted_at <= point.time
-            ORDER BY quoted_at DESC LIMIT 1
-        ) AS price
+    SELECT day.market_id, CAST(json_agg(detail ORDER BY point.time, point.id) AS text) AS points
     FROM unnest(
         CAST(:market_ids AS text[]), CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[])
     ) AS day (market_id, starts_at, ends_at)
@@ -64,7 +59,17 @@ _POINTS_QUERY = text("""
         WHERE (time, state.net_weight) NOT IN (SELECT time, net_weight FROM step)
             OR state.net_weight IS NULL
     ) AS point
-    ORDER BY point.time, point.id NULLS LAST
+    CROSS JOIN LATERAL (
+        SELECT point.time, point.net_weight, point.net_change, point.is_correction,
+            point.headline_id,
+            (SELECT title FROM headline WHERE id = point.headline_id) AS headline_title,
+            (
+                SELECT CAST(price AS float) FROM price_quote
+                WHERE market_id = day.market_id AND quoted_at <= point.time
+                ORDER BY quoted_at DESC LIMIT 1
+            ) AS price
+    ) AS detail
+    GROUP BY day.market_id
 """)
 
 
@@ -78,10 +83,9 @@ def build_charts(
         "ends": [min(day.ends_at, now) for day in days.values()],
         "max_step_count": MAX_STEP_COUNT,
     }
-    rows = session.connection().execute(_POINTS_QUERY, parameters).all()
     points: dict[str, list[ChartPoint]] = defaultdict(list)
-    for row in rows:
-        points[row.market_id].append(ChartPoint.model_validate(row, from_attributes=True))
+    for row in session.connection().execute(_POINTS_QUERY, parameters):
+        points[row.market_id] = _POINTS_ADAPTER.validate_json(row.points)
     return {
         market_id: DayChart(**day._asdict(), points=points[market_id])
         for market_id, day in days.items()
