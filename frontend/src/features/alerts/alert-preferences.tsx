@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -14,6 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useIsPro } from '@/hooks/me';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 
 import { getDeviceTimeZone, useAlertSettings, useSaveAlertSettings } from './alert-settings';
 
@@ -21,7 +23,7 @@ const LEVELS: { value: AlertLevel; title: string; subtitle: string }[] = [
   {
     value: 'important',
     title: 'Important',
-    subtitle: 'Major events, and strong reads on real news',
+    subtitle: 'Major events, and strong reads on fresh news',
   },
   {
     value: 'every_strong_read',
@@ -64,7 +66,7 @@ function PreferenceCards({ savedSettings }: { savedSettings: AlertSettings }) {
         ))}
       </ListCard>
       <Text variant="secondary" className="mx-1 mb-3 mt-1.5">
-        One alert per event. A strong read that reverses your last alert always comes.
+        One alert per event. A strong read that reverses a recent alert always comes.
         {!isPro && ' On Free, alerts arrive 60 minutes later.'}
       </Text>
       <QuietHoursCard
@@ -105,6 +107,7 @@ type BoundRowProps = {
 
 function BoundRow({ bound, hours, onChange }: BoundRowProps) {
   const [isPicking, setIsPicking] = useState(false);
+  const isLargeText = useIsLargeText();
   const title = `Quiet ${BOUND_LABELS[bound].toLowerCase()}`;
   const otherHour = bound === 'start' ? hours.end : hours.start;
   const selectHour = (hour: string) => {
@@ -132,7 +135,11 @@ function BoundRow({ bound, hours, onChange }: BoundRowProps) {
               label={hour}
               isSelected={hour === hours[bound]}
               disabled={hour === otherHour}
-              className="min-w-[25%] px-0.5 disabled:opacity-40"
+              className={clsx(
+                'px-1',
+                isLargeText ? 'w-1/2' : 'w-1/3',
+                hour === otherHour && 'opacity-40',
+              )}
               onPress={() => selectHour(hour)}
             />
           ))}
