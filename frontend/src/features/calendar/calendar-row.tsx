@@ -29,13 +29,10 @@ export function CalendarRow({ item }: { item: CalendarItem }) {
   const countdown = formatCountdown(item.scheduledAt, useServerNow());
   const { event, impact } = item;
   return (
-    <Row
-      className="items-start"
-      onPress={event ? () => openHeadline(event.headlineId, item.symbols[0]) : undefined}
-    >
-      <View className="min-w-10 pt-0.5">
+    <Row onPress={event ? () => openHeadline(event.headlineId, item.symbols[0]) : undefined}>
+      <View className="min-w-10 self-start pt-0.5">
         <Text variant="secondary" isTabular>
-          {impact === 'holiday' ? 'All day' : formatClock(item.scheduledAt)}
+          {formatClock(item.scheduledAt)}
         </Text>
         <Text variant="caption" weight="bold" tone="text">
           {item.currency}
