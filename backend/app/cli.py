@@ -7,7 +7,8 @@ import typer
 
 # Each module has a Typer named `commands`. Importing all of them loads the whole server.
 COMMAND_NAMES_BY_MODULE = {
-    "app.scoring.commands": ("score", "train", "evaluate"),
+    "app.scoring.commands": ("score",),
+    "app.scoring.training.commands": ("train", "evaluate"),
     "app.markets.commands": ("resolve",),
     "app.commands.replay": ("replay",),
     "app.commands.operations": ("migrate", "api", "worker", "beat", "openapi"),

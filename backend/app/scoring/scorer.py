@@ -1,80 +1,103 @@
 """Scores a headline for each market that it weighs on."""
 
+from dataclasses import dataclass
 from functools import lru_cache
 from operator import attrgetter
 
-from app.scoring.announcements.types import Forecast
+from app.scoring.announcements.reader import read_announcement
+from app.scoring.announcements.types import Announcement, Forecast
 from app.scoring.assets import get_assets
-from app.scoring.classifier import Classifier, load_classifier
-from app.scoring.evidence import Evidence, collect_evidence
-from app.scoring.explanations import explain_evidence
-from app.scoring.parser import parse_headline
-from app.scoring.terms import Term
+from app.scoring.model.features import extract_features
+from app.scoring.model.network import Network, load_network
+from app.scoring.model.prediction import Prediction
+from app.scoring.parsing.parser import MAX_TITLE_LENGTH, ParsedHeadline, parse_headline
 from app.scoring.types import Direction, MarketScore
+from app.scoring.weighing.announced import merge_announcement
+from app.scoring.weighing.evidence import Evidence, Precedence
+from app.scoring.weighing.explanations import explain_evidence
+from app.scoring.weighing.figures import compare_subject_figures
+from app.scoring.weighing.phrases import merge_spans
+from app.scoring.weighing.readings import read_subject
 
 # Increase when a change to the code, the data files or the weights changes scores.
-SCORER_VERSION = "6"
+SCORER_VERSION = "7"
 
 DIRECTIONS = {1: Direction.BULL, 0: Direction.NEUTRAL, -1: Direction.BEAR}
-SIZE_STRENGTHS = {0: 45, 1: 55, 2: 75, 3: 95, 4: 100}
-NEUTRAL_STRENGTH = 20
-MIN_RELEVANCE = 0.2
+
+
+@dataclass(frozen=True, slots=True)
+class Analysis:
+    """Every step of scoring one title. `predictions` has one entry per subject of `headline`."""
+
+    headline: ParsedHeadline
+    announcement: Announcement | None
+    predictions: list[Prediction]
+    evidence_by_symbol: dict[str, Evidence]
+    scores: list[MarketScore]
 
 
 # Duplicate detection and replay score a title again. Callers must not change the list.
 @lru_cache(maxsize=4096)
 def score_headline(title: str, forecast: Forecast | None = None) -> list[MarketScore]:
-    """Return one score per linked market, the most relevant first."""
-    return score_with_classifier(title, load_classifier())
+    """Return one score per linked market, the most relevant first.
 
-
-def score_with_classifier(title: str, classifier: Classifier) -> list[MarketScore]:
-    headline = parse_headline(title)
-    emphasis = ("sharp" in headline.markers) - ("slight" in headline.markers)
-    assets = get_assets()
-    scores: dict[str, MarketScore] = {}
-    for evidence in collect_evidence(headline, classifier):
-        strength = _calculate_strength(evidence, emphasis)
-        phrases = _merge_spans(title, evidence.terms)
-        driver = evidence.driver.key if evidence.driver else None
-        for symbol, share in evidence.markets.items():
-            relevance = round(evidence.relevance * abs(share), 2)
-            if _is_decisive(evidence, share, relevance, scores.get(symbol)):
-                sign = evidence.sign if share > 0 else -evidence.sign
-                explanation = explain_evidence(evidence, assets[symbol], sign)
-                scores[symbol] = MarketScore(
-                    symbol, DIRECTIONS[sign], strength, relevance, driver, explanation, phrases
-                )
-    return sorted(scores.values(), key=attrgetter("relevance"), reverse=True)
-
-
-def _is_decisive(
-    evidence: Evidence, share: float, relevance: float, existing: MarketScore | None
-) -> bool:
-    """Tell whether `evidence` scores a market.
-
-    A market that is not named needs `MIN_RELEVANCE`. An `existing` score gives way only to a more
-    relevant statement about the market itself.
+    `forecast` holds a calendar's figures for the release or decision that `title` reports.
     """
-    mention = evidence.mention if abs(share) == 1 else None
-    if existing is None:
-        return mention is not None or relevance >= MIN_RELEVANCE
-    return mention is not None and bool(mention.signals) and relevance > existing.relevance
+    return analyze_headline(title, load_network(), forecast).scores
 
 
-def _calculate_strength(evidence: Evidence, emphasis: int) -> int:
-    """Scale the probability that the direction is right by the size of the event."""
-    if not evidence.sign:
-        return NEUTRAL_STRENGTH
-    return round(SIZE_STRENGTHS[evidence.size + emphasis] * evidence.probability)
+def analyze_headline(title: str, network: Network, forecast: Forecast | None = None) -> Analysis:
+    title = title[:MAX_TITLE_LENGTH]
+    headline = parse_headline(title)
+    rows = [extract_features(headline, subject) for subject in headline.subjects]
+    predictions = network.predict(rows) if rows else []
+    readings = (
+        compare_subject_figures(headline, subject) or read_subject(headline, subject, prediction)
+        for subject, prediction in zip(headline.subjects, predictions, strict=True)
+    )
+    evidence = [reading for reading in readings if reading is not None]
+    if announcement := read_announcement(title, forecast):
+        evidence = merge_announcement(headline, announcement, evidence)
+    evidence_by_symbol = _assign_markets(evidence)
+    scores = [_create_score(title, symbol, item) for symbol, item in evidence_by_symbol.items()]
+    scores.sort(key=attrgetter("relevance"), reverse=True)
+    return Analysis(headline, announcement, predictions, evidence_by_symbol, scores)
 
 
-def _merge_spans(title: str, terms: list[Term]) -> tuple[tuple[int, int], ...]:
-    """Return the sorted spans of `terms`, joined where only a space or a hyphen separates them."""
-    spans: list[tuple[int, int]] = []
-    for start, end in sorted([(term.start, term.end) for term in terms]):
-        if spans and title[spans[-1][1] : start] in ("", " ", "-"):
-            spans[-1] = (spans[-1][0], end)
-        else:
-            spans.append((start, end))
-    return tuple(spans)
+def _assign_markets(evidence: list[Evidence]) -> dict[str, Evidence]:
+    """Give each market the evidence that is most directly about it, and of that the heaviest."""
+    links = [
+        (symbol, item, share)
+        for item in evidence
+        for symbol, share in item.list_linked_markets().items()
+    ]
+    assigned: dict[str, Evidence] = {}
+    for symbol, item, _ in sorted(links, key=lambda link: _rank_link(*link)):
+        assigned.setdefault(symbol, item)
+    return assigned
+
+
+def _rank_link(symbol: str, evidence: Evidence, share: float) -> tuple[Precedence, bool, float]:
+    is_direct = evidence.is_own_market(symbol) or (
+        evidence.precedence is Precedence.ANNOUNCED and symbol in evidence.markets
+    )
+    precedence = evidence.precedence if is_direct else Precedence.INDIRECT
+    return (
+        precedence,
+        evidence.asset.key != symbol or not evidence.sign,
+        -evidence.weight * abs(share),
+    )
+
+
+def _create_score(title: str, symbol: str, evidence: Evidence) -> MarketScore:
+    share = (evidence.spillover | evidence.markets)[symbol]
+    sign = evidence.sign if share > 0 else -evidence.sign
+    return MarketScore(
+        symbol=symbol,
+        direction=DIRECTIONS[sign],
+        strength=evidence.strength,
+        relevance=round(evidence.relevance * abs(share), 2),
+        driver=evidence.driver.key,
+        explanation=explain_evidence(evidence, get_assets()[symbol], sign),
+        phrases=merge_spans(title, evidence.spans),
+    )

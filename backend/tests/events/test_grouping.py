@@ -6,7 +6,7 @@ DECISION = "ECB raises its deposit rate to 3.25%"
 @pytest.mark.parametrize(
     "titles",
     [
-        (DECISION, "Euro firms as European Central Bank hikes rates", "ECB: inflation is too high"),
+        (DECISION, "Euro firms as European Central Bank hikes rates", "ECB: more hikes may follow"),
         ("US June CPI 2.9% vs 2.6% expected", "U.S. inflation accelerates on costlier fuel"),
         ("Nike beats quarterly revenue estimates", "Nike shares jump after earnings"),
         ("Oracle to buy Brightloom for $4.2 billion", "Brightloom agrees $4.2 billion Oracle deal"),

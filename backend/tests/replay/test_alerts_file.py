@@ -30,7 +30,7 @@ def test_alerts_file_lists_the_pushes_to_the_board(tmp_path, database_url):
         ("2027-01-12T10:30:00Z", ["BTCUSD"], "Bitcoin: strong bullish read"),
         ("2027-01-14T10:30:00Z", ["BTCUSD"], "Bitcoin: strong bearish read"),
     ]
-    assert "Bitcoin plunges after a hack" in lines[1]["body"]
+    assert "Bitcoin ETFs post record outflows" in lines[1]["body"]
 
 
 def test_an_unknown_board_market_is_named(tmp_path, database_url):

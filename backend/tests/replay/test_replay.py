@@ -11,9 +11,9 @@ from app.workflows.replay.service import replay_history
 
 HEADLINES = """published_at,title,source,url
 2027-01-12T10:30:00Z,Apple surges on record sales,Wire,https://wire.example/1
-2027-01-12T10:30:00Z,Bitcoin surges to a record,Wire,https://wire.example/2
-2027-01-12T10:35:00Z,Bitcoin surges to a record,Other,https://other.example/1
-2027-01-14T10:30:00Z,Bitcoin plunges after a hack,Wire,https://wire.example/3
+2027-01-12T10:30:00Z,Bitcoin ETFs draw record inflows,Wire,https://wire.example/2
+2027-01-12T10:35:00Z,Bitcoin ETFs draw record inflows,Other,https://other.example/1
+2027-01-14T10:30:00Z,Bitcoin ETFs post record outflows,Wire,https://wire.example/3
 """
 
 

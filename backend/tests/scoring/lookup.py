@@ -10,3 +10,12 @@ def get_directions(title):
 def get_score(title, symbol):
     (score,) = [score for score in score_headline(title) if score.symbol == symbol]
     return score
+
+
+def get_weight(title, symbol):
+    score = get_score(title, symbol)
+    return score.strength * score.relevance
+
+
+def list_directed_symbols(title):
+    return [symbol for symbol, direction in get_directions(title).items() if direction != "neutral"]

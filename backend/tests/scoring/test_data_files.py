@@ -5,7 +5,8 @@ import pytest
 from app.markets.catalog import get_catalog
 from app.scoring.assets import get_assets
 from app.scoring.drivers import get_drivers
-from app.scoring.resources import expand_phrase
+from app.scoring.lexicon.files import expand_phrase
+from app.scoring.parsing.dictionary import parse_entry
 from tests.scoring.lookup import get_directions
 
 
@@ -27,6 +28,12 @@ def test_driver_texts_give_no_advice():
     texts = [text for driver in get_drivers().values() for text in (driver.rising, driver.falling)]
 
     assert [text for text in texts if re.search(r"\b(buy|sell|should)\b", text, re.I)] == []
+
+
+@pytest.mark.parametrize("field", ["kind", "role", "topic", "scope"])
+def test_lexicon_rejects_an_unknown_category(field):
+    with pytest.raises(ValueError, match="misspelt"):
+        parse_entry({"kind": "word", field: "misspelt"})
 
 
 def test_pattern_expands_alternatives_and_inflections():

@@ -7,10 +7,14 @@ def get_phrases(title, symbol):
     return [title[start:end] for start, end in get_score(title, symbol).phrases]
 
 
-def test_phrases_are_the_subject_its_move_and_the_cause():
+def test_phrases_of_a_price_report_are_the_subject_and_its_move():
     title = "“Gold” tumbles in London as Treasury yields climb"
 
-    assert get_phrases(title, "XAUUSD") == ["Gold", "tumbles", "Treasury yields climb"]
+    assert get_phrases(title, "XAUUSD") == ["Gold", "tumbles"]
+
+
+def test_phrases_of_a_release_are_its_name_and_figures():
+    assert get_phrases("UK CPI 2.9% vs 2.6% expected", "GBPUSD") == ["UK CPI 2.9%", "2.6%"]
 
 
 def test_phrases_belong_to_their_own_market():
@@ -40,6 +44,11 @@ def test_phrases_keep_their_positions_after_an_exchange_prefix():
             "UBS downgrades Nike",
             "NKE",
             "An analyst has taken a negative view, which tends to weigh on Nike shares.",
+        ),
+        (
+            "UK CPI 2.9% vs 2.6% expected",
+            "GBPUSD",
+            "The UK inflation figure was stronger than forecast, which tends to support GBP/USD.",
         ),
         ("Gold steady", "XAUUSD", "The headline gives no clear direction for gold."),
     ],

@@ -48,6 +48,13 @@ def test_links_market_by_alias(title, symbol):
         "Crime rates fall",
         "Heart attack numbers rise",
         "Tesla rival posts record sales",
+        "Kenyan lender raises USD 3.2 M in a seed round",
+        "Payroll software maker hires a new chief",
+        "Oman's non-oil exports climb",
+        "Ontario's Ford attacks the federal budget",
+        "Mexico delays its ban on GM corn",
+        "Citi Trends lifts its sales forecast",
+        "Honeywell Aerospace wins an engine order",
         "Brazil raises interest rates",
     ],
 )

@@ -7,11 +7,13 @@ from typing import Annotated, Any, Literal
 
 from pydantic import AfterValidator, BaseModel, ConfigDict
 
+from app.scoring.lexicon.categories import Topic
+
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
 
 def _join_alternatives(pattern: str) -> str:
-    return f"(?:{'|'.join(pattern.strip().splitlines())})"
+    return f"(?:{'|'.join(pattern.splitlines())})"
 
 
 Alternatives = Annotated[str, AfterValidator(_join_alternatives)]
@@ -33,6 +35,7 @@ class Series(BaseModel):
 
     names: Alternatives
     release: str
+    topic: Topic = Topic.GROWTH
     tier: Literal[1, 2, 3]
     first_tier_in: list[str] | None = None
     home: str | None = None

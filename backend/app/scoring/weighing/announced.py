@@ -1,0 +1,143 @@
+"""Weighs a rate decision or a data release."""
+
+from dataclasses import replace
+
+from app.scoring.announcements.subjects import describe_subject
+from app.scoring.announcements.types import RATE_DECISION, Announcement, Stage
+from app.scoring.announcements.vocabulary import SERIES
+from app.scoring.assets import get_scope_assets
+from app.scoring.drivers.table import get_drivers, get_economy_scope
+from app.scoring.lexicon.categories import Role, Topic
+from app.scoring.parsing.parser import ParsedHeadline
+from app.scoring.weighing.evidence import (
+    NEUTRAL_RELEVANCE,
+    NEUTRAL_STRENGTH,
+    Evidence,
+    Precedence,
+    find_spillover,
+)
+
+TIER_RELEVANCES = {1: 1.0, 2: 0.55, 3: 0.27}
+# The outcome is only the stated cause of another move.
+REACTION_RELEVANCE = 0.4
+# A release that is compared only with the previous one may have been expected.
+UNCOMPARED_RELEVANCE = 0.75
+# Strength rises from the first to the second as the surprise grows to `FULL_SURPRISE` usual gaps.
+DECISION_STRENGTHS = (82, 100)
+TIER_STRENGTHS = {1: (74, 96), 2: (45, 95), 3: (45, 95)}
+FULL_SURPRISE = 2
+MIN_MODEL_STRENGTH = 35
+DECISION_STATEMENTS = {
+    1: "The {subject} points to tighter policy{comparison}",
+    -1: "The {subject} points to easier policy{comparison}",
+    0: "The {subject} brought no change of course",
+}
+RELEASE_STATEMENTS = {
+    1: "The {subject} figure was stronger than forecast",
+    -1: "The {subject} figure was weaker than forecast",
+    0: "The {subject} figure matched the forecast",
+}
+
+
+def merge_announcement(
+    headline: ParsedHeadline, announcement: Announcement, readings: list[Evidence]
+) -> list[Evidence]:
+    """Return the model's `readings`, corrected by the outcome that the headline announces."""
+    announced = _weigh_outcome(announcement)
+    if announced is None:
+        return readings
+    factors = announced.asset.factors
+    own = next((reading for reading in readings if reading.asset.factors == factors), None)
+    others = [reading for reading in readings if reading is not own]
+    is_reaction = announcement.stage is Stage.REACTION
+    if is_reaction and own and own.precedence is Precedence.NAMED:
+        return readings
+    if not _is_conclusive(headline, announcement):
+        announced = _defer_to_model(announced, announcement, own)
+    if not announced.sign and announcement.tier > 1:
+        return others
+    if is_reaction:
+        relevance = announced.relevance * REACTION_RELEVANCE
+        announced = replace(announced, relevance=relevance, precedence=Precedence.IMPLIED)
+    return [announced, *others]
+
+
+def _weigh_outcome(announcement: Announcement) -> Evidence | None:
+    if not (announcement.economy and announcement.subject and announcement.is_outcome_stated):
+        return None
+    scope = get_economy_scope(announcement.economy)
+    scope_assets = get_scope_assets()[scope]
+    asset = scope_assets.currency or scope_assets.index
+    is_decision = announcement.series == RATE_DECISION
+    topic = Topic.RATES if is_decision else SERIES[announcement.series].topic
+    driver = get_drivers()[f"{scope}_{topic}"]
+    if asset is None or not driver.is_own_asset(asset):
+        return None
+    outcome = announcement.outcome
+    sign = outcome.sign or 0
+    lowest, highest = DECISION_STRENGTHS if is_decision else TIER_STRENGTHS[announcement.tier]
+    strength = round(lowest + (highest - lowest) * min(outcome.surprise / FULL_SURPRISE, 1))
+    return Evidence(
+        asset=asset,
+        sign=sign,
+        strength=strength if sign else NEUTRAL_STRENGTH,
+        relevance=TIER_RELEVANCES[announcement.tier] if sign else NEUTRAL_RELEVANCE,
+        driver=driver,
+        spans=[announcement.name_span, *outcome.spans],
+        precedence=Precedence.ANNOUNCED,
+        reason=f"announcement: tier {announcement.tier}, surprise {outcome.surprise:.1f}",
+        markets=asset.markets,
+        spillover=find_spillover(driver, asset),
+        statement=_write_statement(announcement, describe_subject(announcement.subject)),
+    )
+
+
+def _is_conclusive(headline: ParsedHeadline, announcement: Announcement) -> bool:
+    """Tell whether the outcome decides the direction, whatever else the headline says."""
+    outcome = announcement.outcome
+    if announcement.series != RATE_DECISION:
+        return outcome.is_against_forecast
+    has_contrast = any(clause.relation is Role.CONTRAST for clause in headline.clauses)
+    return bool(outcome.sign) and (outcome.surprise > 0 or not has_contrast)
+
+
+def _defer_to_model(
+    announced: Evidence, announcement: Announcement, reading: Evidence | None
+) -> Evidence:
+    """Take the direction from the model's `reading`, as for "holds rates but signals a rise"."""
+    is_decision = announcement.series == RATE_DECISION
+    if reading is None or not reading.sign:
+        is_unchanged = announcement.outcome.sign == 0
+        return replace(
+            announced,
+            sign=0,
+            strength=NEUTRAL_STRENGTH,
+            relevance=NEUTRAL_RELEVANCE,
+            statement=announced.statement if is_unchanged else None,
+        )
+    if is_decision and reading.sign == announced.sign:
+        return announced
+    relevance = TIER_RELEVANCES[announcement.tier] * (1 if is_decision else UNCOMPARED_RELEVANCE)
+    if reading.strength < MIN_MODEL_STRENGTH:
+        relevance = min(relevance, reading.relevance)  # An unsure reading weighs as a remark.
+    return replace(
+        announced,
+        sign=reading.sign,
+        strength=reading.strength,
+        relevance=relevance,
+        spans=[*announced.spans, *reading.spans],
+        reason=f"announcement: tier {announcement.tier}; {reading.reason}",
+        statement=None,
+    )
+
+
+def _write_statement(announcement: Announcement, subject: str) -> str | None:
+    outcome = announcement.outcome
+    if outcome.sign is None:
+        return None
+    if announcement.series == RATE_DECISION:
+        comparison = " than was expected" if outcome.surprise else ""
+        return DECISION_STATEMENTS[outcome.sign].format(subject=subject, comparison=comparison)
+    if not outcome.is_against_forecast:
+        return None
+    return RELEASE_STATEMENTS[outcome.sign].format(subject=subject)
