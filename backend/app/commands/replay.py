@@ -1,5 +1,6 @@
 """The `replay` command."""
 
+import gc
 from collections.abc import Iterator
 from contextlib import contextmanager, nullcontext
 from pathlib import Path
@@ -77,6 +78,8 @@ def replay_files(
         items, quotes = reader.read_headlines(headlines), reader.read_prices(prices)
         listings = reader.read_calendar(calendar) if calendar else []
         _report_skipped_cells(reader.skipped_cells)
+        # The modules and inputs live to the end, so the garbage collector need not scan them.
+        gc.freeze()
         with (
             open_push_recorder(board, alerts_file) as push_recorder,
             _open_database(keep) as engine,

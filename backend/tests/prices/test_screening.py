@@ -82,6 +82,7 @@ def test_outlier_as_the_first_quote_is_dropped():
         (SplitPolicy.INFER, 100, [], 41),
         (SplitPolicy.WAIT, 20.2, [], 1),
         (SplitPolicy.IGNORE, 20.2, [], 41),
+        (SplitPolicy.IGNORE, 2020, [Decimal("0.1")], 41),
     ],
 )
 def test_opening_jump_follows_the_split_policy(policy, price, expected_ratios, expected_count):

@@ -44,7 +44,7 @@ class SplitPolicy(Enum):
     INFER = auto()
     # The source's history may still report the split.
     WAIT = auto()
-    # The source reports splits, and has reported none.
+    # The source reports splits, and has reported none, so a fall can be a crash.
     IGNORE = auto()
 
 
@@ -145,7 +145,11 @@ class Screening:
 
         if split_ratio and self.split_policy == SplitPolicy.WAIT:
             verdict = Verdict.HOLD
-        if split_ratio and self.split_policy == SplitPolicy.INFER and verdict == Verdict.ACCEPT:
+        is_split_likely = (
+            self.split_policy == SplitPolicy.INFER
+            or _get_confirmation(jump) == UNIT_CHANGE_CONFIRMATION
+        )
+        if split_ratio and is_split_likely and verdict == Verdict.ACCEPT:
             effective_at = anchor.quoted_at + timedelta.resolution
             self.splits.append(
                 StockSplit(market_id=quote.market_id, effective_at=effective_at, ratio=split_ratio)
