@@ -1,5 +1,8 @@
 import pytest
 
+from app.domain.headlines.items import build_news_item
+from app.workflows.ingest.news import ingest_items
+
 
 @pytest.fixture
 def get_items(client, scenario):
@@ -96,3 +99,27 @@ def test_the_lines_of_one_release_are_one_next_release(calendar, get_items):
     items = get_items(["EURUSD"], "/calendar/next")
 
     assert [(item["label"], item["forecast"]) for item in items] == [("US inflation", "3.1%")]
+
+
+@pytest.mark.parametrize(
+    ("title", "currency", "expected"),
+    [
+        ("Main Refinancing Rate", "EUR", "ECB rate decision"),
+        ("ECB Press Conference", "EUR", "ECB Press Conference"),
+        ("10-Year Note Auction", "USD", "USD 10-Year Note Auction"),
+    ],
+)
+def test_a_label_names_the_economy_once(calendar, get_items, title, currency, expected):
+    calendar.poll([calendar.build_entry(title, currency)])
+
+    assert [item["label"] for item in get_items(["EURUSD"])] == [expected]
+
+
+def test_an_entry_links_the_event_that_reports_it(services, scenario, calendar, get_items):
+    title = "US inflation rises to 3.4%, above the 3.1% forecast"
+    calendar.poll([calendar.build_entry("CPI y/y")])
+    scenario.advance_time(hours=2, run_tasks=False)
+
+    ingest_items(services, [build_news_item(title, "Wire", "", scenario.now)])
+
+    assert [item["event"]["title"] for item in get_items(["EURUSD"])] == [title]

@@ -12,7 +12,7 @@ from app.domain.events.models import EventMarket, NewsEvent
 from app.domain.reads.models import Read
 from app.domain.reads.queries import WITH_HEADLINE
 from app.domain.reads.schemas import VisibleRead
-from app.domain.reads.snapshot import load_snapshots
+from app.domain.reads.snapshot import load_read_contexts
 from app.domain.reads.visibility import get_visibility_cutoff, present_read
 
 # An alert names a market when the event's heaviest report is at least this relevant to it.
@@ -54,13 +54,13 @@ def load_contents(session: Session, alert: Alert, now: datetime) -> dict[Plan, A
     ).all()
     # Joined alerts may hold two reads of one market, of which the later one counts.
     latest_reads = {read.market_id: read for read in reads}
-    snapshots = load_snapshots(session, latest_reads, now) if reads else {}
+    contexts = load_read_contexts(session, latest_reads, now) if reads else {}
     contents = {}
     for plan in Plan:
         if alert.raised_at > get_visibility_cutoff(plan, now):
             continue
         presented_reads = (
-            present_read(read, snapshots[read.market_id], plan)
+            present_read(read, contexts[read.market_id], plan)
             for read in sorted(latest_reads.values(), key=lambda read: -read.strength)
         )
         contents[plan] = AlertContent(

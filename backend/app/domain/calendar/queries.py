@@ -8,10 +8,10 @@ from sqlalchemy import ARRAY, Row, String, bindparam, exists, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import Session, col
 
+from app.domain.calendar.labels import build_label
 from app.domain.calendar.models import CalendarEntry, Impact
 from app.domain.calendar.schemas import CalendarEvent, CalendarItem
 from app.domain.events.models import NewsEvent
-from app.scoring.announcements.subjects import describe_subject
 
 MAX_ITEM_COUNT = 1000
 # A report belongs to an entry when it comes this long before or after the scheduled time. The
@@ -151,9 +151,7 @@ def _present_item(row: Row[Any], market_ids: Sequence[str], now: datetime) -> Ca
         scheduled_at=row.scheduled_at,
         currency=row.currency,
         title=row.title,
-        label=describe_subject(row.subject)
-        if row.subject
-        else f"{row.currency or row.market_ids[0]} {row.title}",
+        label=build_label(row.subject, row.currency or row.market_ids[0], row.title),
         impact=row.impact,
         forecast=row.forecast,
         previous=row.previous,
