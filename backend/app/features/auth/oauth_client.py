@@ -23,8 +23,8 @@ class HttpxClientAuth(httpx.Auth, ClientAuth):
     requires_request_body = True
 
     def auth_flow(self, request: httpx.Request) -> Generator[httpx.Request, httpx.Response]:
-        url, headers, body = self.prepare(
-            request.method, str(request.url), request.headers, request.content
+        url, headers, body = ClientAuth.prepare(
+            self, request.method, str(request.url), request.headers, request.content
         )
         yield httpx.Request(
             request.method, url, headers=headers, content=body, extensions=request.extensions
@@ -35,7 +35,7 @@ class ProviderClient(OAuth2Client):
     client_auth_class = HttpxClientAuth
 
 
-def create_provider_client(services: Services, provider: IdentityProvider) -> ProviderClient:
+def create_provider_client(services: Services, provider: IdentityProvider) -> OAuth2Client:
     return ProviderClient(
         services.http_client,
         client_id=provider.client_id,
