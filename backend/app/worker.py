@@ -9,7 +9,9 @@ from celery import Celery, signals
 
 from app.core.processes import run_processes
 from app.core.runtime import tune_interpreter
+from app.domain.events.pair_model import load_pair_model
 from app.markets.types import Desk
+from app.scoring.scorer import score_headline
 from app.services.container import Services
 from app.services.task_queue import (
     DELIVERY_QUEUE,
@@ -85,6 +87,10 @@ def create_worker(services: Services) -> Celery:
 
 def run_worker(services: Services, queues: list[str], concurrency: int) -> None:
     """Consume `queues` in this process."""
+    if INGEST_QUEUE in queues:
+        # The models load on first use, which would delay the first headline.
+        score_headline("Gold rises")
+        load_pair_model()
     tune_interpreter()
     # Threads share one scorer and one connection pool, and tasks mostly wait on the network.
     create_worker(services).Worker(

@@ -93,10 +93,16 @@ def send_generated_requests(api_url, operation, headers, stored_values):
 
 def list_failures(responses):
     return [
-        (each.request.method, each.request.url, each.request.body, each.status_code, each.text)
-        for each in responses
-        if each.status_code >= 500
-        or (each.status_code >= 400 and each.json().keys() != {"code", "message"})
+        (
+            response.request.method,
+            response.request.url,
+            response.request.body,
+            response.status_code,
+            response.text,
+        )
+        for response in responses
+        if response.status_code >= 500
+        or (response.status_code >= 400 and response.json().keys() != {"code", "message"})
     ]
 
 

@@ -95,7 +95,7 @@ def test_cursor_with_an_extreme_time_is_no_server_error(client, scenario, path):
     times = ["0001-01-01T00:00+00:00", "0001-01-01T00:00+23:00", "9999-12-31T23:59:59+00:00"]
     cursors = [urlsafe_b64encode(f"{time} {UUID(int=0)}".encode()).decode() for time in times]
 
-    responses = [client.get(path, params={"cursor": each}, headers=headers) for each in cursors]
+    responses = [client.get(path, params={"cursor": cursor}, headers=headers) for cursor in cursors]
 
     assert [response.status_code for response in responses] == [200, 422, 200]
 

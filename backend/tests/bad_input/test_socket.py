@@ -50,7 +50,7 @@ def test_first_frame_without_a_valid_token_closes_the_socket(client, frame):
 
 @share_fixtures
 @given(frame=frames)
-def test_later_frame_is_answered_or_closes_with_4400(client, user, frame):
+def test_later_frame_gets_a_reply_or_closes_with_4400(client, user, frame):
     with open_socket(client, user) as socket:
         send_frame(socket, frame)
         try:

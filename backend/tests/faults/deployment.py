@@ -64,7 +64,7 @@ class Deployment(ExitStack):
 
     def publish_headline(self, symbol):
         self._published_symbols.append(symbol)
-        titles = [TITLES[each] for each in self._published_symbols]
+        titles = [TITLES[published] for published in self._published_symbols]
         self._source_server.replies["/feed"] = build_feed_reply(titles, self.scenario.now)
 
     def load_rows(self, query):
@@ -95,7 +95,7 @@ class Deployment(ExitStack):
         assert sorted(titles) == sorted(TITLES[symbol] for symbol in symbols)
         read_counts = Counter(self.load_rows(select(Read.market_id, Read.kind)))
         assert set(read_counts.values()) == {1}
-        assert {(each, kind) for each in symbols for kind in ("story", "strong")} <= set(
+        assert {(symbol, kind) for symbol in symbols for kind in ("story", "strong")} <= set(
             read_counts
         )
         grades = self.load_rows(select(Grade.market_id, Grade.result))

@@ -20,7 +20,7 @@ def test_resolve_returns_the_canonical_market(client, headers):
 
 
 @pytest.mark.parametrize("query", ["XAUEUR", "", "\x00", "A" * 200])
-def test_resolve_answers_404_for_an_uncovered_query(client, headers, query):
+def test_resolve_responds_404_for_an_uncovered_query(client, headers, query):
     response = client.get("/resolve", params={"q": query}, headers=headers)
 
     assert (response.status_code, response.json()["code"]) == (404, "market_not_covered")

@@ -42,7 +42,7 @@ def test_subscribe_before_auth_is_refused(client):
         assert receive_close_code(socket) == 4400
 
 
-def test_ping_is_answered(client, scenario):
+def test_ping_gets_pong(client, scenario):
     with open_socket(client, scenario.create_user()) as socket:
         socket.send_json({"type": "ping"})
 

@@ -26,7 +26,9 @@ def named_client(services, settings, monkeypatch):
 def drop_subscription(services):
     connections = services.redis.client_list("pubsub")
     [connection] = [
-        each for each in connections if each["name"] == services.settings.redis_namespace
+        connection
+        for connection in connections
+        if connection["name"] == services.settings.redis_namespace
     ]
     services.redis.client_kill_filter(_id=connection["id"])
 

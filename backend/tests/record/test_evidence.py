@@ -39,7 +39,7 @@ def test_evidence_gives_both_prices_with_their_times(client, evidence_path):
 def test_evidence_lists_the_headlines_as_they_weighed_at_posting(client, evidence_path):
     evidence = client.get(evidence_path).json()
 
-    assert [(each["title"], each["weightShare"]) for each in evidence["headlines"]] == [
+    assert [(item["title"], item["weightShare"]) for item in evidence["headlines"]] == [
         ("Bullish", 0.6),
         ("Neutral", 0.3),
         ("Bearish", 0.1),
@@ -52,7 +52,7 @@ def test_shares_cover_the_whole_window_when_the_list_is_capped(client, evidence_
 
     evidence = client.get(evidence_path).json()
 
-    assert [each["weightShare"] for each in evidence["headlines"]] == [0.6]
+    assert [item["weightShare"] for item in evidence["headlines"]] == [0.6]
     assert (evidence["headlineCount"], evidence["bearShare"]) == (3, 0.1)
 
 
@@ -73,7 +73,7 @@ def test_evidence_outlives_the_quotes(client, session, evidence_path):
     assert client.get(evidence_path).json() == evidence
 
 
-def test_ungraded_read_is_answered_like_an_unknown_one(client, scenario):
+def test_ungraded_read_is_not_found_like_an_unknown_one(client, scenario):
     scenario.add_headline("AAPL")
     [read] = scenario.list_reads("AAPL")
 

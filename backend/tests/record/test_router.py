@@ -74,7 +74,7 @@ def test_breakdown_has_subtotals(client, session, period):
 
     breakdown = client.get("/record/stocks", params={"period": period}).json()["breakdown"]
 
-    assert [(each["symbol"], get_counts(each)) for each in breakdown.pop("byMarket")] == [
+    assert [(stats["symbol"], get_counts(stats)) for stats in breakdown.pop("byMarket")] == [
         ("TSLA", (0, 2, 1)),
         ("AAPL", (1, 0, 0)),
     ]

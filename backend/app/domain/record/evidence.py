@@ -36,7 +36,7 @@ class WindowEntry(NamedTuple):
 
 
 def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
-    """An ungraded read is answered like an unknown one, since it may still be withheld."""
+    """An ungraded read gets the 404 of an unknown one, since it may still be withheld."""
     grade = session.get(Grade, read_id)
     if grade is None:
         raise NotFoundError("grade_not_found", "No graded read has this read_id.")

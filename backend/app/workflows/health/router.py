@@ -55,7 +55,7 @@ def list_source_statuses(session: Session, now: datetime) -> list[SourceStatus]:
 def get_health(
     response: Response, services: ServicesDep, session: SessionDep, now: NowDep
 ) -> Health:
-    """Answers 503 only without the database; the API still serves without Redis or a source."""
+    """Responds with 503 only without the database; the API serves without Redis or a source."""
     is_redis_up = check_redis(services.redis)
     try:
         sources = list_source_statuses(session, now)

@@ -47,7 +47,7 @@ def apply_prices(services: Services, market_ids: list[str]) -> None:
 
 
 def sweep_desk(services: Services, desk_name: str) -> None:
-    """Let old news leave the window, and do the work of any task that a crash lost."""
+    """Expire old headlines from the windows, and do the work of any task that a crash lost."""
     market_ids = list_desk_symbols(Desk(desk_name))
     with services.open_session() as session:
         apply_stored_prices(session, market_ids)
@@ -62,7 +62,7 @@ def announce_unlocked_reads(services: Services, desk_name: str) -> None:
 
 
 def announce_status_changes(services: Services) -> None:
-    """Tell sockets of pause boundaries, opens, closes and delays."""
+    """Announce pause boundaries, opens, closes and delays."""
     for desk in Desk:
         with services.open_session() as session:
             market_ids = list_outdated_market_ids(session, desk, services.clock.now())
