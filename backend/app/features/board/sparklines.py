@@ -1,17 +1,37 @@
 """The prices of a market's last day of trading."""
 
 from collections.abc import Collection
-from datetime import datetime
+from datetime import UTC, datetime
+from functools import lru_cache
 
+from pydantic_core import to_json
+from sqlalchemy import text
 from sqlmodel import Session
 
 from app.domain.market_state.window import get_desk_time
 from app.domain.prices.daily import TradingDays, find_trading_days
-from app.domain.prices.moves import adjust_price, load_splits
-from app.domain.prices.quotes import Quote, find_quotes_at
+from app.domain.prices.models import StockSplit
+from app.domain.prices.moves import calculate_split_ratio, load_splits
 from app.markets.catalog import get_catalog
 
 SAMPLE_COUNT = 32
+
+# One row for each market: a board's thousand samples would cost far more as rows of their own.
+# Without DISTINCT, a source that quotes less often than the samples would draw steps.
+_SAMPLES_QUERY = text("""
+    SELECT market_id, json_agg(price ORDER BY quoted_at) AS prices,
+        json_agg(date_part('epoch', quoted_at) ORDER BY quoted_at) AS timestamps
+    FROM json_to_recordset(CAST(:lookups AS json))
+        AS lookup (market_id text, starts_at timestamptz, times timestamptz[]),
+    LATERAL (
+        SELECT DISTINCT quote.* FROM unnest(times) AS time, LATERAL (
+            SELECT quoted_at, price FROM price_quote
+            WHERE market_id = lookup.market_id AND quoted_at BETWEEN starts_at AND time
+            ORDER BY quoted_at DESC LIMIT 1
+        ) AS quote
+    ) AS sample
+    GROUP BY market_id
+""")
 
 
 def load_sparklines(
@@ -20,32 +40,38 @@ def load_sparklines(
     """Return up to SAMPLE_COUNT prices by market id, oldest first and ending with the latest."""
     catalog = get_catalog()
     ends = {market_id: get_desk_time(catalog[market_id], now) for market_id in market_ids}
-    days = {
-        market_id: find_trading_days(catalog[market_id], end) for market_id, end in ends.items()
-    }
-    lookups = [
-        (market_id, time)
-        for market_id, end in ends.items()
-        for time in _list_sample_times(days[market_id], end)
-    ]
-    quotes: dict[str, list[Quote]] = {market_id: [] for market_id in market_ids}
-    # A source that quotes less often than the samples would otherwise draw steps.
-    for quote in dict.fromkeys(find_quotes_at(session, lookups)):
-        if quote and quote.quoted_at >= days[quote.market_id].previous.opens_at:
-            quotes[quote.market_id].append(quote)
+    lookups = []
+    for market_id, end in ends.items():
+        days = find_trading_days(catalog[market_id], end)
+        times = _list_sample_times(days, end)
+        lookups.append(
+            {"market_id": market_id, "starts_at": days.previous.opens_at, "times": times}
+        )
     splits = load_splits(session, market_ids)
-    return {
-        market_id: [
-            round(
-                float(adjust_price(quote, splits[market_id], ends[market_id])),
-                catalog[market_id].price_precision,
-            )
-            for quote in market_quotes
-        ]
-        for market_id, market_quotes in quotes.items()
-    }
+    sparklines: dict[str, list[float]] = {market_id: [] for market_id in market_ids}
+    for row in session.connection().execute(_SAMPLES_QUERY, {"lookups": to_json(lookups).decode()}):
+        prices = _adjust_prices(
+            row.prices, row.timestamps, splits[row.market_id], ends[row.market_id]
+        )
+        precision = catalog[row.market_id].price_precision
+        sparklines[row.market_id] = [round(price, precision) for price in prices]
+    return sparklines
 
 
+def _adjust_prices(
+    prices: list[float], timestamps: list[float], splits: list[StockSplit], end: datetime
+) -> list[float]:
+    if not splits:
+        return prices
+    times = (datetime.fromtimestamp(timestamp, UTC) for timestamp in timestamps)
+    return [
+        price / float(calculate_split_ratio(splits, time, end))
+        for price, time in zip(prices, times, strict=True)
+    ]
+
+
+# The markets of one exchange share their times.
+@lru_cache(maxsize=32)
 def _list_sample_times(days: TradingDays, end: datetime) -> list[datetime]:
     """Spread the samples over one day's trading hours, completed from the previous day's end."""
     step_count = SAMPLE_COUNT - 1
