@@ -8,7 +8,7 @@ class Failure {
   }
 }
 
-/** A route value that answers with an error response. */
+/** A route value that produces an error response. */
 export const createErrorResponse = (status, code) => new Failure(status, code);
 
 /** A route value that fails without a response. */

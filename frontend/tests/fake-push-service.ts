@@ -1,9 +1,9 @@
 /** A PushService whose `permission` a test sets, and whose listeners it calls. */
-export function createFakePushService(permission, answer = 'granted') {
+export function createFakePushService(permission, promptResult = 'granted') {
   const push = {
     permission,
     getPermission: async () => push.permission,
-    requestPermission: jest.fn(async () => (push.permission = answer)),
+    requestPermission: jest.fn(async () => (push.permission = promptResult)),
     openSystemSettings: jest.fn(async () => {}),
     registerToken: jest.fn(async () => {}),
     addReceiveListener: (listener) => {

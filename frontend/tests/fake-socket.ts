@@ -1,4 +1,4 @@
-/** Replaces the global WebSocket; the test plays the server. */
+/** Replaces the global WebSocket; the test simulates the server. */
 export class FakeSocket {
   static instances = [];
 

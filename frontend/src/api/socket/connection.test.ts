@@ -58,7 +58,7 @@ test('resubscribes only when the markets change', () => {
   expect(socket.sentMessages.slice(2)).toEqual([{ type: 'subscribe', marketIds: ['WTI'] }]);
 });
 
-test('stays open while pings are answered', () => {
+test('stays open while pongs arrive', () => {
   const { socket } = openConnection();
   socket.completeHandshake();
 

@@ -12,7 +12,7 @@ const SLOW_SEARCH_THRESHOLD_MS = 500;
 
 type SearchResultsProps = { text: string; onBrowse: () => void };
 
-/** The server's matches for `text`, or the saved catalog's while the server has not answered. */
+/** The server's matches for `text`, or the saved catalog's until the server responds. */
 export function SearchResults({ text, onBrowse }: SearchResultsProps) {
   const catalog = useCatalog().data ?? [];
   const search = useMarketSearch(text);
