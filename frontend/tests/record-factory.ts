@@ -86,9 +86,9 @@ export const EVIDENCE = {
     { time: START_TIME, price: 250, isMarketClosed: false },
     { time: END_TIME, price: 252.3, isMarketClosed: true },
   ],
-  bullShare: 0.2,
-  bearShare: 0.69,
-  neutralShare: 0.11,
+  bullPct: 20,
+  bearPct: 69,
+  neutralPct: 11,
   headlineCount: 1,
   headlines: [
     {
@@ -99,6 +99,7 @@ export const EVIDENCE = {
       publishedAt: START_TIME,
       direction: 'bear',
       weightShare: 0.69,
+      sharePct: 69,
     },
   ],
 };

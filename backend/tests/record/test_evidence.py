@@ -81,3 +81,17 @@ def test_ungraded_read_is_not_found_like_an_unknown_one(client, scenario):
 
     assert response.status_code == 404
     assert response.content == client.get(f"/record/reads/{uuid4()}").content
+
+
+def test_shares_are_rounded_as_on_the_scale(client, scenario):
+    scenario.add_price("AAPL", 100)
+    scenario.add_headline("AAPL", "bear", 30)
+    scenario.add_headline("AAPL", "bull", 50)
+    scenario.advance_time(hours=24, run_tasks=False)
+    scenario.add_price("AAPL", 101)
+    scenario.advance_time(seconds=1)
+
+    evidence = client.get(f"/record/reads/{scenario.list_reads('AAPL')[1].id}").json()
+
+    assert (evidence["bullPct"], evidence["bearPct"]) == (63, 37)
+    assert [headline["sharePct"] for headline in evidence["headlines"]] == [63, 37]

@@ -1,8 +1,5 @@
 """Everything that a visitor needs to check one grade."""
 
-from datetime import datetime
-from decimal import Decimal
-from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -11,7 +8,9 @@ from sqlmodel import Session, col
 from app.core.errors import NotFoundError
 from app.domain.headlines.models import Headline, HeadlineScore
 from app.domain.headlines.weight import calculate_weight
-from app.domain.market_state.weights import calculate_balance, is_thin_news
+from app.domain.market_state.shares import calculate_shares
+from app.domain.market_state.weights import is_thin_news
+from app.domain.market_state.window import WeighedHeadline
 from app.domain.reads.models import Read, ReadEvidence
 from app.domain.reads.rules import READ_LIFETIME
 from app.domain.record.models import Grade
@@ -25,16 +24,6 @@ from app.scoring.types import Direction
 MAX_HEADLINE_COUNT = 100
 
 
-class WindowEntry(NamedTuple):
-    weight: Decimal
-    direction: Direction
-    id: UUID
-    title: str
-    source: str
-    url: str
-    published_at: datetime
-
-
 def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
     """An ungraded read gets the 404 of an unknown one, since it may still be withheld."""
     grade = session.get(Grade, read_id)
@@ -42,8 +31,9 @@ def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
         raise NotFoundError("grade_not_found", "No graded read has this read_id.")
     read = session.get_one(Read, read_id)
     market = get_catalog()[read.market_id]
-    window = _load_posting_window(session, read)
-    balance = calculate_balance(window)
+    window, urls = _load_posting_window(session, read)
+    shares = calculate_shares(window)
+    balance = shares.balance
     return GradeEvidence(
         id=read.id,
         direction=read.direction,
@@ -77,47 +67,70 @@ def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
         bull_share=balance.calculate_share(balance.bull_weight),
         bear_share=balance.calculate_share(balance.bear_weight),
         neutral_share=balance.calculate_share(balance.neutral_weight),
+        bull_pct=shares.side_percents[Direction.BULL],
+        bear_pct=shares.side_percents[Direction.BEAR],
+        neutral_pct=shares.side_percents[Direction.NEUTRAL],
         headline_count=len(window),
         headlines=[
             EvidenceHeadline(
-                id=headline.id,
+                id=headline.headline_id,
                 title=headline.title,
                 source=headline.source,
-                url=headline.url,
+                url=urls[headline.headline_id],
                 published_at=headline.published_at,
                 direction=headline.direction,
                 weight=float(headline.weight),
                 weight_share=balance.calculate_share(headline.weight),
+                share_pct=shares.headline_percents[headline.headline_id],
             )
             for headline in window[:MAX_HEADLINE_COUNT]
         ],
     )
 
 
-def _load_posting_window(session: Session, read: Read) -> list[WindowEntry]:
-    """Return the headlines that weighed when `read` posted, heaviest first."""
+def _load_posting_window(
+    session: Session, read: Read
+) -> tuple[list[WeighedHeadline], dict[UUID, str]]:
+    """Return the headlines that weighed when `read` posted, heaviest first, and their URLs."""
     headline_ids = select(func.unnest(ReadEvidence.headline_ids)).where(
         col(ReadEvidence.read_id) == read.id
     )
-    rows = session.connection().execute(
-        select(
-            col(HeadlineScore.strength),
-            col(HeadlineScore.relevance),
-            col(HeadlineScore.direction),
-            col(Headline.id),
-            col(Headline.title),
-            col(Headline.source),
-            col(Headline.url),
-            col(Headline.published_at),
+    rows = (
+        session.connection()
+        .execute(
+            select(
+                col(HeadlineScore.strength),
+                col(HeadlineScore.relevance),
+                col(HeadlineScore.direction),
+                col(HeadlineScore.driver),
+                Headline,
+            )
+            .join_from(HeadlineScore, Headline)
+            .where(
+                col(HeadlineScore.market_id) == read.market_id,
+                col(HeadlineScore.headline_id).in_(headline_ids),
+            )
         )
-        .join_from(HeadlineScore, Headline)
-        .where(
-            col(HeadlineScore.market_id) == read.market_id,
-            col(HeadlineScore.headline_id).in_(headline_ids),
-        )
+        .all()
     )
-    window = [WindowEntry(calculate_weight(row.strength, row.relevance), *row[2:]) for row in rows]
-    return sorted(window, key=lambda entry: (entry.weight, entry.id.int), reverse=True)
+    window = [
+        WeighedHeadline(
+            weight=calculate_weight(row.strength, row.relevance),
+            strength=row.strength,
+            relevance=row.relevance,
+            headline_id=row.id,
+            title=row.title,
+            source=row.source,
+            source_count=row.source_count,
+            published_at=row.published_at,
+            direction=row.direction,
+            driver=row.driver,
+            event_id=row.event_id,
+        )
+        for row in rows
+    ]
+    window.sort(key=lambda entry: (entry.weight, entry.headline_id.int), reverse=True)
+    return window, {row.id: row.url for row in rows}
 
 
 def _build_price_path(grade: Grade, market: CatalogMarket) -> list[PathPoint]:

@@ -123,6 +123,7 @@ class EvidenceHeadline(ApiModel):
     direction: Direction
     weight: float
     weight_share: float
+    share_pct: int
 
 
 class GradeEvidence(ApiModel):
@@ -150,6 +151,10 @@ class GradeEvidence(ApiModel):
     bull_share: float
     bear_share: float
     neutral_share: float
+    # The same shares as the scale rounded them. They add up to 100.
+    bull_pct: int
+    bear_pct: int
+    neutral_pct: int
     headline_count: int
     # The heaviest headlines of the window at posting, heaviest first.
     headlines: list[EvidenceHeadline]

@@ -15,6 +15,7 @@ import {
   SectionLabel,
   Text,
 } from '@/components/ui';
+import { formatSharePct } from '@/features/weigh-in/scale-text';
 import { formatCount, formatNumber, formatShare } from '@/lib/number-format';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { getTranslucentColor } from '@/theme/tokens';
@@ -141,7 +142,7 @@ function Reasoning({ score, sharePct }: WeighingProps) {
       <Text variant="secondary" className="mt-1.5">
         {sharePct === null
           ? `${weight} · not on the current ${score.symbol} scale`
-          : `${weight} · ${sharePct === 0 ? 'under 1' : sharePct}% of the ${score.symbol} scale`}
+          : `${weight} · ${formatSharePct(sharePct)} of the ${score.symbol} scale`}
       </Text>
     </Card>
   );

@@ -11,16 +11,17 @@ import {
   SectionLabel,
   Text,
 } from '@/components/ui';
-import { formatCount, formatShare, formatSigned } from '@/lib/number-format';
+import { formatSharePct } from '@/features/weigh-in/scale-text';
+import { formatCount, formatSigned } from '@/lib/number-format';
 import { openOriginal } from '@/actions/open-original';
 import { useTimeFormat } from '@/hooks/use-time-format';
 
 export function EvidenceHeadlines({ evidence }: { evidence: GradeEvidence }) {
-  const { headlines, headlineCount, netWeight, bullShare, bearShare, neutralShare } = evidence;
+  const { headlines, headlineCount, netWeight, bullPct, bearPct, neutralPct } = evidence;
   const shares = [
-    `${formatShare(bullShare)} bullish`,
-    `${formatShare(bearShare)} bearish`,
-    ...(neutralShare > 0 ? [`${formatShare(neutralShare)} neutral`] : []),
+    `${bullPct}% bullish`,
+    `${bearPct}% bearish`,
+    ...(neutralPct > 0 ? [`${neutralPct}% neutral`] : []),
   ];
   return (
     <>
@@ -48,7 +49,7 @@ export function EvidenceHeadlines({ evidence }: { evidence: GradeEvidence }) {
 }
 
 function HeadlineRow({ headline }: { headline: EvidenceHeadline }) {
-  const { title, source, url, publishedAt, direction, weightShare } = headline;
+  const { title, source, url, publishedAt, direction, weightShare, sharePct } = headline;
   const { formatDateTime } = useTimeFormat();
   return (
     <Row role="link" onPress={() => openOriginal(url)}>
@@ -65,7 +66,7 @@ function HeadlineRow({ headline }: { headline: EvidenceHeadline }) {
             className="flex-1"
           />
           <Text variant="secondary" isTabular className="min-w-9 text-right">
-            {formatShare(weightShare)}
+            {formatSharePct(sharePct)}
           </Text>
         </View>
       </View>

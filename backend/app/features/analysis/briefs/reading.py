@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import DateTime, any_, bindparam, func, or_
 from sqlmodel import Session, col, select
 
 from app.core.errors import NotFoundError
@@ -58,6 +58,22 @@ _SECTION_ORDER = (
     func.abs(Note.strength_change).desc(),
     func.abs(_NET_CHANGE).desc(),
     col(Note.market_id),
+)
+_START = bindparam("start", type_=DateTime(timezone=True))
+_END = bindparam("end", type_=DateTime(timezone=True))
+_POSTED_AT = col(Read.posted_at)
+_READS_QUERY = (
+    select(Read, col(Grade.result), col(Grade.move_pct))
+    .outerjoin(Grade)
+    .where(
+        col(Read.market_id) == any_(bindparam("symbols")),
+        Read.kind == ReadKind.STRONG,
+        _POSTED_AT > _START - READ_LIFETIME,
+        _POSTED_AT <= _END,
+        or_(_POSTED_AT > _START, _POSTED_AT <= _END - READ_LIFETIME),
+    )
+    .order_by(*NEWEST_FIRST)
+    .options(WITH_HEADLINE)
 )
 
 
@@ -115,7 +131,7 @@ def build_brief_detail(
         session.exec(sections.where(~is_own, _NET_CHANGE != 0).limit(OTHER_SECTION_COUNT))
     )
     headlines = load_headline_links(session, (note.headline_id for note in own_notes + other_notes))
-    posted_reads, matured_reads = _load_period_reads(session, viewer, symbols, brief, now)
+    posted_reads, outcomes = _load_period_reads(session, viewer, symbols, brief, now)
     events = load_brief_events(session, [brief.id], symbols, MAX_EVENT_COUNT)[brief.id]
     next_period = (brief.ends_at, find_next_boundary(brief.ends_at))
 
@@ -128,14 +144,14 @@ def build_brief_detail(
         summary=join_sentences(
             _describe_period(brief, len(own_notes), symbols),
             describe_reads(len(posted_reads)) if own_notes or posted_reads else None,
-            describe_grades([matured.result for matured in matured_reads]),
+            describe_grades([outcome.result for outcome in outcomes]),
         ),
         events=choose_listed_events(events),
         releases=list_key_releases(session, symbols, next_period, now),
         sections=[_present_section(note, headlines.get(note.headline_id)) for note in own_notes],
         unchanged_symbols=[symbol for symbol in symbols if symbol not in changed_symbols],
         posted_reads=posted_reads,
-        matured_reads=matured_reads,
+        matured_reads=outcomes,
         other_sections=[
             _present_section(note, headlines.get(note.headline_id)) for note in other_notes
         ],
@@ -184,39 +200,17 @@ def _load_period_reads(
     session: Session, viewer: Viewer, symbols: Collection[str], brief: Brief, now: datetime
 ) -> tuple[list[VisibleRead], list[ReadOutcome]]:
     """Return the strong reads that posted in the period, and those that reached 24 hours in it."""
-    posted_rows = _load_strong_reads(session, symbols, brief.starts_at, brief.ends_at)
-    matured_rows = _load_strong_reads(
-        session, symbols, brief.starts_at - READ_LIFETIME, brief.ends_at - READ_LIFETIME
-    )
-    reads = [read for read, _ in (*posted_rows, *matured_rows)]
-    contexts = load_read_contexts(session, {read.market_id for read in reads}, now)
-    presented_reads = (present_read(read, contexts[read.market_id], viewer.plan) for read in reads)
-    visible_reads = {read.id: read for read in presented_reads if isinstance(read, VisibleRead)}
-    return (
-        [visible_reads[read.id] for read, _ in posted_rows if read.id in visible_reads],
-        [
-            ReadOutcome(
-                read=visible_reads[read.id],
-                result=grade.result if grade else None,
-                move_pct=float(grade.move_pct) if grade else None,
-            )
-            for read, grade in matured_rows
-        ],
-    )
-
-
-def _load_strong_reads(
-    session: Session, symbols: Collection[str], start: datetime, end: datetime
-) -> Sequence[tuple[Read, Grade | None]]:
-    return session.exec(
-        select(Read, Grade)
-        .outerjoin(Grade)
-        .where(
-            col(Read.market_id).in_(symbols),
-            Read.kind == ReadKind.STRONG,
-            Read.posted_at > start,
-            Read.posted_at <= end,
-        )
-        .order_by(*NEWEST_FIRST)
-        .options(WITH_HEADLINE)
-    ).all()
+    parameters = {"symbols": list(symbols), "start": brief.starts_at, "end": brief.ends_at}
+    rows = session.exec(_READS_QUERY, params=parameters).all()
+    contexts = load_read_contexts(session, {read.market_id for read, _, _ in rows}, now)
+    posted_reads, outcomes = [], []
+    for read, result, move_pct in rows:
+        presented_read = present_read(read, contexts[read.market_id], viewer.plan)
+        if not isinstance(presented_read, VisibleRead):
+            continue
+        if read.posted_at > brief.starts_at:
+            posted_reads.append(presented_read)
+        else:
+            move = None if move_pct is None else float(move_pct)
+            outcomes.append(ReadOutcome(read=presented_read, result=result, move_pct=move))
+    return posted_reads, outcomes
