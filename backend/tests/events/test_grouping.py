@@ -25,6 +25,7 @@ def test_reports_in_different_words_are_one_event(report, list_events, titles):
     [
         (DECISION, "Bank of England raises its key rate to 3.25%"),
         ("Nike beats quarterly revenue estimates", "Intel beats quarterly revenue estimates"),
+        ("Nike sets the date of its investor day", "Intel sets the date of its investor day"),
         ("US June CPI 2.9% vs 2.6% expected", "US June PPI 2.9% vs 2.6% expected"),
         ("US June CPI 2.9% vs 2.6% expected", "UK June CPI 2.9% vs 2.6% expected"),
         ("ECB set to raise its deposit rate to 3.25%", DECISION),

@@ -1,7 +1,7 @@
 """Decides which event a report belongs to. It needs no database."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from statistics import fmean
@@ -105,16 +105,13 @@ def _is_separate_news(profile: Profile, group: Group) -> bool:
         return False
     owner = group.subject.partition(":")[0]
     if profile[Facet.COMPANY] or find_event_kind(group.subject) == EventKind.EARNINGS:
-        return profile[Facet.COMPANY] != {owner}
+        return owner not in profile[Facet.COMPANY]
     is_about_prices = Style.COMMENTARY in profile[Facet.STYLE]
     return is_about_prices or Style.ROUNDUP in profile[Facet.STYLE] or bool(profile[Facet.SPEAKER])
 
 
 def _can_join(profile: Profile, published_at: datetime, report: Report) -> bool:
-    """Two announcements, or news of two companies, are never one event."""
-    companies, other_companies = profile[Facet.COMPANY], report.profile[Facet.COMPANY]
-    if companies and other_companies and not companies & other_companies:
-        return False
+    """Two announcements are never one event."""
     group = report.group
     if Style.ROUNDUP in report.profile[Facet.STYLE] and group.report_count > 1:
         return False
@@ -127,14 +124,25 @@ def _can_join(profile: Profile, published_at: datetime, report: Report) -> bool:
     )
 
 
+def _find_other_company_groups(profile: Profile, reports: Iterable[Report]) -> set[Group]:
+    """Return the events whose reports name companies, but none of those in `profile`."""
+    companies: dict[Group, set[str]] = defaultdict(set)
+    for report in reports if profile[Facet.COMPANY] else ():
+        companies[report.group] |= report.profile[Facet.COMPANY]
+    return {
+        group for group, names in companies.items() if names and not names & profile[Facet.COMPANY]
+    }
+
+
 def _match_wording(
-    profile: Profile, published_at: datetime, reports: Iterable[Report]
+    profile: Profile, published_at: datetime, reports: Collection[Report]
 ) -> Group | None:
     model = load_pair_model()
+    other_groups = _find_other_company_groups(profile, reports)
     shared_weights = {
         report: model.statistics.sum_weights(profile[Facet.WORD] & report.profile[Facet.WORD])
         for report in reports
-        if _can_join(profile, published_at, report)
+        if report.group not in other_groups and _can_join(profile, published_at, report)
     }
     nearest_reports = sorted(
         shared_weights, key=lambda report: (shared_weights[report], report.published_at)

@@ -10,19 +10,21 @@ from functools import cached_property, lru_cache
 from app.domain.events import wording
 from app.domain.events.models import EventKind
 from app.domain.headlines.wording import analyze_wording
-from app.markets.catalog import get_catalog
-from app.markets.types import AssetClass
 from app.scoring.announcements.decisions import find_bank_economy
 from app.scoring.announcements.figures import compare_figures
 from app.scoring.announcements.reader import read_announcement
 from app.scoring.announcements.types import RATE_DECISION, Stage
 from app.scoring.drivers import COMMENTARY_DRIVERS
+from app.scoring.lexicon.categories import Family
+from app.scoring.parsing.parser import parse_headline
 from app.scoring.types import Direction, MarketScore
 
 # Longer words are cut, so that "investigating" and "investigation" are one term.
 MAX_STEM_LENGTH = 7
 # A company's name and ticker take at most this many words before its earnings verb.
 MAX_COMPANY_WORD_COUNT = 5
+# As in "Chipmaker Acme" or "Shares of Acme".
+MAX_WORD_COUNT_BEFORE_COMPANY = 2
 LEAD_WORD_COUNT = 2
 TERM_SEPARATOR = "|"
 EARNINGS = "earnings"
@@ -111,11 +113,7 @@ def list_stems(title: str) -> list[str]:
 def build_profile(title: str, scores: Sequence[MarketScore]) -> Profile:
     top_relevance = max((score.relevance for score in scores), default=0)
     top_scores = [score for score in scores if score.relevance == top_relevance]
-    companies = [
-        score.symbol
-        for score in top_scores
-        if get_catalog()[score.symbol].asset_class == AssetClass.STOCKS
-    ]
+    company_starts = _find_companies(title, scores)
     figures = analyze_wording(title).figures
     speaker = wording.SPEAKER_PATTERN.search(title)
     bank_economy = find_bank_economy(title)
@@ -123,7 +121,7 @@ def build_profile(title: str, scores: Sequence[MarketScore]) -> Profile:
         Facet.WORD: list_stems(title),
         Facet.LEAD: list_stems(title)[:LEAD_WORD_COUNT],
         Facet.FIGURE: [figure for figure in figures if not _YEAR_PATTERN.fullmatch(figure)],
-        Facet.COMPANY: companies,
+        Facet.COMPANY: list(company_starts),
         Facet.BANK: [bank_economy] if bank_economy else [],
         Facet.SPEAKER: [speaker["name"].lower()] if speaker else [],
         Facet.EFFECT: [
@@ -135,7 +133,7 @@ def build_profile(title: str, scores: Sequence[MarketScore]) -> Profile:
     }
     terms = [f"{facet}{text}" for facet, facet_texts in texts.items() for text in facet_texts]
     if Style.ROUNDUP not in texts[Facet.STYLE]:
-        terms += _list_announcement_terms(title) or _list_earnings_terms(title, companies)
+        terms += _list_announcement_terms(title) or _list_earnings_terms(title, company_starts)
     return parse_profile(TERM_SEPARATOR.join(terms))
 
 
@@ -167,25 +165,40 @@ def _list_announcement_terms(title: str) -> list[str]:
     return terms
 
 
-def _list_earnings_terms(title: str, companies: Sequence[str]) -> list[str]:
-    if len(companies) != 1:
+def _find_companies(title: str, scores: Sequence[MarketScore]) -> dict[str, int]:
+    """Return where each covered company is first named. A bank that only comments is left out."""
+    scored_symbols = {score.symbol for score in scores}
+    return {
+        subject.asset.key: subject.terms[0].start
+        for subject in parse_headline(title).subjects
+        if subject.asset.family is Family.COMPANY
+        and (not subject.asset.is_broker or subject.asset.key in scored_symbols)
+    }
+
+
+def _list_earnings_terms(title: str, company_starts: dict[str, int]) -> list[str]:
+    if not company_starts:
         return []
-    subject = f"{companies[0]}:{EARNINGS}"
-    report = wording.EARNINGS_REPORT_PATTERN.search(title)
     if wording.EARNINGS_PREVIEW_PATTERN.search(title):
         return [f"{Facet.STYLE}{Style.PREVIEW}"]
-    if report and _is_company_the_subject(title[: report.start()]) and "?" not in title:
+    symbol, start = next(iter(company_starts.items()))
+    subject = f"{symbol}:{EARNINGS}"
+    report = wording.EARNINGS_REPORT_PATTERN.search(title, start)
+    is_lead = len(title[:start].split()) <= MAX_WORD_COUNT_BEFORE_COMPANY
+    if is_lead and report and _is_company_phrase(title[: report.start()]) and "?" not in title:
         return [f"{Facet.SUBJECT}{subject}", f"{Facet.STYLE}{Style.FIRST_TIER}"]
-    if wording.EARNINGS_REACTION_PATTERN.search(title):
+    if len(company_starts) > 1:
+        return []
+    if is_lead and wording.EARNINGS_REACTION_PATTERN.search(title):
         return [f"{Facet.SUBJECT}{subject}"]
     if wording.EARNINGS_TOPIC_PATTERN.search(title) and not wording.PREVIEW_PATTERN.search(title):
         return [f"{Facet.MENTION}{subject}"]
     return []
 
 
-def _is_company_the_subject(text_before_verb: str) -> bool:
+def _is_company_phrase(text_before_verb: str) -> bool:
     return (
-        0 < len(text_before_verb.split()) <= MAX_COMPANY_WORD_COUNT
+        len(text_before_verb.split()) <= MAX_COMPANY_WORD_COUNT
         and not wording.PREVIEW_PATTERN.search(text_before_verb)
         and not wording.OTHER_PARTY_PATTERN.search(text_before_verb)
     )
