@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import Numeric, Text, func, select
+from sqlalchemy import Numeric, Text, cast, func, select
 from sqlmodel import Session, col
 
 from app.domain.headlines.models import HeadlineScore
@@ -15,12 +15,14 @@ from app.scoring.types import Direction
 _DIRECTION = col(HeadlineScore.direction)
 _IS_NEW = ~col(HeadlineScore.is_evaluated)
 # The cast through text reads the relevance exactly as `calculate_weight` does.
-_WEIGHT = col(HeadlineScore.strength) * col(HeadlineScore.relevance).cast(Text).cast(Numeric)
+_WEIGHT = col(HeadlineScore.strength) * cast(cast(HeadlineScore.relevance, Text), Numeric)
 _SUMMARY_QUERY = (
     select(
         col(HeadlineScore.market_id),
         *(
-            func.coalesce(func.sum(_WEIGHT).filter(direction == _DIRECTION), 0).label(direction)
+            func.coalesce(
+                func.sum(_WEIGHT).filter(col(HeadlineScore.direction) == direction), 0
+            ).label(direction)
             for direction in Direction
         ),
         func.count().label("headline_count"),

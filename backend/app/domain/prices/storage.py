@@ -42,7 +42,8 @@ def store_source_data(
 ) -> set[str]:
     """Screen `quotes` with the markets' held ones, and return the markets that gained a price."""
     changed_splits = add_splits(session, splits)
-    market_ids = {entry.market_id for entry in (*quotes, *changed_splits)}
+    market_ids = {quote.market_id for quote in quotes}
+    market_ids |= {split.market_id for split in changed_splits}
     if not market_ids:
         return set()
     held = _group_quotes(_take_held_quotes(session, market_ids))
