@@ -30,6 +30,31 @@ def test_several_reports_of_a_rate_decision_make_one_push(scenario, list_pushes,
     ]
 
 
+def test_a_recap_that_names_a_decision_leaves_the_push_to_its_report(
+    scenario, list_pushes, publish
+):
+    user = scenario.create_user("pro", ["USDCAD"])
+    publish("Canadian dollar slips after Bank of Canada holds rates")
+    assert list_pushes(user) == []
+    scenario.advance_time(hours=5)
+
+    publish("Bank of Canada holds its policy rate at 2.5%", "Other Wire")
+
+    assert [push.title for push in list_pushes(user)] == ["Bank of Canada rate decision"]
+
+
+def test_the_real_release_alerts_after_a_misdated_report(scenario, list_pushes, publish):
+    user = scenario.create_user("pro", ["USDCAD"])
+    publish("Bank of Canada holds rates despite firmer prices")
+    for _ in range(2):
+        scenario.advance_time(hours=1)
+        for phrase in ("keeps rates at 2.5%", "leaves its key rate unchanged", "holds rates again"):
+            publish(f"Bank of Canada {phrase}, {scenario.now:%H:%M} statement says", phrase)
+
+    first, second = list_pushes(user)
+    assert (second.collapse_key, second.is_silent) == (first.collapse_key, False)
+
+
 def test_a_price_recap_among_other_news_does_not_push(scenario, list_pushes, publish):
     user = scenario.create_user("pro", ["XAUUSD"])
     scenario.add_headline("XAUUSD", "neutral", 30)

@@ -12,6 +12,7 @@ from app.domain.events.profiles import TERM_SEPARATOR, Facet, parse_profile
 from app.domain.events.summary import SECOND_HAND_STYLES
 from app.domain.market_state.weights import is_thin_news
 from app.domain.reads.models import Read, TriggerType
+from app.domain.reads.rules import STRONG_READ_THRESHOLD
 from app.markets.catalog import get_catalog
 from app.markets.types import AssetClass
 from app.scoring.announcements.vocabulary import ECONOMIES
@@ -58,6 +59,7 @@ def is_important_read(session: Session, read: Read) -> bool:
     profile = parse_profile(TERM_SEPARATOR.join(read.headline.event_terms))
     return (
         read.posted_at - first_published_at <= MAX_LEAD_EVENT_AGE
+        and read.strength >= STRONG_READ_THRESHOLD
         and weight >= MIN_LEAD_EVENT_WEIGHT
         and not profile[Facet.STYLE] & SECOND_HAND_STYLES
     )

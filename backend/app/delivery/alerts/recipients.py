@@ -9,8 +9,8 @@ from uuid import UUID
 from sqlalchemy import Row, text
 from sqlmodel import Session
 
+from app.delivery.alerts.major_events import FOLLOW_UP_DURATION, MAX_REPORT_AGE
 from app.delivery.alerts.models import Alert, AlertLevel
-from app.delivery.alerts.outbox import MAX_EVENT_AGE
 from app.delivery.alerts.preferences import is_quiet_time
 from app.domain.accounts.plans import PLAN_LIMITS, Plan, get_current_plan
 from app.scoring.types import Direction
@@ -43,7 +43,7 @@ _USERS_QUERY = text("""
     ORDER BY account.id FOR KEY SHARE OF account
 """)
 _EVENT_ALERTS_QUERY = text(
-    "SELECT id FROM alert WHERE event_id = :event_id AND id <> :alert_id AND raised_at > :start"
+    "SELECT id FROM alert WHERE event_id = :event_id AND id <> :alert_id AND raised_at >= :start"
 )
 _ENTRIES_QUERY = text("""
     SELECT user_id, market_id, position, added_at, (
@@ -106,10 +106,12 @@ def load_recipients(
     plan could see the alert. For a user who `has_upgraded`, that time is now.
     """
     connection = session.connection()
+    # A major event is announced again only for its real release, which everyone gets.
+    lookback = FOLLOW_UP_DURATION if alert.major_market_ids else MAX_REPORT_AGE
     alert_keys = {
         "alert_id": alert.id,
         "event_id": alert.event_id,
-        "start": alert.raised_at - MAX_EVENT_AGE,
+        "start": alert.raised_at - lookback,
     }
     parameters = {
         "alert_id": alert.id,

@@ -49,10 +49,11 @@ def _has_news(content: AlertContent, recipient: Recipient, reads: list[VisibleRe
         return True
     important_reads = [read for read in reads if read.id in content.important_read_ids]
     if recipient.has_event_alert:
-        # A replacement must add a direction to what the event's push said.
-        return any(
-            read.direction != recipient.last_directions[read.symbol] for read in important_reads
+        # Only the first strong read replaces the event's push.
+        has_direction = any(
+            side != Direction.NEUTRAL for side in recipient.last_directions.values()
         )
+        return bool(important_reads) and not has_direction
     return bool(important_reads or content.major_market_ids & recipient.last_directions.keys())
 
 
