@@ -22,7 +22,7 @@ function formatSplit(ratio: number): string {
 export function listCaveats(evidence: GradeEvidence): string[] {
   const { start, end, splitRatio, isRepeat, isThin, triggerType } = evidence;
   const adjustment =
-    evidence.market.assetClass === 'stocks'
+    evidence.market.desk === 'stocks'
       ? `a ${formatSplit(splitRatio)} split`
       : 'a roll to the next futures contract';
   return [

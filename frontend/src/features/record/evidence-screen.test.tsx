@@ -39,7 +39,7 @@ test.each([
 });
 
 test('the ratio of a market that is no stock is explained as a contract roll', async () => {
-  const market = { ...EVIDENCE.market, assetClass: 'energy' as const };
+  const market = { ...EVIDENCE.market, desk: 'macro' as const };
   await renderEvidence({ ...EVIDENCE, market, splitRatio: 0.97 });
 
   expect(await screen.findByText(/adjusted for a roll to the next/)).toBeOnTheScreen();
