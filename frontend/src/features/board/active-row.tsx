@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import { Pressable, useWindowDimensions, View, type PressableProps } from 'react-native';
 
 import { Badge, LEAN_STYLES, Text } from '@/components/ui';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { formatNumber, formatSignedPercent } from '@/lib/number-format';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 
 import type { ActiveEntry } from './board-view';
 import { MarketLeanPill } from './market-lean-pill';
@@ -15,13 +17,13 @@ import {
   listSparklinePrices,
   opposesLean,
 } from './row-presenter';
-import { Sparkline } from './sparkline';
+import { Sparkline, SPARKLINE_WIDTH } from './sparkline';
 
 /** The narrowest window, in points at 100% text size, that fits the sparkline on the first line. */
 const INLINE_SPARKLINE_MIN_WIDTH = 370;
-const INLINE_SPARKLINE_WIDTH = 60;
 const STACKED_SPARKLINE_WIDTH = 52;
-const PRICE_COLUMN_WIDTH = 80;
+/** Aligns the sparklines of rows whose prices differ in length. */
+const PRICE_COLUMN_WIDTH = 74;
 
 type EntryProps = { entry: ActiveEntry };
 type ActiveRowProps = EntryProps & Omit<PressableProps, 'children'> & { isCompact: boolean };
@@ -38,12 +40,11 @@ export function ActiveRow({ entry, isCompact, ...props }: ActiveRowProps) {
       hasSpareWidth={isWide && !isCompact}
     />
   );
-  const sparkline = entry.price !== null && (
+  const sparkline = (
     <Sparkline
       prices={listSparklinePrices(entry)}
       previousClose={entry.previousClose}
       tone={getDayTone(entry)}
-      width={isWide ? INLINE_SPARKLINE_WIDTH : STACKED_SPARKLINE_WIDTH}
     />
   );
   return (
@@ -53,19 +54,29 @@ export function ActiveRow({ entry, isCompact, ...props }: ActiveRowProps) {
       className={`gap-0.5 px-3.5 active:bg-raised ${isCompact ? 'py-1.5' : 'py-2.5'}`}
       {...props}
     >
-      <View className="min-h-[26px] flex-row items-center gap-1.5">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-          <Text variant="symbol">{entry.symbol}</Text>
-          <MarketLeanPill market={entry} />
+      <View
+        className={clsx('min-h-[26px] flex-row items-center gap-x-1.5', !isWide && 'flex-wrap')}
+      >
+        <Text variant="symbol">{entry.symbol}</Text>
+        <MarketLeanPill market={entry} />
+        {isWide && (
+          <View className="flex-1 items-end">
+            <View className="w-full" style={{ maxWidth: SPARKLINE_WIDTH }}>
+              {sparkline}
+            </View>
+          </View>
+        )}
+        <View className="ml-auto items-end" style={isWide && { minWidth: PRICE_COLUMN_WIDTH }}>
+          <Price entry={entry} />
         </View>
-        {isWide && sparkline}
-        <Price entry={entry} />
       </View>
       <View className="flex-row items-start gap-3">
         <View className="flex-1">{isCompact ? readLine : <LeadEvent entry={entry} />}</View>
         <View className="items-end gap-0.5">
           <DayChange entry={entry} />
-          {!isWide && !isCompact && sparkline}
+          {!isWide && !isCompact && entry.price !== null && (
+            <View style={{ width: STACKED_SPARKLINE_WIDTH }}>{sparkline}</View>
+          )}
         </View>
       </View>
       {!isCompact && readLine}
@@ -81,7 +92,6 @@ function Price({ entry: { price, pricePrecision, isPaused, isPriceStale } }: Ent
       weight="semibold"
       tone={isPaused || isPriceStale ? 'muted' : 'text'}
       isTabular
-      style={{ minWidth: PRICE_COLUMN_WIDTH, textAlign: 'right' }}
     >
       {formatNumber(price, pricePrecision)}
     </Text>
@@ -98,6 +108,7 @@ function DayChange({ entry }: EntryProps) {
 }
 
 function LeadEvent({ entry }: EntryProps) {
+  const isLargeText = useIsLargeText();
   const event = entry.leadEvent;
   if (!event) {
     return (
@@ -112,7 +123,7 @@ function LeadEvent({ entry }: EntryProps) {
       variant="compact"
       weight="regular"
       tone={entry.isPaused ? 'muted' : 'text'}
-      numberOfLines={2}
+      numberOfLines={isLargeText ? 4 : 2}
     >
       {event.isMajor && (
         <Text variant="compact" tone={entry.isPaused ? 'muted' : 'warning'}>
@@ -148,9 +159,13 @@ function ReadLine({ entry, sinceRead, hasSpareWidth }: ReadLineProps) {
           <Text variant="secondary">{entry.name}</Text>
         </Text>
       )}
-      {badges.map(({ label, tone }) => (
-        <Badge key={label} label={label} tone={tone} />
-      ))}
+      {badges.length > 0 && (
+        <View className="max-w-full flex-row flex-wrap gap-x-1 gap-y-0.5">
+          {badges.map(({ label, tone }) => (
+            <Badge key={label} label={label} tone={tone} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

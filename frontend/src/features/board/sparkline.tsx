@@ -1,9 +1,10 @@
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { buildAreaPath, buildLinePath, createVerticalScale } from '@/lib/chart-paths';
 import { colors, getTranslucentColor, type Tone } from '@/theme/tokens';
 
+/** The drawing's width, and the most that it takes. It is squeezed into a narrower parent. */
+export const SPARKLINE_WIDTH = 64;
 const HEIGHT = 26;
 const INSET = 2;
 
@@ -12,13 +13,11 @@ type SparklineProps = {
   /** Drawn as a dashed line. */
   previousClose: number | null | undefined;
   tone: Tone;
-  width: number;
 };
 
-/** Decorative: the row states the day change. It keeps its size without enough prices to draw. */
-export function Sparkline({ prices, previousClose, tone, width }: SparklineProps) {
-  const size = { width, height: HEIGHT };
-  if (prices.length < 2) return <View style={size} />;
+/** Decorative: the row states the day change. */
+export function Sparkline({ prices, previousClose, tone }: SparklineProps) {
+  if (prices.length < 2) return null;
 
   const calculateY = createVerticalScale(
     [...prices, previousClose ?? prices[0]],
@@ -26,15 +25,22 @@ export function Sparkline({ prices, previousClose, tone, width }: SparklineProps
     HEIGHT - INSET,
   );
   const points = prices.map((price, index) => ({
-    x: (index * width) / (prices.length - 1),
+    x: (index * SPARKLINE_WIDTH) / (prices.length - 1),
     y: calculateY(price),
   }));
   return (
-    <Svg aria-hidden testID="sparkline" {...size}>
+    <Svg
+      aria-hidden
+      testID="sparkline"
+      width="100%"
+      height={HEIGHT}
+      viewBox={`0 0 ${SPARKLINE_WIDTH} ${HEIGHT}`}
+      preserveAspectRatio="none"
+    >
       <Path d={buildAreaPath(points, HEIGHT)} fill={getTranslucentColor(tone, 0.1)} />
       {previousClose ? (
         <Path
-          d={`M0 ${calculateY(previousClose)}H${width}`}
+          d={`M0 ${calculateY(previousClose)}H${SPARKLINE_WIDTH}`}
           stroke={getTranslucentColor('muted', 0.45)}
           strokeDasharray="2 3"
         />
@@ -45,6 +51,7 @@ export function Sparkline({ prices, previousClose, tone, width }: SparklineProps
         stroke={colors[tone]}
         strokeWidth={1.5}
         strokeLinejoin="round"
+        vectorEffect="non-scaling-stroke"
       />
     </Svg>
   );

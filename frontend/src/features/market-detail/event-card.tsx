@@ -18,7 +18,7 @@ export function EventCard({ event, symbol }: EventCardProps) {
     event.sharePct !== undefined && `${formatSharePct(event.sharePct)} of the scale`,
     event.driverLabel && capitalizeLabel(event.driverLabel),
     event.reportCount > 1 && formatCount(event.reportCount, 'report'),
-  ].filter(Boolean);
+  ].filter((fact) => typeof fact === 'string');
   return (
     <Card isPadded={false} accentTone={LEAN_STYLES[event.direction].tone} className="mt-2">
       <Pressable
@@ -38,7 +38,13 @@ export function EventCard({ event, symbol }: EventCardProps) {
         <Text variant="callout" weight="semibold" numberOfLines={4}>
           {event.title}
         </Text>
-        {facts.length > 0 && <Text variant="secondary">{facts.join(' · ')}</Text>}
+        <View className="flex-row flex-wrap gap-x-1">
+          {facts.map((fact, index) => (
+            <Text key={fact} variant="secondary">
+              {index < facts.length - 1 ? `${fact} ·` : fact}
+            </Text>
+          ))}
+        </View>
       </Pressable>
     </Card>
   );

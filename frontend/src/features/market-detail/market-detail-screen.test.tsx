@@ -211,7 +211,7 @@ describe('chart', () => {
     await renderDetail(createDetail({ leadEvent }));
 
     expect(await screen.findByTestId('event-card')).toHaveTextContent(
-      /Major event.*Event leadPrice \+0.21% since · 34% of the scale · Gold demand · 8 reports/,
+      /Major event.*Event leadPrice \+0.21% since ·34% of the scale ·Gold demand ·8 reports/,
     );
   });
 
