@@ -271,5 +271,5 @@ test('a pin from another device and its news appear on the open Board', async ({
     strength: 81,
   });
 
-  await expect(getBoardRow(page, 'WTI')).toContainText('Bearish81');
+  await expect(getBoardRow(page, 'WTI')).toContainText('Bearish 81');
 });

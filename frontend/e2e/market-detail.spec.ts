@@ -67,7 +67,7 @@ test('Pro sees four frames, the conflict and the full note', async ({
   await page.goto('/markets/XAUUSD');
 
   await expect(page.getByRole('group', { name: /in the last/ })).toHaveCount(4);
-  await expect(page.getByText('76% bullish')).toBeVisible();
+  await expect(page.getByText('76% bullish', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Upgrade' })).toHaveCount(0);
   await captureScreen('detail-pro');
   await page.getByText(/Without fresh headlines/).scrollIntoViewIfNeeded();

@@ -3,6 +3,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useDragGuard } from '@/lib/use-drag-guard';
+
 /** A drag scrubs once it is this far sideways, and scrolls if it gets this far up or down first. */
 const DRAG_THRESHOLD = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -14,7 +16,7 @@ type ScrubAreaProps = Omit<ViewProps, 'children'> & {
   /** Called when a screen reader moves to the next or the previous value. */
   onStep: (step: 1 | -1) => void;
   /** Absolutely positioned buttons over the plot. They take taps; a drag from one still scrubs. */
-  controls?: ReactNode;
+  renderControls?: (isDragging: () => boolean) => ReactNode;
   children: (width: number) => ReactNode;
 };
 
@@ -29,11 +31,12 @@ export function ScrubArea({
   dragTestId,
   onScrub,
   onStep,
-  controls,
+  renderControls,
   children: renderPlot,
   ...props
 }: ScrubAreaProps) {
   const [width, setWidth] = useState(0);
+  const { startDrag, finishDrag, isDragging } = useDragGuard();
   useEdgeOnlyBackSwipe();
   const handleScrub = ({ x }: { x: number }) => onScrub(x, width);
   const dragGesture = Gesture.Pan()
@@ -41,8 +44,12 @@ export function ScrubArea({
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart(handleScrub)
-    .onUpdate(handleScrub);
+    .onStart((event) => {
+      startDrag();
+      handleScrub(event);
+    })
+    .onUpdate(handleScrub)
+    .onFinalize(finishDrag);
   const tapGesture = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(handleScrub);
 
   return (
@@ -63,7 +70,7 @@ export function ScrubArea({
             {renderPlot(width)}
           </View>
         </GestureDetector>
-        {controls}
+        {renderControls?.(isDragging)}
       </View>
     </GestureDetector>
   );

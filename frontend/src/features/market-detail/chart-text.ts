@@ -35,6 +35,7 @@ export function describePriceRange(points: MarketChartPoint[], precision: number
   const prices = listPrices(points);
   if (prices.length === 0) return 'No prices in this period';
   const [low, high] = [Math.min(...prices), Math.max(...prices)];
+  if (low === high) return `Unchanged at ${formatNumber(low, precision)}`;
   return `Range ${formatNumber(low, precision)} to ${formatNumber(high, precision)}`;
 }
 

@@ -75,9 +75,15 @@ export function PriceChart({ chart, market, onSelectEvent }: PriceChartProps) {
         style={{ height: geometry.height }}
         onScrub={moveCursor}
         onStep={(step) => moveCursor(cursorX + (step * width) / ACCESSIBILITY_STEP_COUNT)}
-        controls={geometry.markers.map((marker) => (
-          <MarkerButton key={marker.event.id} marker={marker} symbol={chart.symbol} />
-        ))}
+        renderControls={(isDragging) =>
+          geometry.markers.map((marker) => (
+            <MarkerButton
+              key={marker.event.id}
+              marker={marker}
+              onPress={() => !isDragging() && openHeadline(marker.event.headlineId, chart.symbol)}
+            />
+          ))
+        }
       >
         {() => (
           <>
@@ -124,7 +130,13 @@ function Cursor({ x, y }: { x: number; y: number }) {
   );
 }
 
-function MarkerButton({ marker: { event, x, y }, symbol }: { marker: Marker; symbol: string }) {
+function MarkerButton({
+  marker: { event, x, y },
+  onPress,
+}: {
+  marker: Marker;
+  onPress: () => void;
+}) {
   const { formatRecentTime } = useTimeFormat();
   const kind = `${LEAN_STYLES[event.direction].label} ${event.isMajor ? 'major event' : 'event'}`;
   return (
@@ -139,7 +151,7 @@ function MarkerButton({ marker: { event, x, y }, symbol }: { marker: Marker; sym
         left: x - MARKER_TARGET.width / 2,
         top: y - MARKER_TARGET.height / 2,
       }}
-      onPress={() => openHeadline(event.headlineId, symbol)}
+      onPress={onPress}
     />
   );
 }

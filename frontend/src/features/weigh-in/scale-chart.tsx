@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 import type { Scale } from '@/generated';
 import { LEAN_STYLES, LeanLabel, Text } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { openHeadline } from '@/lib/navigation';
 import { formatSigned } from '@/lib/number-format';
+import { useDragGuard } from '@/lib/use-drag-guard';
 
 import { BlockPreview } from './block-preview';
 import { DriverBand } from './driver-band';
@@ -28,7 +28,7 @@ type ScaleChartProps = { scale: Scale; scaleHeight: number };
 export function ScaleChart({ scale, scaleHeight }: ScaleChartProps) {
   const [initialIds] = useState(() => new Set(scale.blocks.map((block) => block.headlineId)));
   const [previewedId, setPreviewedId] = useState<string>();
-  const hasDragged = useSharedValue(false);
+  const { startDrag, finishDrag, isDragging } = useDragGuard();
   const { symbol } = scale;
   const layout = layOutScale(scale, scaleHeight, useWindowDimensions().fontScale);
   const blocks = listPositionedBlocks(layout);
@@ -39,13 +39,12 @@ export function ScaleChart({ scale, scaleHeight }: ScaleChartProps) {
     setPreviewedId(undefined);
     openHeadline(headlineId, symbol);
   };
-  // A mouse drag ends with a click on the element where it began.
   const handlers: BlockHandlers = {
     previewedId,
     onOpen: openBlock,
-    onPress: (headlineId) => !hasDragged.get() && openBlock(headlineId),
+    onPress: (headlineId) => !isDragging() && openBlock(headlineId),
   };
-  const openBand = ({ groups }: Band) => !hasDragged.get() && openHeadlineList(symbol, groups);
+  const openBand = ({ groups }: Band) => !isDragging() && openHeadlineList(symbol, groups);
 
   const previewBlock = ({ y }: { y: number }) => {
     const headlineId = findNearestBlock(blocks, y)?.block.headlineId;
@@ -55,10 +54,10 @@ export function ScaleChart({ scale, scaleHeight }: ScaleChartProps) {
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onBegin(() => hasDragged.set(false))
-    .onStart(() => hasDragged.set(true))
+    .onStart(startDrag)
     .onUpdate(previewBlock)
-    .onEnd(previewBlock);
+    .onEnd(previewBlock)
+    .onFinalize(finishDrag);
 
   const renderBand = (band: Band) =>
     band.groups.length === 0 ? (
