@@ -19,12 +19,12 @@ test('acceptance check 11: in airplane mode the Board shows cached rows and a ba
     strength: 52,
   });
   await page.goto('/', { waitUntil: 'networkidle' });
-  await expect(getBoardRow(page, 'XAUUSD')).toContainText('Bullish52');
+  await expect(getBoardRow(page, 'XAUUSD')).toContainText('Bullish 52');
 
   await context.setOffline(true);
 
   await expect(page.getByText(/Last updated 10:1[34] ET/)).toBeVisible();
-  await expect(getBoardRow(page, 'XAUUSD')).toContainText('Bullish52');
+  await expect(getBoardRow(page, 'XAUUSD')).toContainText('Bullish 52');
   await captureScreen('board-offline');
 
   await backend.addHeadline({
@@ -35,7 +35,7 @@ test('acceptance check 11: in airplane mode the Board shows cached rows and a ba
   });
   await context.setOffline(false);
 
-  await expect(getBoardRow(page, 'NVDA')).toContainText('Bearish70');
+  await expect(getBoardRow(page, 'NVDA')).toContainText('Bearish 70');
   await expect(page.getByText('Last updated')).toBeHidden();
 });
 

@@ -6,7 +6,7 @@ import { LEAN_STYLES, Text } from '@/components/ui';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { colors, getTranslucentColor, textStyles, type TextVariant } from '@/theme/tokens';
 
-import { isThinBlock, type Band } from './scale-layout';
+import { isThinBlock, measureSpan, type Band } from './scale-layout';
 import { describeBlock, describeBlockSource, formatSharePct } from './scale-text';
 import { SpringHeight } from './spring-height';
 import { ThinBlocks } from './thin-blocks';
@@ -47,14 +47,11 @@ export function TitledBlocks({
       />
     ));
   if (thinBlocks.length > 0) {
+    const span = measureSpan(thinBlocks);
     elements.push(
-      <ThinBlocks
-        key="thin"
-        blocks={thinBlocks}
-        previewedId={previewedId}
-        getSizeStyle={(height) => ({ height })}
-        onOpen={onOpen}
-      />,
+      <View key="thin" style={{ height: span.height }}>
+        <ThinBlocks blocks={thinBlocks} span={span} previewedId={previewedId} onOpen={onOpen} />
+      </View>,
     );
   }
   return band.direction === 'bull' ? elements.reverse() : elements;

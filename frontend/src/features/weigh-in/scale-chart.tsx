@@ -10,8 +10,8 @@ import { formatSigned } from '@/lib/number-format';
 import { useDragGuard } from '@/lib/use-drag-guard';
 
 import { BlockPreview } from './block-preview';
-import { DriverBand } from './driver-band';
 import { openHeadlineList } from './headline-list-route';
+import { LabelledSide } from './labelled-side';
 import { TitledBlocks, type BlockHandlers } from './scale-block';
 import {
   CENTER_HEIGHT,
@@ -59,18 +59,13 @@ export function ScaleChart({ scale, scaleHeight }: ScaleChartProps) {
     .onEnd(previewBlock)
     .onFinalize(finishDrag);
 
-  const renderBand = (band: Band) =>
-    band.groups.length === 0 ? (
-      <TitledBlocks key="titled" band={band} initialIds={initialIds} {...handlers} />
-    ) : (
-      <DriverBand
-        key={band.groups.length === 1 ? band.groups[0].driverLabel : 'merged'}
-        band={band}
-        isNew={band.blocks.every(({ block }) => !initialIds.has(block.headlineId))}
-        onOpenBand={openBand}
-        {...handlers}
-      />
-    );
+  const renderSide = (bands: Band[]) => {
+    if (!bands.some(({ height }) => height > 0)) return null;
+    if (bands[0].groups.length === 0) {
+      return <TitledBlocks band={bands[0]} initialIds={initialIds} {...handlers} />;
+    }
+    return <LabelledSide bands={bands} onOpenBand={openBand} {...handlers} />;
+  };
 
   return (
     <View className="z-10">
@@ -82,9 +77,9 @@ export function ScaleChart({ scale, scaleHeight }: ScaleChartProps) {
       <View className="z-10">
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} testID="scale">
-            <View>{layout.bull.map(renderBand).reverse()}</View>
+            {renderSide(layout.bull)}
             <CenterLine scale={scale} />
-            <View>{layout.bear.map(renderBand)}</View>
+            {renderSide(layout.bear)}
           </View>
         </GestureDetector>
         {preview && (

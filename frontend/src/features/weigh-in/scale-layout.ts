@@ -18,18 +18,17 @@ const SURROUNDING_HEIGHT = 270;
 const MAX_RECLAIMED_SHARE = 0.5;
 
 export type Side = 'bull' | 'bear';
-export type PositionedBlock = { block: ScaleBlock; top: number; height: number };
+/** `top` counts from the top of the scale. */
+export type Span = { top: number; height: number };
+export type PositionedBlock = Span & { block: ScaleBlock };
 
 /** Adjacent blocks of one side. */
-export type Band = {
+export type Band = Span & {
   direction: Side;
   /** The drivers that label the band, heaviest first. None on a scale whose blocks fit their titles. */
   groups: ScaleGroup[];
-  /** Heaviest first, which is outward from the center line. */
+  /** Heaviest first, which is outward from the center line. A very large scale omits the lightest. */
   blocks: PositionedBlock[];
-  height: number;
-  /** The height of the lightest headlines, for which a very large scale has no blocks. */
-  remainderHeight: number;
 };
 
 /** Both sides' bands, each outward from the center line. */
@@ -55,7 +54,7 @@ function splitIntoBands(groups: ScaleGroup[], minLabelShare: number): ScaleGroup
   return lightGroups.length > 0 ? [...bands, lightGroups] : bands;
 }
 
-/** Stacks each side outward from the center row, heaviest first. Tops count from the scale's top. */
+/** Stacks each side outward from the center row, heaviest first. */
 export function layOutScale(scale: ScaleContent, scaleHeight: number, fontScale = 1): ScaleLayout {
   const minLabelShare = (MIN_LABEL_HEIGHT * fontScale) / scaleHeight;
   const untitledBlocks = scale.blocks.filter(
@@ -68,27 +67,36 @@ export function layOutScale(scale: ScaleContent, scaleHeight: number, fontScale 
     const sideGroups = scale.groups.filter((group) => group.direction === direction);
     const sideBlocks = scale.blocks.filter((block) => block.direction === direction);
     const bandGroups = isLabelled ? splitIntoBands(sideGroups, minLabelShare) : [sideGroups];
-    let distance = 0;
-    const positionBlock = (block: ScaleBlock): PositionedBlock => {
-      const height = block.weightShare * scaleHeight;
-      const top =
-        direction === 'bull' ? centerTop - distance - height : centerTop + CENTER_HEIGHT + distance;
-      distance += height;
-      return { block, top, height };
-    };
+    const findTop = (distance: number, height: number) =>
+      direction === 'bull' ? centerTop - distance - height : centerTop + CENTER_HEIGHT + distance;
+
+    let bandDistance = 0;
     return bandGroups.map((groups) => {
       const labels = new Set(groups.map(({ driverLabel }) => driverLabel));
-      const height = sumShares(groups) * scaleHeight;
-      const endDistance = distance + height;
+      let distance = bandDistance;
       const blocks = sideBlocks
         .filter(({ driverLabel }) => labels.has(driverLabel))
-        .map(positionBlock);
-      const remainderHeight = Math.max(0, endDistance - distance);
-      distance = endDistance;
-      return { direction, groups: isLabelled ? groups : [], blocks, height, remainderHeight };
+        .map((block) => {
+          const height = block.weightShare * scaleHeight;
+          const top = findTop(distance, height);
+          distance += height;
+          return { block, top, height };
+        });
+      const height = sumShares(groups) * scaleHeight;
+      const top = findTop(bandDistance, height);
+      bandDistance += height;
+      return { direction, groups: isLabelled ? groups : [], blocks, top, height };
     });
   };
   return { bull: layOutSide('bull'), bear: layOutSide('bear') };
+}
+
+/** Returns the extent of adjacent `spans`, at least one. */
+export function measureSpan(spans: Span[]): Span {
+  return {
+    top: Math.min(...spans.map(({ top }) => top)),
+    height: spans.reduce((sum, { height }) => sum + height, 0),
+  };
 }
 
 export function listPositionedBlocks({ bull, bear }: ScaleLayout): PositionedBlock[] {

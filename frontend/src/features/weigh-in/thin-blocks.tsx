@@ -1,22 +1,22 @@
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import { LEAN_STYLES } from '@/components/ui';
 import { colors, getTranslucentColor } from '@/theme/tokens';
 
-import { DRAG_THRESHOLD, findNearestBlock, type PositionedBlock } from './scale-layout';
+import { DRAG_THRESHOLD, findNearestBlock, type PositionedBlock, type Span } from './scale-layout';
 
 const FILL_OPACITY = 0.42;
 const MAX_GAP = 1;
 const MAX_GAP_SHARE = 0.35;
 
 type ThinBlocksProps = {
-  /** Adjacent blocks of one direction, at least one. */
+  /** Blocks of one direction, at least one. */
   blocks: PositionedBlock[];
   previewedId: string | undefined;
-  /** Returns the style that gives the blocks their total height. */
-  getSizeStyle: (height: number) => ViewStyle;
+  /** The part of the scale that the parent view covers, and this view fills. */
+  span: Span;
   onOpen: (headlineId: string) => void;
 };
 
@@ -24,10 +24,9 @@ type ThinBlocksProps = {
  * Draws thin blocks as one path, because a view for each of hundreds is slow.
  * They take no screen-reader focus; the list holds them all.
  */
-export function ThinBlocks({ blocks, previewedId, getSizeStyle, onOpen }: ThinBlocksProps) {
+export function ThinBlocks({ blocks, previewedId, span, onOpen }: ThinBlocksProps) {
   const { direction } = blocks[0].block;
-  const startY = Math.min(...blocks.map(({ top }) => top));
-  const totalHeight = blocks.reduce((sum, { height }) => sum + height, 0);
+  const { top: startY, height: totalHeight } = span;
   const preview = blocks.find(({ block }) => block.headlineId === previewedId);
   const buildPath = ({ top, height }: PositionedBlock) => {
     const gap = Math.min(MAX_GAP, height * MAX_GAP_SHARE);
@@ -49,7 +48,7 @@ export function ThinBlocks({ blocks, previewedId, getSizeStyle, onOpen }: ThinBl
         aria-hidden
         collapsable={false}
         testID={`thin-blocks-${direction}`}
-        style={getSizeStyle(totalHeight)}
+        style={StyleSheet.absoluteFill}
       >
         <Svg width="100%" height="100%" viewBox={`0 0 1 ${totalHeight}`} preserveAspectRatio="none">
           <Path

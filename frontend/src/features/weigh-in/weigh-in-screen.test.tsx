@@ -82,8 +82,8 @@ test('a tap among 300 thin blocks opens the one under the finger', async () => {
     createBlock(`${index}`, 'bear', 1 / 300),
   );
   await renderWeighIn({ routes: { [SCALE_ROUTE]: createScale({ blocks }) } });
-  const thinBlocks = await screen.findByTestId('thin-blocks-bear', { includeHiddenElements: true });
-  const y = (thinBlocks.props.style.flexGrow * 120.5) / blocks.length;
+  const side = await screen.findByTestId('scale-side-bear');
+  const y = (side.props.style.height * 120.5) / blocks.length;
 
   act(() =>
     fireGestureHandler(getByGestureTestId('thin-blocks-bear'), [
