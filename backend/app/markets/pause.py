@@ -2,7 +2,8 @@
 
 from calendar import FRIDAY
 from dataclasses import dataclass
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 from app.markets.types import Desk
@@ -23,12 +24,17 @@ def find_pause(desk: Desk, now: datetime) -> Pause | None:
     """Return the weekend pause of `desk` that contains `now`, or None while the desk runs."""
     if desk != Desk.MACRO:
         return None
-    today = now.astimezone(NEW_YORK).date()
+    pause = _find_latest_pause(now.astimezone(NEW_YORK).date())
+    return pause if pause.starts_at <= now < pause.ends_at else None
+
+
+@lru_cache(maxsize=64)
+def _find_latest_pause(today: date) -> Pause:
+    """Return the pause that starts on the last Friday up to the New York date `today`."""
     friday = today - timedelta(days=(today.weekday() - FRIDAY) % 7)
     # Date arithmetic, not 48 hours: a daylight-saving weekend lasts 47 or 49 hours.
     sunday = friday + timedelta(days=2)
-    pause = Pause(
+    return Pause(
         starts_at=datetime.combine(friday, FX_ROLLOVER_TIME, NEW_YORK).astimezone(UTC),
         ends_at=datetime.combine(sunday, FX_ROLLOVER_TIME, NEW_YORK).astimezone(UTC),
     )
-    return pause if pause.starts_at <= now < pause.ends_at else None

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from app.domain.market_state.weights import Balance, calculate_balance
 from app.domain.market_state.window import WeighedHeadline
-from app.scoring.drivers import get_driver_label
+from app.scoring.drivers import MARKET_NEWS, get_driver_label
 from app.scoring.types import Direction
 
 NO_DRIVER_LABEL = "other news"
@@ -61,7 +61,9 @@ def round_percents(
 
 
 def find_driver_label(headline: WeighedHeadline) -> str:
-    return get_driver_label(headline.driver) if headline.driver else NO_DRIVER_LABEL
+    if headline.driver is None or headline.driver == MARKET_NEWS:
+        return NO_DRIVER_LABEL
+    return get_driver_label(headline.driver)
 
 
 def calculate_shares(window: Sequence[WeighedHeadline]) -> WindowShares:

@@ -1,6 +1,7 @@
 from collections.abc import Iterable, Sequence
 from datetime import datetime
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from app.domain.accounts.plans import Plan
@@ -9,7 +10,7 @@ from app.domain.market_state.service import project_state
 from app.domain.market_state.shares import WindowShares, calculate_shares
 from app.domain.market_state.window import WeighedHeadline, get_desk_time, load_current_window
 from app.domain.reads.models import Read, ReadKind
-from app.domain.reads.queries import NEWEST_FIRST, load_latest_reads
+from app.domain.reads.queries import NEWEST_FIRST, WITH_HEADLINE, load_latest_reads
 from app.domain.reads.schemas import LockedRead, VisibleRead
 from app.domain.reads.snapshot import MarketSnapshot, build_snapshots
 from app.domain.reads.visibility import present_market_row, present_read
@@ -20,6 +21,19 @@ from app.features.chart.service import price_events
 from app.markets.catalog import CatalogMarket
 
 STORY_COUNT = 3
+
+_STORIES_QUERY = (
+    select(Read)
+    .options(WITH_HEADLINE)
+    .where(
+        col(Read.market_id) == bindparam("market_id"),
+        Read.kind == ReadKind.STORY,
+        col(Read.posted_at) >= bindparam("start"),
+        col(Read.superseded_at).is_(None),
+    )
+    .order_by(*NEWEST_FIRST)
+    .limit(STORY_COUNT)
+)
 
 
 def build_market_detail(
@@ -67,17 +81,8 @@ def _build_lead_event(
 
 
 def _load_stories(session: Session, snapshot: MarketSnapshot) -> Sequence[Read]:
-    return session.exec(
-        select(Read)
-        .where(
-            Read.market_id == snapshot.market.symbol,
-            Read.kind == ReadKind.STORY,
-            Read.posted_at >= snapshot.read_cutoff,
-            col(Read.superseded_at).is_(None),
-        )
-        .order_by(*NEWEST_FIRST)
-        .limit(STORY_COUNT)
-    ).all()
+    parameters = {"market_id": snapshot.market.symbol, "start": snapshot.read_cutoff}
+    return session.exec(_STORIES_QUERY, params=parameters).all()
 
 
 def _list_visible_reads(
