@@ -1,5 +1,6 @@
 import pytest
 
+from app.domain.events.models import EventKind, NewsEvent
 from tests.support.news import add_report, correct_report
 
 
@@ -27,6 +28,16 @@ def get_lead_title(scenario, get_row):
 def test_the_more_prominent_event_leads(add_gold_report, get_lead_title, expected, other):
     add_gold_report("Expected", **expected)
     add_gold_report("Other", **other)
+    assert get_lead_title() == "Expected"
+
+
+def test_an_expected_rate_decision_leads_a_heavier_release(
+    session, add_gold_report, get_lead_title
+):
+    add_gold_report("Other", strength=95, is_major=True)
+    decision = add_gold_report("Expected", direction="neutral", strength=20, is_major=True)
+    session.get_one(NewsEvent, decision.event_id).kind = EventKind.RATE_DECISION
+    session.commit()
     assert get_lead_title() == "Expected"
 
 

@@ -47,6 +47,9 @@ export function createTimeFormat(timeZone: TimeZoneChoice, now: Instant) {
     /** "08:31 ET" today, otherwise as `formatDateTime`. */
     formatRecentTime: (instant: Instant) =>
       countDaysAgo(instant) === 0 ? formatTime(instant) : formatDateTime(instant),
+    /** "08:31" today, otherwise "Fri 08:31". */
+    formatShortTime: (instant: Instant) =>
+      formatPattern(instant, countDaysAgo(instant) === 0 ? 'HH:mm' : 'EEE HH:mm'),
     /** "Sunday 17:00 ET" */
     formatWeekdayTime: (instant: Instant) =>
       `${formatPattern(instant, 'EEEE')} ${formatTime(instant)}`,

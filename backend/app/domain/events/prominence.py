@@ -27,6 +27,7 @@ class Period(NamedTuple):
 
 
 # A major event counts up to three times, by its relevance, and at least as a report of strength 60.
+# A rate decision leads the markets that it bears on directly, even as an expected hold.
 # Other events count a fifth when they only describe the price, and a tenth when neutral.
 _RANKING_QUERY = text("""
     SELECT period.number, ranked.*
@@ -39,8 +40,10 @@ _RANKING_QUERY = text("""
             event.report_count, event.major_at IS NOT NULL AS is_major,
             effect.direction, effect.driver,
             CASE
-                WHEN event.major_at IS NOT NULL THEN
-                    greatest(3 * relevance, 1) * greatest(weight, 60 * relevance)
+                WHEN event.major_at IS NOT NULL THEN greatest(
+                    greatest(3 * relevance, 1) * greatest(weight, 60 * relevance),
+                    CASE WHEN event.kind = 'RATE_DECISION' AND relevance >= 0.4 THEN 400 END
+                )
                 WHEN direction = 'NEUTRAL' THEN weight / 10
                 WHEN driver = ANY(:commentary_drivers) THEN weight / 5
                 ELSE weight

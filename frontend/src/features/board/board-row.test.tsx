@@ -32,6 +32,8 @@ test.each([
   [{ isThin: true }, /Little news/],
   [{ isNewsDelayed: true }, /Bullish 52.*News delayed$/],
   [{ price: null, dayChangePct: null, changePct: null }, /No price/],
+  [{ leadEvent: null }, /Only follow-ups to earlier news/],
+  [{ sinceRead: { direction: 'bull', postedAt: '2027-01-11T18:37:00Z' } }, /since Mon 13:37 read/],
   [QUIET, /Quiet.*No headlines in the last 24 hours/],
   [{ ...QUIET, isNewsDelayed: true }, /^XAUUSD.?News delayed.*may be missing/],
   [{ ...QUIET, isNewsUnavailable: true }, /^XAUUSD.?No news source/],

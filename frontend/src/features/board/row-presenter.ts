@@ -42,18 +42,23 @@ export function opposesLean(direction: Direction, { lean }: MarketRow): boolean 
 
 /** What a row without a leading event says in its place. */
 export function describeMissingEvent(entry: MarketRow): string | null {
-  if (entry.headlineCount > 0) return null;
+  // The window's headlines all report events that began before it.
+  if (entry.headlineCount > 0)
+    return entry.leadEvent === null ? 'Only follow-ups to earlier news.' : null;
   const period = entry.isPaused ? 'on Friday' : 'in the last 24 hours';
   return findNewsGap(entry)?.message ?? `No headlines ${period}.`;
 }
 
 /** "+0.21% since 08:15 read". A read that opposes the lean is named by its direction. */
-export function describeSinceRead(entry: MarketRow, { formatClock }: TimeFormat): string | null {
+export function describeSinceRead(
+  entry: MarketRow,
+  { formatShortTime }: TimeFormat,
+): string | null {
   const { changePct, sinceRead } = entry;
   if (changePct === null) return null;
   return [
     `${formatSignedPercent(changePct)} since`,
-    sinceRead && formatClock(sinceRead.postedAt),
+    sinceRead && formatShortTime(sinceRead.postedAt),
     sinceRead &&
       opposesLean(sinceRead.direction, entry) &&
       LEAN_STYLES[sinceRead.direction].label.toLowerCase(),
