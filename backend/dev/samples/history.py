@@ -83,10 +83,12 @@ def _find_step_time(time: datetime, now: datetime) -> datetime:
     step_seconds = step.total_seconds()
     index = time.timestamp() // step_seconds
     step_times = (
-        datetime.fromtimestamp(int((each + abs(calculate_noise("step", each))) * step_seconds), UTC)
-        for each in (index, index + 1)
+        datetime.fromtimestamp(
+            int((number + abs(calculate_noise("step", number))) * step_seconds), UTC
+        )
+        for number in (index, index + 1)
     )
-    step_time = next(each for each in step_times if each >= time)
+    step_time = next(candidate for candidate in step_times if candidate >= time)
     return min(step_time, now) if time <= now else step_time
 
 
@@ -107,7 +109,9 @@ def _store_prices(
         for market in get_catalog().values():
             # An opening price keeps the reads from before a session's first grid time priced.
             opens = filter(None, (find_next_open(market, time) for time in times))
-            prices = build_prices(market, [*times, *(each for each in opens if each <= span_end)])
+            prices = build_prices(
+                market, [*times, *(opening for opening in opens if opening <= span_end)]
+            )
             quotes += build_quote_series(market.symbol, prices, interval_seconds, span_end)
         add_quotes(session, quotes)
     session.commit()

@@ -36,8 +36,8 @@ def _load_levels() -> dict[str, float]:
 def calculate_price(market: CatalogMarket, time: datetime) -> Decimal:
     numerators, denominators = CROSS_RATES.get(market.symbol, ([market.symbol], []))
     daily_move = float(DEFAULT_DAILY_MOVE_PCT[market.asset_class]) / 100
-    price = prod(_calculate_curve(each, daily_move, time) for each in numerators) / prod(
-        _calculate_curve(each, daily_move, time) for each in denominators
+    price = prod(_calculate_curve(symbol, daily_move, time) for symbol in numerators) / prod(
+        _calculate_curve(symbol, daily_move, time) for symbol in denominators
     )
     return Decimal(f"{price:.{market.price_precision}f}")
 

@@ -35,24 +35,17 @@ def build_alert_text(
     """Name the user's markets and the cause. A late alert passes `raised_at`, to state it."""
     reads = [content.reads[symbol] for symbol in variant.symbols if symbol in content.reads]
     other_symbols = ", ".join(symbol for symbol in variant.symbols if symbol not in content.reads)
+    lines = [[_name_read(read, read.symbol), *_list_facts(read, variant)] for read in reads]
     if content.event and content.major_market_ids:
-        title, cause = _name_event(content.event), shorten_headline(content.event.title)
+        title = _name_event(content.event)
+        cause = shorten_headline(content.event.title)
     elif len(reads) == 1:
-        title, cause = (
-            _name_read(reads[0], get_catalog()[reads[0].symbol].name),
-            _describe_cause(reads[0]),
-        )
+        title = _name_read(reads[0], get_catalog()[reads[0].symbol].name)
+        cause = _describe_cause(reads[0])
+        lines = [_list_facts(reads[0], variant)]
     else:
         title = f"Strong reads on {', '.join(read.symbol for read in reads)}"
         cause = _describe_cause(reads[0])
-    is_read_in_title = len(reads) == 1 and not content.major_market_ids
-    lines = [
-        [
-            *([] if is_read_in_title else [_name_read(read, read.symbol)]),
-            *_list_facts(read, variant),
-        ]
-        for read in reads
-    ]
     if other_symbols:
         lines.append([f"{'Also touches' if reads else 'Touches'} {other_symbols}"])
     if raised_at:
