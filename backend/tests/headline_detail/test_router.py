@@ -39,8 +39,17 @@ def test_update_of_a_withdrawn_headline_opens(scenario, get_headline):
     headline = get_headline(report.id)
     notice = get_headline(headline["correctedById"])
 
-    assert headline["isWithdrawn"]
+    assert (headline["isWithdrawn"], notice["isWithdrawalNotice"]) == (True, True)
     assert (notice["title"], notice["scores"], notice["weightShare"]) == (report.title, [], None)
+
+
+def test_unscored_report_of_an_event_is_listed_and_is_no_notice(scenario, get_headline):
+    first = add_report(scenario, ["XAUUSD"])
+    add_report(scenario, [], event_id=first.event_id)
+
+    (report,) = get_headline(first.id)["otherReports"]
+
+    assert not get_headline(report["headlineId"])["isWithdrawalNotice"]
 
 
 def test_headline_with_a_scored_update_is_not_withdrawn(scenario, get_headline):

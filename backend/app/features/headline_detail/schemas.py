@@ -40,7 +40,9 @@ class HeadlineDetail(ApiModel):
     corrected_by_id: UUID | None
     # The update in `corrected_by_id` puts no weight in the headline's place.
     is_withdrawn: bool
-    # The requested market first, then the others, heaviest first. Empty for a withdrawal notice.
+    # A notice has neither scores nor an event. An event's report can also lack scores.
+    is_withdrawal_notice: bool
+    # The requested market first, then the others, heaviest first.
     scores: list[MarketWeighing]
     # The headline's share of the first market's window; null when it is not in that window.
     weight_share: float | None

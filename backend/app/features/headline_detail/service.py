@@ -43,6 +43,7 @@ def build_headline_detail(
         published_at=headline.published_at,
         corrected_by_id=headline.corrected_by_id,
         is_withdrawn=_is_withdrawn(session, headline),
+        is_withdrawal_notice=not weighings and event is None,
         scores=weighings,
         weight_share=weight_share,
         share_pct=share_pct,
@@ -73,10 +74,10 @@ def _find_share(
 
 
 def _load_other_reports(session: Session, headline: Headline) -> tuple[list[EventReport], int]:
-    """Return the event's first MAX_REPORT_COUNT other scored reports, and their total count."""
+    """Return the event's first MAX_REPORT_COUNT other reports, and their total count."""
     rows = session.exec(
         select(Headline, func.count().over())
-        .where(Headline.event_id == headline.event_id, Headline.id != headline.id, _IS_SCORED)
+        .where(Headline.event_id == headline.event_id, Headline.id != headline.id)
         .order_by(col(Headline.published_at), col(Headline.id))
         .limit(MAX_REPORT_COUNT)
     ).all()

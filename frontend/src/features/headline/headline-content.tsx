@@ -41,9 +41,16 @@ export function HeadlineContent({ headline }: { headline: HeadlineDetail }) {
       {score ? (
         <Weighing score={score} sharePct={headline.sharePct} />
       ) : (
-        <Text role="heading" variant="headline" tone="muted" className="mx-1">
-          {headline.title}
-        </Text>
+        <View className="mx-1 gap-2">
+          <Text
+            role="heading"
+            variant="headline"
+            tone={headline.isWithdrawalNotice ? 'muted' : 'text'}
+          >
+            {headline.title}
+          </Text>
+          <Text variant="secondary">It weighs on no market.</Text>
+        </View>
       )}
       <OtherReports headline={headline} />
       {headline.scores.length > 1 && <OtherMarkets scores={headline.scores.slice(1)} />}
@@ -52,7 +59,7 @@ export function HeadlineContent({ headline }: { headline: HeadlineDetail }) {
 }
 
 function CorrectionBanner({ headline }: { headline: HeadlineDetail }) {
-  const { correctedById, isWithdrawn, scores } = headline;
+  const { correctedById, isWithdrawn, isWithdrawalNotice } = headline;
   if (correctedById) {
     return (
       <Banner
@@ -67,13 +74,13 @@ function CorrectionBanner({ headline }: { headline: HeadlineDetail }) {
       />
     );
   }
-  if (scores.length > 0) return null;
+  if (!isWithdrawalNotice) return null;
   return (
     <Banner
       icon="info"
       tone="warning"
       title="The source withdrew its earlier report"
-      message="This is its notice. It weighs on no market."
+      message="This is its notice."
     />
   );
 }

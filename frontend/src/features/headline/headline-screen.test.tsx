@@ -85,7 +85,7 @@ test('a corrected headline says so', async () => {
 test('See update on a withdrawn headline opens the notice', async () => {
   await renderHeadline(
     { correctedById: 'b', isWithdrawn: true },
-    { correctedById: null, scores: [] },
+    { correctedById: null, isWithdrawalNotice: true, scores: [] },
   );
   expect(screen.getByText('This headline was withdrawn')).toBeOnTheScreen();
 

@@ -1,19 +1,25 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { HeadlineDetail } from '@/generated';
-import { Icon, ListCard, Row, SectionLabel, Text } from '@/components/ui';
+import { Icon, ListCard, ListRow, Row, SectionLabel, Text } from '@/components/ui';
 import { STRUCK_STYLE } from '@/features/events';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { formatList } from '@/lib/list-format';
 import { formatCount } from '@/lib/number-format';
 
+const COLLAPSED_COUNT = 5;
+
 export function OtherReports({ headline }: { headline: HeadlineDetail }) {
   const { otherReports, otherReportCount, otherSources } = headline;
   const { formatRecentTime } = useTimeFormat();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const reports = isExpanded ? otherReports : otherReports.slice(0, COLLAPSED_COUNT);
+  const collapsedCount = otherReports.length - reports.length;
   const hiddenCount = otherReportCount - otherReports.length;
   const notes = [
-    hiddenCount > 0 && `${formatCount(hiddenCount, 'later report')} not shown.`,
+    isExpanded && hiddenCount > 0 && `${formatCount(hiddenCount, 'later report')} not shown.`,
     otherSources.length > 0 && `${formatList(otherSources)} ran the same headline.`,
   ].filter(Boolean);
   if (otherReports.length === 0 && notes.length === 0) return null;
@@ -22,7 +28,7 @@ export function OtherReports({ headline }: { headline: HeadlineDetail }) {
       <SectionLabel>Other reports of this event</SectionLabel>
       {otherReports.length > 0 && (
         <ListCard className="mb-1.5">
-          {otherReports.map(({ headlineId, title, source, publishedAt, isCorrected }) => (
+          {reports.map(({ headlineId, title, source, publishedAt, isCorrected }) => (
             <Row key={headlineId} onPress={() => router.setParams({ headlineId })}>
               <View className="flex-1">
                 <Text tone={isCorrected ? 'muted' : 'text'} style={isCorrected && STRUCK_STYLE}>
@@ -36,6 +42,14 @@ export function OtherReports({ headline }: { headline: HeadlineDetail }) {
               <Icon name="next" size={18} tone="muted" />
             </Row>
           ))}
+          {collapsedCount > 0 && (
+            <ListRow
+              title={`Show ${collapsedCount} more`}
+              tone="accent"
+              trailing={null}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
         </ListCard>
       )}
       {notes.length > 0 && (
