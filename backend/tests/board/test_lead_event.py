@@ -31,14 +31,17 @@ def test_the_more_prominent_event_leads(add_gold_report, get_lead_title, expecte
     assert get_lead_title() == "Expected"
 
 
-def test_an_expected_rate_decision_leads_a_heavier_release(
-    session, add_gold_report, get_lead_title
+@pytest.mark.parametrize(
+    ("driver", "expected"), [("us_rates", "Decision"), ("market_news", "Release")]
+)
+def test_an_expected_rate_decision_leads_a_market_that_it_drives(
+    session, add_gold_report, get_lead_title, driver, expected
 ):
-    add_gold_report("Other", strength=95, is_major=True)
-    decision = add_gold_report("Expected", direction="neutral", strength=20, is_major=True)
+    add_gold_report("Release", strength=95, is_major=True)
+    decision = add_gold_report("Decision", direction="neutral", driver=driver, is_major=True)
     session.get_one(NewsEvent, decision.event_id).kind = EventKind.RATE_DECISION
     session.commit()
-    assert get_lead_title() == "Expected"
+    assert get_lead_title() == expected
 
 
 def test_an_event_weighs_the_sum_of_its_reports(add_gold_report, get_lead_title):

@@ -8,7 +8,7 @@ from sqlalchemy import Row, text
 from sqlmodel import Session
 
 from app.domain.events.schemas import MarketEvent
-from app.scoring.drivers import COMMENTARY_DRIVERS, get_driver_label
+from app.scoring.drivers import COMMENTARY_DRIVERS, MARKET_NEWS, get_driver_label
 from app.scoring.types import Direction
 
 # Bounds the work: only this many of a period's newest events are ranked.
@@ -42,7 +42,8 @@ _RANKING_QUERY = text("""
             CASE
                 WHEN event.major_at IS NOT NULL THEN greatest(
                     greatest(3 * relevance, 1) * greatest(weight, 60 * relevance),
-                    CASE WHEN event.kind = 'RATE_DECISION' AND relevance >= 0.4 THEN 400 END
+                    CASE WHEN event.kind = 'RATE_DECISION' AND relevance >= 0.4
+                        AND driver IS DISTINCT FROM :generic_driver THEN 400 END
                 )
                 WHEN direction = 'NEUTRAL' THEN weight / 10
                 WHEN driver = ANY(:commentary_drivers) THEN weight / 5
@@ -82,6 +83,7 @@ def rank_events(
             period.opposing_direction and period.opposing_direction.name for period in periods
         ],
         "commentary_drivers": list(COMMENTARY_DRIVERS),
+        "generic_driver": MARKET_NEWS,
         "half_life_seconds": half_life.total_seconds(),
         "candidate_count": MAX_CANDIDATE_COUNT,
         "event_count": event_count,
