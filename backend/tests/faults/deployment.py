@@ -14,11 +14,12 @@ from tests.faults.live_board import LiveBoard
 from tests.support.processes import find_free_port, is_api_ready, run_dev_process, wait_until
 from tests.support.sources import build_feed_reply
 
-# Each title posts one story read, one strong read and one alert on its market.
+# Each title posts one story read, one strong read and one alert on its market. A price recap
+# would weigh too little for an alert.
 TITLES = {
-    "XAUUSD": "Gold surges to record high",
-    "WTI": "Oil prices soar after OPEC announces deep output cuts",
-    "BTCUSD": "Bitcoin crashes 15% after major exchange hack",
+    "XAUUSD": "Central bank gold purchases surge to a record",
+    "WTI": "OPEC announces deep oil output cuts",
+    "BTCUSD": "Bitcoin ETF outflows surge to a record",
 }
 GRADED_SYMBOL = "EURGBP"
 
