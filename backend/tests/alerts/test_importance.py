@@ -94,6 +94,7 @@ def test_an_alert_can_be_reversed_only_while_it_stands(scenario, list_pushes, ag
         (EventKind.EARNINGS, "GM:earnings", ["GM"]),
         (EventKind.RATE_DECISION, "canada:rate decision", ["USDCAD"]),
         (EventKind.DATA_RELEASE, "china:GDP", ["SPX"]),
+        (EventKind.DATA_RELEASE, "us:housing starts", []),
         (EventKind.OTHER, None, ["SPX"]),
     ],
 )

@@ -15,13 +15,17 @@ from app.domain.reads.models import Read, TriggerType
 from app.domain.reads.rules import STRONG_READ_THRESHOLD
 from app.markets.catalog import get_catalog
 from app.markets.types import AssetClass
-from app.scoring.announcements.vocabulary import ECONOMIES
+from app.scoring.announcements.vocabulary import ECONOMIES, SERIES
 
 # News that is major only by its coverage must be about a market, not merely near it.
 MIN_MAJOR_RELEVANCE = 0.5
 # A read that an older event leads was only tipped over the threshold by a minor headline.
 MAX_LEAD_EVENT_AGE = timedelta(hours=1)
 MIN_LEAD_EVENT_WEIGHT = 40
+# Every wire carries these on schedule, so their coverage says nothing of their importance.
+MINOR_RELEASES = {series.release for series in SERIES.values()} - {
+    series.release for series in SERIES.values() if series.tier < 3
+}
 
 
 def list_major_markets(
@@ -31,9 +35,11 @@ def list_major_markets(
 
     A scheduled event's markets follow from its subject, because its first report may link none.
     """
-    owner = (subject or "").partition(":")[0]
+    owner, _, release = (subject or "").partition(":")
     if kind == EventKind.EARNINGS:
         return [owner]
+    if release in MINOR_RELEASES:
+        return []
     if owner in ECONOMIES and (currency := ECONOMIES[owner].currency):
         return [
             symbol

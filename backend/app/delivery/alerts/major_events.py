@@ -25,6 +25,9 @@ RELEASE_BURST_DURATION = timedelta(minutes=10)
 # A price recap is left out, because it may name a release long before or after it.
 _MAJOR_EVENTS_QUERY = text("""
     SELECT id, kind, subject, major_at, reports.first_tier_times,
+        EXISTS (
+            SELECT FROM headline WHERE event_id = event.id AND :first_tier = ANY (event_terms)
+        ) AS is_first_tier,
         (
             SELECT json_object_agg(market_id, relevance) FROM event_market
             WHERE event_id = event.id
@@ -64,7 +67,8 @@ def _list_due_markets(event: Row[Any], now: datetime) -> list[str]:
     first_tier_times = event.first_tier_times or []
     skipped_symbols = []
     if event.announced_at is None:
-        is_due = max([event.major_at, *first_tier_times]) > now - MAX_REPORT_AGE
+        cause_times = first_tier_times if event.is_first_tier else [event.major_at]
+        is_due = any(time > now - MAX_REPORT_AGE for time in cause_times)
     elif now - event.announced_at <= FOLLOW_UP_DURATION:
         is_due, skipped_symbols = True, event.announced_market_ids
     else:

@@ -61,7 +61,8 @@ def replay_history(
         simulation.store_prices(quotes)
         simulation.schedule_items(items)
         for now in simulation.run_steps():
-            if push_recorder:
+            # After the last headline the window only empties, which live news never does.
+            if push_recorder and now <= times[-1]:
                 push_recorder.deliver_alerts(session, now)
             report_progress(bisect_right(times, now))
         if times:
