@@ -113,3 +113,13 @@ def test_free_row_prefers_a_story_that_agrees_with_the_lean(scenario, user, get_
 
     row = get_row(user, "XAUUSD")
     assert (row["sinceRead"]["kind"], row["changePct"], row["chaseStatus"]) == ("story", 0, None)
+
+
+def test_a_cached_row_changes_on_the_second_that_its_read_unlocks(scenario, user, get_row):
+    scenario.set_plan(user, "free")
+    scenario.advance_time(minutes=59, seconds=57, run_tasks=False)
+    kinds = []
+    for _ in range(4):
+        kinds.append(get_row(user, "XAUUSD")["sinceRead"]["kind"])
+        scenario.advance_time(seconds=1, run_tasks=False)
+    assert kinds == ["story", "story", "story", "strong"]

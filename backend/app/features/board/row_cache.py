@@ -4,7 +4,8 @@ An entry is reused only while its market's revision is unchanged, so it never hi
 """
 
 from collections.abc import Mapping
-from datetime import datetime
+from dataclasses import replace
+from datetime import datetime, timedelta
 from threading import Lock
 from typing import NamedTuple
 from uuid import UUID
@@ -17,15 +18,19 @@ from app.domain.reads.visibility import present_market_row
 from app.features.board.schemas import ActiveBoardRow
 from app.features.board.sparklines import load_sparklines
 
+# The most that a row trails a change without a revision, such as a feed that stalls.
+MAX_ROW_AGE = timedelta(seconds=5)
+
 
 class Version(NamedTuple):
     revision: UUID
-    # The clock's second for a row, and its minute for a sparkline.
-    time: datetime
+    minute: datetime
 
 
 class CachedRow(NamedTuple):
-    version: Version
+    revision: UUID
+    valid_from: datetime
+    valid_until: datetime
     row: ActiveBoardRow
 
 
@@ -36,7 +41,7 @@ class CachedSparkline(NamedTuple):
 
 _rows: dict[tuple[str, Plan], CachedRow] = {}
 _sparklines: dict[str, CachedSparkline] = {}
-# All rows expire on the same second; without the lock every waiting request would rebuild them.
+# Without the lock, every request that finds a row expired would rebuild it.
 _rebuild_lock = Lock()
 
 
@@ -44,33 +49,46 @@ def load_rows(
     session: Session, revisions: Mapping[str, UUID], plan: Plan, now: datetime
 ) -> dict[str, ActiveBoardRow]:
     """Return the row, with alerts on, of each market id in `revisions`."""
-    second = now.replace(microsecond=0)
-    rows = _find_current_rows(revisions, plan, second)
+    rows = _find_current_rows(revisions, plan, now)
     if len(rows) == len(revisions):
         return rows
     with _rebuild_lock:
-        rows |= _find_current_rows(revisions, plan, second)
+        rows |= _find_current_rows(revisions, plan, now)
         snapshots = load_snapshots(session, revisions.keys() - rows.keys(), now)
         _refresh_sparklines(session, snapshots, now)
         for market_id, snapshot in snapshots.items():
-            rows[market_id] = ActiveBoardRow(
-                **dict(present_market_row(snapshot, plan)),
-                alerts_on=True,
-                sparkline=_sparklines[market_id].prices,
-            )
-            version = Version(snapshot.state.revision, second)
-            _rows[market_id, plan] = CachedRow(version, rows[market_id])
+            cached = _rows[market_id, plan] = _build_cached_row(snapshot, plan)
+            rows[market_id] = cached.row
     return rows
 
 
 def _find_current_rows(
-    revisions: Mapping[str, UUID], plan: Plan, second: datetime
+    revisions: Mapping[str, UUID], plan: Plan, now: datetime
 ) -> dict[str, ActiveBoardRow]:
     return {
         market_id: cached.row
         for market_id, revision in revisions.items()
-        if (cached := _rows.get((market_id, plan))) and cached.version == (revision, second)
+        if (cached := _rows.get((market_id, plan)))
+        and cached.revision == revision
+        and cached.valid_from <= now < cached.valid_until
     }
+
+
+def _build_cached_row(snapshot: MarketSnapshot, plan: Plan) -> CachedRow:
+    """A row that time alone is about to change, as at an unlock, lasts only the clock's second."""
+    row = present_market_row(snapshot, plan)
+    later_snapshot = replace(
+        snapshot, now=snapshot.now + MAX_ROW_AGE, read_cutoff=snapshot.read_cutoff + MAX_ROW_AGE
+    )
+    is_stable = present_market_row(later_snapshot, plan) == row
+    second = snapshot.now.replace(microsecond=0)
+    sparkline = _sparklines[row.symbol].prices
+    return CachedRow(
+        revision=snapshot.state.revision,
+        valid_from=second,
+        valid_until=second + (MAX_ROW_AGE if is_stable else timedelta(seconds=1)),
+        row=ActiveBoardRow(**dict(row), alerts_on=True, sparkline=sparkline),
+    )
 
 
 def _refresh_sparklines(
