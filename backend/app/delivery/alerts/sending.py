@@ -69,7 +69,7 @@ class AlertSender:
         flags = {user_id: variant is not None for user_id, variant in handled.items()}
         add_receipts(self._session, self._alert.id, flags)
         sent = {user_id: variant for user_id, variant in handled.items() if variant}
-        self._store_directions(sent)
+        self._store_directions(recipients, sent)
         self._add_socket_messages(sent)
         self._add_bot_messages(sent)
         return len(handled) == len(variants)
@@ -106,13 +106,16 @@ class AlertSender:
             devices=tuple(devices),
         )
 
-    def _store_directions(self, sent: dict[UUID, Variant]) -> None:
+    def _store_directions(self, recipients: Sequence[Recipient], sent: dict[UUID, Variant]) -> None:
         user_ids: dict[tuple[str, Direction], list[UUID]] = defaultdict(list)
-        for user_id, variant in sent.items():
-            for item in list_stated_directions(
-                self._contents[variant.plan], variant.symbols
-            ).items():
-                user_ids[item].append(user_id)
+        for recipient in recipients:
+            if (variant := sent.get(recipient.user_id)) is None:
+                continue
+            directions = list_stated_directions(self._contents[variant.plan], variant.symbols)
+            for symbol, direction in directions.items():
+                # Most users of a major event have no standing alert to end, and need no row.
+                if not direction == recipient.last_directions[symbol] == Direction.NEUTRAL:
+                    user_ids[symbol, direction].append(recipient.user_id)
         for (market_id, direction), market_user_ids in user_ids.items():
             store_last_direction(self._session, self._alert, market_user_ids, market_id, direction)
 

@@ -1,7 +1,7 @@
 """Reads the calendar. Every query is one range of the time index."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from typing import Any, NamedTuple
 
 from sqlalchemy import ARRAY, Row, String, bindparam, exists, select, true
@@ -83,9 +83,10 @@ def list_key_releases(
 ) -> list[CalendarItem]:
     """Return the high-impact entries in `period`, with one line for each release, by time."""
     rows = _load_rows(session, market_ids, period, Impact.HIGH)
-    lead_rows: dict[tuple[datetime, str], Row[Any]] = {}
+    lead_rows: dict[tuple[date, str], Row[Any]] = {}
     for row in sorted(rows, key=_rank_release_line):
-        lead_rows.setdefault((row.scheduled_at, row.subject or row.release_key), row)
+        # By day, because sources may list one release at slightly different times.
+        lead_rows.setdefault((row.scheduled_at.date(), row.subject or row.release_key), row)
     return [_present_item(row, market_ids, now) for row in lead_rows.values()]
 
 
