@@ -156,11 +156,11 @@ def test_a_market_with_alerts_off_is_not_named(client, scenario, list_pushes, ad
     assert "DAX" not in push.model_dump_json()
 
 
-def test_an_events_push_ends_the_previous_alerts_direction(scenario, list_pushes, add_report):
+def test_an_events_push_does_not_hide_a_reversal(scenario, list_pushes, add_report):
     user = scenario.create_user("pro", ["EURUSD"])
     scenario.add_headline("EURUSD", "bull", 50)
     add_report({"EURUSD": "neutral"}, strength=1)
 
     scenario.add_headline("EURUSD", "bear", 100)
 
-    assert "reverses" not in list_pushes(user)[2].body
+    assert "reverses your last alert" in list_pushes(user)[2].body

@@ -57,7 +57,7 @@ class AlertReceipt(SQLModel, table=True):
 
 
 class LastAlert(SQLModel, table=True):
-    """The direction that the latest alert sent to a user gave for a market, if it gave one."""
+    """The latest strong read of a market that a user was alerted of."""
 
     __tablename__ = "last_alert"
 

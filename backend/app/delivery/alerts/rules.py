@@ -55,12 +55,3 @@ def _has_news(content: AlertContent, recipient: Recipient, reads: list[VisibleRe
         )
         return bool(important_reads) and not has_direction
     return bool(important_reads or content.major_market_ids & recipient.last_directions.keys())
-
-
-def list_stated_directions(content: AlertContent, symbols: tuple[str, ...]) -> dict[str, Direction]:
-    """Return what becomes each market's last alert. Only a strong read states a direction."""
-    return {
-        symbol: content.reads[symbol].direction if symbol in content.reads else Direction.NEUTRAL
-        for symbol in symbols
-        if symbol in content.reads or symbol in content.major_market_ids
-    }

@@ -13,7 +13,7 @@ from app.delivery.alerts.content import AlertContent
 from app.delivery.alerts.devices import load_devices
 from app.delivery.alerts.models import Alert
 from app.delivery.alerts.recipients import Recipient, add_receipts, store_last_direction
-from app.delivery.alerts.rules import Variant, choose_variant, list_stated_directions
+from app.delivery.alerts.rules import Variant, choose_variant
 from app.delivery.alerts.wording import AlertText, build_alert_text
 from app.delivery.bot.outbox import add_alert_messages, list_chat_user_ids
 from app.delivery.realtime.schemas import AlertEvent
@@ -69,7 +69,7 @@ class AlertSender:
         flags = {user_id: variant is not None for user_id, variant in handled.items()}
         add_receipts(self._session, self._alert.id, flags)
         sent = {user_id: variant for user_id, variant in handled.items() if variant}
-        self._store_directions(recipients, sent)
+        self._store_directions(sent)
         self._add_socket_messages(sent)
         self._add_bot_messages(sent)
         return len(handled) == len(variants)
@@ -106,16 +106,12 @@ class AlertSender:
             devices=tuple(devices),
         )
 
-    def _store_directions(self, recipients: Sequence[Recipient], sent: dict[UUID, Variant]) -> None:
+    def _store_directions(self, sent: dict[UUID, Variant]) -> None:
         user_ids: dict[tuple[str, Direction], list[UUID]] = defaultdict(list)
-        for recipient in recipients:
-            if (variant := sent.get(recipient.user_id)) is None:
-                continue
-            directions = list_stated_directions(self._contents[variant.plan], variant.symbols)
-            for symbol, direction in directions.items():
-                # Most users of a major event have no standing alert to end, and need no row.
-                if not direction == recipient.last_directions[symbol] == Direction.NEUTRAL:
-                    user_ids[symbol, direction].append(recipient.user_id)
+        for user_id, variant in sent.items():
+            reads = self._contents[variant.plan].reads
+            for symbol in reads.keys() & variant.symbols:
+                user_ids[symbol, reads[symbol].direction].append(user_id)
         for (market_id, direction), market_user_ids in user_ids.items():
             store_last_direction(self._session, self._alert, market_user_ids, market_id, direction)
 
