@@ -19,6 +19,7 @@ from tests.scoring.lookup import get_directions, get_score, get_weight
         ("UK retail sales rise less than expected", "GBPUSD", "bear"),
         ("Canada employment change 61K vs 15K expected", "USDCAD", "bear"),
         ("Eurozone GDP QoQ 3rd Est 0.5% vs 0.3% expected", "EURUSD", "bull"),
+        ("US final May services PMI 52.2 vs 53.4 prelim", "DXY", "bear"),
         ("China GDP 4.1% vs 4.8% expected", "HSI", "bear"),
     ],
 )
@@ -60,6 +61,17 @@ def test_uncovered_economy_links_nothing(title):
 )
 def test_first_tier_outcome_without_direction_links_its_currency(title, symbol):
     assert get_directions(title)[symbol] == "neutral"
+
+
+@pytest.mark.parametrize(
+    ("title", "symbol"),
+    [
+        ("Bank Rate increased to 5% - June summary and minutes", "GBPUSD"),
+        ("RBA lift cash rate to 5%, as expected", "AUDUSD"),
+    ],
+)
+def test_decision_in_a_wire_format_has_full_weight(title, symbol):
+    assert get_weight(title, symbol) >= 80
 
 
 def test_surprise_hold_links_its_currency():
@@ -112,3 +124,23 @@ def test_spillover_follows_the_size_of_the_release():
 
 def test_reaction_to_a_decision_is_price_action():
     assert get_score("Yen jumps after BoJ raises rates", "USDJPY").driver == "price_move"
+
+
+def test_release_that_names_no_economy_links_nothing():
+    assert get_directions("Inflation jumps more than expected") == {}
+
+
+def test_decision_without_direction_links_every_market_of_its_currency():
+    directions = get_directions("Bank of Japan leaves rates unchanged")
+
+    assert directions == dict.fromkeys(["USDJPY", "EURJPY", "GBPJPY", "AUDJPY"], "neutral")
+
+
+def test_member_state_counts_for_less_than_the_euro_area():
+    member_weight = get_weight("Spain CPI 3.3% vs 3.0% expected", "EURUSD")
+
+    assert member_weight < get_weight("Eurozone CPI 3.3% vs 3.0% expected", "EURUSD") / 2
+
+
+def test_decision_given_as_a_cause_links_its_currency():
+    assert get_directions("Stocks slide after Fed raises rates")["DXY"] == "bull"

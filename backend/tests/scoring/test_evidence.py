@@ -48,7 +48,7 @@ def test_phrases_keep_their_positions_after_an_exchange_prefix():
         (
             "UK CPI 2.9% vs 2.6% expected",
             "GBPUSD",
-            "The UK inflation figure was stronger than forecast, which tends to support GBP/USD.",
+            "The UK inflation figure was hotter than forecast, which tends to support GBP/USD.",
         ),
         ("Gold steady", "XAUUSD", "The headline gives no clear direction for gold."),
     ],

@@ -106,7 +106,9 @@ def _read_verb(title: str, bank: re.Match[str]) -> Action | None:
         word = verb["rise"] or verb["cut"] or verb["hold"]
         # So is "ECB hikes" without an object, unless it opens the title.
         is_plural = not (verb["object"] or verb["hold"] or is_title_lead(title, bank.start()))
-        if _BASE_FORM_PATTERN.fullmatch(word) or is_plural:
+        # Some wires treat a bank as a plural: "RBNZ hike cash rate, as expected".
+        is_report = verb["object"] and _IN_LINE_PATTERN.search(title, verb.end())
+        if (_BASE_FORM_PATTERN.fullmatch(word) and not is_report) or is_plural:
             return None
     verb = verb or _NOUN_ACTION_PATTERN.match(title, bank.end())
     if not verb:

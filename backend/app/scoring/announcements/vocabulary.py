@@ -28,6 +28,7 @@ class Economy(BaseModel):
     currency: str | None = None
     bank: Alternatives | None = None
     is_principal: bool = True
+    share: float = 1
 
 
 class Series(BaseModel):

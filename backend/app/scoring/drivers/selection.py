@@ -73,6 +73,8 @@ def _list_company_causes(headline: ParsedHeadline) -> list[Cause]:
         key=lambda term: (
             headline.get_clause(term).is_background,
             keys[term] not in DECISIVE_COMPANY_TOPICS,
+            # "Beats" and "misses" are said of trials and rivals too.
+            term.kind is Kind.CUE and keys[term] is Topic.EARNINGS,
         ),
     )
     return [causes[term] for term in _prefer_guidance(ranked_terms)]

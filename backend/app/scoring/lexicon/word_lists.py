@@ -16,6 +16,8 @@ class WordLists:
     company_nouns: frozenset[str]
     equity_words: frozenset[str]
     locatives: frozenset[str]
+    agency_verbs: frozenset[str]
+    agency_names: frozenset[str]
     attribution_words: frozenset[str]
     agent_prepositions: frozenset[str]
     view_verbs: frozenset[str]

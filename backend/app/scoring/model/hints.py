@@ -17,6 +17,8 @@ from app.scoring.parsing.terms import Term
 
 # These cues describe what follows them: "cuts output", "weak dollar".
 FORWARD_ROLES = frozenset({Role.TRANSITIVE, Role.REVERSER, Role.ADJECTIVE, Role.IMPACT})
+REVERSING_ROLES = frozenset({Role.REVERSER, Role.FADE, Role.TRANSITIVE})
+JUDGING_ROLES = frozenset({Role.TONE, Role.SENTIMENT})
 MAX_OBJECT_DISTANCE = 5
 
 
@@ -45,14 +47,24 @@ def list_effects(clause: Clause, subject: Subject) -> list[str]:
     polarities = _find_polarities(terms, subject)
     effects = []
     for index, term in enumerate(terms):
-        sign = -1 if term.kind in (Kind.NEGATION, Kind.SHORTFALL) else term.entry.sign
         if index in polarities:
             effects.append(f"{polarities[index]}:{_describe_target(term)}")
-        elif sign and (target := _find_target(terms, index, polarities)) is not None:
-            effects.append(f"{sign * polarities[target]}:cue:{_describe_target(terms[target])}")
         else:
-            effects.append("")
+            effects.append(_describe_cue(terms, index, polarities))
     return effects
+
+
+def _describe_cue(terms: list[Term], index: int, polarities: dict[int, int]) -> str:
+    cue = terms[index]
+    sign = -1 if cue.kind in (Kind.NEGATION, Kind.SHORTFALL) else cue.entry.sign
+    target = _find_target(terms, index, polarities) if sign else None
+    if target is None:
+        return ""
+    changes_amount = cue.role in REVERSING_ROLES or (cue.role is Role.VERB and target < index)
+    if terms[target].entry.is_event and cue.kind is Kind.CUE and not changes_amount:
+        return ""  # "Heavy outflows" are still outflows.
+    manner = "judgement" if cue.role in JUDGING_ROLES else "cue"
+    return f"{sign * polarities[target]}:{manner}:{_describe_target(terms[target])}"
 
 
 def _describe_target(term: Term) -> str:

@@ -3,7 +3,7 @@
 import re
 
 from app.scoring.assets import Asset, get_assets, get_scope_assets
-from app.scoring.lexicon.categories import Casing, Family, Kind, Role, Scope
+from app.scoring.lexicon.categories import Casing, Family, Kind, Role, Scope, Topic
 from app.scoring.lexicon.word_lists import get_word_lists
 from app.scoring.parsing.casing import (
     has_company_context,
@@ -18,6 +18,7 @@ from app.scoring.parsing.terms import NAME, WORD, Term
 UNCOVERED = Entry(Kind.UNCOVERED)
 COMPANY_SUFFIX = Entry(Kind.FILLER, Role.CORPORATE)
 ISSUER = Entry(Kind.NAME, Role.ANALYST)
+RATING_AGENCY = Entry(Kind.TOPIC, sign=1, topic=Topic.CREDIT)
 UNQUALIFIED_STOCKS_KEY = "STOCKS"
 MAX_SOURCE_TERM_COUNT = 8
 MIN_HEADLINE_TERM_COUNT = 3
@@ -69,6 +70,9 @@ def _resolve_asset(title: str, terms: list[Term], index: int, asset: Asset) -> E
     if index + 1 == len(terms):
         return term.entry
     following = terms[index + 1]
+    words = get_word_lists()
+    if term.text in words.agency_names and following.text in words.agency_verbs:
+        return RATING_AGENCY
     if asset.family is Family.COMPANY:
         return NAME if following.role is Role.ASSOCIATE else term.entry
     if asset.family in (Family.COMMODITY, Family.CRYPTO, Family.CURRENCY):
@@ -82,7 +86,9 @@ def _resolve_asset(title: str, terms: list[Term], index: int, asset: Asset) -> E
 def _is_unit(title: str, terms: list[Term], index: int) -> bool:
     """Detect a currency that only measures an amount: "USD 7.4 M", "20 billion yen"."""
     term = terms[index]
-    if AMOUNT_PATTERN.match(title, term.end + 1):
+    is_code = title[term.start : term.end].isupper()
+    precedes_number = index + 1 < len(terms) and terms[index + 1].kind is Kind.NUMBER
+    if is_code and precedes_number and not terms[index + 1].text.endswith("%"):
         return True
     return any(match.end() + 1 == term.start for match in AMOUNT_PATTERN.finditer(title))
 

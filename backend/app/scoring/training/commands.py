@@ -32,8 +32,8 @@ from app.scoring.training.vocabulary import build_vocabulary, read_word_vectors
 
 commands = typer.Typer()
 
-# The project's own examples are few, and each covers a kind of headline that the sets lack.
-OWN_EXAMPLE_REPEAT_COUNT = 2
+# The project's own examples and the forex set are small, so each epoch reads them twice.
+REPEATED_DATASET = "forex"
 
 DatasetDirectory = Annotated[
     Path,
@@ -153,7 +153,9 @@ def _train_weights(examples: list[Example], vectors_directory: Path | None, path
         raise typer.Exit(1)
     from app.scoring.training.fitting import Hyperparameters, fit_network
 
-    samples = create_samples([*examples, *read_own_examples() * OWN_EXAMPLE_REPEAT_COUNT])
+    own_examples = read_own_examples()
+    repeated = [example for example in examples if example.dataset == REPEATED_DATASET]
+    samples = create_samples([*examples, *own_examples, *repeated, *own_examples])
     word_vectors = read_word_vectors(vectors_directory) if vectors_directory else {}
     network = fit_network(
         samples,

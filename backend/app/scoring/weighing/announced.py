@@ -4,13 +4,12 @@ from dataclasses import replace
 
 from app.scoring.announcements.subjects import describe_subject
 from app.scoring.announcements.types import RATE_DECISION, Announcement, Stage
-from app.scoring.announcements.vocabulary import SERIES
+from app.scoring.announcements.vocabulary import ECONOMIES, SERIES
 from app.scoring.assets import get_scope_assets
 from app.scoring.drivers.table import get_drivers, get_economy_scope
-from app.scoring.lexicon.categories import Role, Topic
+from app.scoring.lexicon.categories import Family, Role, Topic
 from app.scoring.parsing.parser import ParsedHeadline
 from app.scoring.weighing.evidence import (
-    NEUTRAL_RELEVANCE,
     NEUTRAL_STRENGTH,
     Evidence,
     Precedence,
@@ -33,9 +32,13 @@ DECISION_STATEMENTS = {
     0: "The {subject} brought no change of course",
 }
 RELEASE_STATEMENTS = {
-    1: "The {subject} figure was stronger than forecast",
-    -1: "The {subject} figure was weaker than forecast",
+    1: "The {subject} figure was better than forecast",
+    -1: "The {subject} figure was worse than forecast",
     0: "The {subject} figure matched the forecast",
+}
+INFLATION_STATEMENTS = RELEASE_STATEMENTS | {
+    1: "The {subject} figure was hotter than forecast",
+    -1: "The {subject} figure was cooler than forecast",
 }
 
 
@@ -43,6 +46,8 @@ def merge_announcement(
     headline: ParsedHeadline, announcement: Announcement, readings: list[Evidence]
 ) -> list[Evidence]:
     """Return the model's `readings`, corrected by the outcome that the headline announces."""
+    if announcement.economy is None and announcement.stage is Stage.REPORT:
+        return [reading for reading in readings if not _is_assumed(headline, reading)]
     announced = _weigh_outcome(announcement)
     if announced is None:
         return readings
@@ -62,6 +67,14 @@ def merge_announcement(
     return [announced, *others]
 
 
+def _is_assumed(headline: ParsedHeadline, reading: Evidence) -> bool:
+    """Tell whether `reading` is about a currency whose economy the headline never names."""
+    is_implied = (
+        reading.precedence is Precedence.IMPLIED and reading.asset.family is Family.CURRENCY
+    )
+    return is_implied and not any(term.entry.scope for term in headline.terms)
+
+
 def _weigh_outcome(announcement: Announcement) -> Evidence | None:
     if not (announcement.economy and announcement.subject and announcement.is_outcome_stated):
         return None
@@ -77,17 +90,21 @@ def _weigh_outcome(announcement: Announcement) -> Evidence | None:
     sign = outcome.sign or 0
     lowest, highest = DECISION_STRENGTHS if is_decision else TIER_STRENGTHS[announcement.tier]
     strength = round(lowest + (highest - lowest) * min(outcome.surprise / FULL_SURPRISE, 1))
+    relevance = TIER_RELEVANCES[announcement.tier] * ECONOMIES[announcement.economy].share
+    if not is_decision and not outcome.is_against_forecast:
+        relevance *= UNCOMPARED_RELEVANCE
     return Evidence(
         asset=asset,
         sign=sign,
         strength=strength if sign else NEUTRAL_STRENGTH,
-        relevance=TIER_RELEVANCES[announcement.tier] if sign else NEUTRAL_RELEVANCE,
+        relevance=relevance,
         driver=driver,
         spans=[announcement.name_span, *outcome.spans],
         precedence=Precedence.ANNOUNCED,
         reason=f"announcement: tier {announcement.tier}, surprise {outcome.surprise:.1f}",
         markets=asset.markets,
         spillover=find_spillover(driver, asset),
+        is_major=announcement.tier == 1 and announcement.stage is Stage.REPORT,
         statement=_write_statement(announcement, describe_subject(announcement.subject)),
     )
 
@@ -95,9 +112,10 @@ def _weigh_outcome(announcement: Announcement) -> Evidence | None:
 def _is_conclusive(headline: ParsedHeadline, announcement: Announcement) -> bool:
     """Tell whether the outcome decides the direction, whatever else the headline says."""
     outcome = announcement.outcome
-    if announcement.series != RATE_DECISION:
-        return outcome.is_against_forecast
     has_contrast = any(clause.relation is Role.CONTRAST for clause in headline.clauses)
+    if announcement.series != RATE_DECISION:
+        compares_figures = bool(outcome.sign) and len(outcome.spans) > 1
+        return outcome.is_against_forecast or (compares_figures and not has_contrast)
     return bool(outcome.sign) and (outcome.surprise > 0 or not has_contrast)
 
 
@@ -105,19 +123,17 @@ def _defer_to_model(
     announced: Evidence, announcement: Announcement, reading: Evidence | None
 ) -> Evidence:
     """Take the direction from the model's `reading`, as for "holds rates but signals a rise"."""
-    is_decision = announcement.series == RATE_DECISION
     if reading is None or not reading.sign:
         is_unchanged = announcement.outcome.sign == 0
         return replace(
             announced,
             sign=0,
             strength=NEUTRAL_STRENGTH,
-            relevance=NEUTRAL_RELEVANCE,
             statement=announced.statement if is_unchanged else None,
         )
-    if is_decision and reading.sign == announced.sign:
+    if announcement.series == RATE_DECISION and reading.sign == announced.sign:
         return announced
-    relevance = TIER_RELEVANCES[announcement.tier] * (1 if is_decision else UNCOMPARED_RELEVANCE)
+    relevance = announced.relevance
     if reading.strength < MIN_MODEL_STRENGTH:
         relevance = min(relevance, reading.relevance)  # An unsure reading weighs as a remark.
     return replace(
@@ -140,4 +156,6 @@ def _write_statement(announcement: Announcement, subject: str) -> str | None:
         return DECISION_STATEMENTS[outcome.sign].format(subject=subject, comparison=comparison)
     if not outcome.is_against_forecast:
         return None
-    return RELEASE_STATEMENTS[outcome.sign].format(subject=subject)
+    is_inflation = SERIES[announcement.series].topic is Topic.INFLATION
+    statements = INFLATION_STATEMENTS if is_inflation else RELEASE_STATEMENTS
+    return statements[outcome.sign].format(subject=subject)

@@ -42,6 +42,8 @@ class Evidence:
     markets: dict[str, float]
     spillover: dict[str, float] = field(default_factory=dict)
     statement: str | None = None
+    # A rate decision or a first-tier release, which links all of `markets` whatever its weight.
+    is_major: bool = False
 
     @property
     def weight(self) -> float:
@@ -57,7 +59,8 @@ class Evidence:
             for symbol, share in (self.spillover | self.markets).items()
             if self.sign and self.weight * abs(share) >= MIN_INDIRECT_WEIGHT
         }
-        return select_own_markets(self.markets) | indirect_markets
+        own_markets = self.markets if self.is_major else select_own_markets(self.markets)
+        return own_markets | indirect_markets
 
 
 def select_own_markets(markets: dict[str, float]) -> dict[str, float]:
