@@ -21,9 +21,9 @@ from app.scoring.weighing.size import estimate_size
 
 # A direction needs this confidence, and this multiple of the opposite one's. They are chosen on the
 # validation split. Most reports of a pair's range lean slightly to one side, so a pair needs more.
-MIN_CONFIDENCE = 0.3
-MIN_PAIR_CONFIDENCE = 0.43
-MIN_ODDS = 1.8
+MIN_CONFIDENCE = 0.27
+MIN_PAIR_CONFIDENCE = 0.4
+MIN_ODDS = 2.3
 MIN_DIRECTED_STRENGTH = NEUTRAL_STRENGTH + 5
 BACKGROUND_RELEVANCE = 0.75
 # A company's move or a view of it is a larger part of its news than a currency's is.
