@@ -20,7 +20,7 @@ from app.scoring.weighing.phrases import merge_spans
 from app.scoring.weighing.readings import read_subject
 
 # Increase when a change to the code, the data files or the weights changes scores.
-SCORER_VERSION = "7"
+SCORER_VERSION = "8"
 
 DIRECTIONS = {1: Direction.BULL, 0: Direction.NEUTRAL, -1: Direction.BEAR}
 

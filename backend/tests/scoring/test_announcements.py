@@ -74,6 +74,10 @@ def test_decision_in_a_wire_format_has_full_weight(title, symbol):
     assert get_weight(title, symbol) >= 80
 
 
+def test_minutes_are_not_a_new_decision():
+    assert get_weight("RBA raised rates to curb demand, minutes show", "AUDUSD") <= 40
+
+
 def test_surprise_hold_links_its_currency():
     assert "NZDUSD" in get_directions("RBNZ keeps rates on hold in surprise decision")
 

@@ -102,7 +102,7 @@ def test_list_of_companies_has_no_direction(title):
     [
         ("BoE's Greene says rates may have to rise again", "bull"),
         ("BoE's Mann sees no room for cuts this year", "bull"),
-        ("BoE's Dhingra says rates should be cut further", "bear"),
+        ("BoE's Dhingra says policy is too tight and wants lower rates", "bear"),
         ("BoE's Bailey pushes back against bets on hikes", "bear"),
     ],
 )

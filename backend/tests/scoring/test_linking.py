@@ -77,6 +77,13 @@ def test_issuing_bank_is_not_linked(title):
     assert get_directions(title) == {"NKE": "bear"}
 
 
+@pytest.mark.parametrize(
+    "title", ["Citi's take on yen weakness", "Citi 2028 outlook: UK GDP to reach 1.4%"]
+)
+def test_author_of_market_research_is_not_linked(title):
+    assert "C" not in get_directions(title)
+
+
 def test_bank_is_linked_to_its_own_news():
     assert get_directions("Goldman Sachs raises its dividend") == {"GS": "bull"}
 

@@ -2,11 +2,13 @@
 
 from itertools import dropwhile, takewhile
 
-from app.scoring.lexicon.categories import Kind, Role, Topic
+from app.scoring.lexicon.categories import Family, Kind, Role, Topic
 from app.scoring.lexicon.word_lists import get_word_lists
 from app.scoring.parsing.terms import Term
 
 OTHER_SUBJECT_KINDS = frozenset({Kind.ASSET, Kind.NAME, Kind.UNCOVERED, Kind.BANK, Kind.REGION})
+RESEARCH_TOPICS = frozenset({Topic.RATES, Topic.INFLATION, Topic.GROWTH, Topic.YIELDS})
+RESEARCH_FAMILIES = frozenset({Family.CURRENCY, Family.PAIR, Family.COMMODITY})
 RATING_VERB_ROLES = frozenset({Role.TRANSITIVE, Role.REVERSER, Role.TONE})
 
 
@@ -20,7 +22,22 @@ def is_issuer(terms: list[Term], index: int) -> bool:
     if following[0].role is Role.ANALYST or following[0].text in get_word_lists().rating_nouns:
         return True
     starts_clause = index == 0 or terms[index - 1].kind is Kind.CONNECTOR
-    return starts_clause and _is_stating_view(following[0], following[1:])
+    return starts_clause and (
+        _is_stating_view(following[0], following[1:]) or _is_market_research(following)
+    )
+
+
+def _is_market_research(following: list[Term]) -> bool:
+    """Detect "Citi on the yen": the rest is about a market or the economy, not its business."""
+    topics = {term.entry.topic for term in following if term.kind is Kind.TOPIC}
+    families = {term.entry.asset.family for term in following if term.entry.asset}
+    is_about_markets = bool(topics & RESEARCH_TOPICS or families & RESEARCH_FAMILIES)
+    is_own_news = (
+        following[0].kind is Kind.CUE
+        or any(term.role is Role.CORPORATE for term in following)
+        or not topics <= {Topic.GUIDANCE, *RESEARCH_TOPICS}
+    )
+    return is_about_markets and not is_own_news
 
 
 def _is_attribution(terms: list[Term], index: int) -> bool:
