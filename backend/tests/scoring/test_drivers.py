@@ -18,7 +18,7 @@ from tests.scoring.lookup import get_directions, get_score
         ("Dollar tumbles", "XAGUSD", "bull", "price_move"),
         ("Risk aversion returns", "AUDUSD", "bear", "risk_appetite"),
         ("US stocks plunge", "VIX", "bull", "price_move"),
-        ("OPEC agrees to cut", "BRENT", "bull", "oil_supply"),
+        ("OPEC agrees to cut production", "BRENT", "bull", "oil_supply"),
         ("US eases sanctions on Iranian oil", "BRENT", "bear", "oil_supply"),
         ("Crude stockpiles jump", "WTI", "bear", "oil_inventories"),
         ("IEA lowers oil demand forecast", "WTI", "bear", "oil_demand"),
