@@ -9,6 +9,7 @@ import { colors, layout } from '@/theme/tokens';
 
 import { TextButton } from './button';
 import { ListCell, SectionLabel } from './list';
+import { RecycledCell } from './recycled-cell';
 import { Text } from './text';
 
 type DayListProps<Item> = Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'onRefresh'> & {
@@ -43,6 +44,7 @@ export function DayList<Item extends { id: string }>({
 
   return (
     <FlashList
+      CellRendererComponent={RecycledCell}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => {

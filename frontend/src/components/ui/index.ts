@@ -20,6 +20,7 @@ export { Logo } from './logo';
 export { MajorEventBadge } from './major-event-badge';
 export { Meter } from './meter';
 export { QueryView } from './query-view';
+export { RecycledCell } from './recycled-cell';
 export { Screen } from './screen';
 export { SectionQueryView } from './section-query-view';
 export { ScrubArea } from './scrub-area';

@@ -10,6 +10,7 @@ import {
   EmptyState,
   ListCell,
   QueryView,
+  RecycledCell,
   Screen,
   SectionLabel,
   Skeleton,
@@ -77,6 +78,7 @@ function CalendarList({ items, onRefresh }: CalendarListProps) {
     other !== undefined && formatDay(item.scheduledAt) === formatDay(other.scheduledAt);
   return (
     <FlashList
+      CellRendererComponent={RecycledCell}
       data={items}
       keyExtractor={({ id }) => id}
       initialScrollIndex={initialIndex}

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import type { MarketSummary } from '@/generated';
-import { ListCell, SectionLabel } from '@/components/ui';
+import { ListCell, RecycledCell, SectionLabel } from '@/components/ui';
 import { useBoard } from '@/features/board';
 import { layout } from '@/theme/tokens';
 
@@ -29,6 +29,7 @@ export function MarketList({ sections, header, empty }: MarketListProps) {
 
   return (
     <FlashList
+      CellRendererComponent={RecycledCell}
       data={items}
       keyExtractor={({ market }) => market.symbol}
       getItemType={({ isFirst }) => (isFirst ? 'titled' : 'plain')}

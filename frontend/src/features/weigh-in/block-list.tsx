@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ScaleBlock } from '@/generated';
-import { EmptyState, PagingStatus, SectionQueryView, SkeletonRows } from '@/components/ui';
+import {
+  EmptyState,
+  PagingStatus,
+  RecycledCell,
+  SectionQueryView,
+  SkeletonRows,
+} from '@/components/ui';
 import { layout } from '@/theme/tokens';
 
 import { useBlockPages, type BlockFilter } from './queries';
@@ -19,6 +25,7 @@ export function BlockList({ symbol, filter, renderBlock }: BlockListProps) {
   const { query, paging } = useBlockPages(symbol, filter);
   const renderList = (blocks: ScaleBlock[]) => (
     <FlashList
+      CellRendererComponent={RecycledCell}
       data={blocks}
       keyExtractor={(block) => block.headlineId}
       contentContainerStyle={{ paddingBottom: layout.gutter }}
