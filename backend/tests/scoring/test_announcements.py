@@ -20,6 +20,9 @@ from tests.scoring.lookup import get_directions, get_score, get_weight
         ("Canada employment change 61K vs 15K expected", "USDCAD", "bear"),
         ("Eurozone GDP QoQ 3rd Est 0.5% vs 0.3% expected", "EURUSD", "bull"),
         ("US final May services PMI 52.2 vs 53.4 prelim", "DXY", "bear"),
+        ("Canada Net Change in Employment came in at 9K, below forecasts (20K)", "USDCAD", "bull"),
+        ("Australia March jobs -12,5K vs -30K expected", "AUDUSD", "bull"),
+        ("US OCT. CONSUMER PRICES RISE 2.4% Y/Y; EST. 2.6%", "DXY", "bear"),
         ("China GDP 4.1% vs 4.8% expected", "HSI", "bear"),
     ],
 )

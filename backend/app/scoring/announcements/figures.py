@@ -13,10 +13,12 @@ MULTIPLIERS = {"k": 10**3, "t": 10**3, "m": 10**6, "b": 10**9}
 MIN_UNABBREVIATED_VALUE = 1000
 
 _FIGURE_PATTERN = compile_pattern(
-    r"(?<![\w.,/@])(?<!\w-)(?P<sign>[-−–+])?[$€£¥]?(?P<digits>\d+(?:,\d{3})*(?:\.\d+)?)"
+    r"(?<![\w.,/@])(?<!\w-)(?P<sign>[-−–+])?[$€£¥]?(?P<digits>\d+(?:,\d{3})*(?:\.\d+|,\d\d?(?=[%k]))?)"
     r"(?: ?(?P<unit>%+|percent|pct|k|thousand|m(?:ln|n|illion)?|b(?:ln|n|illion)?)(?![\w/]))?"
     r"(?![\w/]|\.\d|,\d|[- ](?:1/2|(?:week|month|year|day)s?\b(?![- ](?:on|over))|b(?:asis|ps?)\b))"
 )
+# Any other comma is a decimal one: "41,7K".
+_THOUSANDS_SEPARATOR_PATTERN = re.compile(r",(?=\d{3})")
 _YEAR_PATTERN = re.compile(r"(?:19|20)\d\d")
 _PERIOD = r"(?:(?P<annual><annual>)|(?P<quarterly><quarterly>)|(?P<monthly><monthly>))"
 _PERIOD_PATTERN = compile_pattern(rf"\b{_PERIOD}\b")
@@ -123,6 +125,6 @@ def _build_figure(match: re.Match[str], preceding_text: str) -> Figure:
         else _CONTRACTION_BEFORE_PATTERN.search(preceding_text)
         or _CONTRACTION_AFTER_PATTERN.match(match.string, match.end())
     )
-    value = Decimal(match["digits"].replace(",", ""))
+    value = Decimal(_THOUSANDS_SEPARATOR_PATTERN.sub("", match["digits"]).replace(",", "."))
     multiplier = MULTIPLIERS.get((match["unit"] or "")[:1].lower(), 1)
     return Figure(-value if is_negative else value, multiplier, Role.ACTUAL, match.span())

@@ -19,7 +19,7 @@ _ECONOMY = join_named_groups({key: economy.names for key, economy in ECONOMIES.i
 _SERIES_NAMES = {key: series.names for key, series in SERIES.items()}
 _SERIES_PATTERN = compile_pattern(rf"\b{join_named_groups(_SERIES_NAMES)}(?!\w)")
 _TOPIC_PATTERN = compile_pattern(r"[- ]<topic_noun>\b")
-_MODIFIERS = r"(?:<modifier>[ ,-]+)*"
+_MODIFIERS = r"(?:<modifier>\.?[ ,-]+)*"
 _ECONOMY_BEFORE_PATTERN = compile_pattern(
     rf"(?<!south )(?<!latin )(?<!of )\b{_ECONOMY}(?:['’]s)?(?:[:,]| -)? {_MODIFIERS}$"
 )
