@@ -5,7 +5,6 @@ from contextlib import contextmanager
 import pytest
 from sqlalchemy import text
 
-from app.delivery.alerts.tasks import deliver_alerts
 from app.domain.record.tasks import grade_desk
 from app.workflows.ingest.tasks import dispatch_sources
 from app.workflows.pipeline.tasks import sweep_desk
@@ -19,8 +18,8 @@ INTERRUPTION_POINTS = [
     (dispatch_sources, "alert", "SHARE"),
     # The reads and their alert are inserted and their events are not.
     (sweep_desk, "outbox_message", "SHARE"),
-    # The push is sent and not recorded.
-    (deliver_alerts, "alert_receipt", "SHARE"),
+    # The evaluation commits and starts its delivery; the push is sent and not recorded.
+    (sweep_desk, "alert_receipt", "SHARE"),
     (grade_desk, "grade", "SHARE"),
 ]
 IS_BLOCKING_QUERY = text("""
