@@ -30,6 +30,8 @@ _UNQUALIFIED_PATTERN = compile_pattern(
 )
 _REVISION_PATTERN = compile_pattern(r"\b<revision>\b")
 _CORE_PATTERN = compile_pattern(r"\b<core>\b")
+# Bounds the work on a title that names many series.
+_MAX_SERIES_COUNT = 6
 _MAX_WORDS_BEFORE_VERB = 4
 _MOVE = r"(?:(?P<increase><increase>)|(?P<decrease><decrease>))"
 _MOVE_PATTERN = compile_pattern(rf"\b{_MOVE}\b")
@@ -60,7 +62,7 @@ def list_releases(title: str, forecast: Forecast | None) -> Iterator[Announcemen
         for match in _SERIES_PATTERN.finditer(title)
         if not _TOPIC_PATTERN.match(title, match.end())
     ]
-    for index, match in enumerate(matches):
+    for index, match in enumerate(matches[:_MAX_SERIES_COUNT]):
         # A series' figures end where the next series is named.
         next_starts = (
             other.start() for other in matches[index + 1 :] if other.lastgroup != match.lastgroup
