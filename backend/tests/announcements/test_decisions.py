@@ -15,6 +15,7 @@ RISE_FORECAST = Forecast(Decimal("3.25"), previous=Decimal("3.00"))
         ("Swiss National Bank cuts by 50 basis points", "CHF", -1),
         ("Australia's central bank delivers a second straight rate hike", "AUD", 1),
         ("BoC votes 5-2 to keep rates on hold, as expected", "CAD", 0),
+        ("ECB rate decision: No change this month", "EUR", None),
         ("Bank of Japan stands pat in a surprise", "JPY", None),
         ("RBNZ keeps the OCR steady against forecasts for a hike", "NZD", -1),
         ("BoE Bank Rate Actual 3.00% (Forecast 2.75%, Previous 3.00%)", "GBP", 1),

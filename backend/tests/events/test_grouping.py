@@ -58,3 +58,28 @@ def test_dev_headlines_stay_separate_events(scenario, list_events):
     scenario.add_headline("EURUSD", "bull", 60, title=DECISION)
 
     assert [event.major_at for event in list_events()] == [None, None]
+
+
+def test_opposite_news_is_another_event(report, list_events):
+    report("OPEC+ agrees to cut oil output, sources say", "Northlight Wire")
+    report("OPEC+ agrees to raise oil output, sources say", "Harbor Markets")
+
+    assert len(list_events()) == 2
+
+
+def test_unnamed_us_inflation_joins_the_pce_report_of_its_day(report, list_events):
+    report("US core PCE 2.9% y/y vs 2.6% expected")
+    report("Fed's preferred inflation gauge accelerates")
+    report("US inflation heats up as households keep spending")
+
+    assert [event.subject for event in list_events()] == ["us:PCE inflation"]
+
+
+def test_misdated_report_does_not_set_the_event_time(report, list_events, scenario):
+    report("ECB hikes rates for a second time")
+    report(DECISION, minutes=4 * 60)
+    release_time = scenario.now
+    report("ECB lifts borrowing costs, flags more to come")
+    report("European Central Bank delivers a quarter-point hike")
+
+    assert [event.first_published_at for event in list_events()] == [release_time]

@@ -62,3 +62,18 @@ def test_three_publishers_within_minutes_make_news_major(
         report(title, source, minutes)
 
     assert [event.major_at is not None for event in list_events()] == [is_major]
+
+
+@pytest.mark.parametrize(
+    "titles",
+    [
+        ("Fed holds rates", "Federal Reserve stands pat", "Fed cuts rates in an emergency move"),
+        ("Nike cuts its outlook", "Nike lowers annual guidance on China", "Nike beats estimates"),
+    ],
+)
+def test_new_announcement_within_weeks_is_major(report, list_events, titles):
+    report(titles[0], "Northlight Wire")
+    report(titles[1], "Harbor Markets")
+    report(titles[2], minutes=12 * MINUTES_PER_DAY)
+
+    assert [event.major_at is not None for event in list_events()] == [True, True]

@@ -60,3 +60,21 @@ def test_retraction_withdraws_its_event(report, list_events):
     report("WITHDRAWN: Gold surges to a record as central banks buy", url=URL)
 
     assert [event.is_withdrawn for event in list_events()] == [True]
+
+
+def test_copy_of_a_withdrawn_report_starts_no_event(report, list_events):
+    report("Nike cuts its annual outlook", url=URL)
+    report("WITHDRAWN: Nike cuts its annual outlook", url=URL)
+    report("Nike cuts its annual outlook", "Harbor Markets")
+
+    assert [event.is_withdrawn for event in list_events()] == [True]
+
+
+def test_corrected_lead_keeps_its_weight_and_posts_a_story(report, scenario):
+    report("ECB raises rates by 25 basis points", url=URL)
+    report("European Central Bank hikes its deposit rate again", "Harbor Markets")
+    report("ECB lifts borrowing costs, flags more to come", "Summit Daily")
+    report("CORRECTED-ECB raises rates by 50 basis points", url=URL)
+
+    original, correction = scenario.list_reads("EURUSD", "story")
+    assert original.superseded_by_id == correction.id

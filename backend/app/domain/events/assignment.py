@@ -41,7 +41,7 @@ MAX_CANDIDATE_COUNT = 1000
 RECAP_DURATIONS = {
     EventKind.RATE_DECISION: timedelta(days=21),
     EventKind.DATA_RELEASE: timedelta(days=20),
-    EventKind.EARNINGS: timedelta(days=45),
+    EventKind.EARNINGS: timedelta(days=7),
 }
 FIGURES_RECAP_DURATION = timedelta(days=4)
 
@@ -125,7 +125,7 @@ def _load_group(session: Session, headline_id: UUID) -> Group | None:
 
 
 def _is_recap(session: Session, profile: Profile, group: Group, published_at: datetime) -> bool:
-    if Style.FIRST_TIER not in profile[Facet.STYLE]:
+    if Style.FIRST_TIER not in profile[Facet.STYLE] or Style.UNSCHEDULED in profile[Facet.STYLE]:
         return False
     has_comparison = Style.FIGURES in profile[Facet.STYLE]
     kind = find_event_kind(profile.subject)
@@ -147,10 +147,13 @@ def _diminish_scores(
     corrected_ids = {report.corrected_headline_id for report in new_reports}
     linked_event_ids = {report.headline.event_id for report in new_reports if report.scores}
     weights: dict[tuple[UUID, str], list[Decimal]] = defaultdict(list)
+    replaced_weights: dict[tuple[UUID | None, str], Decimal] = {}
     for event_id, stored_reports in load_reports(session, event_ids & linked_event_ids).items():
         for stored in stored_reports:
-            if not stored.is_corrected and stored.id not in corrected_ids:
-                for market_id, stored_score in stored.scores.items():
+            for market_id, stored_score in stored.scores.items():
+                if stored.id in corrected_ids:
+                    replaced_weights[stored.id, market_id] = stored_score.weight
+                elif not stored.is_corrected:
                     weights[event_id, market_id].append(stored_score.weight)
     for report in new_reports:
         if report.headline.id in corrected_ids:
@@ -158,7 +161,12 @@ def _diminish_scores(
         scores = []
         for score in report.scores:
             earlier_weights = weights[report.headline.event_id, score.symbol]
-            relevance = diminish_relevance(score.strength, score.relevance, earlier_weights)
+            relevance = diminish_relevance(
+                score.strength,
+                score.relevance,
+                earlier_weights,
+                replaced_weights.get((report.corrected_headline_id, score.symbol), Decimal(0)),
+            )
             earlier_weights.append(calculate_weight(score.strength, relevance))
             scores.append(replace(score, relevance=relevance))
         report.scores = scores

@@ -40,7 +40,7 @@ def _compare_facet(first: Profile, second: Profile, facet: Facet) -> dict[str, f
     }
 
 
-def _has_opposite_effect(first: Profile, second: Profile) -> bool:
+def has_opposite_effect(first: Profile, second: Profile) -> bool:
     directions = dict(effect.split(":") for effect in first[Facet.EFFECT])
     effects = (effect.split(":") for effect in second[Facet.EFFECT])
     return any(directions.get(symbol, direction) != direction for symbol, direction in effects)
@@ -81,7 +81,7 @@ def calculate_features(
         "speaker_gap": log_gap if first[Facet.SPEAKER] & second[Facet.SPEAKER] else 0,
         "different_announcement": all(topics) and not topics[0] & topics[1],
         "gap": log_gap,
-        "opposite_effect": _has_opposite_effect(first, second),
+        "opposite_effect": has_opposite_effect(first, second),
         "one_commentary": commentary_count == 1,
         "both_commentary": commentary_count == 2,
         "one_preview": Style.PREVIEW in differing_styles,

@@ -7,6 +7,7 @@ from datetime import datetime, timedelta
 from statistics import fmean
 from uuid import UUID
 
+from app.domain.events.features import has_opposite_effect
 from app.domain.events.models import EventKind
 from app.domain.events.pair_model import load_pair_model
 from app.domain.events.profiles import Facet, Profile, Style, find_event_kind
@@ -111,7 +112,10 @@ def _is_separate_news(profile: Profile, group: Group) -> bool:
 
 
 def _can_join(profile: Profile, published_at: datetime, report: Report) -> bool:
-    """Two announcements are never one event."""
+    """Two announcements are never one event, nor is opposite news, except within one speech."""
+    is_one_speech = profile[Facet.SPEAKER] & report.profile[Facet.SPEAKER]
+    if has_opposite_effect(profile, report.profile) and not is_one_speech:
+        return False
     group = report.group
     if Style.ROUNDUP in report.profile[Facet.STYLE] and group.report_count > 1:
         return False

@@ -14,6 +14,7 @@ from app.scoring.announcements.decisions import find_bank_economy
 from app.scoring.announcements.figures import compare_figures
 from app.scoring.announcements.reader import read_announcement
 from app.scoring.announcements.types import RATE_DECISION, Stage
+from app.scoring.announcements.vocabulary import SERIES
 from app.scoring.drivers import COMMENTARY_DRIVERS
 from app.scoring.lexicon.categories import Family
 from app.scoring.parsing.parser import parse_headline
@@ -61,6 +62,7 @@ class Style(StrEnum):
     FIRST_TIER = "first_tier"
     # The title compares a figure with its forecast.
     FIGURES = "figures"
+    UNSCHEDULED = "unscheduled"
 
 
 @dataclass(frozen=True)
@@ -141,6 +143,7 @@ def _list_styles(title: str, scores: Sequence[MarketScore]) -> list[str]:
     has_style = {
         Style.COMMENTARY: any(score.driver in COMMENTARY_DRIVERS for score in scores),
         Style.PREVIEW: wording.PREVIEW_PATTERN.search(title),
+        Style.UNSCHEDULED: wording.UNSCHEDULED_PATTERN.search(title),
         Style.ROUNDUP: wording.ROUNDUP_PATTERN.search(title),
     }
     return [style for style, is_present in has_style.items() if is_present]
@@ -155,6 +158,8 @@ def _list_announcement_terms(title: str) -> list[str]:
     if not announcement.is_outcome_stated:
         return [f"{Facet.MENTION}{announcement.subject}"]
     terms = [f"{Facet.SUBJECT}{announcement.subject}"]
+    if wording.UNNAMED_MEASURE_PATTERN.search(title[slice(*announcement.name_span)]):
+        terms.append(f"{Facet.MENTION}{announcement.economy}:{SERIES['pce'].release}")
     if announcement.stage == Stage.REACTION:
         terms.append(f"{Facet.STYLE}{Style.REACTION}")
     is_first_hand = announcement.stage == Stage.REPORT or announcement.release == RATE_DECISION

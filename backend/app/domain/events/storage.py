@@ -13,6 +13,7 @@ from app.domain.events.reports import ReportScore, StoredReport, load_reports
 from app.domain.events.summary import (
     calculate_effects,
     choose_lead_report,
+    find_start_time,
     find_subject,
     is_major_event,
 )
@@ -45,13 +46,14 @@ def refresh_events(session: Session, event_ids: Collection[UUID], now: datetime)
     event_rows, effect_rows = [], []
     for event_id, reports in load_reports(session, event_ids).items():
         effects = calculate_effects(reports)
-        event_rows.append({"id": event_id, **_build_event_row(reports, effects, now)})
+        event_row = _build_event_row(reports, effects, now)
+        event_rows.append({"id": event_id, **event_row})
         effect_rows += [
             effect._asdict()
             | {
                 "event_id": event_id,
                 "market_id": market_id,
-                "first_published_at": reports[0].published_at,
+                "first_published_at": event_row["first_published_at"],
                 "direction": effect.direction.name,
             }
             for market_id, effect in effects.items()
@@ -73,7 +75,7 @@ def _build_event_row(
         "subject": subject,
         "headline_id": lead_report.id,
         "title": lead_report.title,
-        "first_published_at": reports[0].published_at,
+        "first_published_at": find_start_time(reports),
         "major_at": now if is_major_event(reports) else None,
         "report_count": len(sources),
         "publishers": list(dict.fromkeys(sources)),

@@ -1,8 +1,7 @@
 """Derives an event's effects, title and major flag from its reports, oldest first."""
 
-from collections import Counter
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
 
 from app.domain.events.profiles import Facet, Style
@@ -12,6 +11,8 @@ from app.scoring.types import Direction
 # News is major when this many publishers report it, each in its own words, within the duration.
 MIN_MAJOR_PUBLISHER_COUNT = 3
 MAJOR_BURST_DURATION = timedelta(minutes=15)
+MAX_MISDATED_REPORT_COUNT = 2
+RELEASE_BURST_DURATION = timedelta(minutes=30)
 # Later reports analyse the event more than they state it.
 TITLE_DURATION = timedelta(hours=1)
 READABLE_TITLE_LENGTHS = range(25, 111)
@@ -48,19 +49,20 @@ def choose_lead_report(
     reports: Sequence[StoredReport], effects: dict[str, ReportScore]
 ) -> StoredReport:
     """Return the clearest report: an early, first-hand one that agrees with the others."""
+    start_time = find_start_time(reports)
 
     def rank_report(report: StoredReport) -> tuple[bool, ...]:
         styles = report.profile[Facet.STYLE]
         return (
             not report.is_corrected,
+            Style.FIRST_TIER in styles,
             bool(report.scores),
             all(
                 score.direction in (effects[market_id].direction, Direction.NEUTRAL)
                 for market_id, score in report.scores.items()
             ),
-            Style.FIRST_TIER in styles,
             not styles & {*SECOND_HAND_STYLES, Style.REACTION},
-            report.published_at - reports[0].published_at <= TITLE_DURATION,
+            abs(report.published_at - start_time) <= TITLE_DURATION,
             len(report.title) in READABLE_TITLE_LENGTHS and "?" not in report.title,
             any(score.direction != Direction.NEUTRAL for score in report.scores.values()),
         )
@@ -69,8 +71,20 @@ def choose_lead_report(
 
 
 def find_subject(reports: Sequence[StoredReport]) -> str | None:
-    subjects = Counter(report.profile.subject for report in reports if report.profile.subject)
-    return max(subjects, key=subjects.__getitem__, default=None)
+    return next((report.profile.subject for report in reports if report.profile.subject), None)
+
+
+def find_start_time(reports: Sequence[StoredReport]) -> datetime:
+    """Return when the event was first reported, leaving out what preceded an announcement.
+
+    Besides previews, that is a report or two that a publisher dated hours too early.
+    """
+    times = [report.published_at for report in reports if report.profile.subject]
+    for index, time in enumerate(times[: MAX_MISDATED_REPORT_COUNT + 1]):
+        burst_times = [other for other in times[index:] if other - time <= RELEASE_BURST_DURATION]
+        if len(burst_times) > MAX_MISDATED_REPORT_COUNT:
+            return time
+    return times[0] if times else reports[0].published_at
 
 
 def is_major_event(reports: Sequence[StoredReport]) -> bool:

@@ -30,6 +30,8 @@ EARNINGS_PREVIEW_PATTERN = _compile_words("earnings_preview")
 EARNINGS_REACTION_PATTERN = _compile_words("earnings_reaction")
 PREVIEW_PATTERN = _compile_words("preview")
 OTHER_PARTY_PATTERN = _compile_words("other_party")
+UNSCHEDULED_PATTERN = _compile_words("unscheduled")
+UNNAMED_MEASURE_PATTERN = _compile_words("unnamed_measure")
 ROUNDUP_PATTERN = _compile_words("roundup")
 _TEMPLATE_PATTERN = _compile_words("template_word")
 

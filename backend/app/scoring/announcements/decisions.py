@@ -37,7 +37,7 @@ _ACTION_PATTERN = compile_pattern(
 _NOUN_ACTION_PATTERN = compile_pattern(
     # "delivers a quarter-point rise", "decision: rates left unchanged"
     rf"(?:(?: <bank_adverb>)* (?:delivers|announces|approves|makes)(?: [\w-]+){{0,4}}? (?:rate )?"
-    rf"|(?: rate)? decision[\w ]{{0,8}}: rates? (?:are |were )?){_VERB}\b"
+    rf"|(?: rate)? decision[\w ]{{0,8}}: (?:rates? (?:are |were )?)?){_VERB}\b"
 )
 _BASE_FORM_PATTERN = compile_pattern(
     r"raise|hike|lift|increase|lower|reduce|hold|keep|leave|\w+ing"

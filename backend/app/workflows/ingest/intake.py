@@ -76,6 +76,9 @@ def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -
         if match:
             changed_stories[match.story.id] = match.story
         lookup_keys = [*scored.article_keys, *scored.story_keys, *scored.market_keys]
+        if item.is_retraction:
+            # No later item is a copy or a correction of a notice.
+            lookup_keys = []
         index.add_story(story, lookup_keys)
         key_rows += [(key, item.published_at, story.id) for key in (scored.item_key, *lookup_keys)]
 

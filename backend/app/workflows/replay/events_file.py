@@ -32,18 +32,21 @@ class EventLine(ApiModel):
 
 
 def write_events_file(engine: Engine, items: Sequence[NewsItem], path: Path) -> None:
-    titles_by_key = {build_item_key(item): item.title for item in items}
-    titles: dict[UUID, set[str]] = defaultdict(set)
+    items_by_key = {build_item_key(item): item for item in reversed(items)}
+    reports: dict[UUID, list[NewsItem]] = defaultdict(list)
     with Session(engine) as session:
-        for key, event_id in session.exec(_EVENT_IDS_QUERY, params={"keys": list(titles_by_key)}):
-            titles[event_id].add(titles_by_key[key])
-        events = load_event_summaries(session, titles, get_catalog()).values()
+        for key, event_id in session.exec(_EVENT_IDS_QUERY, params={"keys": list(items_by_key)}):
+            reports[event_id].append(items_by_key[key])
+        events = load_event_summaries(session, reports, get_catalog()).values()
     lines = (
         EventLine(
-            first_published_at=event.first_published_at,
+            first_published_at=min(item.published_at for item in reports[event.id]),
             is_major=event.is_major,
             symbols=[effect.symbol for effect in event.markets],
-            titles=[event.title, *sorted(titles[event.id] - {event.title})],
+            titles=[
+                event.title,
+                *sorted({item.title for item in reports[event.id]} - {event.title}),
+            ],
         ).model_dump_json()
         for event in sorted(events, key=lambda event: (event.first_published_at, event.id))
     )
