@@ -28,7 +28,10 @@ def record_split(
     new_shares: Annotated[int, typer.Argument(min=1, help="10 for a 10-for-1 split.")],
     old_shares: Annotated[int, typer.Argument(min=1, help="1 for a 10-for-1 split.")] = 1,
 ) -> None:
-    """Record a stock split in DATABASE_URL, so that it does not count as a price move."""
+    """Record a stock split in DATABASE_URL, so that it does not count as a price move.
+
+    A ratio of 1 to 1 rules out a suspected split, so that its jump is graded as a move.
+    """
     if symbol not in list_desk_symbols(Desk.STOCKS):
         raise typer.BadParameter(f"{symbol!r} is not a market of the stocks desk")
     with Session(create_database_engine(load_settings(DatabaseSettings))) as session:

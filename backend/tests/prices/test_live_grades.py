@@ -3,9 +3,12 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from typer.testing import CliRunner
 
+from app.cli import create_cli
 from tests.prices.exchange import SPLIT
 from tests.support.scenario import START_TIME
+from tests.support.sources import load_health
 
 MINUTE = timedelta(minutes=1)
 MARK = START_TIME + timedelta(days=1)
@@ -101,6 +104,21 @@ def test_split_is_inferred_for_a_source_that_reports_none(exchange, grade_reads)
     post_read(exchange)
     exchange.poll_series(MARK - 30 * MINUTE, [20.2] * 4, step=10 * MINUTE)
     assert grade_reads() == [("hit", 1)]
+
+
+@pytest.mark.parametrize(("new_shares", "expected"), [("2", ("hit", 1)), ("1", ("miss", -49.5))])
+def test_suspected_split_is_graded_once_the_operator_decides(
+    exchange, grade_reads, services, settings, new_shares, expected
+):
+    exchange.endpoints = {"latest": exchange.endpoints["latest"] | {"splits": None}}
+    post_read(exchange)
+    exchange.poll_series(MARK - 30 * MINUTE, [101] * 4, step=10 * MINUTE)
+    assert grade_reads() == []
+    assert "AAPL: possible split" in load_health(services, "Quotes").last_error
+
+    arguments = ["split", "AAPL", "2027-01-13", new_shares]
+    CliRunner().invoke(create_cli(), arguments, env={"DATABASE_URL": settings.database_url})
+    assert grade_reads() == [expected]
 
 
 @pytest.mark.parametrize("price", [100, 20])

@@ -67,3 +67,10 @@ def test_roll_waits_for_a_price_of_the_old_contract(oil_exchange, services, grad
     del oil_exchange.server.replies["/latest/CLG27"]
     poll_contracts(oil_exchange, MARK, CLH27=82)
     assert (load_health(services, "Quotes").last_error, grade_reads()) == ("HTTP 404", [])
+
+
+@pytest.mark.parametrize("prices", [{"CLG27": 7920, "CLH27": 82}, {"CLG27": 79.2, "CLH27": 41}])
+def test_outlier_does_not_set_the_ratio_of_a_roll(oil_exchange, grade_reads, prices):
+    poll_contracts(oil_exchange, ROLL_TIME, **prices)
+    poll_contracts(oil_exchange, MARK, CLG27=79.2, CLH27=82)
+    assert grade_reads() == [("miss", -1)]

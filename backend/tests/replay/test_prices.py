@@ -50,6 +50,11 @@ def build_apple_rows(first_day_prices, second_day_prices):
         pytest.param([198, 198, 19800], [], id="unconfirmed last row"),
         pytest.param([20.2] * 5, [1], id="split"),
         pytest.param([200, *[20.2] * 4], [1], id="split after a repeated close"),
+        pytest.param([101] * 5, [], id="possible 2-for-1 split"),
+        pytest.param([200, *[134.67] * 4], [], id="possible 3-for-2 split"),
+        pytest.param([404] * 5, [], id="possible 1-for-2 split"),
+        pytest.param([21.8] * 5, [], id="possible split with a large move"),
+        pytest.param([140] * 5, [-30], id="opening crash"),
     ],
 )
 def test_only_real_moves_are_graded(replay_moves, second_day_prices, expected_moves):

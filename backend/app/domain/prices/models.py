@@ -58,3 +58,5 @@ class StockSplit(SQLModel, table=True):
     ratio: Decimal
     # The source's spelling of the contract that a roll starts; None for a split.
     contract: str | None = None
+    # A jump that may be a split or a real move. Its ratio is 1, and no read across it is graded.
+    is_suspected: bool = False

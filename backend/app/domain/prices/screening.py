@@ -3,6 +3,7 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from decimal import Decimal
 from enum import Enum, auto
 from itertools import islice
 from math import log, sqrt
@@ -11,7 +12,12 @@ from typing import NamedTuple
 from app.domain.prices.models import StockSplit
 from app.domain.prices.moves import DEFAULT_DAILY_MOVE_PCT, calculate_split_ratio
 from app.domain.prices.quotes import Quote
-from app.domain.prices.splits import find_opening_split_ratio, is_split_suspected
+from app.domain.prices.splits import (
+    find_opening_split_ratio,
+    is_split_suspected,
+    is_stock_opening,
+    list_splits_between,
+)
 from app.domain.prices.staleness import calculate_max_age
 from app.markets.catalog import get_catalog
 
@@ -40,7 +46,8 @@ UNIT_CHANGE_CONFIRMATION = Confirmation(3, timedelta(hours=24))
 class SplitPolicy(Enum):
     """How to read an opening jump that matches a split of 3-for-1 or more, or the reverse."""
 
-    # The source reports no splits, and such a jump is far likelier a split than a crash.
+    # The source reports no splits, and such a jump is far likelier a split than a crash. Any other
+    # opening jump that a split could explain is marked as suspected.
     INFER = auto()
     # The source's history may still report the split.
     WAIT = auto()
@@ -103,10 +110,10 @@ class Screening:
             if split.contract or not anchor.quoted_at < split.effective_at <= quote.quoted_at:
                 continue
             move = log(quote.price / anchor.price)
-            if move == 0 or (
-                is_plausible_move(anchor, quote, move)
-                and not is_plausible_move(anchor, quote, move + log(split.ratio))
-            ):
+            is_adjustment_wrong = split.is_suspected or not is_plausible_move(
+                anchor, quote, move + log(split.ratio)
+            )
+            if move == 0 or (is_plausible_move(anchor, quote, move) and is_adjustment_wrong):
                 split.effective_at = quote.quoted_at + timedelta.resolution
 
     def _judge_first_quote(self, quotes: Sequence[Quote]) -> Verdict:
@@ -145,18 +152,34 @@ class Screening:
 
         if split_ratio and self.split_policy == SplitPolicy.WAIT:
             verdict = Verdict.HOLD
-        is_split_likely = (
-            self.split_policy == SplitPolicy.INFER
-            or _get_confirmation(jump) == UNIT_CHANGE_CONFIRMATION
-        )
-        if split_ratio and is_split_likely and verdict == Verdict.ACCEPT:
-            effective_at = anchor.quoted_at + timedelta.resolution
-            self.splits.append(
-                StockSplit(market_id=quote.market_id, effective_at=effective_at, ratio=split_ratio)
-            )
+        if verdict == Verdict.ACCEPT:
+            self._add_unreported_split(anchor, quote)
         if is_split_suspected(anchor, quote, self.splits):
             self.suspected_splits.append((anchor, quote))
         return verdict
+
+    def _add_unreported_split(self, anchor: Quote, quote: Quote) -> None:
+        """Add the split that explains an accepted jump, or that may explain it."""
+        jump = self._calculate_log_move(anchor, quote)
+        is_possible = (
+            self.split_policy == SplitPolicy.INFER
+            or _get_confirmation(jump) == UNIT_CHANGE_CONFIRMATION
+        )
+        is_known = list_splits_between(self.splits, anchor.quoted_at, quote.quoted_at)
+        if is_known or not (is_possible and is_stock_opening(anchor, quote)):
+            return
+        ratio = find_opening_split_ratio(anchor, quote)
+        is_large = abs(jump) >= log(LARGE_JUMP_FACTOR)
+        if ratio or is_large:
+            inferred_ratio = ratio if is_large else None
+            self.splits.append(
+                StockSplit(
+                    market_id=quote.market_id,
+                    effective_at=anchor.quoted_at + timedelta.resolution,
+                    ratio=inferred_ratio or Decimal(1),
+                    is_suspected=inferred_ratio is None,
+                )
+            )
 
 
 def is_plausible_move(start: Quote, end: Quote, log_move: float) -> bool:

@@ -83,6 +83,9 @@ def store_source_data(
     if held_quotes:
         session.connection().execute(insert(HeldQuote), [quote._asdict() for quote in held_quotes])
     record_gaps(session, split_checks)
+    add_price_updates(
+        session, {split.market_id: starts[split.market_id] for split in changed_splits}
+    )
     # A held quote keeps later reads unpriced, also when it is then rejected.
     add_price_updates(
         session, {market_id: min(times) for market_id, times in held.items() if times}

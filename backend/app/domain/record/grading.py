@@ -13,6 +13,7 @@ from app.domain.prices.gaps import load_split_check_starts
 from app.domain.prices.models import StockSplit
 from app.domain.prices.moves import calculate_move_pct, calculate_split_ratio, load_splits
 from app.domain.prices.quotes import Quote
+from app.domain.prices.splits import list_splits_between
 from app.domain.prices.staleness import find_usable_quotes
 from app.domain.reads.models import Read, ReadKind
 from app.domain.reads.pricing import build_posted_since_condition
@@ -88,7 +89,7 @@ def _grade_reads(session: Session, reads: Sequence[Read], now: datetime) -> int:
     grades = []
     unpriced_ids: list[UUID] = []
     for read, bracket in zip(reads, brackets, strict=True):
-        quote = _find_final_quote(read, bracket)
+        quote = _find_final_quote(read, bracket, splits[read.market_id])
         if quote is None:
             unpriced_ids.append(read.id)
             continue
@@ -104,10 +105,13 @@ def _grade_reads(session: Session, reads: Sequence[Read], now: datetime) -> int:
     return len(grades)
 
 
-def _find_final_quote(read: Read, bracket: Bracket) -> Quote | None:
-    """Return None unless the read has both of its prices."""
+def _find_final_quote(read: Read, bracket: Bracket, splits: list[StockSplit]) -> Quote | None:
+    """Return None unless the read has both of its prices, and they can be compared."""
     quote = choose_end_quote(bracket)
     if quote is None or read.price_quoted_at is None or quote.quoted_at < read.price_quoted_at:
+        return None
+    spanned_splits = list_splits_between(splits, read.price_quoted_at, quote.quoted_at)
+    if any(split.is_suspected for split in spanned_splits):
         return None
     # With sparse prices, one quote can be both the first after posting and the last by the mark.
     is_start_quote = quote.quoted_at == read.price_quoted_at

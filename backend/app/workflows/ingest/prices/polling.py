@@ -8,6 +8,7 @@ from sqlmodel import Session
 
 from app.domain.prices.gaps import find_gap_start, list_due_gaps, postpone_gap, record_gaps
 from app.domain.prices.models import PriceGap, StockSplit
+from app.domain.prices.moves import load_splits
 from app.domain.prices.quotes import STALE_INTERVAL_COUNT, Quote, load_latest_quotes
 from app.domain.prices.staleness import limit_confirmation
 from app.domain.prices.storage import store_source_data
@@ -58,9 +59,19 @@ def poll_prices(services: Services, source: PriceSource) -> PollResult:
     errors |= _fill_gaps(services, client)
     with services.open_session() as session:
         stalled_ids = list_stalled_markets(session, source, served_market_ids, services.clock.now())
-    problems = dict.fromkeys(sorted(stalled_ids), "stalled: the quote no longer changes")
+        problems = _describe_suspected_splits(session, source)
+    problems |= dict.fromkeys(sorted(stalled_ids), "stalled: the quote no longer changes")
     problems |= {market_id: str(error) for market_id, error in errors.items()}
     return PollResult(_describe_problems(problems), is_stalled=bool(stalled_ids))
+
+
+def _describe_suspected_splits(session: Session, source: PriceSource) -> dict[str, str]:
+    return {
+        market_id: f"possible split after {split.effective_at:%Y-%m-%d}; record it with `split`"
+        for market_id, splits in load_splits(session, source.spellings).items()
+        for split in splits
+        if split.is_suspected
+    }
 
 
 def _describe_problems(problems: dict[str, str]) -> str | None:

@@ -14,6 +14,8 @@ from app.workflows.ingest.prices.parsing import PriceDocument, parse_quotes
 
 # After a longer outage the old contract may have expired, and no read has prices on both sides.
 MAX_ROLL_DELAY = timedelta(days=5)
+# A wider spread between two contracts is an outlier, and a stored ratio is permanent.
+MAX_ROLL_FACTOR = Decimal("1.25")
 
 
 def build_roll(
@@ -33,6 +35,8 @@ def build_roll(
         is_recent = document.fetched_at - previous.quoted_at <= MAX_ROLL_DELAY
         if last_roll and last_roll.contract and is_recent:
             old_price = _fetch_price(client, previous, last_roll.contract)
+            if max(old_price / quote.price, quote.price / old_price) > MAX_ROLL_FACTOR:
+                raise FetchError("the prices of the old and the new contract are too far apart")
         effective_at = previous.quoted_at + timedelta.resolution
         ratio = old_price / quote.price
     return StockSplit(
