@@ -74,6 +74,7 @@ VENUE_RULES = (
     _compile_futures_rule(r"CBOE:(.+!)"),
     # In "QQQ:NASDAQ" the venue comes last, and is not the index.
     _compile_rule(rf"(?!(?:{CLASSIFIED_VENUES}):)\w+: ?(?!NAS(?:DAQ)?$)(.+)", NON_STOCKS),
+    _compile_rule(rf"(?!(?:{CLASSIFIED_VENUES}):)\w+: ?(.+\.(?:{US_EXCHANGES}))", STOCKS),
     # Shorter tickers recur on exchanges that are not listed here.
     _compile_ticker_rule(
         rf"(?!(?:{CLASSIFIED_VENUES}|{FUTURES_EXCHANGES}):)\w+: ?([A-Z]{{4,5}}|BRK\.B)", STOCKS

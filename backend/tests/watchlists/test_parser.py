@@ -21,6 +21,8 @@ LAYOUTS = {
     "single column with a heading": "Ticker\nAAPL\nETHUSD\nXAUUSDm",
     "list under a title": "My watchlist\n\nAAPL, ETHUSD, XAUUSDm",
     "list under a heading": "Symbols\nAAPL;ETHUSD;XAUUSDm",
+    "bullets": "- AAPL\n- ETHUSD\n- XAUUSDm",
+    "numbered list": "1. AAPL\n2. ETHUSD\n3. XAUUSDm",
     "repeated symbols": "AAPL\nETHUSD\nAAPL\nXAUUSDm",
     "table without a header": "SYM,AAPL,NASDAQ\nSYM,ETHUSD,PAXOS\nSYM,XAUUSDm,SMART",
     "symbols with names": "AAPL,Apple\nETHUSD,Ether\nXAUUSDm,Gold",
@@ -165,3 +167,15 @@ def test_any_content_is_parsed_or_rejected(content):
         return
     assert spellings
     assert all(spelling == spelling.strip() for spelling in spellings)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("7203 6758", ([], ["7203", "6758"])),
+        ("SPY QQQ AAPL\nMSFT", (["AAPL", "MSFT"], ["SPY", "QQQ"])),
+        ("Symbol,Exchange\nCL,New York Mercantile Exchange", (["WTI"], [])),
+    ],
+)
+def test_no_symbol_is_lost(text, expected):
+    assert import_text(text) == expected

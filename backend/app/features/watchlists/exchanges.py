@@ -15,6 +15,9 @@ OTHER_EXCHANGE_PATTERN = re.compile(
     f"{venues.FOREIGN_EXCHANGES}|{venues.FUTURES_EXCHANGES}|{venues.CRYPTO_EXCHANGES}"
     "|SMART|CBOE|IDEALPRO"
 )
+FUTURES_NAME_PATTERN = re.compile(
+    r"(?:NEWYORK|CHICAGO)MERC.*|CHICAGOBOARDOFTRADE|ICEFUTURES.*|CMEGLOBEX"
+)
 FOREIGN_NAME_PATTERN = re.compile(
     r".*(?:STOCKEXCHANGE|B[OÖ]E?RS[AE]|BOLSA|BOURSE|EURONEXT).*|LONDON|FRANKFURT|PARIS|MILAN|TORONTO"
     r"|TOKYO|HONGKONG|SYDNEY|UK|GB|FR|AU|JP|HK"
@@ -25,7 +28,12 @@ GENERIC_VALUE_PATTERN = re.compile(r"|NA|NONE|UNKNOWN|OTHER|CFDS?|STOCKS?|SHARES
 
 def is_exchange(cell: str) -> bool:
     key = normalize_spelling(cell)
-    patterns = (US_EXCHANGE_PATTERN, OTHER_EXCHANGE_PATTERN, FOREIGN_NAME_PATTERN)
+    patterns = (
+        US_EXCHANGE_PATTERN,
+        OTHER_EXCHANGE_PATTERN,
+        FUTURES_NAME_PATTERN,
+        FOREIGN_NAME_PATTERN,
+    )
     return any(pattern.fullmatch(key) for pattern in patterns)
 
 
@@ -36,6 +44,8 @@ def resolve_listing(spelling: str, exchange: str) -> CatalogMarket | None:
         return resolve_symbol(spelling)
     if US_EXCHANGE_PATTERN.fullmatch(key):
         venue = "US"
+    elif FUTURES_NAME_PATTERN.fullmatch(key):
+        venue = "CME"
     elif FOREIGN_NAME_PATTERN.fullmatch(key):
         # The resolver treats all foreign exchanges alike.
         venue = "LSE"

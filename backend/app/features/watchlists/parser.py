@@ -24,7 +24,10 @@ from app.markets.resolver import MAX_QUERY_LENGTH, resolve_symbol
 MAX_SYMBOL_COUNT = 5000
 # A TradingView section such as "###GOLD", a comment, Excel's delimiter hint or a code fence.
 ANNOTATION_PATTERN = re.compile(r"###|# |//|sep=|```")
+# The bullet or number of a list item: "- AAPL", "2. MSFT"
+LIST_MARKER_PATTERN = re.compile(r"^(?:[-*•]|\d{1,3}[.)])\s+")
 TITLE_PATTERN = re.compile(r"\s|list", re.IGNORECASE)
+TICKER_PATTERN = re.compile(r"[A-Z]{3,6}|\d{4}")
 FIGURE_PATTERN = re.compile(r"[-+$€£]?[\d.,]+%?")
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x19]")
 
@@ -39,7 +42,7 @@ def parse_watchlist(content: bytes) -> list[Listing]:
         table = read_csv(text, _count_recognized_cells)
     except CsvSyntaxError as error:
         raise InvalidInputError("watchlist_malformed", f"file is not CSV: {error}.") from error
-    rows = [cells for row in table.rows if any(cells := _blank_annotations(row.cells))]
+    rows = [cells for row in table.rows if any(cells := _remove_annotations(row.cells))]
     listings = [item for item in dict.fromkeys(_list_listings(rows)) if _is_spelling(item.spelling)]
     if not listings:
         raise InvalidInputError("watchlist_empty", "file contains no symbols.")
@@ -56,12 +59,14 @@ def _check_symbol_count(symbol_count: int) -> None:
 
 
 def _count_recognized_cells(row: Row) -> int:
-    cells = _blank_annotations(row[:SAMPLE_SIZE])
+    cells = _remove_annotations(row[:SAMPLE_SIZE])
     return sum(map(is_heading, cells)) + len(resolve_cells(cells))
 
 
-def _blank_annotations(row: Row) -> Row:
-    return ["" if ANNOTATION_PATTERN.match(cell) else cell for cell in row]
+def _remove_annotations(row: Row) -> Row:
+    return [
+        "" if ANNOTATION_PATTERN.match(cell) else LIST_MARKER_PATTERN.sub("", cell) for cell in row
+    ]
 
 
 def _list_listings(rows: list[Row]) -> Iterable[Listing]:
@@ -131,7 +136,9 @@ def _split_cell(cell: str, is_only_cell: bool = False) -> list[str]:
     market_count = len(resolve_cells(words[:SAMPLE_SIZE]))
     is_mostly_markets = market_count > len(words[:SAMPLE_SIZE]) / 2
     has_several_markets = market_count > 1 and (is_mostly_markets or _has_no_prose(words))
-    return words if has_several_markets or (is_only_cell and cell.isupper()) else [cell]
+    is_ticker_list = len(words) > 2 and all(map(TICKER_PATTERN.fullmatch, words))
+    is_list = has_several_markets or (is_only_cell and cell == cell.upper())
+    return words if is_list or (is_ticker_list and market_count) else [cell]
 
 
 def _has_no_prose(words: list[str]) -> bool:
