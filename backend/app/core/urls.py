@@ -4,6 +4,7 @@ import re
 from urllib.parse import parse_qsl, urlencode, urlsplit
 
 MAX_URL_LENGTH = 2048
+MIN_SLUG_HYPHEN_COUNT = 2
 TRACKING_PARAMETER_PATTERN = re.compile(
     r"utm_.*|at_.*|mc_.*|ns_.*|guce_.*|.*clid|.*cmpid|cmp|mod|oc|ocid|ncid|ref|referrer|rss|feed"
     r"|feedtype|feedname|siteid|source|src|\.?tsrc|__source|yptr|guccounter|taid|smid|partner|amp",
@@ -18,6 +19,16 @@ def is_web_url(url: str) -> bool:
         return False
     has_host = parts.scheme in ("http", "https") and bool(parts.hostname)
     return has_host and url.isprintable() and len(url) <= MAX_URL_LENGTH
+
+
+def are_different_articles(first_url: str, second_url: str) -> bool:
+    """Whether both links are of one site, and differ in more than the way to one article."""
+    first, second = urlsplit(first_url), urlsplit(second_url)
+    if not first.hostname or first.hostname != second.hostname:
+        return False
+    paths = {parts.path.rstrip("/").removesuffix("/amp") for parts in (first, second)}
+    # Without a slug in the path, the query identifies the article.
+    return len(paths) > 1 or paths.pop().count("-") < MIN_SLUG_HYPHEN_COUNT
 
 
 def normalize_url(url: str) -> str:

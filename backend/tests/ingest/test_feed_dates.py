@@ -44,12 +44,22 @@ EXPECTED = datetime(2026, 7, 15, 8, tzinfo=UTC)
         "2026-07-15 08:00:00",
         "2026-07-15T08:00:00.000Z",
         "2026-07-15T10:00:00+02:00[Europe/Paris]",
+        "Wed, 15 Jul 2026 17:00:00 (JST)",
+        "Wed, 15 Jul 2026 04:00:00 America/New_York",
+        "2026-07-15 5:00 PM (Asia/Tokyo)",
         "1784102400",
         "1784102400000",
     ],
 )
 def test_date_gives_the_right_instant(text):
     assert parse_feed_date(text, DEFAULT_ZONE) == EXPECTED
+
+
+@pytest.mark.parametrize(
+    "text", ["08.07.2026 08:00", "Wed, 07/08/2026 - 08:00", "Wednesday 08/07/2026 08:00"]
+)
+def test_dots_or_a_weekday_decide_the_order_of_day_and_month(text):
+    assert parse_feed_date(text, DEFAULT_ZONE) == EXPECTED.replace(day=8)
 
 
 @pytest.mark.parametrize("text", ["2026-07-15 16:00:00", "Wed, 15 Jul 2026 16:00:00 CST"])
@@ -68,6 +78,8 @@ def test_feed_zone_applies_to_a_date_without_an_offset(text):
         "July 2026",
         "15 Jul 2026 08:00 (Indochina Time)",
         "06/07/2026 08:00",
+        "Fri, 06/07/2026 08:00",
+        "Wed, 15 Jul 2026 08:00:00 Asia/Nowhere",
         "Wed, 15 Jul 2026 08:00:00 XYZ",
         "Wed, 32 Jul 2026 08:00:00 GMT",
         "Wed, 15 Jul 2026 08:00:00 +9900",

@@ -259,3 +259,16 @@ def test_any_text_gives_storable_items_or_a_fetch_error(title, link, date_text):
     except FetchError:
         items = []
     assert all(b"\x00" not in (item.title + item.url).encode() for item in items)
+
+
+@pytest.mark.parametrize("name", ["publishDate", "dcterms:created", "news:publication_date"])
+def test_date_under_another_name_is_not_replaced_by_the_fetch_time(name):
+    [item] = parse_body(build_rss(extra=f"<{name}>2026-12-01T08:00:00Z</{name}>"))
+    assert item.published_at == datetime(2026, 12, 1, 8, tzinfo=UTC)
+
+
+@pytest.mark.parametrize("title", ["Gold won’t rally", "Payrolls –20K"])
+@pytest.mark.parametrize(("encoding", "label"), [("utf-8", "iso-8859-1"), ("cp1252", "utf-8")])
+def test_title_whose_meaning_a_wrong_charset_changes_is_skipped(title, encoding, label):
+    body = build_rss(title).encode(encoding)
+    assert parse_body(body, {"Content-Type": f"text/xml; charset={label}"}) == []

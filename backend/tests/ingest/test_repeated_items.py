@@ -16,6 +16,7 @@ from tests.support.sources import Reply, load_health, use_sources
 
 TITLE = "Gold surges as central banks buy"
 TITLES = [TITLE, "Oil plunges on weak demand", "Apple surges on record sales"]
+LONG_TITLE = "Gold surges as Asian central banks add to reserves"
 HOME_URL = "https://wire.example/"
 
 
@@ -119,3 +120,30 @@ def test_correction_supersedes_the_story_read(poll_items, scenario, session, cha
     first_read, second_read = scenario.list_reads("XAUUSD", "story")
     assert original.corrected_by_id == correction.id
     assert (first_read.superseded_by_id, second_read.direction) == (second_read.id, "bear")
+
+
+@pytest.mark.parametrize(
+    ("title", "new_url", "expected_count"),
+    [
+        (LONG_TITLE, f"{HOME_URL}gold-surges-again?session=2", 1),
+        (LONG_TITLE, f"{HOME_URL}gold-surges-again/amp/", 1),
+        (LONG_TITLE, "https://aggregator.example/x81", 1),
+        (LONG_TITLE, "", 1),
+        (LONG_TITLE, f"{HOME_URL}gold-surges-again-2", 2),
+        ("Gold surges", "", 2),
+        ("Bank of England holds interest rates at 4%", "", 2),
+    ],
+)
+def test_old_title_under_a_new_link_and_date(
+    services, scenario, session, title, new_url, expected_count
+):
+    for url in (f"{HOME_URL}gold-surges-again", new_url):
+        ingest_items(services, [build_news_item(title, "Wire", url, scenario.now)])
+        scenario.advance_time(run_tasks=False, days=42)
+    assert len(list_headlines(session)) == expected_count
+
+
+@pytest.mark.parametrize("text", ["1 Dec 2569 08:00 +0700", "2026120108", "2027-12-01 08:00"])
+def test_item_dated_far_ahead_is_not_fresh(poll_items, session, text):
+    poll_items(build_item(date=f"<pubDate>{text}</pubDate>"), build_item(TITLES[1], "oil"))
+    assert [headline.title for headline in list_headlines(session)] == [TITLES[1]]

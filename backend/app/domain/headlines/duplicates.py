@@ -11,6 +11,7 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import Session
 
+from app.core.urls import are_different_articles
 from app.domain.headlines import keys
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.wording import (
@@ -28,13 +29,16 @@ MATCH_WINDOW = timedelta(hours=24)
 EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 # A publisher that repeats its own title under a new link after this long runs a daily column.
 REPUBLISH_WINDOW = timedelta(hours=12)
+# A title this long is unlikely to recur by chance, except in the next quarter's earnings.
+MIN_DISTINCTIVE_WORD_COUNT = 6
+REPOST_WINDOW = timedelta(days=60)
 # Word overlap that makes two titles versions of one article: at one link within MATCH_WINDOW,
 # and otherwise.
 MIN_EDIT_OVERLAP = 0.2
 MIN_CORRECTION_OVERLAP = 0.4
 
 _STORIES_QUERY = text("""
-    SELECT id, title, published_at, corrected_by_id,
+    SELECT id, title, url, published_at, corrected_by_id,
         array_prepend(source, other_sources) AS sources
     FROM headline WHERE id = ANY(CAST(:ids AS uuid[]))
 """)
@@ -49,6 +53,7 @@ class Story:
     published_at: datetime
     sources: list[str]
     corrected_by_id: UUID | None = None
+    url: str = ""
 
     def has_source(self, source: str) -> bool:
         return source.casefold() in map(str.casefold, self.sources)
@@ -92,7 +97,7 @@ class StoryIndex:
             for key in (*scored.article_keys, *scored.story_keys, *market_keys):
                 start = ranges[key][0] if key in ranges else time - MATCH_WINDOW
                 ranges[key] = (start, time + MATCH_WINDOW)
-            for key in _list_permanent_keys(scored):
+            for key in (*scored.article_keys, keys.build_wording_key(scored.item)):
                 ranges[key] = (EARLIEST_TIME, time + MATCH_WINDOW)
         ids_by_key = keys.find_candidate_ids(session, ranges)
         stories = _load_stories(session, set(chain.from_iterable(ids_by_key.values())))
@@ -110,6 +115,7 @@ class StoryIndex:
             or self._match_copy(scored)
             or self._match_labelled_correction(scored)
             or self._match_relisted_item(scored)
+            or self._match_reposted_title(scored.item)
         )
 
     def _match_article(self, scored: ScoredItem) -> Match | None:
@@ -171,6 +177,24 @@ class StoryIndex:
             for story in self._list_newest_stories(key):
                 if _is_relisting(story, scored):
                     return Match(story, is_correction=False)
+        return None
+
+    def _match_reposted_title(self, item: NewsItem) -> Match | None:
+        """Match a publisher's old title under a new link, as an aggregator lists it days later."""
+        if (
+            item.is_retraction
+            or len(analyze_wording(item.title).words) < MIN_DISTINCTIVE_WORD_COUNT
+            # A central bank's next decision can have the title of its last.
+            or _find_announced_subject(item.title)
+        ):
+            return None
+        for story in self._list_newest_stories(keys.build_wording_key(item)):
+            if (
+                story.has_source(item.source)
+                and abs(item.published_at - story.published_at) < REPOST_WINDOW
+                and not are_different_articles(story.url, item.url)
+            ):
+                return Match(story, is_correction=False)
         return None
 
     def _list_newest_stories(self, key: UUID) -> list[Story]:

@@ -3,13 +3,19 @@
 import re
 from datetime import UTC, datetime, timedelta, timezone, tzinfo
 from functools import cache, lru_cache, partial
-from zoneinfo import ZoneInfo
+from zoneinfo import ZoneInfo, available_timezones
 
 from dateutil import parser
 
 MAX_DATE_LENGTH = 100
 UNIX_TIME_PATTERN = re.compile(r"(?P<seconds>[1-9]\d{8,9})(?:\.\d+)?|(?P<milliseconds>\d{13})")
-WEEKDAY_PATTERN = re.compile(r"^(?:MON|TUE|WED|THU|FRI|SAT|SUN)[A-Z]*\.?,? ")
+WEEKDAY_NAMES = ("MON", "TUE", "WED", "THU", "FRI", "SAT", "SUN")
+WEEKDAY_PATTERN = re.compile(rf"^({'|'.join(WEEKDAY_NAMES)})[A-Z]*\.?,? ", re.IGNORECASE)
+# "08:00 Asia/Tokyo"
+ZONE_KEY_PATTERN = re.compile(r"(.+:\d\d(?: ?[AP]M)?) \(?([A-Z]\w+/[\w/]+)\)?")
+# dateutil ignores a name in parentheses unless an offset precedes it.
+ENCLOSED_NAME_PATTERN = re.compile(r"\(([A-Z]{2,4})\)$")
+DOTTED_DATE_PATTERN = re.compile(r"\d\d?\.\d\d?\.\d{4}")
 # dateutil reads "GMT+7" as POSIX does, as seven hours behind UTC; publishers mean ahead.
 NAMED_OFFSET_PATTERN = re.compile(r"\(?(?:GMT|UTC?|\b[A-Z]{1,2}[DES]T) ?([-+])(\d\d?):?(\d\d)?\)?")
 # A name after the offset: "+0800 CST", "+0700 (Indochina Time)", "+01:00[Europe/Paris]"
@@ -53,20 +59,29 @@ def _parse_date(text: str, default_zone: ZoneInfo) -> datetime | None:
     if match := UNIX_TIME_PATTERN.fullmatch(text):
         seconds = int(match["seconds"] or match["milliseconds"][:-3])
         return datetime.fromtimestamp(seconds, UTC)
-    text = _normalize_date(text)
-    find_zone = partial(_find_zone, default_zone)
-    # The second reading differs for 01/02/2027, which may be January or February.
-    is_year_first = text[:4].isdigit()
+    if (match := ZONE_KEY_PATTERN.fullmatch(text)) and match[2] in _list_zone_keys():
+        return _parse_date(match[1], ZoneInfo(match[2]))
     try:
-        readings = {
-            parser.parse(
-                text, default=default, dayfirst=is_day_first, tzinfos=find_zone
-            ).astimezone(UTC)
-            for default, is_day_first in zip(DEFAULT_TIMES, (False, not is_year_first), strict=True)
-        }
+        readings = _list_readings(_normalize_date(text), default_zone)
+        if len(readings) > 1 and (match := WEEKDAY_PATTERN.match(text)):
+            weekday = WEEKDAY_NAMES.index(match[1].upper())
+            readings = {reading for reading in readings if reading.weekday() == weekday}
+        return readings.pop().astimezone(UTC) if len(readings) == 1 else None
     except (ArithmeticError, LookupError, ValueError):
         return None
-    return readings.pop() if len(readings) == 1 else None
+
+
+def _list_readings(text: str, default_zone: ZoneInfo) -> set[datetime]:
+    """Return two readings for 01/02/2027, and none for a date that lacks a field."""
+    parse = partial(parser.parse, text, tzinfos=partial(_find_zone, default_zone))
+    readings = {
+        parse(default=default, dayfirst=bool(DOTTED_DATE_PATTERN.match(text)))
+        for default in DEFAULT_TIMES
+    }
+    if len(readings) > 1:
+        return set()
+    is_year_first = text[:4].isdigit()
+    return readings | {parse(default=DEFAULT_TIMES[0], dayfirst=not is_year_first)}
 
 
 def _normalize_date(text: str) -> str:
@@ -74,7 +89,7 @@ def _normalize_date(text: str) -> str:
     text = NAMED_OFFSET_PATTERN.sub(
         lambda match: f"{match[1]}{match[2]:0>2}{match[3] or '00'}", text
     )
-    text = OFFSET_COMMENT_PATTERN.sub(r"\1", text)
+    text = ENCLOSED_NAME_PATTERN.sub(r"\1", OFFSET_COMMENT_PATTERN.sub(r"\1", text))
     return text.replace("A.M.", "AM").replace("P.M.", "PM")
 
 
@@ -85,6 +100,9 @@ def _find_zone(default_zone: ZoneInfo, name: str | None, offset_seconds: int | N
     if name is None:
         return default_zone
     return (_index_known_zones() | _index_abbreviations(default_zone))[name]
+
+
+_list_zone_keys = cache(available_timezones)
 
 
 @cache

@@ -20,9 +20,17 @@ DECLARED_ENCODING_PATTERN = re.compile(
 ROOT_PATTERN = re.compile(r"<(?:\w+:)?(?:rss|feed|RDF)[\s>]")
 ENTRY_END_PATTERN = re.compile(r"</(?:\w+:)?(?:item|entry)\s*>")
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
+# Element names without their prefix, in order of preference.
+DATE_NAMES = (
+    *("pubdate", "published", "issued", "date", "created"),
+    # No standard has these. Ignored, they would make a feed undated and its old items fresh.
+    *("publishdate", "publisheddate", "publish_date", "published_at", "pub_date", "pubtime"),
+    *("publicationdate", "publication_date", "datetime", "timestamp"),
+    *("updated", "modified"),
+)
 FEED_TAG_NAMES = (
     r"[a-z][\w-]*:[\w-]+|(?i:rss|feed|channel|item|entry|title|link|guid|id|source|description"
-    r"|summary|content|pubdate|published|issued|date|updated|modified|image|author)"
+    rf"|summary|content|image|author|{'|'.join(DATE_NAMES)})"
 )
 # A CDATA section or a comment in group 1; otherwise a character that needs escaping.
 UNESCAPED_PATTERN = re.compile(

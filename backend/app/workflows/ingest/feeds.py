@@ -3,7 +3,7 @@
 import re
 from collections import Counter
 from dataclasses import dataclass, replace
-from datetime import datetime
+from datetime import datetime, timedelta
 from urllib.parse import urljoin, urlsplit
 
 from lxml import etree
@@ -12,16 +12,24 @@ from app.core.urls import is_web_url
 from app.domain.headlines.items import NewsItem, build_news_item, mark_shared_identifiers
 from app.services.sources.feeds import FeedSource
 from app.workflows.ingest.feed_dates import parse_feed_date
-from app.workflows.ingest.feed_markup import decode_entities, read_entries, read_text, strip_html
+from app.workflows.ingest.feed_markup import (
+    DATE_NAMES,
+    decode_entities,
+    read_entries,
+    read_text,
+    strip_html,
+)
 from app.workflows.ingest.http import Document
 
 # Element names without their prefix, in order of preference.
 TITLE_NAMES = ("title", "description", "summary", "content", "encoded")
-DATE_NAMES = ("pubdate", "published", "issued", "date", "updated", "modified")
 XML_BASE_ATTRIBUTE = "{http://www.w3.org/XML/1998/namespace}base"
 RDF_ABOUT_ATTRIBUTE = "{http://www.w3.org/1999/02/22-rdf-syntax-ns#}about"
-# An undecodable byte inside a word can change its meaning: "won?t rally".
-GARBLED_WORD_PATTERN = re.compile(r"\w\ufffd+\w")
+# A garbled apostrophe or minus sign reverses a title's meaning: "won?t rally", "?20K". The last two
+# alternatives are UTF-8 punctuation in a feed that declares Windows-1252.
+GARBLED_WORD_PATTERN = re.compile(r"\w\ufffd+\w|\ufffd\d|\wâ€™\w|(?:â€“|âˆ’)\d")
+# A wrong time zone explains a date this far ahead. A later one says nothing of the item's age.
+MAX_FUTURE_OFFSET = timedelta(hours=26)
 
 
 @dataclass(frozen=True)
@@ -29,6 +37,9 @@ class ParsedFeed:
     items: list[NewsItem]
     # The number of entries left out, by reason.
     skip_counts: Counter[str]
+
+    def list_published_items(self, now: datetime) -> list[NewsItem]:
+        return [item for item in self.items if item.published_at <= now + MAX_FUTURE_OFFSET]
 
 
 class _SkippedEntryError(Exception):

@@ -70,7 +70,7 @@ def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -
                 retractions.append(headline)
             else:
                 new_reports.append(_build_report(session, headline, scored, match))
-            story = Story(headline.id, item.title, item.published_at, [item.source])
+            story = Story(headline.id, item.title, item.published_at, [item.source], url=item.url)
             if match:
                 match.story.corrected_by_id = story.id
         if match:

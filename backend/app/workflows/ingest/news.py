@@ -38,7 +38,8 @@ def poll_feed(services: Services, feed: FeedSource, health: SourceHealth) -> Non
     # Set if the feed's URL had `{symbol}` under the same name.
     health.reached_symbols = None
     if document.body is not None:
-        items = _drop_known_undated_items(services, parse_feed(document, feed, now).items)
+        items = parse_feed(document, feed, now).list_published_items(now)
+        items = _drop_known_undated_items(services, items)
         ingest_items(services, items)
         # Set only after the commit: a validator saved earlier would hide items that a crash lost.
         health.etag = document.headers.get("ETag")

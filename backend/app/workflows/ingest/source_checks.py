@@ -64,6 +64,8 @@ def _check_feed(
         raise FetchError("no usable item")
     if parsed.items[0].is_undated:
         check.warnings.append("the items have no dates, so each gets the time of its first fetch")
+    if future_count := len(parsed.items) - len(parsed.list_published_items(clock.now())):
+        check.warnings.append(f"{future_count} dated over a day ahead: a poll would skip them")
     newest_time = max(item.published_at for item in parsed.items)
     if clock.now() - newest_time > timedelta(hours=feed.max_silence_hours):
         check.warnings.append("the newest item is older than max_silence_hours: a poll would fail")

@@ -34,7 +34,7 @@ def poll_symbol_feed(services: Services, feed: FeedSource, health: SourceHealth)
     try:
         document = fetch_document(services.http_client, feed, feed.format_url(symbol))
         now = services.clock.now()
-        items = parse_feed(document, feed, now).items
+        items = parse_feed(document, feed, now).list_published_items(now)
         if not items:
             raise FetchError("no item")
     except SourceUnavailableError:
