@@ -45,7 +45,7 @@ def create_api() -> FastAPI:
     app = HeftApi(
         title="Heft",
         summary="Market news, weighed. Information only, not trading advice.",
-        version="1.0.0",
+        version="1.1.0",
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
