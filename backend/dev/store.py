@@ -53,24 +53,24 @@ class DevStore:
             has_trial=has_trial,
             refund_at=None if is_finished else now + FINISH_DEADLINE,
         )
-        self._save(receipt, subscription)
+        self._save_subscription(receipt, subscription)
         return receipt
 
     def finish_purchase(self, receipt: str) -> None:
         """Prevent the refund, unless it has already happened."""
-        subscription = self._load(receipt)
+        subscription = self._load_subscription(receipt)
         if subscription.refund_at and subscription.refund_at > self._clock.now():
             subscription.refund_at = None
-            self._save(receipt, subscription)
+            self._save_subscription(receipt, subscription)
 
     def end_subscription(self, receipt: str, *, is_immediate: bool) -> None:
         now = self._clock.now()
-        subscription = self._load(receipt)
+        subscription = self._load_subscription(receipt)
         subscription.final_period_end = now if is_immediate else subscription.calculate_expiry(now)
-        self._save(receipt, subscription)
+        self._save_subscription(receipt, subscription)
 
     def verify_receipt(self, receipt: str) -> VerifiedPurchase:
-        subscription = self._load(receipt)
+        subscription = self._load_subscription(receipt)
         expires_at = subscription.calculate_expiry(self._clock.now())
         return VerifiedPurchase(
             subscription_id=f"dev:{self._build_path(receipt).stem}",
@@ -87,12 +87,12 @@ class DevStore:
     def _build_path(self, receipt: str) -> Path:
         return self._directory / f"{sha256(receipt.encode()).hexdigest()}.json"
 
-    def _load(self, receipt: str) -> StoreSubscription:
+    def _load_subscription(self, receipt: str) -> StoreSubscription:
         try:
             return StoreSubscription.model_validate_json(self._build_path(receipt).read_bytes())
         except FileNotFoundError as error:
             raise InvalidReceiptError from error
 
-    def _save(self, receipt: str, subscription: StoreSubscription) -> None:
+    def _save_subscription(self, receipt: str, subscription: StoreSubscription) -> None:
         self._directory.mkdir(exist_ok=True)
         self._build_path(receipt).write_text(subscription.model_dump_json())

@@ -1,7 +1,7 @@
 import { FREE_BOARD_SYMBOLS, getBoardRow, swipeRowLeft, waitUntilSaved } from './support/board';
 import { expect, test } from './support/fixtures';
 
-const leaveUnanswered = () => {};
+const withholdResponse = () => {};
 
 test('acceptance check 11: in airplane mode the Board shows cached rows and a banner', async ({
   page,
@@ -50,7 +50,7 @@ test('a restart draws the saved Board before any response arrives', async ({
   await page.goto('/');
   await waitUntilSaved(page, 'XAUUSD');
 
-  await page.route(`${apiUrl}/**`, leaveUnanswered);
+  await page.route(`${apiUrl}/**`, withholdResponse);
   await page.reload();
 
   await expect(getBoardRow(page, 'XAUUSD')).toContainText('Quiet');
@@ -108,7 +108,7 @@ test('a queued pin that the server refuses is rolled back with a message', async
 
 test('the first load shows a skeleton', async ({ page, apiUrl, signIn, captureScreen }) => {
   await signIn();
-  await page.route(`${apiUrl}/board`, leaveUnanswered);
+  await page.route(`${apiUrl}/board`, withholdResponse);
   await page.goto('/');
 
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
@@ -117,7 +117,7 @@ test('the first load shows a skeleton', async ({ page, apiUrl, signIn, captureSc
 
 test('a failed first load offers Retry', async ({ page, apiUrl, signIn, captureScreen }) => {
   await signIn();
-  await page.routeWebSocket('**/ws', leaveUnanswered);
+  await page.routeWebSocket('**/ws', withholdResponse);
   await page.route(`${apiUrl}/board`, (route) => route.abort());
   await page.goto('/');
   await expect(page.getByText("Can't reach Heft.")).toBeVisible();

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { answerProvider, signInWith } from './support/provider-page';
+import { submitProviderPage, signInWith } from './support/provider-page';
 
 test('alert switches and the time zone are saved on the server', async ({
   page,
@@ -30,9 +30,9 @@ test('a second provider links to the account, and can be unlinked', async ({
   await page.getByRole('button', { name: 'Settings' }).click();
 
   const linkButton = page.getByRole('button', { name: 'Link Apple', exact: true });
-  await answerProvider(page, linkButton, 'Pro trader');
+  await submitProviderPage(page, linkButton, 'Pro trader');
   await expect(page.getByRole('alert')).toContainText('already signs in to another Heft account');
-  await answerProvider(page, linkButton, 'New account');
+  await submitProviderPage(page, linkButton, 'New account');
   await page.getByText(/^Heft \d/).scrollIntoViewIfNeeded();
   await expect(page.getByRole('button', { name: 'Unlink Google' })).toBeVisible();
   await captureScreen('settings-account');

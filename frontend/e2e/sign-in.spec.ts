@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { answerProvider, openProviderPage, signInWith } from './support/provider-page';
+import { submitProviderPage, openProviderPage, signInWith } from './support/provider-page';
 
 const CASES = [
   { provider: 'Apple', account: 'New account', counter: '0/5' },
@@ -27,7 +27,7 @@ test('a failure shows a toast whose Retry signs in', async ({ page, captureScree
 
   await signInWith(page, 'Google', 'Simulate a failure');
   await expect(page.getByRole('alert')).toContainText("Sign-in didn't finish.");
-  await answerProvider(page, page.getByRole('button', { name: 'Retry' }), 'New account');
+  await submitProviderPage(page, page.getByRole('button', { name: 'Retry' }), 'New account');
 
   await expect(page.getByText('Pin your first market')).toBeVisible();
 });

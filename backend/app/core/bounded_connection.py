@@ -1,4 +1,4 @@
-"""A PostgreSQL connection that gives up on a silent server.
+"""A PostgreSQL connection that times out when the server stops responding.
 
 libpq has no read timeout, and TCP keepalives miss a proxy that acknowledges and does not forward.
 """

@@ -96,7 +96,7 @@ class Settings(DatabaseSettings):
     log_level: LogLevel = "INFO"
     # The API's address from outside. Without it, sign-in uses the address of each request.
     public_url: HttpUrl | None = None
-    # The peers whose X-Forwarded-For and X-Forwarded-Proto headers the API believes.
+    # The peers whose X-Forwarded-For and X-Forwarded-Proto headers the API trusts.
     trusted_proxies: list[IPvAnyNetwork] = Field(
         default_factory=lambda: [ip_network(network) for network in PRIVATE_NETWORKS]
     )

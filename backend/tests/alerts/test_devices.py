@@ -18,7 +18,7 @@ def list_tokens(session):
     return session.exec(select(DeviceToken.user_id, DeviceToken.token)).all()
 
 
-def test_token_is_stored_and_handed_to_the_push_service(
+def test_token_is_stored_and_passed_to_the_push_service(
     client, services, session, scenario, monkeypatch
 ):
     monkeypatch.setattr(services.push, "register_token", Mock())
@@ -72,7 +72,7 @@ def sign_in_again(services, user):
     return replace(user, token=token)
 
 
-def test_a_push_goes_to_each_device_that_is_still_signed_in(
+def test_a_push_is_sent_to_each_device_that_is_still_signed_in(
     client, services, session, scenario, list_pushes
 ):
     user = scenario.create_user("pro", ["WTI"])

@@ -113,7 +113,7 @@ def test_an_event_that_turns_major_later_is_pushed_then(
     assert len(list_pushes(user)) == 1
 
 
-def test_a_further_market_alerts_only_users_who_have_not_heard_of_the_event(
+def test_a_further_market_alerts_only_users_without_an_alert_for_the_event(
     scenario, list_pushes, add_report, busy_markets
 ):
     told_user = scenario.create_user("pro", ["EURUSD", "DAX"])

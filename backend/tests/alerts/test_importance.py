@@ -1,4 +1,4 @@
-"""The default level on news that goes through the scorer and the event grouping."""
+"""The default level on news that passes through the scorer and the event grouping."""
 
 from datetime import timedelta
 
@@ -11,19 +11,19 @@ from app.workflows.ingest.news import ingest_items
 
 
 @pytest.fixture
-def publish(services):
+def publish_title(services):
     def ingest_title(title, source="Wire"):
         ingest_items(services, [build_news_item(title, source, "", services.clock.now())])
 
     return ingest_title
 
 
-def test_several_reports_of_a_rate_decision_make_one_push(scenario, list_pushes, publish):
+def test_several_reports_of_a_rate_decision_make_one_push(scenario, list_pushes, publish_title):
     user = scenario.create_user("pro", ["EURUSD", "AAPL"])
 
-    publish("ECB raises rates to 2.75% and signals more to come")
+    publish_title("ECB raises rates to 2.75% and signals more to come")
     scenario.advance_time(minutes=2)
-    publish("European Central Bank delivers a quarter-point rate hike", "Other Wire")
+    publish_title("European Central Bank delivers a quarter-point rate hike", "Other Wire")
 
     assert [(push.title, push.symbols) for push in list_pushes(user)] == [
         ("ECB rate decision", ["EURUSD"])
@@ -31,35 +31,35 @@ def test_several_reports_of_a_rate_decision_make_one_push(scenario, list_pushes,
 
 
 def test_a_recap_that_names_a_decision_leaves_the_push_to_its_report(
-    scenario, list_pushes, publish
+    scenario, list_pushes, publish_title
 ):
     user = scenario.create_user("pro", ["USDCAD"])
-    publish("Canadian dollar slips after Bank of Canada holds rates")
+    publish_title("Canadian dollar slips after Bank of Canada holds rates")
     assert list_pushes(user) == []
     scenario.advance_time(hours=5)
 
-    publish("Bank of Canada holds its policy rate at 2.5%", "Other Wire")
+    publish_title("Bank of Canada holds its policy rate at 2.5%", "Other Wire")
 
     assert [push.title for push in list_pushes(user)] == ["Bank of Canada rate decision"]
 
 
-def test_the_real_release_alerts_after_a_misdated_report(scenario, list_pushes, publish):
+def test_the_real_release_alerts_after_a_misdated_report(scenario, list_pushes, publish_title):
     user = scenario.create_user("pro", ["USDCAD"])
-    publish("Bank of Canada holds rates despite firmer prices")
+    publish_title("Bank of Canada holds rates despite firmer prices")
     for _ in range(2):
         scenario.advance_time(hours=1)
         for phrase in ("keeps rates at 2.5%", "leaves its key rate unchanged", "holds rates again"):
-            publish(f"Bank of Canada {phrase}, {scenario.now:%H:%M} statement says", phrase)
+            publish_title(f"Bank of Canada {phrase}, {scenario.now:%H:%M} statement says", phrase)
 
     first, second = list_pushes(user)
     assert (second.collapse_key, second.is_silent) == (first.collapse_key, False)
 
 
-def test_a_price_recap_among_other_news_does_not_push(scenario, list_pushes, publish):
+def test_a_price_recap_among_other_news_does_not_push(scenario, list_pushes, publish_title):
     user = scenario.create_user("pro", ["XAUUSD"])
     scenario.add_headline("XAUUSD", "neutral", 30)
 
-    publish("Gold surges to a record high")
+    publish_title("Gold surges to a record high")
 
     assert len(scenario.list_reads("XAUUSD")) == 1
     assert list_pushes(user) == []
@@ -78,7 +78,7 @@ def test_a_read_that_old_news_leads_does_not_push(scenario, list_pushes):
 
 
 @pytest.mark.parametrize(("age", "push_count"), [(timedelta(hours=25), 2), (timedelta(days=2), 1)])
-def test_an_alert_can_be_reversed_only_while_it_stands(scenario, list_pushes, age, push_count):
+def test_an_alert_can_be_reversed_only_before_it_expires(scenario, list_pushes, age, push_count):
     user = scenario.create_user("pro", ["WTI"])
     scenario.add_headline("WTI", "bull", 60)
     scenario.set_time(scenario.now + age)

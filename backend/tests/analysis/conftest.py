@@ -11,7 +11,7 @@ from app.domain.calendar.storage import replace_entries
 def add_release(scenario, session):
     """Return a function that lists a high-impact US release."""
 
-    def add(scheduled_at):
+    def store_listing(scheduled_at):
         listing = Listing(
             scheduled_at=scheduled_at.isoformat(),
             currency="USD",
@@ -22,7 +22,7 @@ def add_release(scenario, session):
         replace_entries(session, None, [listing], scenario.now)
         session.commit()
 
-    return add
+    return store_listing
 
 
 @pytest.fixture
@@ -30,7 +30,7 @@ def record_queries(engine):
     """Return a context manager that yields the list of SQL statements run inside it."""
 
     @contextmanager
-    def record():
+    def capture_statements():
         statements = []
 
         def append_statement(_connection, _cursor, statement, *_):
@@ -42,4 +42,4 @@ def record_queries(engine):
         finally:
             event.remove(engine, "before_cursor_execute", append_statement)
 
-    return record
+    return capture_statements

@@ -18,11 +18,11 @@ NOON = datetime(2027, 1, 12, 17, tzinfo=UTC)
 
 @pytest.fixture
 def get_latest_brief(client):
-    def get(user):
+    def fetch_brief(user):
         brief_id = client.get("/briefs", headers=user.headers).json()["items"][0]["id"]
         return client.get(f"/briefs/{brief_id}", headers=user.headers).json()
 
-    return get
+    return fetch_brief
 
 
 def list_period_ends(session):
@@ -73,7 +73,7 @@ def test_parallel_tasks_post_a_period_once(scenario, services, session):
     assert len(session.exec(select(Note).where(Note.kind == NoteKind.BRIEF)).all()) == 1
 
 
-def test_catch_up_posts_each_missed_period_with_its_own_news(scenario, client):
+def test_backfill_posts_each_missed_period_with_its_own_news(scenario, client):
     user = scenario.create_user("pro", ["XAUUSD"])
     scenario.advance_time(seconds=1)
     scenario.add_headline("XAUUSD", title="Gold demand grows")

@@ -12,12 +12,12 @@ SATURDAY = datetime(2027, 1, 16, 15, tzinfo=UTC)
 
 @pytest.fixture
 def get_detail(client):
-    def get(user, symbol="XAUUSD", **params):
+    def fetch_detail(user, symbol="XAUUSD", **params):
         response = client.get(f"/markets/{symbol}", headers=user.headers, params=params)
         assert response.status_code == 200
         return response.json()
 
-    return get
+    return fetch_detail
 
 
 @pytest.fixture

@@ -9,11 +9,11 @@ FRIDAY_10_00 = datetime(2027, 1, 15, 15, tzinfo=UTC)
 
 @pytest.fixture
 def get_paragraphs(scenario, client):
-    def get(plan="pro"):
+    def fetch_note(plan="pro"):
         response = client.get("/markets/XAUUSD", headers=scenario.create_user(plan).headers)
         return response.json()["note"]["paragraphs"]
 
-    return get
+    return fetch_note
 
 
 def test_note_leads_with_the_event_and_the_price_then_what_is_due(

@@ -50,7 +50,7 @@ def test_user_has_one_account_per_provider(driver, scenario):
     assert (response.status_code, response.json()["code"]) == (409, "provider_already_linked")
 
 
-def test_invalid_credential_does_not_look_like_an_ended_session(driver, scenario):
+def test_invalid_credential_is_not_reported_as_an_ended_session(driver, scenario):
     response = link_provider(driver, scenario.create_user().headers, "google", aud="another-app")
 
     assert response.status_code == 400

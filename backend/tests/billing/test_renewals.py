@@ -68,7 +68,7 @@ def test_renewal_is_picked_up_after_a_store_outage(client, scenario, services):
     assert get_plan(client, user) == "pro"
 
 
-def test_receipt_that_the_store_forgot_keeps_its_period(client, scenario, services):
+def test_receipt_unknown_to_the_store_keeps_its_period(client, scenario, services):
     user = scenario.create_user()
     subscribe(client, user)
     services.purchase_verifier.clear()

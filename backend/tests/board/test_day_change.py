@@ -11,14 +11,14 @@ from app.features.board.sparklines import SAMPLE_COUNT
 def get_priced_row(scenario, get_row):
     """Return a function that stores prices by New York time and gets the row at the last."""
 
-    def get(symbol, prices):
+    def fetch_row(symbol, prices):
         for time, price in prices.items():
             scenario.set_time(datetime.fromisoformat(f"2027-01-{time}-05:00"), run_tasks=False)
             if price:
                 scenario.add_price(symbol, price)
         return get_row(scenario.create_user("pro", [symbol]), symbol)
 
-    return get
+    return fetch_row
 
 
 @pytest.mark.parametrize(

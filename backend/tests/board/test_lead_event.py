@@ -58,7 +58,7 @@ def test_an_event_on_the_side_of_the_lean_is_preferred(add_gold_report, get_lead
     assert get_lead_title() == "Expected"
 
 
-def test_recent_news_overtakes_heavier_old_news(scenario, add_gold_report, get_lead_title):
+def test_recent_news_outranks_heavier_old_news(scenario, add_gold_report, get_lead_title):
     add_gold_report("Other", strength=70)
     scenario.advance_time(hours=20)
     add_gold_report("Expected", strength=50)

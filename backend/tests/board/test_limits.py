@@ -78,12 +78,12 @@ def test_a_frozen_row_has_no_live_data(scenario, downgraded_user, get_row):
     assert get_row(downgraded_user, SYMBOLS[5]) == row_before
 
 
-def test_removing_an_entry_thaws_the_first_frozen_one(client, downgraded_user):
+def test_removing_an_entry_reactivates_the_first_frozen_one(client, downgraded_user):
     response = client.delete(f"/board/{SYMBOLS[0]}", headers=downgraded_user.headers)
     assert list_symbols(response.json()) == SYMBOLS[1:6]
 
 
-def test_an_upgrade_thaws_every_entry(scenario, downgraded_user, get_board):
+def test_an_upgrade_reactivates_every_entry(scenario, downgraded_user, get_board):
     scenario.set_plan(downgraded_user, "pro")
     assert list_symbols(get_board(downgraded_user)) == SYMBOLS[:8]
 

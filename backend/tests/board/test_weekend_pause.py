@@ -46,7 +46,7 @@ def test_weekend_news_posts_its_read_when_the_desk_resumes(scenario, user):
     assert (read.direction, read.posted_at) == ("bear", PAUSE_END)
 
 
-def test_stocks_carry_on_and_show_the_next_open(scenario, user, get_row):
+def test_stocks_are_not_paused_and_show_the_next_open(scenario, user, get_row):
     scenario.set_time(SATURDAY)
     scenario.add_headline("AAPL", "bear", 70)
     row = get_row(user, "AAPL")

@@ -22,10 +22,10 @@ ONE_MARKET_PER_EXCHANGE = list(
 def get_chart(scenario, client):
     user = scenario.create_user()
 
-    def get(symbol="XAUUSD", **params):
+    def fetch_chart(symbol="XAUUSD", **params):
         return client.get(f"/markets/{symbol}/chart", headers=user.headers, params=params).json()
 
-    return get
+    return fetch_chart
 
 
 def list_prices(chart):

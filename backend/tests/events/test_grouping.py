@@ -31,7 +31,7 @@ def test_reports_in_different_words_are_one_event(report, list_events, titles):
         ("ECB set to raise its deposit rate to 3.25%", DECISION),
     ],
 )
-def test_similar_reports_of_different_things_are_two_events(report, list_events, titles):
+def test_similar_reports_of_different_subjects_are_two_events(report, list_events, titles):
     for title in titles:
         report(title)
 

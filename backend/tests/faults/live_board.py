@@ -33,7 +33,7 @@ class LiveBoard:
         """Apply the received events, reconnecting if needed, and compare with the API's board."""
         try:
             if self._socket is None:
-                self._connect()
+                self._open_socket()
             self._apply_events()
             return self._states == self.fetch_states()
         except (ConnectionClosed, httpx.HTTPError):
@@ -44,7 +44,7 @@ class LiveBoard:
         self._exit_stack.close()
         self._socket = None
 
-    def _connect(self):
+    def _open_socket(self):
         symbols = list(self.fetch_states())
         url = f"{self.api_url.replace('http', 'ws')}/ws"
         self._socket = self._exit_stack.enter_context(connect(url, max_queue=None))

@@ -28,7 +28,7 @@ def poll_broken_feed(services, scenario, source_server):
     return poll_broken_feed
 
 
-def test_feed_that_hangs_times_out(poll_broken_feed):
+def test_unresponsive_feed_times_out(poll_broken_feed):
     release = Event()
 
     def generate_late_body():

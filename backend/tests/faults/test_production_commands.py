@@ -95,7 +95,7 @@ def test_a_killed_worker_leaves_no_child_process(start_command):
     assert worker.stderr.closed
 
 
-def test_worker_exits_when_a_child_process_dies(start_command):
+def test_worker_exits_when_a_child_process_terminates(start_command):
     assert start_command("migrate").wait(timeout=90) == 0
     worker = start_command("worker")
     [child, *_] = wait_until(psutil.Process(worker.pid).children)

@@ -5,7 +5,7 @@ from app.workflows.pipeline.tasks import publish_outbox
 from tests.support.processes import is_api_ready, wait_until
 
 
-def test_redis_restart_loses_nothing_and_boards_catch_up(deployment, redis_server):
+def test_redis_restart_loses_nothing_and_boards_resynchronize(deployment, redis_server):
     deployment.advance_to_grade_time()
     deployment.start_process("worker")
     deployment.start_process("beat")

@@ -165,7 +165,7 @@ def test_changed_figure_at_the_same_link_is_a_correction(services, session):
     assert get_gold_state(session).headline_count == 1
 
 
-def test_late_copy_of_a_corrected_story_does_not_revive_it(services, session):
+def test_late_copy_of_a_corrected_story_does_not_restore_it(services, session):
     correction = build_item(TITLE.replace("surges", "plunges"))
     ingest_separately(services, build_item(minutes_ago=10), correction, build_item(source="Other"))
     assert (get_gold_state(session).lean, get_gold_state(session).headline_count) == ("bearish", 1)

@@ -26,14 +26,14 @@ latest = { url = "URL/quotes", prices = "{symbol}", batch_size = 2 }
 
 @pytest.fixture
 def check_sources(tmp_path, source_server):
-    def run(source_list, *options):
+    def run_command(source_list, *options):
         path = tmp_path / "sources.toml"
         path.write_text(source_list.replace("URL", source_server.url))
         arguments = ["check-sources", str(path), *options]
         return CliRunner().invoke(create_cli("check-sources"), arguments, env={"DATABASE_URL": "-"})
 
     source_server.replies["/feed"] = build_feed_reply(["Gold rises"], START_TIME)
-    return run
+    return run_command
 
 
 def test_feed_is_fetched_once_and_its_items_are_printed(check_sources, source_server):

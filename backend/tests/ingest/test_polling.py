@@ -28,7 +28,7 @@ TITLE = "Gold surges as central banks buy"
 def poll_feeds(services, source_server):
     """Run the dispatcher on one feed for each path; a feed's name is its path."""
 
-    def poll(*paths, **options):
+    def poll_once(*paths, **options):
         feeds = [
             FeedSource(name=path, url=f"{source_server.url}{path}?key=SECRET", **options)
             for path in paths or ["/feed"]
@@ -36,7 +36,7 @@ def poll_feeds(services, source_server):
         dispatch_sources(use_sources(services, feeds))
 
     source_server.replies["/feed"] = build_feed_reply([TITLE], START_TIME, ETag='"1"')
-    return poll
+    return poll_once
 
 
 def list_titles(session):

@@ -22,13 +22,13 @@ HOME_URL = "https://wire.example/"
 
 @pytest.fixture
 def poll_items(services, scenario, source_server):
-    def poll(*items, hours_later=0.1):
+    def poll_once(*items, hours_later=0.1):
         scenario.advance_time(run_tasks=False, hours=hours_later)
         body = "".join(items).replace("NOW", format_datetime(scenario.now))
         source_server.replies["/"] = Reply(f"<rss><channel>{body}</channel></rss>".encode())
         dispatch_sources(use_sources(services, [FeedSource(name="Wire", url=source_server.url)]))
 
-    return poll
+    return poll_once
 
 
 def build_item(title=TITLE, path="gold", guid="", date="<pubDate>NOW</pubDate>"):

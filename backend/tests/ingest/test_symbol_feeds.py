@@ -17,7 +17,7 @@ STOCKS = list_desk_symbols(Desk.STOCKS)
 
 @pytest.fixture
 def poll_stocks(services, scenario, source_server):
-    def poll(*delays_seconds, **options):
+    def poll_after_delays(*delays_seconds, **options):
         """Run the dispatcher after each delay, and return the paths requested so far."""
         feed = FeedSource(name="Stocks", url=f"{source_server.url}/{{symbol}}", **options)
         for seconds in delays_seconds:
@@ -27,7 +27,7 @@ def poll_stocks(services, scenario, source_server):
 
     for symbol in STOCKS:
         source_server.replies[f"/{symbol}"] = build_feed_reply(["Town fair opens"], START_TIME)
-    return poll
+    return poll_after_delays
 
 
 def test_pinned_stock_is_requested_first(poll_stocks, scenario, client):

@@ -81,7 +81,8 @@ def test_news_is_thin_under_a_total_of_50(total_weight, expected):
 @given(windows)
 def test_shares_sum_to_one(window):
     balance = calculate_balance(window)
-    assert sum(balance.calculate_share(each.weight) for each in window) == pytest.approx(1)
+    shares = [balance.calculate_share(headline.weight) for headline in window]
+    assert sum(shares) == pytest.approx(1)
 
 
 @given(windows)

@@ -40,7 +40,7 @@ def test_a_sign_change_through_zero_posts(scenario):
     assert [read.net_weight for read in scenario.list_reads("XAUUSD")] == [30]
 
 
-def test_turning_quiet_forgets_the_previous_sign(scenario):
+def test_turning_quiet_resets_the_previous_sign(scenario):
     scenario.add_headline("XAUUSD", "bear", 60)
     scenario.advance_time(hours=25)
     scenario.add_headline("XAUUSD", "neutral", 70)

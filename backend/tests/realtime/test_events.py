@@ -125,17 +125,17 @@ def test_quiet_socket_is_told_when_its_plan_expires(client, session, scenario):
 def test_downgrade_during_authentication_is_not_missed(client, services, scenario, monkeypatch):
     user = scenario.create_user("pro")
     authenticator, hub = client.app.state.socket_authenticator, client.app.state.socket_hub
-    authenticate = authenticator.authenticate
+    authenticate_token = authenticator.authenticate_token
 
     async def authenticate_then_downgrade(token):
-        viewer = await authenticate(token)
+        viewer = await authenticate_token(token)
         if viewer.plan == Plan.PRO:
             scenario.set_plan(user, "free")
             await hub.dispatch_messages(services.events.messages[-1:])
         return viewer
 
     monkeypatch.setattr(services.events, "publish", services.events.messages.extend)
-    monkeypatch.setattr(authenticator, "authenticate", authenticate_then_downgrade)
+    monkeypatch.setattr(authenticator, "authenticate_token", authenticate_then_downgrade)
     with client.websocket_connect("/ws") as socket:
         socket.send_json({"type": "auth", "token": user.token})
 

@@ -23,12 +23,12 @@ def reader():
 
 @pytest.fixture
 def write_file(tmp_path):
-    def write(content, name="input.csv"):
+    def write_input(content, name="input.csv"):
         path = tmp_path / name
         path.write_bytes(content if isinstance(content, bytes) else content.encode())
         return path
 
-    return write
+    return write_input
 
 
 @pytest.mark.parametrize(

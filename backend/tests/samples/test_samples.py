@@ -42,7 +42,7 @@ def test_popular_markets_get_news_on_both_sides():
         assert counts[symbol, "bear"], symbol
 
 
-def test_history_is_seeded_and_topped_up(client, session, scenario, monkeypatch):
+def test_history_is_seeded_and_extended(client, session, scenario, monkeypatch):
     monkeypatch.setattr(history, "HISTORY_DURATION", timedelta(hours=28))
     monkeypatch.setattr(history, "RECENT_DURATION", timedelta(hours=1))
     monkeypatch.setattr(history, "BRIEF_HISTORY_DURATION", timedelta(hours=4))

@@ -170,7 +170,7 @@ def test_major_event_without_a_read_comes_with_the_price_move(client, scenario):
     assert get_page(client, user, kind="strong")["events"] == []
 
 
-def test_locked_read_brings_no_event(client, scenario):
+def test_locked_read_includes_no_event(client, scenario):
     user = scenario.create_user("free", ["XAUUSD"])
     scenario.add_headline("XAUUSD", "bull", 20)
 

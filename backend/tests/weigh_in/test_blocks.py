@@ -20,7 +20,7 @@ def get_response(scenario, client):
 
 @pytest.fixture
 def store_headlines(scenario, session):
-    def store(headline_count):
+    def store_rows(headline_count):
         generator = random.Random(1)
         scored_headlines = [
             (
@@ -33,7 +33,7 @@ def store_headlines(scenario, session):
         session.commit()
         return {str(headline.id) for headline, _ in scored_headlines}
 
-    return store
+    return store_rows
 
 
 def test_a_scale_of_5000_headlines_compresses_to_under_100_kb(store_headlines, get_response):

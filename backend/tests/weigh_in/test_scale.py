@@ -49,7 +49,7 @@ def test_scale_says_what_remains_when_the_heaviest_headline_leaves(scenario, get
     }
 
 
-def test_a_friday_forecast_knows_the_pause(scenario, get_scale):
+def test_a_friday_forecast_includes_the_pause(scenario, get_scale):
     scenario.set_time(datetime(2027, 1, 15, 15, tzinfo=UTC))
     scenario.add_headline("XAUUSD", "bull", 80)
     scenario.advance_time(hours=5)

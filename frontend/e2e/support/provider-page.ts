@@ -7,7 +7,7 @@ export async function openProviderPage(page: Page, trigger: Locator): Promise<Pa
 }
 
 /** Presses `trigger`, then the button `choice` on the provider's page, and waits for it to close. */
-export async function answerProvider(page: Page, trigger: Locator, choice: string) {
+export async function submitProviderPage(page: Page, trigger: Locator, choice: string) {
   const popup = await openProviderPage(page, trigger);
   await Promise.all([
     popup.waitForEvent('close'),
@@ -17,5 +17,5 @@ export async function answerProvider(page: Page, trigger: Locator, choice: strin
 
 export async function signInWith(page: Page, provider: string, choice: string) {
   const button = page.getByRole('button', { name: `Continue with ${provider}` });
-  await answerProvider(page, button, choice);
+  await submitProviderPage(page, button, choice);
 }

@@ -10,7 +10,7 @@ from app.services.tasks import Schedule
 
 # Bounds a task's duration, so that a worker can shut down.
 MAX_MESSAGES_PER_TASK = 250
-# Telegram gives up on an update after 24 hours.
+# Telegram stops redelivering an update after 24 hours.
 UPDATE_RETENTION = timedelta(hours=48)
 
 

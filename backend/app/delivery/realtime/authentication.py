@@ -22,7 +22,7 @@ class SocketAuthenticator:
         # When thousands of sockets reconnect at once they queue here, not ahead of HTTP requests.
         self._socket_semaphore = asyncio.Semaphore(MAX_CONCURRENT_AUTHENTICATION_COUNT)
 
-    async def authenticate(self, token: str) -> SessionViewer:
+    async def authenticate_token(self, token: str) -> SessionViewer:
         try:
             async with self._socket_semaphore, self._session_semaphore:
                 return await to_thread.run_sync(self._load_viewer, token)

@@ -62,7 +62,7 @@ class SocketConnection:
         try:
             self._hub.add_subscriber(self)
         except SocketCloseError as error:
-            await self._close(error.close_reason)
+            await self._close_socket(error.close_reason)
             return
         try:
             async with asyncio.TaskGroup() as group:
@@ -74,7 +74,7 @@ class SocketConnection:
         finally:
             self._hub.remove_subscriber(self)
         if close_reason:
-            await self._close(close_reason)
+            await self._close_socket(close_reason)
 
     def deliver_message(self, message: Message, now: datetime) -> None:
         if message.topic == self._account_topic:
@@ -100,7 +100,7 @@ class SocketConnection:
             # RuntimeError: the server's own keepalive or frame size limit has closed the socket.
             self.request_close(None)
 
-    async def _close(self, close_reason: CloseReason) -> None:
+    async def _close_socket(self, close_reason: CloseReason) -> None:
         # A client that has stopped reading never takes the close frame.
         with suppress(TimeoutError, WebSocketDisconnect, RuntimeError):
             async with asyncio.timeout(self._hub.limits.close_timeout_seconds):
@@ -128,7 +128,7 @@ class SocketConnection:
     async def _sign_in(self, token: str) -> None:
         self._token = token
         account_event_count = self._hub.account_event_count
-        await self._authenticate()
+        await self._authenticate_viewer()
         self._account_topic = get_account_topic(self._viewer.user_id)
         max_count = self._hub.limits.max_user_socket_count
         if self._hub.count_subscribers(self._account_topic) >= max_count:
@@ -154,8 +154,8 @@ class SocketConnection:
         self._is_authentication_due = True
         self._has_work.set()
 
-    async def _authenticate(self) -> None:
-        self._viewer = await self._authenticator.authenticate(self._token)
+    async def _authenticate_viewer(self) -> None:
+        self._viewer = await self._authenticator.authenticate_token(self._token)
         self._authenticated_until = min(
             self._viewer.valid_until, self._clock.now() + self._hub.limits.max_authentication_age
         )
@@ -163,7 +163,7 @@ class SocketConnection:
     async def _renew_authentication(self) -> None:
         self._is_authentication_due = False
         previous_plan = self._viewer.plan
-        await self._authenticate()
+        await self._authenticate_viewer()
         if self._viewer.plan == previous_plan or self._close_request.done():
             return
         self._update_topics()

@@ -30,7 +30,7 @@ class EventSubscription:
     async def run_forever(self) -> None:
         while True:
             try:
-                await self._subscribe()
+                await self._consume_channel()
             except RedisError as error:
                 if self._hub.is_receiving or not self.first_attempt.is_set():
                     logger.warning("event_subscription_lost", error=str(error))
@@ -40,7 +40,7 @@ class EventSubscription:
             self.first_attempt.set()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
-    async def _subscribe(self) -> None:
+    async def _consume_channel(self) -> None:
         redis = Redis.from_url(
             self._settings.redis_url,
             decode_responses=True,

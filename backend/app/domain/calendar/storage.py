@@ -38,8 +38,8 @@ def _merge_duplicates(entries: Iterable[CalendarEntry]) -> list[CalendarEntry]:
     """Keep the duplicate with the highest impact, and fill its missing figures from the others."""
     merged: dict[UUID, CalendarEntry] = {}
     for entry in sorted(entries, key=lambda entry: list(Impact).index(entry.impact), reverse=True):
-        kept = merged.setdefault(entry.id, entry)
-        kept.forecast = kept.forecast or entry.forecast
-        kept.previous = kept.previous or entry.previous
-        kept.actual = kept.actual or entry.actual
+        primary = merged.setdefault(entry.id, entry)
+        primary.forecast = primary.forecast or entry.forecast
+        primary.previous = primary.previous or entry.previous
+        primary.actual = primary.actual or entry.actual
     return list(merged.values())

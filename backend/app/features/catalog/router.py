@@ -33,7 +33,7 @@ async def search_catalog(query: QueryText) -> MarketSearchResponse:
 
 @router.get("/resolve")
 async def resolve_market(query: QueryText) -> ResolvedMarket:
-    """The one market that `q` spells. Answers 404 `market_not_covered` otherwise."""
+    """The one market that `q` spells. Returns 404 `market_not_covered` otherwise."""
     market = require_market(query)
     return ResolvedMarket(
         canonical_symbol=market.symbol,

@@ -40,7 +40,7 @@ def dispatch_sources(services: Services) -> None:
 
 
 def fetch_source(services: Services, name: str) -> None:
-    """Poll one source if it is due. If the worker dies, it is due again when the lease ends."""
+    """Poll one source if it is due. After a worker crash, it is due again when the lease ends."""
     sources = services.get_sources().list_sources()
     source = next((source for source in sources if source.name == name), None)
     if source is None:

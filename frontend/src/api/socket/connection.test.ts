@@ -70,7 +70,7 @@ test('stays open while pongs arrive', () => {
   expect(socket.isClosed).toBe(false);
 });
 
-test('replaces a socket that leaves a ping unanswered, and subscribes again', () => {
+test('replaces a socket whose ping times out, and subscribes again', () => {
   const { socket, onConnectedChange } = openConnection();
   socket.completeHandshake();
 

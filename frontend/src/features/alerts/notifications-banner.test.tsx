@@ -5,8 +5,8 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { NotificationsBanner } from './notifications-banner';
 
-async function renderBanner(permission, answer?) {
-  const push = createFakePushService(permission, answer);
+async function renderBanner(permission, promptResult?) {
+  const push = createFakePushService(permission, promptResult);
   const { queryClient } = await renderScreen(<NotificationsBanner />, { services: { push } });
   await waitFor(() => expect(queryClient.getQueryData(['pushPermission'])).toBe(permission));
   return push;

@@ -24,7 +24,7 @@ function createScore(symbol, name, direction) {
 
 async function renderHeadline(overrides = {}, otherHeadline = {}) {
   const scores = [createScore('XAUUSD', 'Gold', 'bear'), createScore('USDJPY', 'Yen', 'bull')];
-  const respond = ({ query }) => ({
+  const buildResponse = ({ query }) => ({
     id: 'a',
     title: TITLE,
     source: 'Sample Wire',
@@ -45,8 +45,8 @@ async function renderHeadline(overrides = {}, otherHeadline = {}) {
     route: 'headlines/[headlineId]',
     url: '/headlines/a?symbol=XAUUSD',
     routes: {
-      'GET /headlines/a': respond,
-      'GET /headlines/b': (request) => ({ ...respond(request), ...otherHeadline }),
+      'GET /headlines/a': buildResponse,
+      'GET /headlines/b': (request) => ({ ...buildResponse(request), ...otherHeadline }),
     },
   });
   await screen.findByText('Why it weighs on XAUUSD');

@@ -55,7 +55,7 @@ test("a switch turns a market's alerts off", async () => {
   expect(findRequest('PATCH /board/XAUUSD').body).toEqual({ alertsOn: false });
 });
 
-test('a switch that fails to save goes back and offers Retry', async () => {
+test('a switch that fails to save reverts and offers Retry', async () => {
   await renderSettings({ 'PATCH /board/XAUUSD': NETWORK_FAILURE });
 
   fireEvent(getGoldSwitch(), 'valueChange', false);

@@ -64,7 +64,7 @@ test.each([
   expect(findSignInRequest(api)).toBeUndefined();
 });
 
-test('discards a code that comes back with another state', async () => {
+test('discards a code that is returned with another state', async () => {
   stubAuthorization({ code: 'the-code', state: 'another-state' });
   const { api } = await renderSignIn();
 

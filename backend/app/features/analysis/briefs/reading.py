@@ -92,14 +92,14 @@ def list_briefs(
     )
     titles: dict[UUID | None, list[str]] = defaultdict(list)
     movers: dict[UUID | None, list[BriefMover]] = defaultdict(list)
-    for brief_id, symbol, title, net_change in session.exec(
-        select(Note.brief_id, Note.market_id, Note.preview, _NET_CHANGE)
+    for row in session.connection().execute(
+        select(Note.brief_id, Note.market_id, Note.preview, _NET_CHANGE.label("net_change"))
         .where(col(Note.brief_id).in_(brief.id for brief in page), col(Note.market_id).in_(symbols))
         .order_by(*_SECTION_ORDER)
     ):
-        titles[brief_id].append(title)
-        if net_change and len(movers[brief_id]) < MOVER_COUNT:
-            movers[brief_id].append(BriefMover(symbol=symbol, net_change=net_change))
+        titles[row.brief_id].append(row.preview)
+        if row.net_change and len(movers[row.brief_id]) < MOVER_COUNT:
+            movers[row.brief_id].append(BriefMover(symbol=row.market_id, net_change=row.net_change))
     events = load_brief_events(session, [brief.id for brief in page], symbols, event_count=1)
     items = []
     for brief in page:
