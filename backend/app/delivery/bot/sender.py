@@ -13,7 +13,6 @@ from app.delivery.bot.client import call_telegram
 from app.delivery.bot.links import stop_alerts
 from app.delivery.bot.models import BotMessage
 from app.domain.accounts.changes import add_account_event
-from app.domain.outbox.service import commit_and_publish
 from app.services.container import Services
 
 logger = structlog.get_logger()
@@ -25,7 +24,7 @@ SENDER_LOCK_NAME = "bot_sender"
 
 
 def send_next_message(services: Services, session: Session, settings: TelegramBotSettings) -> bool:
-    """Send one message and commit. Return whether the caller may go on to the next."""
+    """Send one message. Return whether the caller may go on to the next."""
     now = services.clock.now()
     message = _claim_message(session, now)
     if message is None:
@@ -47,7 +46,6 @@ def send_next_message(services: Services, session: Session, settings: TelegramBo
         user_id = stop_alerts(session, message.chat_id)
         if user_id:
             add_account_event(session, user_id)
-        commit_and_publish(services, session)
         return True
     if not response.ok:
         logger.warning("bot_send_failed", code=response.error_code, reason=response.description)
@@ -58,7 +56,6 @@ def send_next_message(services: Services, session: Session, settings: TelegramBo
     else:
         retry_seconds = response.parameters.retry_after or DEFAULT_RETRY_SECONDS
         message.retry_at = services.clock.now() + timedelta(seconds=retry_seconds)
-    session.commit()
     return is_settled
 
 

@@ -4,6 +4,7 @@ from sqlmodel import col, delete
 
 from app.delivery.bot.models import BotMessage, TelegramLinkCode, TelegramUpdate
 from app.delivery.bot.sender import send_next_message
+from app.domain.outbox.service import commit_and_publish
 from app.services.container import Services
 from app.services.task_queue import DELIVERY_QUEUE, MAINTENANCE_QUEUE
 from app.services.tasks import Schedule
@@ -25,8 +26,10 @@ def send_bot_messages(services: Services) -> None:
         return
     for _ in range(MAX_MESSAGES_PER_TASK):
         with services.open_session() as session:
-            if not send_next_message(services, session, settings):
-                return
+            can_continue = send_next_message(services, session, settings)
+            commit_and_publish(services, session)
+        if not can_continue:
+            return
     enqueue_bot_messages(services)
 
 
