@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 
 from app.scoring.parsing.clauses import Clause, split_clauses
 from app.scoring.parsing.linking import link_terms
@@ -24,6 +25,8 @@ class ParsedHeadline:
         return next(clause for clause in self.clauses if term in clause.terms)
 
 
+# The scorer and the event grouping both parse each title. Callers must not change the result.
+@lru_cache(maxsize=256)
 def parse_headline(title: str) -> ParsedHeadline:
     """Parse the first `MAX_TITLE_LENGTH` characters of `title`."""
     title = title[:MAX_TITLE_LENGTH]

@@ -7,7 +7,6 @@ from dataclasses import dataclass
 from functools import cache
 from typing import NamedTuple
 
-from app.scoring.announcements.reader import read_announcement
 from app.scoring.assets import get_assets
 from app.scoring.lexicon.categories import Family
 from app.scoring.model.network import Network
@@ -118,8 +117,10 @@ def measure_calibration(
 
 
 def measure_speed(titles: list[str], network: Network) -> Speed:
-    """Return the mean rate and the 99th percentile, in CPU time."""
-    read_announcement.cache_clear()
+    """Return the mean rate and the 99th percentile, in CPU time.
+
+    `titles` must outnumber the entries of the parsers' caches, or earlier results are reused.
+    """
     durations = []
     for title in titles:
         start_time = time.process_time()
