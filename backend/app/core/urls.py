@@ -1,6 +1,7 @@
 """Validates article links and reduces them to what identifies the article."""
 
 import re
+from functools import lru_cache
 from urllib.parse import parse_qsl, urlencode, urlsplit
 
 MAX_URL_LENGTH = 2048
@@ -31,6 +32,8 @@ def are_different_articles(first_url: str, second_url: str) -> bool:
     return len(paths) > 1 or paths.pop().count("-") < MIN_SLUG_HYPHEN_COUNT
 
 
+# Each poll lists mostly the links of the previous one, and each link makes several keys.
+@lru_cache(maxsize=4096)
 def normalize_url(url: str) -> str:
     """Drop the scheme, `www.`, redundant slashes and tracking parameters."""
     parts = urlsplit(url)

@@ -27,7 +27,7 @@ class WordStatistics:
 
     def sum_name_weights(self, words: Iterable[str]) -> float:
         return self.sum_weights(
-            word for word in words if word in self.names or word not in self.rarities
+            [word for word in words if word in self.names or word not in self.rarities]
         )
 
 
@@ -41,9 +41,8 @@ def _compare_facet(first: Profile, second: Profile, facet: Facet) -> dict[str, f
 
 
 def has_opposite_effect(first: Profile, second: Profile) -> bool:
-    directions = dict(effect.split(":") for effect in first[Facet.EFFECT])
-    effects = (effect.split(":") for effect in second[Facet.EFFECT])
-    return any(directions.get(symbol, direction) != direction for symbol, direction in effects)
+    shared_symbols = first.directions.keys() & second.directions.keys()
+    return any(first.directions[symbol] != second.directions[symbol] for symbol in shared_symbols)
 
 
 def calculate_features(

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from itertools import islice
 from statistics import fmean
 from uuid import UUID
 
@@ -81,6 +82,8 @@ class ReportIndex:
 def _match_announcement(
     profile: Profile, published_at: datetime, reports: Iterable[Report]
 ) -> Group | None:
+    if not (profile.subject or profile[Facet.MENTION] or profile[Facet.BANK]):
+        return None
     is_statement_line = not (profile.subject or Style.PREVIEW in profile[Facet.STYLE])
     decisions = {f"{economy}:{RATE_DECISION}" for economy in profile[Facet.BANK]}
     matches = []
@@ -143,16 +146,17 @@ def _match_wording(
 ) -> Group | None:
     model = load_pair_model()
     other_groups = _find_other_company_groups(profile, reports)
-    shared_weights = {
-        report: model.statistics.sum_weights(profile[Facet.WORD] & report.profile[Facet.WORD])
-        for report in reports
-        if report.group not in other_groups and _can_join(profile, published_at, report)
-    }
-    nearest_reports = sorted(
-        shared_weights, key=lambda report: (shared_weights[report], report.published_at)
-    )[-MAX_COMPARISON_COUNT:]
+    words, sum_weights = profile[Facet.WORD], model.statistics.sum_weights
+    ranked_reports = sorted(
+        (report for report in reports if report.group not in other_groups),
+        key=lambda report: (sum_weights(words & report.profile[Facet.WORD]), report.published_at),
+    )
+    # `_can_join` costs more than the ranking, so it runs only until enough reports have passed.
+    joinable_reports = (
+        report for report in reversed(ranked_reports) if _can_join(profile, published_at, report)
+    )
     probabilities: dict[Group, list[float]] = defaultdict(list)
-    for report in nearest_reports:
+    for report in reversed(list(islice(joinable_reports, MAX_COMPARISON_COUNT))):
         gap = published_at - report.published_at
         probabilities[report.group].append(
             model.calculate_probability(profile, report.profile, gap)

@@ -3,7 +3,6 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
 from enum import StrEnum
 from functools import cached_property, lru_cache
 
@@ -65,12 +64,8 @@ class Style(StrEnum):
     UNSCHEDULED = "unscheduled"
 
 
-@dataclass(frozen=True)
-class Profile:
-    facets: dict[Facet, frozenset[str]]
-
-    def __getitem__(self, facet: Facet) -> frozenset[str]:
-        return self.facets[facet]
+class Profile(dict[Facet, frozenset[str]]):
+    """The texts of each facet. Instances are cached and shared, so callers must not change one."""
 
     def list_terms(self, facets: Iterable[Facet] = Facet) -> list[str]:
         return [f"{facet}{text}" for facet in facets for text in sorted(self[facet])]
@@ -83,11 +78,16 @@ class Profile:
         )
 
     def remove_style(self, style: Style) -> "Profile":
-        return Profile(self.facets | {Facet.STYLE: self[Facet.STYLE] - {style}})
+        return Profile(self | {Facet.STYLE: self[Facet.STYLE] - {style}})
 
-    @property
+    @cached_property
     def subject(self) -> str | None:
         return min(self[Facet.SUBJECT], default=None)
+
+    @cached_property
+    def directions(self) -> dict[str, str]:
+        """The direction of each effect, by symbol."""
+        return dict(effect.split(":") for effect in self[Facet.EFFECT])
 
 
 # A day's reports are compared again and again.
@@ -117,11 +117,12 @@ def build_profile(title: str, scores: Sequence[MarketScore]) -> Profile:
     top_scores = [score for score in scores if score.relevance == top_relevance]
     company_starts = _find_companies(title, scores)
     figures = analyze_wording(title).figures
+    stems = list_stems(title)
     speaker = wording.SPEAKER_PATTERN.search(title)
     bank_economy = find_bank_economy(title)
     texts: dict[Facet, list[str]] = {
-        Facet.WORD: list_stems(title),
-        Facet.LEAD: list_stems(title)[:LEAD_WORD_COUNT],
+        Facet.WORD: stems,
+        Facet.LEAD: stems[:LEAD_WORD_COUNT],
         Facet.FIGURE: [figure for figure in figures if not _YEAR_PATTERN.fullmatch(figure)],
         Facet.COMPANY: list(company_starts),
         Facet.BANK: [bank_economy] if bank_economy else [],

@@ -6,6 +6,7 @@ from datetime import datetime
 from hashlib import blake2b
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
 
@@ -20,8 +21,8 @@ MAX_HEADLINES_PER_KEY = 64
 _KNOWN_KEYS_QUERY = text("SELECT key FROM headline_key WHERE key = ANY(CAST(:keys AS uuid[]))")
 _CANDIDATES_QUERY = text("""
     SELECT lookup.key, candidate.headline_id
-    FROM unnest(CAST(:keys AS uuid[]), CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[]))
-        AS lookup (key, start_time, end_time)
+    FROM json_to_recordset(CAST(:lookups AS json))
+        AS lookup (key uuid, start_time timestamptz, end_time timestamptz)
     JOIN LATERAL (
         SELECT headline_id, published_at FROM headline_key
         WHERE key = lookup.key AND published_at BETWEEN lookup.start_time AND lookup.end_time
@@ -30,10 +31,8 @@ _CANDIDATES_QUERY = text("""
     ORDER BY candidate.published_at
 """)
 _INSERT_STATEMENT = text("""
-    INSERT INTO headline_key (key, published_at, headline_id)
-    SELECT * FROM unnest(
-        CAST(:keys AS uuid[]), CAST(:times AS timestamptz[]), CAST(:headline_ids AS uuid[])
-    )
+    INSERT INTO headline_key
+    SELECT * FROM json_populate_recordset(NULL::headline_key, CAST(:rows AS json))
     ON CONFLICT DO NOTHING
 """)
 
@@ -100,20 +99,20 @@ def find_candidate_ids(
     session: Session, ranges: Mapping[UUID, tuple[datetime, datetime]]
 ) -> dict[UUID, list[UUID]]:
     """Return the newest headline ids under each key within its time range, oldest first."""
-    parameters = {
-        "keys": list(ranges),
-        "starts": [start for start, _ in ranges.values()],
-        "ends": [end for _, end in ranges.values()],
-        "limit": MAX_HEADLINES_PER_KEY,
-    }
+    lookups = [
+        {"key": key, "start_time": start, "end_time": end} for key, (start, end) in ranges.items()
+    ]
+    parameters = {"lookups": to_json(lookups).decode(), "limit": MAX_HEADLINES_PER_KEY}
     headline_ids: dict[UUID, list[UUID]] = defaultdict(list)
-    for row in session.connection().execute(_CANDIDATES_QUERY, parameters):
+    for row in session.connection().execute(_CANDIDATES_QUERY, parameters).all():
         headline_ids[row.key].append(row.headline_id)
     return headline_ids
 
 
 def store_keys(session: Session, rows: Sequence[tuple[UUID, datetime, UUID]]) -> None:
     """Insert (key, published_at, headline_id) rows."""
-    keys, times, headline_ids = map(list, zip(*rows, strict=True))
-    parameters = {"keys": keys, "times": times, "headline_ids": headline_ids}
-    session.connection().execute(_INSERT_STATEMENT, parameters)
+    records = [
+        {"key": key, "published_at": published_at, "headline_id": headline_id}
+        for key, published_at, headline_id in rows
+    ]
+    session.connection().execute(_INSERT_STATEMENT, {"rows": to_json(records).decode()})

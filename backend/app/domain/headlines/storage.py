@@ -2,15 +2,22 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import insert
+from pydantic_core import to_json
+from sqlalchemy import text
 from sqlmodel import Session
 
-from app.domain.headlines.models import Headline, HeadlineScore
+from app.domain.headlines.models import Headline
 from app.scoring.scorer import SCORER_VERSION
 from app.scoring.types import MarketScore
 
-_INSERT_HEADLINES_STATEMENT = insert(Headline)
-_INSERT_SCORES_STATEMENT = insert(HeadlineScore)
+_INSERT_STATEMENT = text("""
+    WITH new_headlines AS (
+        INSERT INTO headline
+        SELECT * FROM json_populate_recordset(NULL::headline, CAST(:headlines AS json))
+    )
+    INSERT INTO headline_score
+    SELECT * FROM json_populate_recordset(NULL::headline_score, CAST(:scores AS json))
+""")
 
 
 def store_scored_headlines(
@@ -18,26 +25,26 @@ def store_scored_headlines(
 ) -> None:
     if not scored_headlines:
         return
-    connection = session.connection()
-    connection.execute(
-        _INSERT_HEADLINES_STATEMENT, [headline.model_dump() for headline, _ in scored_headlines]
-    )
+    headline_rows = [headline.model_dump() for headline, _ in scored_headlines]
     score_rows = [
         {
             "headline_id": headline.id,
             "market_id": score.symbol,
             "published_at": headline.published_at,
             "scored_at": headline.fetched_at,
-            "direction": score.direction,
+            "direction": score.direction.name,
             "strength": score.strength,
             "relevance": score.relevance,
             "driver": score.driver,
             "explanation": score.explanation,
             "phrases": score.phrases,
             "scorer_version": SCORER_VERSION,
+            "is_evaluated": False,
         }
         for headline, scores in scored_headlines
         for score in scores
     ]
-    if score_rows:
-        connection.execute(_INSERT_SCORES_STATEMENT, score_rows)
+    session.connection().execute(
+        _INSERT_STATEMENT,
+        {"headlines": to_json(headline_rows).decode(), "scores": to_json(score_rows).decode()},
+    )
