@@ -28,6 +28,7 @@ def test_first_report_flags_a_major_event(report, list_events, scenario, title):
         "Bank of Japan expected to keep interest rates unchanged",
         "Nike earnings preview: what to watch",
         "US housing starts 1.31M vs 1.30M expected",
+        "Brazil's Nike distributor beats quarterly estimates",
         "Bank of Thailand keeps interest rates unchanged",
     ],
 )
@@ -77,3 +78,12 @@ def test_new_announcement_within_weeks_is_major(report, list_events, titles):
     report(titles[2], minutes=12 * MINUTES_PER_DAY)
 
     assert [event.major_at is not None for event in list_events()] == [True, True]
+
+
+def test_later_burst_of_four_publishers_makes_news_major(report, list_events):
+    report("Oracle weighs a $4.2 billion bid for Brightloom", "Z")
+    report("Oracle clinches $4.2 billion Brightloom acquisition", "D", minutes=60)
+    for title, source in zip(DEAL_TITLES, "ABC", strict=True):
+        report(title, source)
+
+    assert [event.major_at is not None for event in list_events()] == [True]

@@ -27,6 +27,7 @@ MAX_COMPANY_WORD_COUNT = 5
 MAX_WORD_COUNT_BEFORE_COMPANY = 2
 LEAD_WORD_COUNT = 2
 TERM_SEPARATOR = "|"
+US = "us"
 EARNINGS = "earnings"
 
 _FIGURE_PATTERN = re.compile(r"-?\d[\d.]*")
@@ -136,7 +137,9 @@ def build_profile(title: str, scores: Sequence[MarketScore]) -> Profile:
     }
     terms = [f"{facet}{text}" for facet, facet_texts in texts.items() for text in facet_texts]
     if Style.ROUNDUP not in texts[Facet.STYLE]:
-        terms += _list_announcement_terms(title) or _list_earnings_terms(title, company_starts)
+        terms += _list_announcement_terms(title, scores) or _list_earnings_terms(
+            title, company_starts
+        )
     return parse_profile(TERM_SEPARATOR.join(terms))
 
 
@@ -150,12 +153,16 @@ def _list_styles(title: str, scores: Sequence[MarketScore]) -> list[str]:
     return [style for style, is_present in has_style.items() if is_present]
 
 
-def _list_announcement_terms(title: str) -> list[str]:
+def _list_announcement_terms(title: str, scores: Sequence[MarketScore]) -> list[str]:
     announcement = read_announcement(title)
-    if announcement is None or announcement.subject is None:
+    if announcement is None:
         return []
     if announcement.stage == Stage.PREVIEW:
-        return [f"{Facet.STYLE}{Style.PREVIEW}"]
+        return [f"{Facet.STYLE}{Style.PREVIEW}"] if announcement.subject else []
+    if announcement.subject is None:
+        # The scorer gives data that the title gives to no other economy a US driver.
+        is_us_data = any((score.driver or "").startswith(f"{US}_") for score in scores)
+        return [f"{Facet.MENTION}{US}:{announcement.release}"] if is_us_data else []
     if not announcement.is_outcome_stated:
         return [f"{Facet.MENTION}{announcement.subject}"]
     terms = [f"{Facet.SUBJECT}{announcement.subject}"]
@@ -190,7 +197,11 @@ def _list_earnings_terms(title: str, company_starts: dict[str, int]) -> list[str
     symbol, start = next(iter(company_starts.items()))
     subject = f"{symbol}:{EARNINGS}"
     report = wording.EARNINGS_REPORT_PATTERN.search(title, start)
-    is_lead = len(title[:start].split()) <= MAX_WORD_COUNT_BEFORE_COMPANY
+    words_before = title[:start].split()
+    # "India's Acme" is a subsidiary or a namesake.
+    is_lead = len(words_before) <= MAX_WORD_COUNT_BEFORE_COMPANY and not any(
+        word.endswith(("'s", "’s")) for word in words_before
+    )
     if is_lead and report and _is_company_phrase(title[: report.start()]) and "?" not in title:
         return [f"{Facet.SUBJECT}{subject}", f"{Facet.STYLE}{Style.FIRST_TIER}"]
     if len(company_starts) > 1:

@@ -10,6 +10,8 @@ from app.scoring.types import Direction
 
 # News is major when this many publishers report it, each in its own words, within the duration.
 MIN_MAJOR_PUBLISHER_COUNT = 3
+# A later burst may be follow-up coverage, or a rumour that came true.
+MIN_LATER_PUBLISHER_COUNT = 4
 MAJOR_BURST_DURATION = timedelta(minutes=15)
 MAX_MISDATED_REPORT_COUNT = 2
 RELEASE_BURST_DURATION = timedelta(minutes=30)
@@ -96,10 +98,10 @@ def is_major_event(reports: Sequence[StoredReport]) -> bool:
     ]
     if not any(report.scores for report in first_hand_reports):
         return False
-    # A later burst is follow-up coverage.
-    publishers = {
-        report.sources[0].casefold()
-        for report in first_hand_reports
-        if report.published_at - first_hand_reports[0].published_at <= MAJOR_BURST_DURATION
-    }
-    return len(publishers) >= MIN_MAJOR_PUBLISHER_COUNT
+    counts = [_count_burst_publishers(first_hand_reports, report) for report in first_hand_reports]
+    return counts[0] >= MIN_MAJOR_PUBLISHER_COUNT or max(counts) >= MIN_LATER_PUBLISHER_COUNT
+
+
+def _count_burst_publishers(reports: Sequence[StoredReport], first: StoredReport) -> int:
+    start, end = first.published_at, first.published_at + MAJOR_BURST_DURATION
+    return len({row.sources[0].casefold() for row in reports if start <= row.published_at <= end})
