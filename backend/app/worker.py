@@ -1,5 +1,6 @@
 """Builds the Celery application that workers and beat run."""
 
+import gc
 import os
 from functools import partial
 from threading import Timer
@@ -29,6 +30,11 @@ SHUTDOWN_TIMEOUT_SECONDS = 5
 DEFAULT_CONCURRENCY = 16
 # A desk's tasks compute and wait for each other's locks, so more threads only add connections.
 MAX_DESK_CONCURRENCY = 3
+BACKGROUND_QUEUES = [DELIVERY_QUEUE, MAINTENANCE_QUEUE]
+# When every core is busy, these queues get less CPU time than intake and the evaluations.
+BACKGROUND_NICENESS = 5
+# With the default of 700, a full collection of about 30 ms interrupts every tenth large intake.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 class QueueGroup(NamedTuple):
@@ -41,7 +47,7 @@ class QueueGroup(NamedTuple):
 QUEUE_GROUPS = [
     QueueGroup([INGEST_QUEUE]),
     *(QueueGroup([desk.value], MAX_DESK_CONCURRENCY) for desk in Desk),
-    QueueGroup([DELIVERY_QUEUE, MAINTENANCE_QUEUE]),
+    QueueGroup(BACKGROUND_QUEUES),
 ]
 
 
@@ -91,7 +97,10 @@ def run_worker(services: Services, queues: list[str], concurrency: int) -> None:
         # The models load on first use, which would delay the first headline.
         score_headline("Gold rises")
         load_pair_model()
+    if set(queues) <= set(BACKGROUND_QUEUES):
+        os.nice(BACKGROUND_NICENESS)
     tune_interpreter()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     # Threads share one scorer and one connection pool, and tasks mostly wait on the network.
     create_worker(services).Worker(
         queues=queues,
