@@ -1,6 +1,7 @@
 from datetime import timedelta
 from decimal import Decimal
 
+from app.domain.events.storage import refresh_events
 from app.domain.headlines.models import Headline
 from app.domain.headlines.storage import store_scored_headlines
 from app.domain.prices.quotes import Quote
@@ -41,6 +42,7 @@ def store_unevaluated_headline(session, time):
         for symbol in SYMBOLS
     ]
     store_scored_headlines(session, [(headline, scores)])
+    refresh_events(session, [headline.event_id], time)
     session.commit()
 
 
