@@ -7,6 +7,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import exists, func, select, text
 from sqlmodel import Session, col
 
@@ -45,6 +46,7 @@ RECAP_DURATIONS = {
 }
 FIGURES_RECAP_DURATION = timedelta(days=4)
 
+# `terms` is a JSON object, whose keys `?|` finds by binary search. `&&` compares every pair.
 _CANDIDATES_QUERY = text("""
     SELECT recent.published_at, array_to_string(event_terms, :separator) AS joined_terms,
         event_id, first_published_at, subject, report_count
@@ -54,7 +56,7 @@ _CANDIDATES_QUERY = text("""
         ORDER BY published_at DESC LIMIT :scan_limit
     ) AS recent
     JOIN LATERAL (SELECT * FROM news_event WHERE id = event_id LIMIT 1) AS event ON true
-    WHERE event_terms && CAST(:terms AS varchar[])
+    WHERE CAST(:terms AS jsonb) ?| event_terms
     ORDER BY recent.published_at DESC LIMIT :limit
 """)
 
@@ -99,10 +101,11 @@ def assign_events(session: Session, new_reports: Sequence[NewReport]) -> None:
 def _load_index(
     session: Session, new_reports: Sequence[NewReport], profiles: Sequence[Profile]
 ) -> ReportIndex:
+    terms = dict.fromkeys(term for profile in profiles for term in list_lookup_terms(profile))
     parameters = {
         "start": new_reports[0].headline.published_at - MAX_EVENT_DURATION,
         "end": new_reports[-1].headline.published_at + MAX_EVENT_DURATION,
-        "terms": list({term for profile in profiles for term in list_lookup_terms(profile)}),
+        "terms": to_json(terms).decode(),
         "separator": TERM_SEPARATOR,
         "scan_limit": MAX_SCANNED_REPORT_COUNT,
         "limit": MAX_CANDIDATE_COUNT,
@@ -110,9 +113,9 @@ def _load_index(
     index = ReportIndex()
     groups: dict[UUID, Group] = {}
     for row in session.connection().execute(_CANDIDATES_QUERY, parameters).all():
-        group = groups.setdefault(
-            row.event_id, Group(row.event_id, row.first_published_at, row.subject, row.report_count)
-        )
+        if (group := groups.get(row.event_id)) is None:
+            group = Group(row.event_id, row.first_published_at, row.subject, row.report_count)
+            groups[group.id] = group
         index.add_report(Report(row.published_at, parse_profile(row.joined_terms), group))
     return index
 

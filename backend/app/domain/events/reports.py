@@ -5,37 +5,30 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, select
-from sqlmodel import Session, col
+from sqlalchemy import text
+from sqlmodel import Session
 
 from app.domain.events.profiles import TERM_SEPARATOR, Profile, parse_profile
-from app.domain.headlines.models import Headline, HeadlineScore
 from app.domain.headlines.weight import calculate_weight
 from app.scoring.types import Direction
 
-_REPORTS_QUERY = (
-    select(
-        col(Headline.id),
-        col(Headline.event_id),
-        col(Headline.title),
-        col(Headline.source),
-        col(Headline.other_sources),
-        col(Headline.published_at),
-        col(Headline.corrected_by_id),
-        func.array_to_string(Headline.event_terms, TERM_SEPARATOR).label("joined_terms"),
-        col(HeadlineScore.market_id),
-        col(HeadlineScore.direction),
-        col(HeadlineScore.strength),
-        col(HeadlineScore.relevance),
-        col(HeadlineScore.driver),
-    )
-    .outerjoin_from(Headline, HeadlineScore)
-    .where(col(Headline.event_id) == any_(bindparam("event_ids")))
-    .order_by(col(Headline.published_at), col(Headline.id))
-)
+# One row for each report: a join would repeat its title and terms for each of its markets.
+_REPORTS_QUERY = text("""
+    SELECT id, event_id, title, array_prepend(source, other_sources) AS sources, published_at,
+        corrected_by_id IS NOT NULL AS is_corrected,
+        array_to_string(event_terms, :separator) AS joined_terms,
+        (
+            SELECT coalesce(json_agg(score), '[]') FROM (
+                SELECT market_id, direction, strength, relevance, driver
+                FROM headline_score WHERE headline_id = headline.id
+            ) AS score
+        ) AS scores
+    FROM headline WHERE event_id = ANY(CAST(:event_ids AS uuid[]))
+    ORDER BY published_at, id
+""")
 
 
 class ReportScore(NamedTuple):
@@ -62,23 +55,24 @@ def load_reports(session: Session, event_ids: Collection[UUID]) -> dict[UUID, li
     reports: dict[UUID, list[StoredReport]] = defaultdict(list)
     if not event_ids:
         return reports
-    rows = session.connection().execute(_REPORTS_QUERY, {"event_ids": list(event_ids)}).all()
-    for row in rows:
-        event_reports = reports[row.event_id]
-        if not event_reports or event_reports[-1].id != row.id:
-            event_reports.append(
-                StoredReport(
-                    id=row.id,
-                    title=row.title,
-                    sources=[row.source, *row.other_sources],
-                    published_at=row.published_at,
-                    is_corrected=row.corrected_by_id is not None,
-                    profile=parse_profile(row.joined_terms),
-                )
+    parameters = {"event_ids": list(event_ids), "separator": TERM_SEPARATOR}
+    for row in session.connection().execute(_REPORTS_QUERY, parameters).all():
+        reports[row.event_id].append(
+            StoredReport(
+                id=row.id,
+                title=row.title,
+                sources=row.sources,
+                published_at=row.published_at,
+                is_corrected=row.is_corrected,
+                profile=parse_profile(row.joined_terms),
+                scores={score["market_id"]: _build_score(score) for score in row.scores},
             )
-        if row.market_id:
-            weight = calculate_weight(row.strength, row.relevance)
-            event_reports[-1].scores[row.market_id] = ReportScore(
-                row.direction, weight, row.relevance, row.driver
-            )
+        )
     return reports
+
+
+def _build_score(row: dict[str, Any]) -> ReportScore:
+    # JSON writes a relevance of 1.0 as an integer.
+    relevance = float(row["relevance"])
+    weight = calculate_weight(row["strength"], relevance)
+    return ReportScore(Direction[row["direction"]], weight, relevance, row["driver"])
