@@ -87,3 +87,22 @@ def test_later_burst_of_four_publishers_makes_news_major(report, list_events):
         report(title, source)
 
     assert [event.major_at is not None for event in list_events()] == [True]
+
+
+@pytest.mark.parametrize(("minutes", "is_major"), [(40, True), (100, False)])
+def test_strong_news_is_major_when_a_rumour_and_a_price_report_confirm_it(
+    report, list_events, minutes, is_major
+):
+    report("Oracle may face a $9 billion fine in Brightloom antitrust case", "A")
+    report("Oracle ordered to pay $9 billion penalty in Brightloom antitrust case", "B", minutes)
+    report("Oracle shares plunge on $9 billion Brightloom antitrust fine", "C", minutes)
+
+    assert [event.major_at is not None for event in list_events()] == [is_major]
+
+
+def test_slowly_covered_central_bank_speech_is_ordinary(report, list_events):
+    report("Fed's Waller backs more rate hikes as inflation accelerates", "A")
+    report("Fed's Waller says further rate hikes are needed", "B", minutes=30)
+    report("Fed's Waller calls for higher rates", "C", minutes=30)
+
+    assert [event.major_at for event in list_events()] == [None]

@@ -26,6 +26,7 @@ MAX_COMPANY_WORD_COUNT = 5
 # As in "Chipmaker Acme" or "Shares of Acme".
 MAX_WORD_COUNT_BEFORE_COMPANY = 2
 LEAD_WORD_COUNT = 2
+MIN_STRONG_STRENGTH = 70
 TERM_SEPARATOR = "|"
 US = "us"
 EARNINGS = "earnings"
@@ -63,6 +64,8 @@ class Style(StrEnum):
     # The title compares a figure with its forecast.
     FIGURES = "figures"
     UNSCHEDULED = "unscheduled"
+    # The title has a direction and at least MIN_STRONG_STRENGTH on a most relevant market.
+    STRONG = "strong"
 
 
 class Profile(dict[Facet, frozenset[str]]):
@@ -149,6 +152,10 @@ def _list_styles(title: str, scores: Sequence[MarketScore]) -> list[str]:
         Style.PREVIEW: wording.PREVIEW_PATTERN.search(title),
         Style.UNSCHEDULED: wording.UNSCHEDULED_PATTERN.search(title),
         Style.ROUNDUP: wording.ROUNDUP_PATTERN.search(title),
+        Style.STRONG: any(
+            score.direction != Direction.NEUTRAL and score.strength >= MIN_STRONG_STRENGTH
+            for score in scores
+        ),
     }
     return [style for style, is_present in has_style.items() if is_present]
 

@@ -13,6 +13,8 @@ MIN_MAJOR_PUBLISHER_COUNT = 3
 # A later burst may be follow-up coverage, or a rumour that came true.
 MIN_LATER_PUBLISHER_COUNT = 4
 MAJOR_BURST_DURATION = timedelta(minutes=15)
+# Strong news may break at night, or as a rumour, and so reach other publishers slowly.
+STRONG_NEWS_DURATION = timedelta(minutes=90)
 MAX_MISDATED_REPORT_COUNT = 2
 RELEASE_BURST_DURATION = timedelta(minutes=30)
 # Later reports analyse the event more than they state it.
@@ -96,12 +98,46 @@ def is_major_event(reports: Sequence[StoredReport]) -> bool:
     first_hand_reports = [
         report for report in current_reports if not report.profile[Facet.STYLE] & SECOND_HAND_STYLES
     ]
-    if not any(report.scores for report in first_hand_reports):
+    return _has_burst(first_hand_reports) or _has_confirmed_strong_report(current_reports)
+
+
+def _has_burst(reports: Sequence[StoredReport]) -> bool:
+    if not any(report.scores for report in reports):
         return False
-    counts = [_count_burst_publishers(first_hand_reports, report) for report in first_hand_reports]
+    counts = [
+        _count_publishers(_list_reports_within(reports, report, MAJOR_BURST_DURATION))
+        for report in reports
+    ]
     return counts[0] >= MIN_MAJOR_PUBLISHER_COUNT or max(counts) >= MIN_LATER_PUBLISHER_COUNT
 
 
-def _count_burst_publishers(reports: Sequence[StoredReport], first: StoredReport) -> int:
-    start, end = first.published_at, first.published_at + MAJOR_BURST_DURATION
-    return len({row.sources[0].casefold() for row in reports if start <= row.published_at <= end})
+def _has_confirmed_strong_report(reports: Sequence[StoredReport]) -> bool:
+    """Whether enough publishers surround a strong report. Hedged and price reports count."""
+    if not any(map(_is_strong_report, reports)):
+        return False
+    reports = [report for report in reports if Style.ROUNDUP not in report.profile[Facet.STYLE]]
+    windows = (_list_reports_within(reports, report, STRONG_NEWS_DURATION) for report in reports)
+    return any(
+        _count_publishers(window) >= MIN_MAJOR_PUBLISHER_COUNT
+        and any(map(_is_strong_report, window))
+        for window in windows
+    )
+
+
+def _is_strong_report(report: StoredReport) -> bool:
+    """Releases and central bankers' remarks are excluded: every publisher carries them."""
+    styles = report.profile[Facet.STYLE]
+    is_first_hand = not styles & SECOND_HAND_STYLES
+    is_routine = report.profile.subject or report.profile[Facet.BANK]
+    return Style.STRONG in styles and is_first_hand and not is_routine
+
+
+def _list_reports_within(
+    reports: Sequence[StoredReport], first: StoredReport, duration: timedelta
+) -> list[StoredReport]:
+    start, end = first.published_at, first.published_at + duration
+    return [report for report in reports if start <= report.published_at <= end]
+
+
+def _count_publishers(reports: Sequence[StoredReport]) -> int:
+    return len({report.sources[0].casefold() for report in reports})
