@@ -12,6 +12,7 @@ from app.domain.headlines.models import Headline
 from app.domain.prices.gaps import INITIAL_HISTORY
 from app.domain.prices.quotes import Quote
 from app.services.container import Services
+from app.workflows.ingest.analysis import analyze_item
 from app.workflows.replay.simulation import Simulation, open_simulation_session
 from app.workflows.replay.tables import InputError
 from dev.samples.analysis import backfill_analysis
@@ -41,7 +42,7 @@ def seed_replay(
         replace_entries(session, None, listings, now)
         simulation = Simulation(session)
         simulation.store_prices(period_quotes)
-        simulation.schedule_items(period_items)
+        simulation.schedule_items(map(analyze_item, period_items))
         for _ in simulation.run_steps(end=now):
             pass
         simulation.settle_reads(now)

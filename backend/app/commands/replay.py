@@ -1,7 +1,9 @@
 """The `replay` command."""
 
 import gc
+import os
 from collections.abc import Iterator
+from concurrent.futures import ProcessPoolExecutor
 from contextlib import contextmanager, nullcontext
 from pathlib import Path
 from typing import Annotated, NoReturn
@@ -16,6 +18,7 @@ from sqlalchemy.exc import ArgumentError, DBAPIError
 from app.core.database import create_database_engine, create_temporary_database
 from app.core.settings import DatabaseSettings
 from app.wiring.schema_setup import prepare_database
+from app.workflows.ingest.analysis import analyze_item
 from app.workflows.replay.alerts import open_push_recorder
 from app.workflows.replay.events_file import write_events_file
 from app.workflows.replay.inputs import InputReader
@@ -23,6 +26,8 @@ from app.workflows.replay.service import replay_history
 from app.workflows.replay.tables import InputError, TimeFormat
 
 MAX_REPORTED_CELL_COUNT = 10
+MAX_PROCESS_COUNT = 4
+ANALYSIS_CHUNK_SIZE = 100
 
 commands = typer.Typer()
 
@@ -75,8 +80,12 @@ def replay_files(
         raise typer.BadParameter("--board and --alerts-file are used together")
     reader = InputReader(TimeFormat(time_format, ZoneInfo(time_zone)))
     try:
-        items, quotes = reader.read_headlines(headlines), reader.read_prices(prices)
-        listings = reader.read_calendar(calendar) if calendar else []
+        items = reader.read_headlines(headlines)
+        with _create_process_pool() as pool:
+            analysis_results = pool.map(analyze_item, items, chunksize=ANALYSIS_CHUNK_SIZE)
+            quotes = reader.read_prices(prices)
+            listings = reader.read_calendar(calendar) if calendar else []
+            analyzed_items = list(analysis_results)
         _report_skipped_cells(reader.skipped_cells)
         # The modules and inputs live to the end, so the garbage collector need not scan them.
         gc.freeze()
@@ -88,7 +97,7 @@ def replay_files(
             task_id = progress.add_task("Replaying headlines", total=len(items))
             result = replay_history(
                 engine,
-                items,
+                analyzed_items,
                 quotes,
                 lambda count: progress.update(task_id, completed=count),
                 listings=listings,
@@ -103,6 +112,16 @@ def replay_files(
         _exit_with_error(f"Cannot use PostgreSQL: {reason}. Start it, or set DATABASE_URL.")
     result.skipped_cell_count = len(reader.skipped_cells)
     typer.echo(result.model_dump_json())
+
+
+@contextmanager
+def _create_process_pool() -> Iterator[ProcessPoolExecutor]:
+    """Yield a pool whose pending work is cancelled, not awaited, when the block raises."""
+    pool = ProcessPoolExecutor(min(os.cpu_count() or 1, MAX_PROCESS_COUNT))
+    try:
+        yield pool
+    finally:
+        pool.shutdown(cancel_futures=True)
 
 
 @contextmanager

@@ -1,6 +1,6 @@
 """Engine creation, migrations and temporary databases."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from pathlib import Path
 from typing import Any
@@ -10,6 +10,7 @@ from alembic import command
 from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
+from pydantic_core import to_json
 from sqlalchemy import (
     URL,
     Connection,
@@ -81,6 +82,11 @@ def _open_bounded_connection(
     _dialect: Dialect, _record: ConnectionPoolEntry, arguments: list[Any], options: dict[str, Any]
 ) -> BoundedConnection:
     return BoundedConnection.connect(*arguments, **options)
+
+
+def encode_json_parameters(values: Mapping[str, object]) -> dict[str, str]:
+    """Return each value as JSON text, for a statement that reads many rows from one parameter."""
+    return {name: to_json(value).decode() for name, value in values.items()}
 
 
 def create_alembic_config(connection: Connection) -> Config:

@@ -1,6 +1,7 @@
 """Everything that an entry point builds once and passes to routes, tasks and commands."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Iterator, Mapping
+from contextlib import contextmanager
 from dataclasses import dataclass
 
 import httpx
@@ -37,3 +38,13 @@ class Services:
 
     def open_session(self) -> Session:
         return Session(self.engine, expire_on_commit=False)
+
+    @contextmanager
+    def open_transaction(self) -> Iterator[Session]:
+        """Yield a session that commits when the block succeeds, even if it only read.
+
+        A rollback makes psycopg discard the connection's prepared statements.
+        """
+        with self.open_session() as session:
+            yield session
+            session.commit()

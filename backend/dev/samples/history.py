@@ -18,6 +18,7 @@ from app.domain.reads.rules import READ_LIFETIME
 from app.markets.catalog import get_catalog
 from app.markets.hours import find_next_open
 from app.services.container import Services
+from app.workflows.ingest.analysis import analyze_item
 from app.workflows.pipeline.evaluation import run_evaluation
 from app.workflows.replay.simulation import Simulation, open_simulation_session
 from dev.samples.analysis import backfill_analysis
@@ -48,7 +49,7 @@ def seed_history(services: Services) -> None:
         replace_entries(session, None, list_sample_listings(now), now)
         simulation = Simulation(session, lambda time: _find_step_time(time, now))
         simulation.schedule_expiries(_list_weighing_scores(session, start))
-        simulation.schedule_items(list_sample_items(start, now))
+        simulation.schedule_items(map(analyze_item, list_sample_items(start, now)))
         for _ in simulation.run_steps(end=now):
             pass
         run_evaluation(session, get_catalog(), services.clock)

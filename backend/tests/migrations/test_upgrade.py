@@ -19,6 +19,8 @@ from app.core.database import (
 from app.core.settings import DatabaseSettings
 from app.domain.accounts.plans import Plan
 from app.domain.accounts.sessions import Viewer
+from app.domain.headlines.models import HeadlineScore
+from app.domain.headlines.weight import calculate_weight
 from app.features.analysis.briefs.reading import build_brief_detail
 from app.wiring.schema_setup import prepare_database
 
@@ -80,6 +82,15 @@ def test_upgrade_leaves_every_row_unchanged(upgrade, table_name):
 
     assert expected
     assert load_rows(upgrade.engine, upgrade.released_tables[table_name]) == expected
+
+
+def test_a_released_score_gets_its_weight(upgrade):
+    with Session(upgrade.engine) as session:
+        scores = session.scalars(select(HeadlineScore)).all()
+
+    assert [score.weight for score in scores] == [
+        calculate_weight(score.strength, score.relevance) for score in scores
+    ]
 
 
 def test_a_locked_read_still_awaits_its_unlock_event(upgrade):

@@ -8,6 +8,7 @@ from sqlmodel import select
 from app.domain.headlines.items import build_news_item
 from app.domain.record.models import Grade
 from app.markets.catalog import get_catalog
+from app.workflows.ingest.analysis import analyze_item
 from app.workflows.replay.contracts import find_contract
 from app.workflows.replay.inputs import InputReader
 from app.workflows.replay.service import replay_history
@@ -29,7 +30,9 @@ def replay_moves(services, session, tmp_path):
         path = tmp_path / "prices.csv"
         path.write_text("\n".join(["quoted_at,symbol,price", *lines]))
         item = build_news_item(title, "Wire", "", START + timedelta(minutes=minute))
-        replay_history(services.engine, [item], InputReader(TimeFormat()).read_prices(path))
+        replay_history(
+            services.engine, [analyze_item(item)], InputReader(TimeFormat()).read_prices(path)
+        )
         return [round(float(grade.move_pct), 2) for grade in session.exec(select(Grade))]
 
     return run_replay

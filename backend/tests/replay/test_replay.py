@@ -7,6 +7,7 @@ from typer.testing import CliRunner
 from app.cli import create_cli
 from app.domain.headlines.items import build_news_item
 from app.domain.prices.quotes import build_quote_series
+from app.workflows.ingest.analysis import analyze_item
 from app.workflows.replay.service import replay_history
 
 HEADLINES = """published_at,title,source,url
@@ -30,7 +31,7 @@ def run_replay(directory, database_url, *options):
 
 def replay_titles(services, titles_by_time):
     items = [build_news_item(title, "Wire", "", time) for time, title in titles_by_time.items()]
-    replay_history(services.engine, items, [])
+    replay_history(services.engine, list(map(analyze_item, items)), [])
 
 
 def test_command_prints_the_graded_result(tmp_path, database_url):
@@ -87,7 +88,7 @@ def test_read_is_graded_on_the_last_quote_of_the_file(services):
     quotes = build_quote_series("BTCUSD", {start: Decimal(100), end: Decimal(110)}, 3600, end)
     item = build_news_item("Bitcoin surges to a record", "Wire", "", start + timedelta(minutes=1))
 
-    assert replay_history(services.engine, [item], quotes).hit_count == 1
+    assert replay_history(services.engine, [analyze_item(item)], quotes).hit_count == 1
 
 
 def test_headlines_without_a_market_are_stored(services):
@@ -98,4 +99,4 @@ def test_headlines_without_a_market_are_stored(services):
         for index, title in enumerate(titles)
     ]
 
-    assert replay_history(services.engine, items, []).story_count == 3
+    assert replay_history(services.engine, list(map(analyze_item, items)), []).story_count == 3

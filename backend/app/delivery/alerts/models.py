@@ -12,7 +12,7 @@ from app.services.push import DevicePlatform
 
 
 def _define_array_field(item_type: type[String | Uuid[UUID]]) -> Any:
-    return Field(default_factory=list, sa_column=Column(ARRAY(item_type), nullable=False))
+    return Field(default=[], sa_column=Column(ARRAY(item_type), nullable=False))
 
 
 class Alert(SQLModel, table=True):

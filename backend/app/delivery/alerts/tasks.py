@@ -14,7 +14,7 @@ from app.services.tasks import Schedule
 
 
 def enqueue_due_alerts(services: Services) -> None:
-    with services.open_session() as session:
+    with services.open_transaction() as session:
         is_due = has_due_work(session, services.clock.now())
     if is_due:
         services.task_queue.enqueue(deliver_alerts.__name__, queue=DELIVERY_QUEUE)

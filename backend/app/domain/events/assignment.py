@@ -24,7 +24,6 @@ from app.domain.events.profiles import (
     Facet,
     Profile,
     Style,
-    build_profile,
     find_event_kind,
     parse_profile,
 )
@@ -65,6 +64,7 @@ _CANDIDATES_QUERY = text("""
 class NewReport:
     headline: Headline
     scores: list[MarketScore]
+    profile: Profile
     # The headline that this one corrects, whose event it joins.
     corrected_headline_id: UUID | None = None
 
@@ -73,7 +73,7 @@ def assign_events(session: Session, new_reports: Sequence[NewReport]) -> None:
     """Set each headline's event and terms, and its scores' relevance. The order is by time."""
     if not new_reports:
         return
-    profiles = [build_profile(report.headline.title, report.scores) for report in new_reports]
+    profiles = [report.profile for report in new_reports]
     index = _load_index(session, new_reports, profiles)
     groups_by_headline_id: dict[UUID, Group] = {}
     stored_event_ids = set()

@@ -12,7 +12,6 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from app.domain.events.profiles import TERM_SEPARATOR, Profile, parse_profile
-from app.domain.headlines.weight import calculate_weight
 from app.scoring.types import Direction
 
 # One row for each report: a join would repeat its title and terms for each of its markets.
@@ -22,7 +21,7 @@ _REPORTS_QUERY = text("""
         array_to_string(event_terms, :separator) AS joined_terms,
         (
             SELECT coalesce(json_agg(score), '[]') FROM (
-                SELECT market_id, direction, strength, relevance, driver
+                SELECT market_id, direction, CAST(weight AS text), relevance, driver
                 FROM headline_score WHERE headline_id = headline.id
             ) AS score
         ) AS scores
@@ -73,6 +72,5 @@ def load_reports(session: Session, event_ids: Collection[UUID]) -> dict[UUID, li
 
 def _build_score(row: dict[str, Any]) -> ReportScore:
     # JSON writes a relevance of 1.0 as an integer.
-    relevance = float(row["relevance"])
-    weight = calculate_weight(row["strength"], relevance)
+    weight, relevance = Decimal(row["weight"]), float(row["relevance"])
     return ReportScore(Direction[row["direction"]], weight, relevance, row["driver"])

@@ -4,10 +4,10 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
 
+from app.core.database import encode_json_parameters
 from app.domain.events.profiles import find_event_kind
 from app.domain.events.reports import ReportScore, StoredReport, load_reports
 from app.domain.events.summary import (
@@ -58,7 +58,7 @@ def refresh_events(session: Session, event_ids: Collection[UUID], now: datetime)
             }
             for market_id, effect in effects.items()
         ]
-    parameters = {"events": to_json(event_rows).decode(), "effects": to_json(effect_rows).decode()}
+    parameters = encode_json_parameters({"events": event_rows, "effects": effect_rows})
     return set(session.connection().scalars(_SAVE_STATEMENT, {**parameters, "now": now}))
 
 

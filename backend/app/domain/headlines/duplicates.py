@@ -1,13 +1,13 @@
 """Decides whether an item is a copy of a stored story, a correction of one, or a new story."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from itertools import chain
 from typing import NamedTuple
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
 
@@ -25,8 +25,11 @@ from app.scoring.scorer import score_headline
 from app.scoring.types import Direction, MarketScore
 
 MATCH_WINDOW = timedelta(hours=24)
+# Bounds the comparisons per item, however much news a market has.
+MAX_HEADLINES_PER_KEY = 64
 # An article is recognised at any age, since feeds give old items new dates.
 EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
+LATEST_TIME = datetime(9999, 1, 1, tzinfo=UTC)
 # A publisher that repeats its own title under a new link after this long runs a daily column.
 REPUBLISH_WINDOW = timedelta(hours=12)
 # A title this long is unlikely to recur by chance, except in the next quarter's earnings.
@@ -37,10 +40,23 @@ REPOST_WINDOW = timedelta(days=60)
 MIN_EDIT_OVERLAP = 0.2
 MIN_CORRECTION_OVERLAP = 0.4
 
-_STORIES_QUERY = text("""
-    SELECT id, title, url, published_at, corrected_by_id,
-        array_prepend(source, other_sources) AS sources
-    FROM headline WHERE id = ANY(CAST(:ids AS uuid[]))
+# The newest stories under each key within its time range, oldest first.
+_CANDIDATES_QUERY = text("""
+    SELECT lookup.key, story.*
+    FROM json_to_recordset(CAST(:lookups AS json))
+        AS lookup (key uuid, start_time timestamptz, end_time timestamptz)
+    JOIN LATERAL (
+        SELECT headline_id, published_at FROM headline_key
+        WHERE key = lookup.key AND published_at BETWEEN lookup.start_time AND lookup.end_time
+        ORDER BY published_at DESC LIMIT :limit
+    ) AS candidate ON true
+    -- LIMIT keeps this a key lookup, where a join could scan the whole table.
+    JOIN LATERAL (
+        SELECT id, title, published_at, array_prepend(source, other_sources) AS sources,
+            corrected_by_id, url
+        FROM headline WHERE id = candidate.headline_id LIMIT 1
+    ) AS story ON true
+    ORDER BY candidate.published_at
 """)
 
 
@@ -73,12 +89,12 @@ class Match(NamedTuple):
     is_correction: bool
 
 
-def score_item(item: NewsItem, item_key: UUID) -> ScoredItem:
+def score_item(item: NewsItem) -> ScoredItem:
     scores = score_headline(item.title)
     return ScoredItem(
         item=item,
         scores=scores,
-        item_key=item_key,
+        item_key=keys.build_item_key(item),
         article_keys=keys.build_article_keys(item),
         story_keys=keys.build_story_keys(item, scores),
         market_keys=keys.build_market_keys(scores),
@@ -99,11 +115,11 @@ class StoryIndex:
                 ranges[key] = (start, time + MATCH_WINDOW)
             for key in (*scored.article_keys, keys.build_wording_key(scored.item)):
                 ranges[key] = (EARLIEST_TIME, time + MATCH_WINDOW)
-        ids_by_key = keys.find_candidate_ids(session, ranges)
-        stories = _load_stories(session, set(chain.from_iterable(ids_by_key.values())))
-        self._stories_by_key: dict[UUID, list[Story]] = defaultdict(list)
-        for key, headline_ids in ids_by_key.items():
-            self._stories_by_key[key] = [stories[headline_id] for headline_id in headline_ids]
+            ranges[scored.item_key] = (EARLIEST_TIME, LATEST_TIME)
+        self._stories_by_key = _load_stories(session, ranges)
+
+    def has_item(self, scored: ScoredItem) -> bool:
+        return bool(self._stories_by_key[scored.item_key])
 
     def add_story(self, story: Story, story_keys: Iterable[UUID]) -> None:
         for key in story_keys:
@@ -181,14 +197,16 @@ class StoryIndex:
 
     def _match_reposted_title(self, item: NewsItem) -> Match | None:
         """Match a publisher's old title under a new link, as an aggregator lists it days later."""
+        stories = self._list_newest_stories(keys.build_wording_key(item))
         if (
-            item.is_retraction
+            not stories
+            or item.is_retraction
             or len(analyze_wording(item.title).words) < MIN_DISTINCTIVE_WORD_COUNT
             # A central bank's next decision can have the title of its last.
             or _find_announced_subject(item.title)
         ):
             return None
-        for story in self._list_newest_stories(keys.build_wording_key(item)):
+        for story in stories:
             if (
                 story.has_source(item.source)
                 and abs(item.published_at - story.published_at) < REPOST_WINDOW
@@ -198,7 +216,7 @@ class StoryIndex:
         return None
 
     def _list_newest_stories(self, key: UUID) -> list[Story]:
-        return self._stories_by_key[key][: -keys.MAX_HEADLINES_PER_KEY - 1 : -1]
+        return self._stories_by_key[key][: -MAX_HEADLINES_PER_KEY - 1 : -1]
 
     def _list_stories(self, lookup_keys: Iterable[UUID], item: NewsItem) -> list[Story]:
         """Return the stories under `lookup_keys` within MATCH_WINDOW, newest first per key."""
@@ -216,11 +234,20 @@ def _list_permanent_keys(scored: ScoredItem) -> list[UUID]:
     return [*scored.article_keys, *wording_keys]
 
 
-def _load_stories(session: Session, headline_ids: set[UUID]) -> dict[UUID, Story]:
-    if not headline_ids:
-        return {}
-    rows = session.connection().execute(_STORIES_QUERY, {"ids": list(headline_ids)})
-    return {row.id: Story(**row._asdict()) for row in rows}
+def _load_stories(
+    session: Session, ranges: Mapping[UUID, tuple[datetime, datetime]]
+) -> dict[UUID, list[Story]]:
+    """Return the stories by key. A story under several keys is one object."""
+    lookups = [
+        {"key": key, "start_time": start, "end_time": end} for key, (start, end) in ranges.items()
+    ]
+    parameters = {"lookups": to_json(lookups).decode(), "limit": MAX_HEADLINES_PER_KEY}
+    stories: dict[UUID, Story] = {}
+    stories_by_key: dict[UUID, list[Story]] = defaultdict(list)
+    for key, *columns in session.connection().execute(_CANDIDATES_QUERY, parameters).all():
+        story = Story(*columns)
+        stories_by_key[key].append(stories.setdefault(story.id, story))
+    return stories_by_key
 
 
 def _calculate_title_overlap(story: Story, item: NewsItem) -> float:

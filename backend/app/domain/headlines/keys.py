@@ -1,12 +1,11 @@
 """Hashed keys that find an item's possible duplicates with a few index probes."""
 
-from collections import defaultdict
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from hashlib import blake2b
+from typing import NamedTuple
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
 
@@ -15,26 +14,15 @@ from app.domain.headlines.items import NewsItem
 from app.domain.headlines.wording import analyze_wording
 from app.scoring.types import MarketScore
 
-# Bounds the comparisons per item, however much news a market has.
-MAX_HEADLINES_PER_KEY = 64
-
 _KNOWN_KEYS_QUERY = text("SELECT key FROM headline_key WHERE key = ANY(CAST(:keys AS uuid[]))")
-_CANDIDATES_QUERY = text("""
-    SELECT lookup.key, candidate.headline_id
-    FROM json_to_recordset(CAST(:lookups AS json))
-        AS lookup (key uuid, start_time timestamptz, end_time timestamptz)
-    JOIN LATERAL (
-        SELECT headline_id, published_at FROM headline_key
-        WHERE key = lookup.key AND published_at BETWEEN lookup.start_time AND lookup.end_time
-        ORDER BY published_at DESC LIMIT :limit
-    ) AS candidate ON true
-    ORDER BY candidate.published_at
-""")
-_INSERT_STATEMENT = text("""
-    INSERT INTO headline_key
-    SELECT * FROM json_populate_recordset(NULL::headline_key, CAST(:rows AS json))
-    ON CONFLICT DO NOTHING
-""")
+
+
+class KeyRow(NamedTuple):
+    """The columns of `HeadlineKey`."""
+
+    key: UUID
+    published_at: datetime
+    headline_id: UUID
 
 
 def _hash_parts(*parts: object) -> UUID:
@@ -93,26 +81,3 @@ def build_market_keys(scores: Sequence[MarketScore]) -> list[UUID]:
 
 def find_known_keys(session: Session, keys: Collection[UUID]) -> set[UUID]:
     return set(session.connection().scalars(_KNOWN_KEYS_QUERY, {"keys": list(keys)}))
-
-
-def find_candidate_ids(
-    session: Session, ranges: Mapping[UUID, tuple[datetime, datetime]]
-) -> dict[UUID, list[UUID]]:
-    """Return the newest headline ids under each key within its time range, oldest first."""
-    lookups = [
-        {"key": key, "start_time": start, "end_time": end} for key, (start, end) in ranges.items()
-    ]
-    parameters = {"lookups": to_json(lookups).decode(), "limit": MAX_HEADLINES_PER_KEY}
-    headline_ids: dict[UUID, list[UUID]] = defaultdict(list)
-    for row in session.connection().execute(_CANDIDATES_QUERY, parameters).all():
-        headline_ids[row.key].append(row.headline_id)
-    return headline_ids
-
-
-def store_keys(session: Session, rows: Sequence[tuple[UUID, datetime, UUID]]) -> None:
-    """Insert (key, published_at, headline_id) rows."""
-    records = [
-        {"key": key, "published_at": published_at, "headline_id": headline_id}
-        for key, published_at, headline_id in rows
-    ]
-    session.connection().execute(_INSERT_STATEMENT, {"rows": to_json(records).decode()})

@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Column, Index, String
@@ -58,6 +59,8 @@ class HeadlineScore(SQLModel, table=True):
     direction: Direction
     strength: int
     relevance: float
+    # The result of `calculate_weight`, stored so that PostgreSQL can sum a window.
+    weight: Decimal
     driver: str | None = None
     explanation: str
     # [start, end] character offsets in the title.

@@ -5,13 +5,13 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from pydantic_core import to_json
 from sqlalchemy import any_, bindparam, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm.attributes import set_committed_value
 from sqlmodel import Session, col, select
 from uuid_utils.compat import uuid7
 
+from app.core.database import encode_json_parameters
 from app.domain.market_state.models import MarketState
 from app.domain.market_state.summaries import load_window_summaries
 from app.domain.market_state.weights import Balance, Lean
@@ -121,8 +121,7 @@ def update_states(
             state_rows.append(_apply_balance(state, evaluation.balance, now))
     if evaluations:
         rows = {"states": state_rows, "changes": change_rows, "scores": _list_new_keys(evaluations)}
-        parameters = {name: to_json(values).decode() for name, values in rows.items()}
-        session.connection().execute(_SAVE_STATEMENT, parameters)
+        session.connection().execute(_SAVE_STATEMENT, encode_json_parameters(rows))
     return evaluations
 
 

@@ -4,24 +4,27 @@ from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import Numeric, Text, cast, func, select
+from sqlalchemy import and_, any_, func, select
 from sqlmodel import Session, col
 
-from app.domain.headlines.models import HeadlineScore
+from app.domain.headlines.models import Headline, HeadlineScore
 from app.domain.market_state.weights import Balance, calculate_balance
-from app.domain.market_state.window import IS_IN_WINDOW, WeighedHeadline, load_windows
+from app.domain.market_state.window import (
+    IS_IN_WINDOW,
+    WEIGHED_HEADLINE_COLUMNS,
+    WeighedHeadline,
+    sort_heaviest_first,
+)
 from app.scoring.types import Direction
 
 _DIRECTION = col(HeadlineScore.direction)
 _IS_NEW = ~col(HeadlineScore.is_evaluated)
-# The cast through text reads the relevance exactly as `calculate_weight` does.
-_WEIGHT = col(HeadlineScore.strength) * cast(cast(HeadlineScore.relevance, Text), Numeric)
-_SUMMARY_QUERY = (
+_SUMS = (
     select(
         col(HeadlineScore.market_id),
         *(
             func.coalesce(
-                func.sum(_WEIGHT).filter(col(HeadlineScore.direction) == direction), 0
+                func.sum(HeadlineScore.weight).filter(col(HeadlineScore.direction) == direction), 0
             ).label(direction)
             for direction in Direction
         ),
@@ -31,6 +34,21 @@ _SUMMARY_QUERY = (
     )
     .where(IS_IN_WINDOW)
     .group_by(col(HeadlineScore.market_id))
+    .subquery()
+)
+# One row for each new headline, or one without a headline for a market that has none.
+_SUMMARY_QUERY = (
+    select(*WEIGHED_HEADLINE_COLUMNS, *(column for column in _SUMS.c if column.name != "new_ids"))
+    .select_from(_SUMS)
+    .outerjoin(
+        HeadlineScore,
+        and_(
+            col(HeadlineScore.headline_id) == any_(_SUMS.c.new_ids),
+            # The concatenation keeps the planner off the market index, which spans the history.
+            col(HeadlineScore.market_id) + "" == _SUMS.c.market_id,
+        ),
+    )
+    .outerjoin(Headline, col(Headline.id) == HeadlineScore.headline_id)
 )
 
 
@@ -46,18 +64,16 @@ def load_window_summaries(
     if not market_ids:
         return {}
     parameters = {"market_ids": list(market_ids), "end": end}
-    rows = session.connection().execute(_SUMMARY_QUERY, parameters).all()
-    updated_market_ids = [row.market_id for row in rows if row.new_ids]
-    new_headlines = load_windows(session, updated_market_ids, end, is_evaluated=False)
-    summaries = dict.fromkeys(market_ids, WindowSummary(calculate_balance([]), []))
-    for row in rows:
-        balance = Balance(
-            row.bull, row.bear, row.neutral, row.headline_count, row.has_directional_headline
-        )
-        # A score that was committed between the two queries belongs to the next evaluation.
-        summed_ids = set(row.new_ids or ())
-        candidates = new_headlines.get(row.market_id, [])
-        summaries[row.market_id] = WindowSummary(
-            balance, [headline for headline in candidates if headline.headline_id in summed_ids]
-        )
-    return summaries
+    summaries: dict[str, WindowSummary] = {}
+    for row in session.connection().execute(_SUMMARY_QUERY, parameters).all():
+        if (summary := summaries.get(row.market_id)) is None:
+            balance = Balance(
+                row.bull, row.bear, row.neutral, row.headline_count, row.has_directional_headline
+            )
+            summary = summaries[row.market_id] = WindowSummary(balance, [])
+        if row.headline_id:
+            columns = row[: len(WEIGHED_HEADLINE_COLUMNS)]
+            summary.new_headlines.append(WeighedHeadline._make(columns))
+    for summary in summaries.values():
+        sort_heaviest_first(summary.new_headlines)
+    return dict.fromkeys(market_ids, WindowSummary(calculate_balance([]), [])) | summaries

@@ -10,7 +10,6 @@ from sqlalchemy import ColumnElement, DateTime, and_, any_, bindparam, or_, sele
 from sqlmodel import Session, col
 
 from app.domain.headlines.models import Headline, HeadlineScore
-from app.domain.headlines.weight import calculate_weight
 from app.domain.market_state.models import MarketState
 from app.markets.catalog import CatalogMarket
 from app.markets.pause import find_pause
@@ -48,46 +47,48 @@ IS_IN_WINDOW = and_(
     col(HeadlineScore.market_id) == any_(bindparam("market_ids")),
     build_window_condition(bindparam("end", type_=DateTime(timezone=True))),
 )
+# In the order of the fields of `WeighedHeadline`.
+WEIGHED_HEADLINE_COLUMNS = (
+    col(HeadlineScore.weight),
+    col(HeadlineScore.strength),
+    col(HeadlineScore.relevance),
+    col(HeadlineScore.headline_id),
+    col(Headline.title),
+    col(Headline.source),
+    col(Headline.source_count),
+    col(HeadlineScore.published_at),
+    col(HeadlineScore.direction),
+    col(HeadlineScore.driver),
+    col(Headline.event_id),
+)
 _WINDOW_QUERY = (
-    select(
-        col(HeadlineScore.market_id),
-        col(HeadlineScore.strength),
-        col(HeadlineScore.relevance),
-        col(HeadlineScore.headline_id),
-        col(Headline.title),
-        col(Headline.source),
-        col(Headline.source_count),
-        col(HeadlineScore.published_at),
-        col(HeadlineScore.direction),
-        col(HeadlineScore.driver),
-        col(Headline.event_id),
-    )
+    select(col(HeadlineScore.market_id), *WEIGHED_HEADLINE_COLUMNS)
     .join_from(HeadlineScore, Headline)
     .where(IS_IN_WINDOW)
 )
-_FILTERED_WINDOW_QUERY = _WINDOW_QUERY.where(
-    col(HeadlineScore.is_evaluated) == bindparam("is_evaluated")
-)
+_EVALUATED_WINDOW_QUERY = _WINDOW_QUERY.where(col(HeadlineScore.is_evaluated))
+
+
+def sort_heaviest_first(headlines: list[WeighedHeadline]) -> None:
+    headlines.sort(key=lambda headline: (headline.weight, headline.headline_id.int), reverse=True)
 
 
 def load_windows(
-    session: Session, market_ids: Collection[str], end: datetime, is_evaluated: bool | None = None
+    session: Session, market_ids: Collection[str], end: datetime, *, is_evaluated: bool = False
 ) -> dict[str, list[WeighedHeadline]]:
     """Return each market's headlines of the 24 hours up to `end`, heaviest first.
 
-    `is_evaluated` keeps only those that an evaluation has, or has not, weighed.
+    `is_evaluated` keeps only those that an evaluation has weighed.
     """
     windows: dict[str, list[WeighedHeadline]] = {market_id: [] for market_id in market_ids}
     if not windows:
         return windows
-    query = _WINDOW_QUERY if is_evaluated is None else _FILTERED_WINDOW_QUERY
-    parameters = {"market_ids": list(market_ids), "end": end, "is_evaluated": is_evaluated}
-    for row in session.connection().execute(query, parameters).all():
-        columns = row._asdict()
-        weight = calculate_weight(row.strength, row.relevance)
-        windows[columns.pop("market_id")].append(WeighedHeadline(weight=weight, **columns))
+    query = _EVALUATED_WINDOW_QUERY if is_evaluated else _WINDOW_QUERY
+    parameters = {"market_ids": list(market_ids), "end": end}
+    for market_id, *columns in session.connection().execute(query, parameters).all():
+        windows[market_id].append(WeighedHeadline._make(columns))
     for window in windows.values():
-        window.sort(key=lambda headline: (headline.weight, headline.headline_id.int), reverse=True)
+        sort_heaviest_first(window)
     return windows
 
 

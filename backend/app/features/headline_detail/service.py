@@ -7,7 +7,6 @@ from sqlmodel import Session, col, select
 from app.core.errors import NotFoundError
 from app.domain.events.models import NewsEvent
 from app.domain.headlines.models import Headline, HeadlineScore
-from app.domain.headlines.weight import calculate_weight
 from app.domain.market_state.shares import calculate_shares
 from app.domain.market_state.window import load_current_window
 from app.features.headline_detail.schemas import EventReport, HeadlineDetail, MarketWeighing, Phrase
@@ -117,7 +116,7 @@ def _build_weighing(title: str, score: HeadlineScore) -> MarketWeighing:
         direction=score.direction,
         strength=score.strength,
         relevance=score.relevance,
-        weight=float(calculate_weight(score.strength, score.relevance)),
+        weight=float(score.weight),
         explanation=score.explanation,
         phrases=split_title(title, score.phrases),
     )

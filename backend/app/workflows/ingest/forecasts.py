@@ -1,11 +1,11 @@
 """Scores an announcement against the calendar's forecast, where its title states none."""
 
-from datetime import datetime
 from decimal import Decimal
 
 from sqlmodel import Session
 
 from app.domain.calendar.queries import list_forecasts
+from app.domain.headlines.items import NewsItem
 from app.scoring.announcements.figures import parse_figure
 from app.scoring.announcements.reader import read_announcement
 from app.scoring.announcements.subjects import read_calendar_title
@@ -15,13 +15,15 @@ from app.scoring.announcements.types import RATE_DECISION, Announcement, Forecas
 MAX_PLAUSIBLE_SURPRISE = 6
 
 
-def find_forecast(session: Session, title: str, published_at: datetime) -> Forecast | None:
-    announcement = read_announcement(title)
+def find_forecast(
+    session: Session, item: NewsItem, announcement: Announcement | None
+) -> Forecast | None:
+    """`announcement` is what the title of `item` announces."""
     if not (announcement and announcement.subject and announcement.is_outcome_stated):
         return None
     forecasts = [
         Forecast(value, _parse_value(entry.previous))
-        for entry in list_forecasts(session, announcement.subject, published_at)
+        for entry in list_forecasts(session, announcement.subject, item.published_at)
         if (value := _parse_value(entry.forecast)) is not None
         and _is_same_measure(announcement, entry.title)
     ]
@@ -30,7 +32,7 @@ def find_forecast(session: Session, title: str, published_at: datetime) -> Forec
     surprises = {
         forecast: compared.outcome.surprise
         for forecast in forecasts
-        if (compared := read_announcement(title, forecast))
+        if (compared := read_announcement(item.title, forecast))
     }
     # "Inflation rises to 3.1%" names no period; the nearest forecast is the one that it is about.
     nearest = min(surprises, key=surprises.__getitem__, default=None)

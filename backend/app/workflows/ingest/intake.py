@@ -1,7 +1,7 @@
-"""From news items to stored, scored headlines, with each story stored once."""
+"""From analyzed items to stored headlines, with each story stored once."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass, field, replace
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
@@ -9,14 +9,16 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from app.domain.events.assignment import NewReport, assign_events
+from app.domain.events.profiles import build_profile
 from app.domain.events.storage import refresh_events
-from app.domain.headlines.duplicates import Match, ScoredItem, Story, StoryIndex, score_item
+from app.domain.headlines.duplicates import Match, Story, StoryIndex
 from app.domain.headlines.items import NewsItem
-from app.domain.headlines.keys import build_item_key, find_known_keys, store_keys
+from app.domain.headlines.keys import KeyRow
 from app.domain.headlines.models import Headline
 from app.domain.headlines.storage import store_scored_headlines
 from app.domain.market_state.window import WINDOW_DURATION
 from app.scoring.scorer import score_headline
+from app.workflows.ingest.analysis import AnalyzedItem
 from app.workflows.ingest.forecasts import find_forecast
 from app.workflows.ingest.story_updates import update_stories
 
@@ -32,28 +34,34 @@ class IntakeResult:
     score_times: set[tuple[str, datetime]] = field(default_factory=set)
 
 
-def store_news_items(session: Session, items: Sequence[NewsItem], now: datetime) -> IntakeResult:
-    """Score and store the items that no earlier call stored."""
-    items_by_key = {
-        build_item_key(item): replace(item, published_at=min(item.published_at, now))
-        for item in items
-    }
+def lock_intake(session: Session) -> None:
     session.connection().execute(_LOCK_STATEMENT)
-    known_keys = find_known_keys(session, items_by_key)
-    batch = [score_item(item, key) for key, item in items_by_key.items() if key not in known_keys]
-    batch.sort(key=lambda scored: (scored.item.published_at, scored.item.is_correction))
-    return _store_batch(session, batch, now) if batch else IntakeResult()
 
 
-def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -> IntakeResult:
-    index = StoryIndex(session, batch)
+def store_news_items(
+    session: Session, items: Iterable[AnalyzedItem], now: datetime
+) -> IntakeResult:
+    """Store the items that no earlier call stored. Concurrent callers must `lock_intake` first."""
+    items_by_key = {analyzed.scored.item_key: analyzed.limit_time(now) for analyzed in items}
+    batch = sorted(
+        items_by_key.values(),
+        key=lambda analyzed: (analyzed.item.published_at, analyzed.item.is_correction),
+    )
+    index = StoryIndex(session, [analyzed.scored for analyzed in batch])
+    batch = [analyzed for analyzed in batch if not index.has_item(analyzed.scored)]
+    return _store_batch(session, batch, index, now) if batch else IntakeResult()
+
+
+def _store_batch(
+    session: Session, batch: Sequence[AnalyzedItem], index: StoryIndex, now: datetime
+) -> IntakeResult:
     new_reports: list[NewReport] = []
     # A retraction reports nothing, so it has no scores and no event.
     retractions: list[Headline] = []
     changed_stories: dict[UUID, Story] = {}
-    key_rows = []
-    for scored in batch:
-        item = scored.item
+    key_rows: list[KeyRow] = []
+    for analyzed in batch:
+        scored, item = analyzed.scored, analyzed.item
         match = index.find_match(scored)
         if match and not match.is_correction:
             story = match.story
@@ -69,7 +77,7 @@ def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -
             if item.is_retraction:
                 retractions.append(headline)
             else:
-                new_reports.append(_build_report(session, headline, scored, match))
+                new_reports.append(_build_report(session, headline, analyzed, match))
             story = Story(headline.id, item.title, item.published_at, [item.source], url=item.url)
             if match:
                 match.story.corrected_by_id = story.id
@@ -80,12 +88,14 @@ def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -
             # No later item is a copy or a correction of a notice.
             lookup_keys = []
         index.add_story(story, lookup_keys)
-        key_rows += [(key, item.published_at, story.id) for key in (scored.item_key, *lookup_keys)]
+        key_rows += [
+            KeyRow(key, item.published_at, story.id) for key in (scored.item_key, *lookup_keys)
+        ]
 
     assign_events(session, new_reports)
     scored_headlines = [(report.headline, report.scores) for report in new_reports]
-    store_scored_headlines(session, [*scored_headlines, *((notice, []) for notice in retractions)])
-    store_keys(session, key_rows)
+    scored_headlines += [(notice, []) for notice in retractions]
+    store_scored_headlines(session, scored_headlines, key_rows)
     updated = update_stories(session, changed_stories.values(), now)
     event_ids = updated.event_ids | {report.headline.event_id for report in new_reports}
     major_market_ids = refresh_events(session, event_ids, now)
@@ -100,11 +110,13 @@ def _store_batch(session: Session, batch: Sequence[ScoredItem], now: datetime) -
 
 
 def _build_report(
-    session: Session, headline: Headline, scored: ScoredItem, match: Match | None
+    session: Session, headline: Headline, analyzed: AnalyzedItem, match: Match | None
 ) -> NewReport:
-    forecast = find_forecast(session, headline.title, headline.published_at)
-    scores = score_headline(headline.title, forecast) if forecast else scored.scores
-    return NewReport(headline, scores, match.story.id if match else None)
+    scores, profile = analyzed.scored.scores, analyzed.profile
+    if forecast := find_forecast(session, analyzed.item, analyzed.announcement):
+        scores = score_headline(headline.title, forecast)
+        profile = build_profile(headline.title, scores)
+    return NewReport(headline, scores, profile, match.story.id if match else None)
 
 
 def _merge_copy(story: Story, item: NewsItem) -> None:

@@ -3,14 +3,17 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
+from sqlmodel import Session
+
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.keys import build_item_key, find_known_keys
 from app.domain.source_health.models import SourceHealth
 from app.services.container import Services
 from app.services.sources.feeds import FeedSource
+from app.workflows.ingest.analysis import analyze_item
 from app.workflows.ingest.feeds import parse_feed
 from app.workflows.ingest.http import FetchError, fetch_document
-from app.workflows.ingest.intake import store_news_items
+from app.workflows.ingest.intake import lock_intake, store_news_items
 from app.workflows.pipeline.tasks import enqueue_by_desk, evaluate_markets
 
 # Items per transaction, so that a burst from one feed holds up other feeds only briefly.
@@ -19,11 +22,12 @@ BATCH_SIZE = 200
 
 def ingest_items(services: Services, items: Sequence[NewsItem]) -> None:
     """Score and store the new stories among `items`, and have their markets evaluated."""
-    ordered_items = sorted(items, key=lambda item: item.published_at)
     market_ids: set[str] = set()
-    with services.open_session() as session:
-        for offset in range(0, len(ordered_items), BATCH_SIZE):
-            batch = ordered_items[offset : offset + BATCH_SIZE]
+    with services.open_transaction() as session:
+        new_items = sorted(_drop_known_items(session, items), key=lambda item: item.published_at)
+        for offset in range(0, len(new_items), BATCH_SIZE):
+            batch = [analyze_item(item) for item in new_items[offset : offset + BATCH_SIZE]]
+            lock_intake(session)
             market_ids |= store_news_items(session, batch, services.clock.now()).market_ids
             session.commit()
     enqueue_by_desk(services, evaluate_markets, market_ids)
@@ -52,9 +56,13 @@ def _drop_known_undated_items(services: Services, items: list[NewsItem]) -> list
     """Every fetch stamps an undated item anew, so a frozen feed would otherwise look current."""
     if not any(item.is_undated for item in items):
         return items
+    with services.open_transaction() as session:
+        return _drop_known_items(session, items)
+
+
+def _drop_known_items(session: Session, items: Sequence[NewsItem]) -> list[NewsItem]:
     items_by_key = {build_item_key(item): item for item in items}
-    with services.open_session() as session:
-        known_keys = find_known_keys(session, items_by_key)
+    known_keys = find_known_keys(session, items_by_key)
     return [item for key, item in items_by_key.items() if key not in known_keys]
 
 

@@ -64,7 +64,7 @@ def announce_unlocked_reads(services: Services, desk_name: str) -> None:
 def announce_status_changes(services: Services) -> None:
     """Announce pause boundaries, opens, closes and delays."""
     for desk in Desk:
-        with services.open_session() as session:
+        with services.open_transaction() as session:
             market_ids = list_outdated_market_ids(session, desk, services.clock.now())
         if not market_ids:
             continue

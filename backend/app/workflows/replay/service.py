@@ -10,12 +10,12 @@ from sqlmodel import Session, select
 from app.core.schemas import ApiModel
 from app.domain.calendar.listings import Listing
 from app.domain.calendar.storage import replace_entries
-from app.domain.headlines.items import NewsItem
 from app.domain.headlines.models import Headline
 from app.domain.prices.quotes import Quote
 from app.domain.reads.models import Read, ReadKind
 from app.domain.record.models import Grade
 from app.domain.record.rules import GradeResult
+from app.workflows.ingest.analysis import AnalyzedItem
 from app.workflows.replay.alerts import PushRecorder
 from app.workflows.replay.simulation import Simulation, open_simulation_session
 
@@ -40,7 +40,7 @@ class ReplayResult(ApiModel):
 
 def replay_history(
     engine: Engine,
-    items: Sequence[NewsItem],
+    items: Sequence[AnalyzedItem],
     quotes: Sequence[Quote],
     report_progress: Callable[[int], None] = lambda _item_count: None,
     *,
@@ -51,7 +51,7 @@ def replay_history(
 
     `report_progress` receives the number of items processed so far.
     """
-    times = sorted(item.published_at for item in items)
+    times = sorted(analyzed.item.published_at for analyzed in items)
     with open_simulation_session(engine) as session:
         if listings:
             replace_entries(session, None, listings, listings[0].scheduled_at)

@@ -12,7 +12,6 @@ from sqlmodel import Session
 
 from app.core.urls import normalize_url
 from app.domain.events.summary import MAJOR_BURST_DURATION
-from app.domain.headlines.items import NewsItem
 from app.domain.market_state.service import load_states
 from app.domain.market_state.window import WINDOW_DURATION
 from app.domain.prices.quotes import Quote
@@ -21,8 +20,7 @@ from app.domain.record.grading import grade_in_batches
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
 from app.markets.types import Desk
-from app.scoring.announcements.reader import read_announcement
-from app.scoring.scorer import score_headline
+from app.workflows.ingest.analysis import AnalyzedItem
 from app.workflows.ingest.intake import store_news_items
 from app.workflows.pipeline.evaluation import apply_stored_prices, evaluate_states
 
@@ -55,7 +53,7 @@ def open_simulation_session(engine: Engine) -> Iterator[Session]:
 class Step:
     """The work that is due at one time."""
 
-    items: list[NewsItem] = field(default_factory=list)
+    items: list[AnalyzedItem] = field(default_factory=list)
     evaluated_market_ids: set[str] = field(default_factory=set)
 
 
@@ -72,7 +70,7 @@ class Simulation:
         self._steps: dict[datetime, Step] = defaultdict(Step)
         self._step_times: list[datetime] = []
         # Items that can change no market are stored in one batch with the next item that can.
-        self._waiting_items: list[NewsItem] = []
+        self._waiting_items: list[AnalyzedItem] = []
         self._scored_urls: set[str] = set()
         # Until then, a further publisher can make a scored report's event major.
         self._burst_ends_at = datetime.min.replace(tzinfo=UTC)
@@ -83,9 +81,9 @@ class Simulation:
             end = max(quote.quoted_at for quote in quotes)
             store_source_data(self._session, SourceTraits(is_complete=True), end, quotes)
 
-    def schedule_items(self, items: Sequence[NewsItem]) -> None:
-        for item in items:
-            self._schedule_step(item.published_at).items.append(item)
+    def schedule_items(self, items: Iterable[AnalyzedItem]) -> None:
+        for analyzed in items:
+            self._schedule_step(analyzed.item.published_at).items.append(analyzed)
 
     def schedule_expiries(self, score_times: Iterable[tuple[str, datetime]]) -> None:
         for market_id, published_at in score_times:
@@ -117,10 +115,11 @@ class Simulation:
     def _has_step(self, end: datetime | None) -> bool:
         return bool(self._step_times) and (end is None or self._step_times[0] <= end)
 
-    def _can_change_market(self, item: NewsItem) -> bool:
-        """Whether `item` has a score, may correct a story that has one, or may flag an event."""
+    def _can_change_market(self, analyzed: AnalyzedItem) -> bool:
+        """Whether the item has a score, may correct a story that has one, or may flag an event."""
+        item, announcement = analyzed.item, analyzed.announcement
         url = normalize_url(item.url)
-        if score_headline(item.title):
+        if analyzed.scored.scores:
             self._burst_ends_at = item.published_at + MAJOR_BURST_DURATION
             if url:
                 self._scored_urls.add(url)
@@ -130,7 +129,6 @@ class Simulation:
             or url in self._scored_urls
         ):
             return True
-        announcement = read_announcement(item.title)
         return announcement is not None and announcement.tier == 1
 
     def _run_step(self, step: Step, now: datetime, is_last: bool) -> None:

@@ -10,7 +10,6 @@ from sqlalchemy import DateTime, Row, any_, bindparam, select, text
 from sqlmodel import Session, col
 
 from app.domain.headlines.models import Headline, HeadlineScore
-from app.domain.headlines.weight import calculate_weight
 from app.domain.market_state.weights import Lean
 from app.domain.market_state.window import WINDOW_DURATION, build_window_condition, get_desk_time
 from app.domain.reads.models import TriggerType
@@ -41,8 +40,7 @@ _CHANGES_QUERY = select(
     col(HeadlineScore.corrected_at),
     col(HeadlineScore.direction),
     col(HeadlineScore.driver),
-    col(HeadlineScore.strength),
-    col(HeadlineScore.relevance),
+    col(HeadlineScore.weight),
     select(col(Headline.event_id))
     .where(col(Headline.id) == HeadlineScore.headline_id)
     .label("event_id"),
@@ -108,7 +106,7 @@ def _build_change(row: Row[*tuple[Any, ...]], end: datetime) -> ScoreChange:
         event_id=row.event_id,
         direction=row.direction,
         driver=row.driver,
-        weight=calculate_weight(row.strength, row.relevance),
+        weight=row.weight,
     )
 
 

@@ -1,0 +1,32 @@
+"""The part of intake that needs no database, and so runs outside its lock or in another process."""
+
+from dataclasses import replace
+from datetime import datetime
+from typing import NamedTuple
+
+from app.domain.events.profiles import Profile, build_profile
+from app.domain.headlines.duplicates import ScoredItem, score_item
+from app.domain.headlines.items import NewsItem
+from app.scoring.announcements.reader import read_announcement
+from app.scoring.announcements.types import Announcement
+
+
+class AnalyzedItem(NamedTuple):
+    scored: ScoredItem
+    announcement: Announcement | None
+    profile: Profile
+
+    @property
+    def item(self) -> NewsItem:
+        return self.scored.item
+
+    def limit_time(self, now: datetime) -> "AnalyzedItem":
+        """Return a copy that was published at `now` at the latest."""
+        item = replace(self.item, published_at=min(self.item.published_at, now))
+        return self._replace(scored=self.scored._replace(item=item))
+
+
+def analyze_item(item: NewsItem) -> AnalyzedItem:
+    scored = score_item(item)
+    profile = build_profile(item.title, scored.scores)
+    return AnalyzedItem(scored, read_announcement(item.title), profile)
