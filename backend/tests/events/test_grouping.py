@@ -83,3 +83,39 @@ def test_misdated_report_does_not_set_the_event_time(report, list_events, scenar
     report("European Central Bank delivers a quarter-point hike")
 
     assert [event.first_published_at for event in list_events()] == [release_time]
+
+
+@pytest.mark.parametrize(("delay_minutes", "is_release"), [(0, True), (7, False)])
+def test_two_publishers_on_the_quarter_hour_set_the_event_time(
+    report, list_events, scenario, delay_minutes, is_release
+):
+    report("ECB hikes rates for a second time", "A")
+    first_time = scenario.now
+    report(DECISION, "B", minutes=4 * 60 - scenario.now.minute + delay_minutes)
+    second_time = scenario.now
+    report("ECB: more hikes may follow", "C")
+
+    assert list_events()[0].first_published_at == (second_time if is_release else first_time)
+
+
+@pytest.mark.parametrize(
+    ("title", "subject"),
+    [
+        ("US weekly jobless claims fall to 210,000", "us:jobless claims"),
+        ("Nike is downgraded as a boardroom dispute weighs on outlook", None),
+    ],
+)
+def test_event_has_the_subject_that_its_title_announces(report, list_events, title, subject):
+    report(title)
+
+    assert [event.subject for event in list_events()] == [subject]
+
+
+def test_later_coverage_does_not_move_the_time_of_earnings(report, list_events, scenario):
+    report("Nike beats quarterly revenue estimates", "A")
+    first_time = scenario.now
+    report("Nike profit jumps on sneaker demand", "B", minutes=45)
+    report("Nike raises its annual outlook", "C")
+    report("Nike posts record quarterly revenue", "D")
+
+    assert [event.first_published_at for event in list_events()] == [first_time]

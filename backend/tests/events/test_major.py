@@ -2,8 +2,8 @@ import pytest
 
 DEAL_TITLES = [
     "Oracle to buy Brightloom for $4.2 billion",
-    "Brightloom agrees $4.2 billion Oracle deal",
-    "Oracle's $4.2 billion Brightloom takeover expands its cloud unit",
+    "Oracle offers $4.2 billion in cash for Brightloom",
+    "Oracle picks Brightloom, a software maker, for a $4.2 billion acquisition",
 ]
 MINUTES_PER_DAY = 24 * 60
 
@@ -14,6 +14,7 @@ MINUTES_PER_DAY = 24 * 60
         "Bank of Japan keeps interest rates unchanged",
         "US May nonfarm payrolls 120K vs 90K expected",
         "Nike beats quarterly revenue estimates",
+        "Nike forecasts a margin drop in holiday quarter",
     ],
 )
 def test_first_report_flags_a_major_event(report, list_events, scenario, title):
@@ -106,3 +107,20 @@ def test_slowly_covered_central_bank_speech_is_ordinary(report, list_events):
     report("Fed's Waller calls for higher rates", "C", minutes=30)
 
     assert [event.major_at for event in list_events()] == [None]
+
+
+@pytest.mark.parametrize(("minutes", "is_major"), [(30, True), (60, False)])
+def test_heavy_news_is_major_at_its_second_publisher(report, list_events, minutes, is_major):
+    report("Oracle ordered to pay $9 billion penalty in Brightloom antitrust case", "A")
+    report("Oracle loses Brightloom antitrust case, fined record $9 billion", "B", minutes)
+
+    assert [event.major_at is not None for event in list_events()] == [is_major]
+
+
+@pytest.mark.parametrize(("day", "is_major"), [(2, True), (18, False)])
+def test_euro_area_inflation_is_major_only_as_a_flash(report, list_events, scenario, day, is_major):
+    while scenario.now.day != day:
+        scenario.advance_time(run_tasks=False, days=1)
+    report("Euro zone inflation rises to 2.7%")
+
+    assert [event.major_at is not None for event in list_events()] == [is_major]

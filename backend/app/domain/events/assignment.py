@@ -41,9 +41,11 @@ MAX_CANDIDATE_COUNT = 1000
 RECAP_DURATIONS = {
     EventKind.RATE_DECISION: timedelta(days=21),
     EventKind.DATA_RELEASE: timedelta(days=20),
-    EventKind.EARNINGS: timedelta(days=7),
+    EventKind.EARNINGS: timedelta(days=10),
 }
 FIGURES_RECAP_DURATION = timedelta(days=4)
+# The days of the month on which a release's final figures appear. Their titles omit "final".
+REVISION_DAYS = {"euro_area:inflation": range(12, 25)}
 
 # `terms` is a JSON object, whose keys `?|` finds by binary search. `&&` compares every pair.
 _CANDIDATES_QUERY = text("""
@@ -89,7 +91,7 @@ def assign_events(session: Session, new_reports: Sequence[NewReport]) -> None:
             stored_event_ids.add(group.id)
         group = group or Group(headline.event_id, headline.published_at)
         if _is_recap(session, profile, group, headline.published_at):
-            profile = profile.remove_style(Style.FIRST_TIER)
+            profile = profile.remove_styles(Style.FIRST_TIER, Style.HEAVY)
         group.subject = group.subject or profile.subject
         group.report_count += 1
         groups_by_headline_id[headline.id] = group
@@ -130,6 +132,8 @@ def _load_group(session: Session, headline_id: UUID) -> Group | None:
 def _is_recap(session: Session, profile: Profile, group: Group, published_at: datetime) -> bool:
     if Style.FIRST_TIER not in profile[Facet.STYLE] or Style.UNSCHEDULED in profile[Facet.STYLE]:
         return False
+    if published_at.day in REVISION_DAYS.get(profile.subject or "", ()):
+        return True
     has_comparison = Style.FIGURES in profile[Facet.STYLE]
     kind = find_event_kind(profile.subject)
     duration = FIGURES_RECAP_DURATION if has_comparison else RECAP_DURATIONS[kind]

@@ -8,6 +8,7 @@ from functools import cached_property, lru_cache
 
 from app.domain.events import wording
 from app.domain.events.models import EventKind
+from app.domain.headlines.weight import calculate_weight
 from app.domain.headlines.wording import analyze_wording
 from app.scoring.announcements.decisions import find_bank_economy
 from app.scoring.announcements.figures import compare_figures
@@ -27,6 +28,7 @@ MAX_COMPANY_WORD_COUNT = 5
 MAX_WORD_COUNT_BEFORE_COMPANY = 2
 LEAD_WORD_COUNT = 2
 MIN_STRONG_STRENGTH = 70
+MIN_HEAVY_WEIGHT = 48
 TERM_SEPARATOR = "|"
 US = "us"
 EARNINGS = "earnings"
@@ -66,6 +68,8 @@ class Style(StrEnum):
     UNSCHEDULED = "unscheduled"
     # The title has a direction and at least MIN_STRONG_STRENGTH on a most relevant market.
     STRONG = "strong"
+    # The same, with a weight of at least MIN_HEAVY_WEIGHT.
+    HEAVY = "heavy"
 
 
 class Profile(dict[Facet, frozenset[str]]):
@@ -81,8 +85,8 @@ class Profile(dict[Facet, frozenset[str]]):
             [Facet.WORD, Facet.FIGURE, Facet.SUBJECT, Facet.COMPANY, Facet.SPEAKER]
         )
 
-    def remove_style(self, style: Style) -> "Profile":
-        return Profile(self | {Facet.STYLE: self[Facet.STYLE] - {style}})
+    def remove_styles(self, *styles: Style) -> "Profile":
+        return Profile(self | {Facet.STYLE: self[Facet.STYLE].difference(styles)})
 
     @cached_property
     def subject(self) -> str | None:
@@ -147,14 +151,16 @@ def build_profile(title: str, scores: Sequence[MarketScore]) -> Profile:
 
 
 def _list_styles(title: str, scores: Sequence[MarketScore]) -> list[str]:
+    directed_scores = [score for score in scores if score.direction != Direction.NEUTRAL]
     has_style = {
         Style.COMMENTARY: any(score.driver in COMMENTARY_DRIVERS for score in scores),
         Style.PREVIEW: wording.PREVIEW_PATTERN.search(title),
         Style.UNSCHEDULED: wording.UNSCHEDULED_PATTERN.search(title),
         Style.ROUNDUP: wording.ROUNDUP_PATTERN.search(title),
-        Style.STRONG: any(
-            score.direction != Direction.NEUTRAL and score.strength >= MIN_STRONG_STRENGTH
-            for score in scores
+        Style.STRONG: any(score.strength >= MIN_STRONG_STRENGTH for score in directed_scores),
+        Style.HEAVY: any(
+            calculate_weight(score.strength, score.relevance) >= MIN_HEAVY_WEIGHT
+            for score in directed_scores
         ),
     }
     return [style for style, is_present in has_style.items() if is_present]

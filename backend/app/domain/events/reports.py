@@ -1,9 +1,9 @@
-"""Loads the stored reports of events."""
+"""Loads and selects the stored reports of events."""
 
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -74,3 +74,15 @@ def _build_score(row: dict[str, Any]) -> ReportScore:
     # JSON writes a relevance of 1.0 as an integer.
     weight, relevance = Decimal(row["weight"]), float(row["relevance"])
     return ReportScore(Direction[row["direction"]], weight, relevance, row["driver"])
+
+
+def list_reports_within(
+    reports: Sequence[StoredReport], first: StoredReport, duration: timedelta
+) -> list[StoredReport]:
+    start, end = first.published_at, first.published_at + duration
+    return [report for report in reports if start <= report.published_at <= end]
+
+
+def count_publishers(reports: Sequence[StoredReport]) -> int:
+    """Count the publishers that wrote `reports`, and not those that carried copies."""
+    return len({report.sources[0].casefold() for report in reports})

@@ -8,6 +8,7 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from app.core.database import encode_json_parameters
+from app.domain.events.major import is_major_event
 from app.domain.events.profiles import find_event_kind
 from app.domain.events.reports import ReportScore, StoredReport, load_reports
 from app.domain.events.summary import (
@@ -15,7 +16,6 @@ from app.domain.events.summary import (
     choose_lead_report,
     find_start_time,
     find_subject,
-    is_major_event,
 )
 
 # Returns the markets of the events that this statement flags as major.

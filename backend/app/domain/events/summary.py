@@ -1,27 +1,36 @@
-"""Derives an event's effects, title and major flag from its reports, oldest first."""
+"""Derives an event's effects, title and time from its reports, oldest first."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from decimal import Decimal
 
-from app.domain.events.profiles import Facet, Style
-from app.domain.events.reports import ReportScore, StoredReport
+from app.domain.events.models import EventKind
+from app.domain.events.profiles import Facet, Style, find_event_kind
+from app.domain.events.reports import (
+    ReportScore,
+    StoredReport,
+    count_publishers,
+    list_reports_within,
+)
 from app.scoring.types import Direction
 
-# News is major when this many publishers report it, each in its own words, within the duration.
-MIN_MAJOR_PUBLISHER_COUNT = 3
-# A later burst may be follow-up coverage, or a rumour that came true.
-MIN_LATER_PUBLISHER_COUNT = 4
-MAJOR_BURST_DURATION = timedelta(minutes=15)
-# Strong news may break at night, or as a rumour, and so reach other publishers slowly.
-STRONG_NEWS_DURATION = timedelta(minutes=90)
 MAX_MISDATED_REPORT_COUNT = 2
 RELEASE_BURST_DURATION = timedelta(minutes=30)
+# Releases are scheduled on a quarter of an hour, and the wires carry them within minutes.
+RELEASE_INTERVAL_MINUTES = 15
+MAX_WIRE_DELAY_MINUTES = 2
+WIRE_BURST_DURATION = timedelta(minutes=10)
+# Earnings have no fixed minute, and most of their coverage may follow the first report this late.
+MAX_EARNINGS_COVERAGE_DELAY = timedelta(hours=3)
 # Later reports analyse the event more than they state it.
 TITLE_DURATION = timedelta(hours=1)
 READABLE_TITLE_LENGTHS = range(25, 111)
 
 SECOND_HAND_STYLES = {Style.COMMENTARY, Style.PREVIEW, Style.ROUNDUP}
+
+
+def is_first_hand(report: StoredReport) -> bool:
+    return not report.profile[Facet.STYLE] & SECOND_HAND_STYLES
 
 
 def calculate_effects(reports: Sequence[StoredReport]) -> dict[str, ReportScore]:
@@ -83,61 +92,40 @@ def find_start_time(reports: Sequence[StoredReport]) -> datetime:
 
     Besides previews, that is a report or two that a publisher dated hours too early.
     """
-    times = [report.published_at for report in reports if report.profile.subject]
-    for index, time in enumerate(times[: MAX_MISDATED_REPORT_COUNT + 1]):
-        burst_times = [other for other in times[index:] if other - time <= RELEASE_BURST_DURATION]
-        if len(burst_times) > MAX_MISDATED_REPORT_COUNT:
-            return time
-    return times[0] if times else reports[0].published_at
+    outcome_reports = [report for report in reports if report.profile.subject]
+    if not outcome_reports:
+        return reports[0].published_at
+    if find_event_kind(find_subject(outcome_reports)) == EventKind.EARNINGS:
+        return _find_earnings_start(outcome_reports).published_at
+    return _find_release_start(reports, outcome_reports).published_at
 
 
-def is_major_event(reports: Sequence[StoredReport]) -> bool:
-    current_reports = [report for report in reports if not report.is_corrected]
-    if any(Style.FIRST_TIER in report.profile[Facet.STYLE] for report in current_reports):
-        return True
-    first_hand_reports = [
-        report for report in current_reports if not report.profile[Facet.STYLE] & SECOND_HAND_STYLES
-    ]
-    return _has_burst(first_hand_reports) or _has_confirmed_strong_report(current_reports)
+def _find_earnings_start(reports: Sequence[StoredReport]) -> StoredReport:
+    candidates = reports[: MAX_MISDATED_REPORT_COUNT + 1]
+    start = next((report for report in candidates if _starts_burst(reports, report)), reports[0])
+    is_misdated = start.published_at - reports[0].published_at >= MAX_EARNINGS_COVERAGE_DELAY
+    return start if is_misdated else reports[0]
 
 
-def _has_burst(reports: Sequence[StoredReport]) -> bool:
-    if not any(report.scores for report in reports):
-        return False
-    counts = [
-        _count_publishers(_list_reports_within(reports, report, MAJOR_BURST_DURATION))
-        for report in reports
-    ]
-    return counts[0] >= MIN_MAJOR_PUBLISHER_COUNT or max(counts) >= MIN_LATER_PUBLISHER_COUNT
-
-
-def _has_confirmed_strong_report(reports: Sequence[StoredReport]) -> bool:
-    """Whether enough publishers surround a strong report. Hedged and price reports count."""
-    if not any(map(_is_strong_report, reports)):
-        return False
-    reports = [report for report in reports if Style.ROUNDUP not in report.profile[Facet.STYLE]]
-    windows = (_list_reports_within(reports, report, STRONG_NEWS_DURATION) for report in reports)
-    return any(
-        _count_publishers(window) >= MIN_MAJOR_PUBLISHER_COUNT
-        and any(map(_is_strong_report, window))
-        for window in windows
+def _find_release_start(
+    reports: Sequence[StoredReport], outcome_reports: Sequence[StoredReport]
+) -> StoredReport:
+    candidates = list(filter(is_first_hand, outcome_reports)) or outcome_reports
+    starts = (
+        report
+        for report in candidates[: MAX_MISDATED_REPORT_COUNT + 1]
+        if _starts_burst(outcome_reports, report) or _is_release_time(reports, report)
     )
+    return next(starts, candidates[0])
 
 
-def _is_strong_report(report: StoredReport) -> bool:
-    """Releases and central bankers' remarks are excluded: every publisher carries them."""
-    styles = report.profile[Facet.STYLE]
-    is_first_hand = not styles & SECOND_HAND_STYLES
-    is_routine = report.profile.subject or report.profile[Facet.BANK]
-    return Style.STRONG in styles and is_first_hand and not is_routine
+def _starts_burst(reports: Sequence[StoredReport], first: StoredReport) -> bool:
+    burst = list_reports_within(reports, first, RELEASE_BURST_DURATION)
+    return len(burst) > MAX_MISDATED_REPORT_COUNT
 
 
-def _list_reports_within(
-    reports: Sequence[StoredReport], first: StoredReport, duration: timedelta
-) -> list[StoredReport]:
-    start, end = first.published_at, first.published_at + duration
-    return [report for report in reports if start <= report.published_at <= end]
-
-
-def _count_publishers(reports: Sequence[StoredReport]) -> int:
-    return len({report.sources[0].casefold() for report in reports})
+def _is_release_time(reports: Sequence[StoredReport], first: StoredReport) -> bool:
+    """Whether `first` follows a quarter of an hour, and a second publisher follows it at once."""
+    delay_minutes = first.published_at.minute % RELEASE_INTERVAL_MINUTES
+    burst = list_reports_within(reports, first, WIRE_BURST_DURATION)
+    return delay_minutes <= MAX_WIRE_DELAY_MINUTES and count_publishers(burst) > 1

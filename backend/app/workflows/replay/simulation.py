@@ -11,7 +11,7 @@ from sqlalchemy import Engine, text
 from sqlmodel import Session
 
 from app.core.urls import normalize_url
-from app.domain.events.summary import MAJOR_BURST_DURATION
+from app.domain.events.major import MAJOR_BURST_DURATION
 from app.domain.market_state.service import load_states
 from app.domain.market_state.window import WINDOW_DURATION
 from app.domain.prices.quotes import Quote
