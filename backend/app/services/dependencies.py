@@ -39,13 +39,22 @@ async def open_request_session(
     semaphore = connection.app.state.session_semaphore
     await _acquire_session_permit(semaphore)
     session = services.open_session()
+    is_successful_get = False
     try:
         yield session
+        is_successful_get = connection.scope.get("method") == "GET"
     finally:
         try:
-            await to_thread.run_sync(session.close)
+            await to_thread.run_sync(_close_session, session, is_successful_get)
         finally:
             semaphore.release()
+
+
+def _close_session(session: Session, should_commit: bool) -> None:
+    with session:
+        if should_commit:
+            # A GET writes nothing, but on a rollback psycopg drops every prepared statement.
+            session.commit()
 
 
 async def _acquire_session_permit(semaphore: asyncio.Semaphore) -> None:

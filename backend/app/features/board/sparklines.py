@@ -17,19 +17,21 @@ from app.markets.catalog import get_catalog
 SAMPLE_COUNT = 32
 
 # One row for each market: a board's thousand samples would cost far more as rows of their own.
-# Without DISTINCT, a source that quotes less often than the samples would draw steps.
+# Each sample is the last quote since the previous sample. That keeps the index range short, and a
+# source that quotes less often than the samples draws no steps.
 _SAMPLES_QUERY = text("""
     SELECT market_id, json_agg(price ORDER BY quoted_at) AS prices,
         json_agg(date_part('epoch', quoted_at) ORDER BY quoted_at) AS timestamps
     FROM json_to_recordset(CAST(:lookups AS json))
         AS lookup (market_id text, starts_at timestamptz, times timestamptz[]),
+    unnest(times, CAST('-infinity' AS timestamptz) || trim_array(times, 1))
+        AS sample (time, previous_time),
     LATERAL (
-        SELECT DISTINCT quote.* FROM unnest(times) AS time, LATERAL (
-            SELECT quoted_at, price FROM price_quote
-            WHERE market_id = lookup.market_id AND quoted_at BETWEEN starts_at AND time
-            ORDER BY quoted_at DESC LIMIT 1
-        ) AS quote
-    ) AS sample
+        SELECT quoted_at, price FROM price_quote
+        WHERE market_id = lookup.market_id AND quoted_at BETWEEN starts_at AND time
+            AND quoted_at > previous_time
+        ORDER BY quoted_at DESC LIMIT 1
+    ) AS quote
     GROUP BY market_id
 """)
 
