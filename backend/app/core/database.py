@@ -33,6 +33,8 @@ SESSION_OPTIONS = [
     "timezone=UTC",
     # JIT compilation takes longer than any query that Heft runs.
     "jit=off",
+    # So does starting parallel workers, which also take cores from other requests.
+    "max_parallel_workers_per_gather=0",
     # A worker whose host vanishes loses its locks after a minute, not the default two hours.
     "tcp_keepalives_idle=30",
     "tcp_keepalives_interval=10",

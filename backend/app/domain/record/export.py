@@ -1,15 +1,13 @@
-"""Streams a desk's graded reads as CSV, which PostgreSQL formats with COPY."""
+"""Streams a desk's graded reads as CSV, which PostgreSQL formats."""
 
 import asyncio
-import csv
 from codecs import BOM_UTF8
 from collections.abc import AsyncIterator
-from datetime import datetime
-from typing import Any
-from uuid import UUID
+from typing import Any, NamedTuple
 
 from anyio import to_thread
-from sqlalchemy import SQLColumnExpression, Text, case, cast, func
+from sqlalchemy import SQLColumnExpression, Text, case, cast, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
 from sqlmodel import col
 
 from app.core.pagination import Cursor
@@ -28,6 +26,12 @@ Column = SQLColumnExpression[Any]
 def escape_formulas(column: Column) -> Column:
     """Insert the apostrophe that makes a spreadsheet show a would-be formula as text."""
     return func.regexp_replace(column, FORMULA_START_PATTERN, r"\1'", "g")
+
+
+def _quote_text(column: Column) -> Column:
+    """Quote the text where RFC 4180 requires it."""
+    quoted_text = func.concat('"', func.replace(column, '"', '""'), '"')
+    return case((column.regexp_match('[",\r\n]'), quoted_text), else_=column)
 
 
 def _format_time(column: Column) -> Column:
@@ -60,8 +64,16 @@ COLUMNS: dict[str, Column] = {
     "market_closed_at_24h": _format_flag(col(Grade.was_market_closed_at_24h)),
     "is_repeat": _format_flag(col(Read.is_repeat)),
     "trigger_type": _format_enum(col(Read.trigger_type)),
-    "headline": escape_formulas(col(Read.title)),
+    "headline": _quote_text(escape_formulas(col(Read.title))),
 }
+# `format` writes a null as an empty field.
+_RECORD = func.format(",".join(["%s"] * len(COLUMNS)) + "\n", *COLUMNS.values())
+
+
+class Batch(NamedTuple):
+    content: bytes
+    # None after the last grade.
+    next_cursor: Cursor | None
 
 
 async def stream_csv(
@@ -73,25 +85,24 @@ async def stream_csv(
     cursor = None
     while True:
         async with batch_lock:
-            lines = await to_thread.run_sync(_copy_batch, services, grade_filter, cursor)
-        yield b"".join(lines)
-        if len(lines) < BATCH_SIZE:
+            batch = await to_thread.run_sync(_load_batch, services, grade_filter, cursor)
+        yield batch.content
+        if batch.next_cursor is None:
             return
-        cursor = _parse_cursor(lines[-1])
+        cursor = batch.next_cursor
 
 
-def _copy_batch(
-    services: Services, grade_filter: GradeFilter, cursor: Cursor | None
-) -> list[bytes]:
-    """Return one CSV record for each of the batch's grades."""
-    query = build_grade_query(list(COLUMNS.values()), grade_filter, cursor, BATCH_SIZE)
-    with services.engine.connect() as connection:
-        # COPY takes no parameters. The values are enums, times, ids and a symbol of the catalog.
-        sql = query.compile(connection, compile_kwargs={"literal_binds": True})
-        with connection.connection.cursor().copy(f"COPY ({sql}) TO STDOUT (FORMAT csv)") as copy:
-            return [bytes(line) for line in copy]
-
-
-def _parse_cursor(line: bytes) -> Cursor:
-    [row] = csv.DictReader([line.decode()], fieldnames=list(COLUMNS))
-    return Cursor(datetime.fromisoformat(row["posted_at"]), UUID(row["read_id"]))
+def _load_batch(services: Services, grade_filter: GradeFilter, cursor: Cursor | None) -> Batch:
+    """Load the records as one value. With COPY, Python would hold the GIL for each of them."""
+    columns = [_RECORD.label("record"), col(Grade.posted_at), col(Grade.read_id)]
+    rows = build_grade_query(columns, grade_filter, cursor, BATCH_SIZE).subquery().c
+    newest_first = (rows.posted_at.desc(), rows.read_id.desc())
+    query = select(
+        func.string_agg(rows.record, aggregate_order_by("", *newest_first)).label("content"),
+        func.min(rows.posted_at).label("last_time"),
+        array_agg(aggregate_order_by(rows.read_id, *newest_first))[BATCH_SIZE].label("last_id"),
+    )
+    with services.engine.begin() as connection:
+        row = connection.execute(query).one()
+    next_cursor = Cursor(row.last_time, row.last_id) if row.last_id else None
+    return Batch((row.content or "").encode(), next_cursor)
