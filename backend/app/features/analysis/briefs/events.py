@@ -29,7 +29,8 @@ _EVENTS_QUERY = text("""
                 ORDER BY position
             ) AS effects
         FROM brief_event
-        WHERE brief_id = brief.id AND market_id = ANY(:symbols)
+        -- The subquery is hashed, where a generic plan searches an array for each row.
+        WHERE brief_id = brief.id AND market_id IN (SELECT unnest(CAST(:symbols AS text[])))
         GROUP BY event_id
         ORDER BY is_withdrawn, position LIMIT :limit
     ) AS event

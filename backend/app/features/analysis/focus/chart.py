@@ -63,11 +63,20 @@ _POINTS_QUERY = text("""
         SELECT point.time, point.net_weight, point.net_change, point.is_correction,
             point.headline_id,
             (SELECT title FROM headline WHERE id = point.headline_id) AS headline_title,
-            (
-                SELECT CAST(price AS float) FROM price_quote
-                WHERE market_id = day.market_id AND quoted_at <= point.time
-                ORDER BY quoted_at DESC LIMIT 1
-            ) AS price
+            -- Without a lower bound an index scan reads its whole page, so that comes second.
+            CAST(coalesce(
+                (
+                    SELECT price FROM price_quote
+                    WHERE market_id = day.market_id
+                        AND quoted_at BETWEEN point.time - interval '5 minutes' AND point.time
+                    ORDER BY quoted_at DESC LIMIT 1
+                ),
+                (
+                    SELECT price FROM price_quote
+                    WHERE market_id = day.market_id AND quoted_at <= point.time
+                    ORDER BY quoted_at DESC LIMIT 1
+                )
+            ) AS float) AS price
     ) AS detail
     GROUP BY day.market_id
 """)
