@@ -7,10 +7,14 @@ from sqlmodel import Session, col
 
 from app.core.errors import NotFoundError
 from app.domain.headlines.models import Headline, HeadlineScore
-from app.domain.headlines.weight import calculate_weight
+from app.domain.market_state.schemas import build_side_shares
 from app.domain.market_state.shares import calculate_shares
 from app.domain.market_state.weights import is_thin_news
-from app.domain.market_state.window import WeighedHeadline
+from app.domain.market_state.window import (
+    WEIGHED_HEADLINE_COLUMNS,
+    WeighedHeadline,
+    sort_heaviest_first,
+)
 from app.domain.reads.models import Read, ReadEvidence
 from app.domain.reads.rules import READ_LIFETIME
 from app.domain.record.models import Grade
@@ -19,7 +23,6 @@ from app.domain.record.schemas import EvidenceHeadline, EvidencePrice, GradeEvid
 from app.markets.catalog import CatalogMarket, get_catalog
 from app.markets.hours import is_market_open
 from app.markets.schemas import MarketSummary
-from app.scoring.types import Direction
 
 MAX_HEADLINE_COUNT = 100
 
@@ -64,12 +67,7 @@ def load_evidence(session: Session, read_id: UUID) -> GradeEvidence:
         split_ratio=float(grade.split_ratio),
         price_path=_build_price_path(grade, market),
         graded_at=grade.graded_at,
-        bull_share=balance.calculate_share(balance.bull_weight),
-        bear_share=balance.calculate_share(balance.bear_weight),
-        neutral_share=balance.calculate_share(balance.neutral_weight),
-        bull_pct=shares.side_percents[Direction.BULL],
-        bear_pct=shares.side_percents[Direction.BEAR],
-        neutral_pct=shares.side_percents[Direction.NEUTRAL],
+        **dict(build_side_shares(shares)),
         headline_count=len(window),
         headlines=[
             EvidenceHeadline(
@@ -95,42 +93,18 @@ def _load_posting_window(
     headline_ids = select(func.unnest(ReadEvidence.headline_ids)).where(
         col(ReadEvidence.read_id) == read.id
     )
-    rows = (
-        session.connection()
-        .execute(
-            select(
-                col(HeadlineScore.strength),
-                col(HeadlineScore.relevance),
-                col(HeadlineScore.direction),
-                col(HeadlineScore.driver),
-                Headline,
-            )
-            .join_from(HeadlineScore, Headline)
-            .where(
-                col(HeadlineScore.market_id) == read.market_id,
-                col(HeadlineScore.headline_id).in_(headline_ids),
-            )
+    query = (
+        select(col(Headline.url), *WEIGHED_HEADLINE_COLUMNS)
+        .join_from(HeadlineScore, Headline)
+        .where(
+            col(HeadlineScore.market_id) == read.market_id,
+            col(HeadlineScore.headline_id).in_(headline_ids),
         )
-        .all()
     )
-    window = [
-        WeighedHeadline(
-            weight=calculate_weight(row.strength, row.relevance),
-            strength=row.strength,
-            relevance=row.relevance,
-            headline_id=row.id,
-            title=row.title,
-            source=row.source,
-            source_count=row.source_count,
-            published_at=row.published_at,
-            direction=row.direction,
-            driver=row.driver,
-            event_id=row.event_id,
-        )
-        for row in rows
-    ]
-    window.sort(key=lambda entry: (entry.weight, entry.headline_id.int), reverse=True)
-    return window, {row.id: row.url for row in rows}
+    rows = session.connection().execute(query).all()
+    window = [WeighedHeadline._make(columns) for _url, *columns in rows]
+    sort_heaviest_first(window)
+    return window, {row.headline_id: row.url for row in rows}
 
 
 def _build_price_path(grade: Grade, market: CatalogMarket) -> list[PathPoint]:

@@ -2,6 +2,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from app.core.schemas import ApiModel
+from app.domain.market_state.schemas import SideShares
 from app.domain.reads.models import TriggerType
 from app.domain.record.periods import Period
 from app.domain.record.rules import GradeResult, Verdict
@@ -126,7 +127,7 @@ class EvidenceHeadline(ApiModel):
     share_pct: int
 
 
-class GradeEvidence(ApiModel):
+class GradeEvidence(SideShares):
     id: UUID
     direction: Direction
     strength: int
@@ -148,13 +149,6 @@ class GradeEvidence(ApiModel):
     split_ratio: float
     price_path: list[PathPoint]
     graded_at: datetime
-    bull_share: float
-    bear_share: float
-    neutral_share: float
-    # The same shares as the scale rounded them. They add up to 100.
-    bull_pct: int
-    bear_pct: int
-    neutral_pct: int
     headline_count: int
     # The heaviest headlines of the window at posting, heaviest first.
     headlines: list[EvidenceHeadline]

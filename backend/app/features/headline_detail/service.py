@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import exists, func
@@ -17,6 +18,14 @@ MAX_REPORT_COUNT = 30
 _IS_SCORED = exists().where(col(HeadlineScore.headline_id) == Headline.id)
 
 
+class ScaleShare(NamedTuple):
+    """Both are None for a headline that is not on the scale."""
+
+    weight_share: float | None = None
+    # The percentage that the headline's block shows.
+    share_pct: int | None = None
+
+
 def build_headline_detail(
     session: Session, headline_id: UUID, first_symbol: str | None, now: datetime
 ) -> HeadlineDetail:
@@ -28,8 +37,8 @@ def build_headline_detail(
         (_build_weighing(headline.title, score) for score in scores),
         key=lambda weighing: (weighing.symbol != first_symbol, -weighing.weight, weighing.symbol),
     )
-    weight_share, share_pct = (
-        _find_share(session, headline_id, weighings[0].symbol, now) if weighings else (None, None)
+    share = (
+        _find_share(session, headline_id, weighings[0].symbol, now) if weighings else ScaleShare()
     )
     event = session.get(NewsEvent, headline.event_id)
     other_reports, other_report_count = _load_other_reports(session, headline)
@@ -44,8 +53,8 @@ def build_headline_detail(
         is_withdrawn=_is_withdrawn(session, headline),
         is_withdrawal_notice=not weighings and event is None,
         scores=weighings,
-        weight_share=weight_share,
-        share_pct=share_pct,
+        weight_share=share.weight_share,
+        share_pct=share.share_pct,
         is_major_event=event is not None and event.major_at is not None,
         other_reports=other_reports,
         other_report_count=other_report_count,
@@ -60,16 +69,13 @@ def _is_withdrawn(session: Session, headline: Headline) -> bool:
     return session.exec(scored_update).first() is None
 
 
-def _find_share(
-    session: Session, headline_id: UUID, symbol: str, now: datetime
-) -> tuple[float | None, int | None]:
-    """Return the headline's exact share of the scale, and the percentage that its block shows."""
+def _find_share(session: Session, headline_id: UUID, symbol: str, now: datetime) -> ScaleShare:
     window = load_current_window(session, get_catalog()[symbol], now)
     weight = next((entry.weight for entry in window if entry.headline_id == headline_id), None)
     if weight is None:
-        return None, None
+        return ScaleShare()
     shares = calculate_shares(window)
-    return shares.balance.calculate_share(weight), shares.headline_percents[headline_id]
+    return ScaleShare(shares.balance.calculate_share(weight), shares.headline_percents[headline_id])
 
 
 def _load_other_reports(session: Session, headline: Headline) -> tuple[list[EventReport], int]:

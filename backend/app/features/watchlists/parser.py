@@ -88,12 +88,12 @@ def _list_listings(rows: list[Row]) -> Iterable[Listing]:
 
 def _find_header(rows: list[Row]) -> int | None:
     """Return the index of the row of several cells that has the best heading."""
-    ranked_rows = [
-        (min(map(rank_heading, row)), row_index)
+    heading_ranks = {
+        row_index: min(map(rank_heading, row))
         for row_index, row in enumerate(rows[:SAMPLE_SIZE])
         if _count_filled_cells(row) > 1 and any(map(is_heading, row))
-    ]
-    return min(ranked_rows)[1] if ranked_rows else None
+    }
+    return min(heading_ranks, key=lambda row_index: heading_ranks[row_index], default=None)
 
 
 def _is_aligned_table(rows: list[Row]) -> bool:

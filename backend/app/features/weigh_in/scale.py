@@ -1,10 +1,12 @@
 from collections import defaultdict
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlmodel import Session
 
 from app.domain.market_state.expiry import find_expiry_time
+from app.domain.market_state.schemas import build_side_shares
 from app.domain.market_state.shares import (
     NO_DRIVER_LABEL,
     DriverGroup,
@@ -37,6 +39,12 @@ from app.scoring.types import Direction
 MAX_BLOCK_COUNT = 500
 
 
+class BasisCandidate(NamedTuple):
+    # None for one event of the news without a driver.
+    driver_label: str | None
+    headlines: list[WeighedHeadline]
+
+
 def build_scale(session: Session, market: CatalogMarket, now: datetime) -> Scale:
     window = load_current_window(session, market, now)
     shares = calculate_shares(window)
@@ -57,12 +65,7 @@ def build_scale(session: Session, market: CatalogMarket, now: datetime) -> Scale
         and coverage.is_news_unavailable(market.symbol, balance.lean),
         is_paused=pause is not None,
         resumes_at=pause.ends_at if pause else None,
-        bull_share=balance.calculate_share(balance.bull_weight),
-        bear_share=balance.calculate_share(balance.bear_weight),
-        neutral_share=balance.calculate_share(balance.neutral_weight),
-        bull_pct=shares.side_percents[Direction.BULL],
-        bear_pct=shares.side_percents[Direction.BEAR],
-        neutral_pct=shares.side_percents[Direction.NEUTRAL],
+        **dict(build_side_shares(shares)),
         blocks=build_blocks(window[:MAX_BLOCK_COUNT], shares),
         groups=[_build_group(group, balance) for group in shares.groups],
         basis=_find_basis(window, shares),
@@ -94,24 +97,27 @@ def _find_basis(window: list[WeighedHeadline], shares: WindowShares) -> LeanBasi
     """Return the heaviest driver of the heavier side. News without a driver competes by event."""
     balance = shares.balance
     direction = Direction.BULL if balance.bull_weight >= balance.bear_weight else Direction.BEAR
-    candidates: list[tuple[str | None, list[WeighedHeadline]]] = []
+    candidates: list[BasisCandidate] = []
     for group in shares.groups:
         if group.direction != direction:
             continue
         if group.label == NO_DRIVER_LABEL:
-            candidates += [(None, reports) for reports in _split_by_event(group.headlines)]
+            candidates += [
+                BasisCandidate(None, reports) for reports in _split_by_event(group.headlines)
+            ]
         else:
-            candidates.append((group.label, group.headlines))
+            candidates.append(BasisCandidate(group.label, group.headlines))
     if not candidates:
         return None
-    label, headlines = max(candidates, key=lambda candidate: sum_weights(candidate[1]))
+    basis = max(candidates, key=lambda candidate: sum_weights(candidate.headlines))
+    headlines = basis.headlines
     headline_ids = {headline.headline_id for headline in headlines}
     remaining_balance = calculate_balance(
         headline for headline in window if headline.headline_id not in headline_ids
     )
     return LeanBasis(
         direction=direction,
-        driver_label=label,
+        driver_label=basis.driver_label,
         headline_count=len(headlines),
         share_pct=shares.sum_percents(headlines),
         net_weight_without=remaining_balance.net_weight,

@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from app.core.schemas import ApiModel
+from app.domain.market_state.schemas import SideShares
 from app.domain.market_state.weights import Lean
 from app.scoring.types import Direction
 
@@ -68,7 +69,7 @@ class HeaviestExpiry(ApiModel):
     resulting_lean: Lean
 
 
-class Scale(ApiModel):
+class Scale(SideShares):
     symbol: str
     name: str
     lean: Lean
@@ -82,13 +83,6 @@ class Scale(ApiModel):
     is_news_unavailable: bool
     is_paused: bool
     resumes_at: datetime | None
-    bull_share: float
-    bear_share: float
-    neutral_share: float
-    # The shares for display. They add up to 100 unless the window is empty.
-    bull_pct: int
-    bear_pct: int
-    neutral_pct: int
     # The 500 heaviest, heaviest first and neutral ones included. `list_blocks` pages through all.
     blocks: list[ScaleBlock]
     # Heaviest first.

@@ -3,6 +3,8 @@
 from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import datetime
+from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import DateTime, any_, bindparam, func, or_
@@ -19,6 +21,7 @@ from app.domain.reads.schemas import VisibleRead
 from app.domain.reads.snapshot import load_read_contexts
 from app.domain.reads.visibility import present_read
 from app.domain.record.models import Grade
+from app.domain.record.rules import GradeResult
 from app.features.analysis.briefs.events import choose_listed_events, load_brief_events
 from app.features.analysis.briefs.periods import Period, find_next_boundary
 from app.features.analysis.briefs.schemas import (
@@ -75,6 +78,13 @@ _READS_QUERY = (
     .order_by(*NEWEST_FIRST)
     .options(WITH_HEADLINE)
 )
+
+
+class PeriodRead(NamedTuple):
+    read: Read
+    # Both are None until the read is graded.
+    result: GradeResult | None
+    move_pct: Decimal | None
 
 
 def list_briefs(
@@ -201,16 +211,17 @@ def _load_period_reads(
 ) -> tuple[list[VisibleRead], list[ReadOutcome]]:
     """Return the strong reads that posted in the period, and those that reached 24 hours in it."""
     parameters = {"symbols": list(symbols), "start": brief.starts_at, "end": brief.ends_at}
-    rows = session.exec(_READS_QUERY, params=parameters).all()
-    contexts = load_read_contexts(session, {read.market_id for read, _, _ in rows}, now)
+    rows = list(map(PeriodRead._make, session.exec(_READS_QUERY, params=parameters)))
+    contexts = load_read_contexts(session, {row.read.market_id for row in rows}, now)
     posted_reads, outcomes = [], []
-    for read, result, move_pct in rows:
+    for row in rows:
+        read = row.read
         presented_read = present_read(read, contexts[read.market_id], viewer.plan)
         if not isinstance(presented_read, VisibleRead):
             continue
         if read.posted_at > brief.starts_at:
             posted_reads.append(presented_read)
         else:
-            move = None if move_pct is None else float(move_pct)
-            outcomes.append(ReadOutcome(read=presented_read, result=result, move_pct=move))
+            move = None if row.move_pct is None else float(row.move_pct)
+            outcomes.append(ReadOutcome(read=presented_read, result=row.result, move_pct=move))
     return posted_reads, outcomes

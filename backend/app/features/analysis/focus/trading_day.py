@@ -8,11 +8,18 @@ from app.features.analysis.focus.schemas import SessionBand, TradingSession
 from app.features.analysis.shifts.shift import SHIFT_DURATION
 from app.markets.pause import FX_ROLLOVER_TIME, NEW_YORK
 
+
+class SessionHours(NamedTuple):
+    zone: ZoneInfo
+    opening_time: time
+    closing_time: time
+
+
 # Each session is in its own zone, because the US and the UK change clocks on different dates.
 SESSION_HOURS = {
-    TradingSession.ASIA: (ZoneInfo("Asia/Tokyo"), time(9), time(18)),
-    TradingSession.LONDON: (ZoneInfo("Europe/London"), time(8), time(17)),
-    TradingSession.NEW_YORK: (NEW_YORK, time(8), time(17)),
+    TradingSession.ASIA: SessionHours(ZoneInfo("Asia/Tokyo"), time(9), time(18)),
+    TradingSession.LONDON: SessionHours(ZoneInfo("Europe/London"), time(8), time(17)),
+    TradingSession.NEW_YORK: SessionHours(NEW_YORK, time(8), time(17)),
 }
 
 
@@ -34,10 +41,10 @@ def find_trading_day(instant: datetime) -> TradingDay:
         bands=[
             SessionBand(
                 session=session,
-                starts_at=_combine_in_utc(closing_date, opening_time, zone),
-                ends_at=_combine_in_utc(closing_date, closing_time, zone),
+                starts_at=_combine_in_utc(closing_date, hours.opening_time, hours.zone),
+                ends_at=_combine_in_utc(closing_date, hours.closing_time, hours.zone),
             )
-            for session, (zone, opening_time, closing_time) in SESSION_HOURS.items()
+            for session, hours in SESSION_HOURS.items()
         ],
     )
 
