@@ -93,6 +93,15 @@ def test_no_cell_of_an_escaped_text_starts_a_formula(session, text):
         assert not cell.lstrip(' "').startswith(("=", "+", "-", "@", "\uff1d"))
 
 
+@pytest.mark.parametrize("title", ["a, b", '"a" b', "a\nb", "a\rb", "100%s é"])
+def test_headline_survives_csv_quoting(client, session, title):
+    store_graded_read(session, 1, title=title)
+
+    [row] = parse_rows(client.get("/record/stocks/export"))
+
+    assert row["headline"] == title
+
+
 def test_export_applies_the_period_and_the_market(client, session):
     expected = store_graded_read(session, 1, symbol="MSFT")
     store_graded_read(session, 1, symbol="AAPL")

@@ -6,8 +6,8 @@ from collections.abc import AsyncIterator
 from typing import Any, NamedTuple
 
 from anyio import to_thread
-from sqlalchemy import SQLColumnExpression, Text, case, cast, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy import SQLColumnExpression, Text, case, cast, func, literal, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 
 from app.core.pagination import Cursor
@@ -98,9 +98,13 @@ def _load_batch(services: Services, grade_filter: GradeFilter, cursor: Cursor | 
     rows = build_grade_query(columns, grade_filter, cursor, BATCH_SIZE).subquery().c
     newest_first = (rows.posted_at.desc(), rows.read_id.desc())
     query = select(
-        func.string_agg(rows.record, aggregate_order_by("", *newest_first)).label("content"),
+        func.string_agg(rows.record, aggregate_order_by(literal(""), *newest_first)).label(
+            "content"
+        ),
         func.min(rows.posted_at).label("last_time"),
-        array_agg(aggregate_order_by(rows.read_id, *newest_first))[BATCH_SIZE].label("last_id"),
+        func.array_agg(aggregate_order_by(rows.read_id, *newest_first))[BATCH_SIZE].label(
+            "last_id"
+        ),
     )
     with services.engine.begin() as connection:
         row = connection.execute(query).one()
