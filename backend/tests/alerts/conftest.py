@@ -1,4 +1,9 @@
+from datetime import timedelta
+
 import pytest
+
+from app.domain.headlines.items import build_news_item
+from app.workflows.ingest.news import ingest_items
 
 
 @pytest.fixture
@@ -13,3 +18,11 @@ def save_settings(client):
         return client.put("/me/alert-settings", json=body, headers=user.headers)
 
     return put_settings
+
+
+@pytest.fixture
+def publish_title(services):
+    def ingest_title(title, source="Wire", age=timedelta(0)):
+        ingest_items(services, [build_news_item(title, source, "", services.clock.now() - age)])
+
+    return ingest_title

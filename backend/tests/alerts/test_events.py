@@ -98,7 +98,8 @@ def test_a_later_strong_read_silently_replaces_the_events_push(scenario, list_pu
 
     first, second = list_pushes(user)
     assert (second.collapse_key, second.is_silent) == (first.collapse_key, True)
-    assert second.title == "Euro / US dollar: strong bullish read"
+    assert second.title == first.title
+    assert "EURUSD: strong bullish read" in second.body
 
 
 def test_an_event_that_turns_major_later_is_pushed_then(
@@ -109,6 +110,18 @@ def test_an_event_that_turns_major_later_is_pushed_then(
     assert list_pushes(user) == []
 
     add_report({"EURUSD": "bull"}, strength=20)
+
+    assert len(list_pushes(user)) == 1
+
+
+def test_an_event_that_turns_major_after_its_reads_push_is_not_pushed_again(
+    scenario, list_pushes, add_report
+):
+    user = scenario.create_user("pro", ["WTI"])
+    add_report({"WTI": "bull"}, is_major=False)
+    scenario.advance_time(hours=1)
+
+    add_report({"WTI": "bull"}, strength=20, subject=None)
 
     assert len(list_pushes(user)) == 1
 
@@ -142,6 +155,21 @@ def test_an_old_event_from_a_feeds_backlog_is_not_pushed(scenario, list_pushes, 
     user = scenario.create_user("pro", ["EURUSD"])
 
     add_report({"EURUSD": "neutral"}, age=timedelta(hours=5))
+
+    assert list_pushes(user) == []
+
+
+@pytest.mark.parametrize(
+    ("subject", "delay"), [(None, timedelta(hours=4)), ("us:PMI", timedelta(hours=1))]
+)
+def test_an_event_that_turns_major_too_late_is_not_pushed(
+    scenario, list_pushes, add_report, busy_markets, subject, delay
+):
+    user = scenario.create_user("pro", ["EURUSD"])
+    add_report({"EURUSD": "bull"}, is_major=False)
+    scenario.set_time(scenario.now + delay)
+
+    add_report({"EURUSD": "bull"}, subject=subject)
 
     assert list_pushes(user) == []
 

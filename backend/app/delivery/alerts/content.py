@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from app.delivery.alerts.importance import is_caused_by_news
 from app.delivery.alerts.models import Alert
 from app.domain.accounts.plans import Plan
 from app.domain.events.models import EventMarket, NewsEvent
@@ -28,6 +29,12 @@ class AlertContent:
     # By market, strongest first.
     reads: dict[str, VisibleRead]
     important_read_ids: frozenset[UUID]
+    # The reads that news or a correction causes, the important ones included.
+    news_read_ids: frozenset[UUID]
+
+    @property
+    def major_event(self) -> NewsEvent | None:
+        return self.event if self.event and self.event.major_at else None
 
     @property
     def cause_market_ids(self) -> set[str]:
@@ -55,6 +62,11 @@ def load_contents(session: Session, alert: Alert, now: datetime) -> dict[Plan, A
     # Joined alerts may hold two reads of one market, of which the later one counts.
     latest_reads = {read.market_id: read for read in reads}
     contexts = load_read_contexts(session, latest_reads, now) if reads else {}
+    news_read_ids = frozenset(
+        read.id
+        for read in latest_reads.values()
+        if read.id in alert.important_read_ids or is_caused_by_news(session, read)
+    )
     contents = {}
     for plan in Plan:
         if alert.raised_at > get_visibility_cutoff(plan, now):
@@ -69,6 +81,7 @@ def load_contents(session: Session, alert: Alert, now: datetime) -> dict[Plan, A
             major_market_ids=frozenset(event_market_ids).intersection(alert.major_market_ids),
             reads={read.symbol: read for read in presented_reads if isinstance(read, VisibleRead)},
             important_read_ids=frozenset(alert.important_read_ids),
+            news_read_ids=news_read_ids,
         )
     return contents
 

@@ -1,71 +1,93 @@
-"""Which events and strong reads alert at the Important level."""
+"""Which strong reads alert at the Important level."""
 
-from collections.abc import Mapping
 from datetime import timedelta
+from decimal import Decimal
+from typing import NamedTuple
 
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
-from app.domain.calendar.markets import list_currency_markets
-from app.domain.calendar.models import Impact
-from app.domain.events.models import EventKind, EventMarket, NewsEvent
-from app.domain.events.profiles import TERM_SEPARATOR, Facet, parse_profile
+from app.delivery.alerts.schedule import is_before_release
+from app.domain.events.models import EventMarket
+from app.domain.events.profiles import TERM_SEPARATOR, Facet, Profile, Style, parse_profile
 from app.domain.events.summary import SECOND_HAND_STYLES
+from app.domain.headlines.models import HeadlineScore
 from app.domain.market_state.weights import is_thin_news
 from app.domain.reads.models import Read, TriggerType
 from app.domain.reads.rules import STRONG_READ_THRESHOLD
-from app.markets.catalog import get_catalog
-from app.markets.types import AssetClass
-from app.scoring.announcements.vocabulary import ECONOMIES, SERIES
 
-# News that is major only by its coverage must be about a market, not merely near it.
-MIN_MAJOR_RELEVANCE = 0.5
 # A read that an older event leads was only tipped over the threshold by a minor headline.
 MAX_LEAD_EVENT_AGE = timedelta(hours=1)
 MIN_LEAD_EVENT_WEIGHT = 40
-# Every wire carries these on schedule, so their coverage says nothing of their importance.
-MINOR_RELEASES = {series.release for series in SERIES.values()} - {
-    series.release for series in SERIES.values() if series.tier < 3
-}
+# Releases, central banks and covered companies make headlines every day.
+ROUTINE_FACETS = (Facet.SUBJECT, Facet.MENTION, Facet.BANK, Facet.SPEAKER, Facet.COMPANY)
+MIN_ROUTINE_REPORT_WEIGHT = 60
+# Outside a first-tier report, a headline with one of these drivers looks back at the results.
+RESULTS_DRIVERS = frozenset({"earnings", "guidance"})
 
 
-def list_major_markets(
-    kind: EventKind, subject: str | None, relevances: Mapping[str, float]
-) -> list[str]:
-    """Return the markets on which a major event alerts. `relevances` holds its reports' links.
+class Lead(NamedTuple):
+    """The event and the report that lead a strong read, on the read's market."""
 
-    A scheduled event's markets follow from its subject, because its first report may link none.
-    """
-    owner, _, release = (subject or "").partition(":")
-    if kind == EventKind.EARNINGS:
-        return [owner]
-    if release in MINOR_RELEASES:
-        return []
-    if owner in ECONOMIES and (currency := ECONOMIES[owner].currency):
-        return [
-            symbol
-            for symbol in list_currency_markets(currency, Impact.HIGH)
-            if get_catalog()[symbol].asset_class != AssetClass.STOCKS
-        ]
-    return [symbol for symbol, relevance in relevances.items() if relevance >= MIN_MAJOR_RELEVANCE]
+    event_age: timedelta
+    event_weight: float
+    report_weight: Decimal
+    driver: str | None
+    profile: Profile
+
+    @property
+    def is_routine(self) -> bool:
+        if Style.FIRST_TIER in self.profile[Facet.STYLE]:
+            return False
+        is_minor = self.report_weight < MIN_ROUTINE_REPORT_WEIGHT or self.driver in RESULTS_DRIVERS
+        return is_minor and bool(self.profile.list_terms(ROUTINE_FACETS))
+
+    @property
+    def is_news(self) -> bool:
+        """Whether it is fresh, weighty and first-hand."""
+        return (
+            self.event_age <= MAX_LEAD_EVENT_AGE
+            and self.event_weight >= MIN_LEAD_EVENT_WEIGHT
+            and not self.profile[Facet.STYLE] & SECOND_HAND_STYLES
+            and not self.is_routine
+        )
 
 
 def is_important_read(session: Session, read: Read) -> bool:
-    """Whether fresh, weighty and first-hand news causes `read`, or the market's only news does."""
+    """Whether news causes `read` at full strength, or the market's only news does."""
     if read.trigger_type != TriggerType.HEADLINE or read.is_repeat:
         return False
     if is_thin_news(read.total_weight):
         return False
-    first_published_at, weight = session.exec(
-        select(NewsEvent.first_published_at, EventMarket.weight)
-        .join(EventMarket)
-        .where(NewsEvent.id == read.headline.event_id, EventMarket.market_id == read.market_id)
+    lead = _load_lead(session, read)
+    if round(lead.event_weight) >= round(read.total_weight):
+        is_important = not lead.is_routine
+    else:
+        is_important = lead.is_news and read.strength >= STRONG_READ_THRESHOLD
+    subject = lead.profile.subject
+    return is_important and not (subject and is_before_release(session, subject, read.posted_at))
+
+
+def is_caused_by_news(session: Session, read: Read) -> bool:
+    """Whether news or a correction causes `read`, whatever its strength."""
+    if read.trigger_type != TriggerType.HEADLINE:
+        return read.trigger_type == TriggerType.CORRECTION
+    return _load_lead(session, read).is_news
+
+
+def _load_lead(session: Session, read: Read) -> Lead:
+    first_published_at, event_weight, report_weight, driver = session.exec(
+        select(
+            col(EventMarket.first_published_at),
+            col(EventMarket.weight),
+            col(HeadlineScore.weight),
+            col(HeadlineScore.driver),
+        )
+        .join(HeadlineScore, col(HeadlineScore.market_id) == EventMarket.market_id)
+        .where(
+            EventMarket.event_id == read.headline.event_id,
+            HeadlineScore.headline_id == read.headline_id,
+            HeadlineScore.market_id == read.market_id,
+        )
     ).one()
-    if round(weight) >= round(read.total_weight):
-        return True
     profile = parse_profile(TERM_SEPARATOR.join(read.headline.event_terms))
-    return (
-        read.posted_at - first_published_at <= MAX_LEAD_EVENT_AGE
-        and read.strength >= STRONG_READ_THRESHOLD
-        and weight >= MIN_LEAD_EVENT_WEIGHT
-        and not profile[Facet.STYLE] & SECOND_HAND_STYLES
-    )
+    return Lead(read.posted_at - first_published_at, event_weight, report_weight, driver, profile)

@@ -7,7 +7,8 @@ from uuid import UUID
 from sqlalchemy import Row, text
 from sqlmodel import Session
 
-from app.delivery.alerts.importance import list_major_markets
+from app.delivery.alerts.major_markets import Effect, list_major_markets
+from app.delivery.alerts.schedule import is_before_release
 from app.domain.events.models import EventKind
 from app.domain.events.profiles import Facet, Style
 from app.domain.market_state.window import WINDOW_DURATION
@@ -16,34 +17,47 @@ from app.markets.pause import find_pause
 
 # An event without a report this recent is no longer news, such as one in a feed's backlog.
 MAX_REPORT_AGE = timedelta(hours=3)
+# A second-tier release is news only for this long.
+MAX_RELEASE_AGE = timedelta(minutes=30)
 # For this long after an event's alert, further markets alert only users who have not had it.
 FOLLOW_UP_DURATION = timedelta(minutes=30)
-# This many first-tier reports within the duration mark the real time of a release.
-RELEASE_REPORT_COUNT = 3
-RELEASE_BURST_DURATION = timedelta(minutes=10)
+# An alert raised longer before its event's start came from a misdated or misread report. It does
+# not count, so the real release alerts again.
+MAX_ALERT_LEAD = timedelta(minutes=5)
+# Two publishers this close together overrule the calendar, as for an early decision.
+CONFIRMATION_DURATION = timedelta(minutes=10)
 
-# A price recap is left out, because it may name a release long before or after it.
+# Skips an event without a report since its last alert. A price recap does not count as a report of
+# the outcome, because it may name a release long before or after it.
 _MAJOR_EVENTS_QUERY = text("""
-    SELECT id, kind, subject, major_at, reports.first_tier_times,
-        EXISTS (
-            SELECT FROM headline WHERE event_id = event.id AND :first_tier = ANY (event_terms)
-        ) AS is_first_tier,
-        (
-            SELECT json_object_agg(market_id, relevance) FROM event_market
-            WHERE event_id = event.id
-        ) AS relevances,
-        announced.market_ids AS announced_market_ids, announced.raised_at AS announced_at
-    FROM news_event AS event, LATERAL (
-        SELECT max(published_at) AS latest_time,
-            array_agg(published_at) FILTER (WHERE :first_tier = ANY (event_terms))
-                AS first_tier_times
-        FROM headline WHERE event_id = event.id AND :commentary <> ALL (event_terms)
-    ) AS reports, LATERAL (
-        SELECT array_agg(market_id) AS market_ids, max(raised_at) AS raised_at
-        FROM alert, unnest(major_market_ids) AS market_id WHERE event_id = event.id
-    ) AS announced
-    WHERE major_at > :window_start AND NOT is_withdrawn AND reports.latest_time > :report_start
-    ORDER BY major_at
+    WITH candidate AS MATERIALIZED (
+        SELECT id, kind, subject, first_published_at, announced.*
+        FROM news_event AS event, LATERAL (
+            SELECT array_agg(market_id) AS announced_market_ids, max(raised_at) AS announced_at
+            FROM alert, unnest(major_market_ids) AS market_id
+            WHERE event_id = event.id AND raised_at >= first_published_at - :max_alert_lead
+        ) AS announced
+        WHERE major_at > :window_start AND NOT is_withdrawn AND EXISTS (
+            SELECT FROM headline WHERE event_id = event.id AND published_at > :report_start
+                AND fetched_at >= coalesce(announced_at, '-infinity')
+        )
+        ORDER BY major_at
+    )
+    SELECT candidate.*, outcome.*, (
+        SELECT json_agg(json_build_array(market_id, weight, driver)) FROM event_market
+        WHERE event_id = candidate.id AND direction <> 'NEUTRAL'
+    ) AS effects
+    FROM candidate, LATERAL (
+        SELECT count(*) > 0 AS is_first_tier,
+            max(fetched_at) FILTER (WHERE is_current) AS outcome_fetched_at,
+            count(DISTINCT source) FILTER (WHERE is_current AND published_at > :confirmation_start)
+                AS recent_publisher_count
+        FROM (
+            SELECT published_at, fetched_at, source, published_at > :report_start
+                AND NOT event_terms @> CAST(:recap_terms AS varchar[]) AS is_current
+            FROM headline WHERE event_id = candidate.id AND :first_tier_term = ANY (event_terms)
+        ) AS report
+    ) AS outcome
 """)
 
 
@@ -52,34 +66,39 @@ def list_unannounced_markets(session: Session, now: datetime) -> list[tuple[UUID
     parameters = {
         "window_start": now - WINDOW_DURATION,
         "report_start": now - MAX_REPORT_AGE,
-        "first_tier": f"{Facet.STYLE}{Style.FIRST_TIER}",
-        "commentary": f"{Facet.STYLE}{Style.COMMENTARY}",
+        "max_alert_lead": MAX_ALERT_LEAD,
+        "confirmation_start": now - CONFIRMATION_DURATION,
+        "first_tier_term": f"{Facet.STYLE}{Style.FIRST_TIER}",
+        "recap_terms": [f"{Facet.STYLE}{Style.COMMENTARY}", f"{Facet.STYLE}{Style.REACTION}"],
     }
     return [
         (event.id, symbol)
-        for event in session.connection().execute(_MAJOR_EVENTS_QUERY, parameters)
-        for symbol in _list_due_markets(event, now)
+        for event in session.connection().execute(_MAJOR_EVENTS_QUERY, parameters).all()
+        for symbol in _list_due_markets(session, event, now)
         if not find_pause(get_catalog()[symbol].desk, now)
     ]
 
 
-def _list_due_markets(event: Row[Any], now: datetime) -> list[str]:
-    first_tier_times = event.first_tier_times or []
-    skipped_symbols = []
+def _list_due_markets(session: Session, event: Row[Any], now: datetime) -> list[str]:
     if event.announced_at is None:
-        cause_times = first_tier_times if event.is_first_tier else [event.major_at]
-        is_due = any(time > now - MAX_REPORT_AGE for time in cause_times)
-    elif now - event.announced_at <= FOLLOW_UP_DURATION:
-        is_due, skipped_symbols = True, event.announced_market_ids
+        is_due = _is_current(session, event, now)
     else:
-        is_due = _is_first_burst(first_tier_times, now)
+        is_due = now - event.announced_at <= FOLLOW_UP_DURATION
     if not is_due:
         return []
-    symbols = list_major_markets(EventKind[event.kind], event.subject, event.relevances or {})
-    return [symbol for symbol in symbols if symbol not in skipped_symbols]
+    effects = [Effect(*effect) for effect in event.effects or []]
+    symbols = list_major_markets(EventKind[event.kind], event.subject, effects)
+    return [symbol for symbol in symbols if symbol not in (event.announced_market_ids or ())]
 
 
-def _is_first_burst(report_times: list[datetime], now: datetime) -> bool:
-    """Whether the release is happening now, after a misread or misdated report raised its alert."""
-    recent_count = sum(time > now - RELEASE_BURST_DURATION for time in report_times)
-    return recent_count >= RELEASE_REPORT_COUNT > len(report_times) - recent_count
+def _is_current(session: Session, event: Row[Any], now: datetime) -> bool:
+    """Whether the event is recent, and its outcome does not precede its scheduled time."""
+    if not event.is_first_tier:
+        is_release = EventKind[event.kind] == EventKind.DATA_RELEASE
+        max_age = MAX_RELEASE_AGE if is_release else MAX_REPORT_AGE
+        return bool(now - event.first_published_at < max_age)
+    if event.outcome_fetched_at is None:
+        return False
+    return event.recent_publisher_count > 1 or not is_before_release(
+        session, event.subject, event.outcome_fetched_at
+    )

@@ -39,6 +39,11 @@ class Alert(SQLModel, table=True):
     last_user_id: UUID | None = None
 
     @property
+    def collapse_id(self) -> UUID:
+        """A notification replaces the one on the device that has the same id."""
+        return self.event_id or self.id
+
+    @property
     def has_started(self) -> bool:
         return self.is_unlock_pass or self.last_user_id is not None
 
@@ -63,8 +68,12 @@ class LastAlert(SQLModel, table=True):
 
     user_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE", primary_key=True)
     market_id: str = Field(primary_key=True)
+    # Neutral once the alert is retracted.
     direction: Direction
     raised_at: datetime
+    # A read that posts at or after this time does not reverse the alert.
+    expires_at: datetime
+    collapse_id: UUID
 
 
 class AlertLevel(StrEnum):

@@ -2,21 +2,18 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
-from datetime import datetime, timedelta
-from typing import Any
+from datetime import datetime
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Row, text
 from sqlmodel import Session
 
-from app.delivery.alerts.major_events import FOLLOW_UP_DURATION, MAX_REPORT_AGE
+from app.delivery.alerts.major_events import MAX_ALERT_LEAD, MAX_REPORT_AGE
 from app.delivery.alerts.models import Alert, AlertLevel
 from app.delivery.alerts.preferences import is_quiet_time
 from app.domain.accounts.plans import PLAN_LIMITS, Plan, get_current_plan
 from app.scoring.types import Direction
-
-# An alert stands for its read's 24 hours, and for the expiry of its news just after them.
-STANDING_DURATION = timedelta(hours=30)
 
 _NEXT_USERS_QUERY = text("""
     SELECT DISTINCT entry.user_id
@@ -42,16 +39,19 @@ _USERS_QUERY = text("""
     )
     ORDER BY account.id FOR KEY SHARE OF account
 """)
-_EVENT_ALERTS_QUERY = text(
-    "SELECT id FROM alert WHERE event_id = :event_id AND id <> :alert_id AND raised_at >= :start"
-)
+_EVENT_ALERTS_QUERY = text("""
+    SELECT alert.id FROM alert JOIN news_event AS event ON event.id = event_id
+    WHERE event_id = :event_id AND alert.id <> :alert_id
+        AND raised_at >= greatest(:start, first_published_at - :max_alert_lead)
+""")
 _ENTRIES_QUERY = text("""
-    SELECT user_id, market_id, position, added_at, (
-        SELECT direction FROM last_alert
+    SELECT user_id, market_id, position, added_at, standing.*
+    FROM board_entry LEFT JOIN LATERAL (
+        SELECT direction, raised_at, collapse_id FROM last_alert
         WHERE user_id = board_entry.user_id AND market_id = board_entry.market_id
-            AND raised_at > :standing_start
-    ) AS last_direction
-    FROM board_entry
+            AND expires_at > :raised_at AND direction <> 'NEUTRAL'
+        LIMIT 1
+    ) AS standing ON true
     WHERE user_id = ANY (:user_ids) AND market_id = ANY (:market_ids) AND alerts_on
 """)
 _ADD_RECEIPTS_STATEMENT = text("""
@@ -59,12 +59,21 @@ _ADD_RECEIPTS_STATEMENT = text("""
     SELECT :alert_id, * FROM unnest(CAST(:user_ids AS uuid[]), CAST(:sent_flags AS boolean[]))
 """)
 _STORE_DIRECTIONS_STATEMENT = text("""
-    INSERT INTO last_alert (user_id, market_id, direction, raised_at)
+    INSERT INTO last_alert (user_id, market_id, direction, raised_at, expires_at, collapse_id)
     SELECT unnest(CAST(:user_ids AS uuid[])), :market_id, CAST(:direction AS direction),
-        :raised_at
+        :raised_at, :expires_at, :collapse_id
     ON CONFLICT (user_id, market_id)
-    DO UPDATE SET direction = excluded.direction, raised_at = excluded.raised_at
+    DO UPDATE SET direction = excluded.direction, raised_at = excluded.raised_at,
+        expires_at = excluded.expires_at, collapse_id = excluded.collapse_id
 """)
+
+
+class StandingAlert(NamedTuple):
+    """A user's last alert of a market's lean, while a read can still reverse it."""
+
+    direction: Direction
+    raised_at: datetime
+    collapse_id: UUID
 
 
 @dataclass(slots=True)
@@ -75,8 +84,8 @@ class Recipient:
     is_quiet: bool
     # A recent alert of the same event was sent.
     has_event_alert: bool
-    # The subscribed markets, each with the direction of its standing alert or NEUTRAL.
-    last_directions: dict[str, Direction] = field(default_factory=dict)
+    # The subscribed markets, each with its standing alert if it has one.
+    standing_alerts: dict[str, StandingAlert | None] = field(default_factory=dict)
 
 
 def list_next_user_ids(
@@ -106,17 +115,16 @@ def load_recipients(
     plan could see the alert. For a user who `has_upgraded`, that time is now.
     """
     connection = session.connection()
-    # A major event is announced again only for its real release, which everyone gets.
-    lookback = FOLLOW_UP_DURATION if alert.major_market_ids else MAX_REPORT_AGE
     alert_keys = {
         "alert_id": alert.id,
         "event_id": alert.event_id,
-        "start": alert.raised_at - lookback,
+        "start": alert.raised_at - MAX_REPORT_AGE,
+        "max_alert_lead": MAX_ALERT_LEAD,
     }
     parameters = {
         "alert_id": alert.id,
         "event_alert_ids": list(connection.scalars(_EVENT_ALERTS_QUERY, alert_keys)),
-        "standing_start": alert.raised_at - STANDING_DURATION,
+        "raised_at": alert.raised_at,
         "user_ids": user_ids,
         "market_ids": list(market_ids),
     }
@@ -129,9 +137,9 @@ def load_recipients(
         limits = PLAN_LIMITS[recipient.plan]
         visible_at = now if has_upgraded else alert.raised_at + limits.strong_read_delay
         if entry.position < limits.board_limit and entry.added_at <= visible_at:
-            recipient.last_directions[entry.market_id] = Direction[
-                entry.last_direction or Direction.NEUTRAL.name
-            ]
+            recipient.standing_alerts[entry.market_id] = entry.direction and StandingAlert(
+                Direction[entry.direction], entry.raised_at, entry.collapse_id
+            )
     return list(recipients.values())
 
 
@@ -152,12 +160,19 @@ def add_receipts(session: Session, alert_id: UUID, sent_flags: dict[UUID, bool])
 
 
 def store_last_direction(
-    session: Session, alert: Alert, user_ids: Sequence[UUID], market_id: str, direction: Direction
+    session: Session,
+    alert: Alert,
+    user_ids: Sequence[UUID],
+    market_id: str,
+    direction: Direction,
+    expires_at: datetime,
 ) -> None:
     parameters = {
         "user_ids": list(user_ids),
         "market_id": market_id,
         "direction": direction.name,
+        "expires_at": expires_at,
+        "collapse_id": alert.collapse_id,
         "raised_at": alert.raised_at,
     }
     session.connection().execute(_STORE_DIRECTIONS_STATEMENT, parameters)

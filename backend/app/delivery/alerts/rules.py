@@ -1,13 +1,20 @@
 """Whether a user gets an alert, and how."""
 
+from datetime import timedelta
 from typing import NamedTuple
+from uuid import UUID
 
 from app.delivery.alerts.content import AlertContent
 from app.delivery.alerts.models import AlertLevel
-from app.delivery.alerts.recipients import Recipient
+from app.delivery.alerts.recipients import Recipient, StandingAlert
 from app.domain.accounts.plans import Plan
+from app.domain.reads.rules import READ_LIFETIME
 from app.domain.reads.schemas import VisibleRead
-from app.scoring.types import Direction
+
+# A read's alert can be reversed for the read's lifetime, and by the expiry of its news after that.
+READ_STANDING_DURATION = READ_LIFETIME + timedelta(hours=6)
+# A reversal this soon after an alert is a full alert, whatever its cause.
+QUICK_REVERSAL_DURATION = timedelta(hours=1)
 
 
 class Variant(NamedTuple):
@@ -19,29 +26,51 @@ class Variant(NamedTuple):
     # Those of `symbols` whose read reverses the user's last alert.
     reversed_symbols: frozenset[str]
     is_silent: bool
+    # Set for a retraction: the collapse id of the alert that it replaces. A retraction announces
+    # no new lean, so no later read reverses it.
+    retracted_id: UUID | None = None
 
 
 def choose_variant(content: AlertContent, recipient: Recipient) -> Variant | None:
     """Return None when `recipient` does not get the alert."""
-    last_directions = recipient.last_directions
-    reads = [read for symbol, read in content.reads.items() if symbol in last_directions]
-    reversed_symbols = frozenset(
-        read.symbol for read in reads if _is_reversal(read, last_directions[read.symbol])
-    )
-    if reversed_symbols:
+    standing_alerts = recipient.standing_alerts
+    reads = [read for symbol, read in content.reads.items() if symbol in standing_alerts]
+    reversed_alerts = {
+        read.symbol: alert
+        for read in reads
+        if (alert := standing_alerts[read.symbol]) and alert.direction != read.direction
+    }
+    reversed_symbols = frozenset(reversed_alerts)
+    has_news = _has_news(content, recipient, reads)
+    if reversed_alerts:
+        if not (has_news or _has_urgent_reversal(content, reversed_alerts)):
+            retracted_id = next(iter(reversed_alerts.values())).collapse_id
+            symbols = tuple(reversed_alerts)
+            return Variant(recipient.plan, symbols, reversed_symbols, True, retracted_id)
         is_silent = recipient.is_quiet
-    elif recipient.is_quiet:
-        return None
-    elif _has_news(content, recipient, reads):
+    elif has_news and not recipient.is_quiet:
         is_silent = recipient.has_event_alert
     else:
         return None
-    symbols = tuple(symbol for symbol in content.market_ids if symbol in last_directions)
+    symbols = tuple(symbol for symbol in content.market_ids if symbol in standing_alerts)
     return Variant(recipient.plan, symbols, reversed_symbols, is_silent)
 
 
-def _is_reversal(read: VisibleRead, last_direction: Direction) -> bool:
-    return last_direction not in (Direction.NEUTRAL, read.direction)
+def get_standing_duration(content: AlertContent) -> timedelta:
+    """Return how long a read can reverse the alert.
+
+    A major event's alert reports the event, which stays true after its read has expired.
+    """
+    return READ_LIFETIME if content.major_event else READ_STANDING_DURATION
+
+
+def _has_urgent_reversal(content: AlertContent, reversed_alerts: dict[str, StandingAlert]) -> bool:
+    return any(
+        read.id in content.news_read_ids
+        or read.posted_at - reversed_alerts[symbol].raised_at <= QUICK_REVERSAL_DURATION
+        for symbol, read in content.reads.items()
+        if symbol in reversed_alerts
+    )
 
 
 def _has_news(content: AlertContent, recipient: Recipient, reads: list[VisibleRead]) -> bool:
@@ -50,8 +79,5 @@ def _has_news(content: AlertContent, recipient: Recipient, reads: list[VisibleRe
     important_reads = [read for read in reads if read.id in content.important_read_ids]
     if recipient.has_event_alert:
         # Only the first strong read replaces the event's push.
-        has_direction = any(
-            side != Direction.NEUTRAL for side in recipient.last_directions.values()
-        )
-        return bool(important_reads) and not has_direction
-    return bool(important_reads or content.major_market_ids & recipient.last_directions.keys())
+        return bool(important_reads) and not any(recipient.standing_alerts.values())
+    return bool(important_reads or content.major_market_ids & recipient.standing_alerts.keys())

@@ -13,7 +13,7 @@ from app.delivery.alerts.content import AlertContent
 from app.delivery.alerts.devices import load_devices
 from app.delivery.alerts.models import Alert
 from app.delivery.alerts.recipients import Recipient, add_receipts, store_last_direction
-from app.delivery.alerts.rules import Variant, choose_variant
+from app.delivery.alerts.rules import Variant, choose_variant, get_standing_duration
 from app.delivery.alerts.wording import AlertText, build_alert_text
 from app.delivery.bot.outbox import add_alert_messages, list_chat_user_ids
 from app.delivery.realtime.schemas import AlertEvent
@@ -96,7 +96,7 @@ class AlertSender:
         return PushPayload(
             idempotency_key=f"{alert.id.hex}{user_id.hex}",
             alert_id=alert.id,
-            collapse_key=(alert.event_id or alert.id).hex,
+            collapse_key=(variant.retracted_id or alert.collapse_id).hex,
             read_id=event.read_id,
             symbol=event.symbol,
             symbols=variant.symbols,
@@ -111,9 +111,13 @@ class AlertSender:
         for user_id, variant in sent.items():
             reads = self._contents[variant.plan].reads
             for symbol in reads.keys() & variant.symbols:
-                user_ids[symbol, reads[symbol].direction].append(user_id)
+                direction = Direction.NEUTRAL if variant.retracted_id else reads[symbol].direction
+                user_ids[symbol, direction].append(user_id)
+        expires_at = self._alert.raised_at + get_standing_duration(self._contents[Plan.PRO])
         for (market_id, direction), market_user_ids in user_ids.items():
-            store_last_direction(self._session, self._alert, market_user_ids, market_id, direction)
+            store_last_direction(
+                self._session, self._alert, market_user_ids, market_id, direction, expires_at
+            )
 
     def _add_socket_messages(self, sent: dict[UUID, Variant]) -> None:
         payloads = {

@@ -16,11 +16,16 @@ from app.features.wording import (
 )
 from app.markets.catalog import get_catalog
 from app.scoring.announcements.subjects import describe_subject
+from app.scoring.types import Direction
 
 CAUSE_PREFIXES = {
     TriggerType.HEADLINE: "",
     TriggerType.EXPIRY: "Older news left the 24-hour window. Now leading: ",
     TriggerType.CORRECTION: "A report was corrected or withdrawn. Now leading: ",
+}
+# The headline that causes a retraction is minor, and need not be the one that leads the read.
+RETRACTION_PREFIXES = CAUSE_PREFIXES | {
+    TriggerType.HEADLINE: "Smaller stories shifted the balance. Now leading: "
 }
 
 
@@ -36,16 +41,19 @@ def build_alert_text(
     reads = [content.reads[symbol] for symbol in variant.symbols if symbol in content.reads]
     other_symbols = ", ".join(symbol for symbol in variant.symbols if symbol not in content.reads)
     lines = [[_name_read(read, read.symbol), *_list_facts(read, variant)] for read in reads]
-    if content.event and content.major_market_ids:
-        title = _name_event(content.event)
-        cause = shorten_headline(content.event.title)
+    if variant.retracted_id:
+        title, cause = _name_retraction(reads), _describe_cause(reads[0], RETRACTION_PREFIXES)
+        lines = [[_describe_successor(read)] for read in reads]
+    elif event := _find_announced_event(content):
+        title = _name_event(event, variant.symbols)
+        cause = shorten_headline(event.title)
     elif len(reads) == 1:
         title = _name_read(reads[0], get_catalog()[reads[0].symbol].name)
-        cause = _describe_cause(reads[0])
+        cause = _describe_cause(reads[0], CAUSE_PREFIXES)
         lines = [_list_facts(reads[0], variant)]
     else:
         title = f"Strong reads on {', '.join(read.symbol for read in reads)}"
-        cause = _describe_cause(reads[0])
+        cause = _describe_cause(reads[0], CAUSE_PREFIXES)
     if other_symbols:
         lines.append([f"{'Also touches' if reads else 'Touches'} {other_symbols}"])
     if raised_at:
@@ -53,9 +61,18 @@ def build_alert_text(
     return AlertText(title, "\n".join([cause, *map(" · ".join, lines)]))
 
 
-def _name_event(event: NewsEvent) -> str:
+def _find_announced_event(content: AlertContent) -> NewsEvent | None:
+    """An important read replaces the alert of a decision or release, and keeps its title."""
+    event = content.major_event
+    is_replacement = event and event.subject and content.important_read_ids
+    return event if content.major_market_ids or is_replacement else None
+
+
+def _name_event(event: NewsEvent, symbols: tuple[str, ...]) -> str:
     if event.subject is None:
-        return "Major event"
+        return (
+            f"{get_catalog()[symbols[0]].name}: major news" if len(symbols) == 1 else "Major news"
+        )
     if event.kind == EventKind.EARNINGS:
         return f"{get_catalog()[event.subject.partition(':')[0]].name} earnings"
     return describe_subject(event.subject)
@@ -63,6 +80,17 @@ def _name_event(event: NewsEvent) -> str:
 
 def _name_read(read: VisibleRead, market_name: str) -> str:
     return f"{market_name}: strong {DIRECTION_LABELS[read.direction]} read"
+
+
+def _name_retraction(reads: list[VisibleRead]) -> str:
+    if len(reads) > 1:
+        return f"Earlier reads on {', '.join(read.symbol for read in reads)} no longer hold"
+    side = Direction.BEAR if reads[0].direction == Direction.BULL else Direction.BULL
+    return f"{get_catalog()[reads[0].symbol].name}: no longer {DIRECTION_LABELS[side]}"
+
+
+def _describe_successor(read: VisibleRead) -> str:
+    return f"{read.symbol}: a {DIRECTION_LABELS[read.direction]} read replaced your last alert"
 
 
 def _list_facts(read: VisibleRead, variant: Variant) -> list[str]:
@@ -78,6 +106,6 @@ def _list_facts(read: VisibleRead, variant: Variant) -> list[str]:
     return facts
 
 
-def _describe_cause(read: VisibleRead) -> str:
+def _describe_cause(read: VisibleRead, prefixes: dict[TriggerType, str]) -> str:
     suffix = " (since corrected or withdrawn)" if read.is_lead_withdrawn else ""
-    return f"{CAUSE_PREFIXES[read.trigger_type]}{shorten_headline(read.title)}{suffix}"
+    return f"{prefixes[read.trigger_type]}{shorten_headline(read.title)}{suffix}"

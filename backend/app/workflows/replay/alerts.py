@@ -26,6 +26,8 @@ class PushLine(ApiModel):
     symbols: list[str]
     title: str
     body: str
+    # True for an update that replaces an earlier notification without sound or banner.
+    is_silent: bool
 
 
 def _parse_board(text: str) -> list[str]:
@@ -66,7 +68,11 @@ class PushRecorder(NullPushService):
 
     def send(self, user_id: UUID, payload: PushPayload) -> None:
         line = PushLine(
-            sent_at=self._now, symbols=list(payload.symbols), title=payload.title, body=payload.body
+            sent_at=self._now,
+            symbols=list(payload.symbols),
+            title=payload.title,
+            body=payload.body,
+            is_silent=payload.is_silent,
         )
         print(line.model_dump_json(), file=self._file)
 
