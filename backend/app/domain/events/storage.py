@@ -43,6 +43,8 @@ _SAVE_STATEMENT = text("""
 
 def refresh_events(session: Session, event_ids: Collection[UUID], now: datetime) -> set[str]:
     """Create or update the rows of `event_ids`, and return the markets of new major events."""
+    if not event_ids:
+        return set()
     event_rows, effect_rows = [], []
     for event_id, reports in load_reports(session, event_ids).items():
         effects = calculate_effects(reports)
