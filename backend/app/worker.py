@@ -8,6 +8,7 @@ from typing import NamedTuple
 
 from celery import Celery, signals
 
+from app.core.database import prefer_index_scans
 from app.core.processes import run_processes
 from app.core.runtime import tune_interpreter
 from app.domain.events.pair_model import load_pair_model
@@ -99,6 +100,7 @@ def run_worker(services: Services, queues: list[str], concurrency: int) -> None:
         load_pair_model()
     if set(queues) <= set(BACKGROUND_QUEUES):
         os.nice(BACKGROUND_NICENESS)
+    prefer_index_scans(services.engine)
     tune_interpreter()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     # Threads share one scorer and one connection pool, and tasks mostly wait on the network.

@@ -7,7 +7,7 @@ from sqlmodel import select
 
 from app.delivery.alerts import delivery
 from app.delivery.alerts.models import Alert
-from app.delivery.alerts.tasks import deliver_alerts
+from app.delivery.alerts.tasks import deliver_alerts, enqueue_due_alerts
 from app.workflows.pipeline import tasks as pipeline_tasks
 
 USER_COUNT = 7
@@ -82,6 +82,16 @@ def test_vendor_failure_resumes_without_a_repeat(services, users, read_id, succe
     deliver_alerts(services)
 
     assert count_pushes(services) == {user.id: 1 for user in users}
+
+
+def test_no_task_is_enqueued_during_a_pass(services, users, read_id):
+    push = FailingPushService(services.push, BATCH_SIZE, SimulatedCrash())
+    with pytest.raises(SimulatedCrash):
+        deliver_alerts(replace(services, push=push))
+
+    enqueue_due_alerts(services)
+
+    assert len(count_pushes(services)) == BATCH_SIZE
 
 
 def test_crash_repeats_only_its_batch_under_the_same_keys(services, users, read_id):

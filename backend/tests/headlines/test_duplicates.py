@@ -6,6 +6,7 @@ from itertools import permutations
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
+from sqlalchemy import text
 from sqlmodel import select
 
 from app.core.urls import normalize_url
@@ -13,8 +14,11 @@ from app.domain.headlines.items import build_news_item, mark_shared_identifiers
 from app.domain.headlines.models import Headline, HeadlineScore
 from app.domain.headlines.wording import analyze_wording, is_rewording
 from app.domain.market_state.models import MarketState
+from app.domain.market_state.service import lock_states
 from app.markets.pause import find_pause
 from app.markets.types import Desk
+from app.workflows.ingest.analysis import analyze_item
+from app.workflows.ingest.intake import store_news_items
 from app.workflows.ingest.news import ingest_items
 from tests.support.scenario import START_TIME
 
@@ -100,6 +104,27 @@ def test_parallel_workers_store_a_story_once(services, session):
     with ThreadPoolExecutor(4) as executor:
         list(executor.map(lambda item: ingest_items(services, [item]), items))
     assert [headline.source_count for headline in list_headlines(session)] == [4]
+
+
+def test_item_stored_by_another_worker_after_the_first_lookup_is_skipped(services, session):
+    # A retraction has no other key by which a second one could be found.
+    item = build_item(f"WITHDRAWN: {TITLE}")
+    ingest_items(services, [item])
+
+    store_news_items(session, [analyze_item(item)], START_TIME)
+
+    assert len(list_headlines(session)) == 1
+
+
+def test_copy_that_changes_no_score_takes_no_market_lock(services, session):
+    ingest_items(services, [build_item()])
+    session.connection().execute(text("SET LOCAL lock_timeout = '1s'"))
+
+    with services.open_session() as evaluation_session:
+        lock_states(evaluation_session, ["XAUUSD"])
+        store_news_items(session, [analyze_item(build_item(source="Other"))], START_TIME)
+
+    assert [headline.source_count for headline in list_headlines(session)] == [2]
 
 
 def test_refetched_item_is_ignored_days_later(services, session, scenario):

@@ -21,10 +21,16 @@ DELIVERY_LOCK_NAME = "alert_delivery"
 _IS_DUE = col(Alert.due_at) <= bindparam("now")
 _RAISE_ORDER = (col(Alert.raised_at), col(Alert.id))
 _HAS_WORK_QUERY = select(or_(exists().where(_IS_DUE), exists(select(PlanUpgrade.user_id))))
+_HAS_UNSTARTED_WORK_QUERY = select(func.every(col(Alert.last_user_id).is_(None))).where(_IS_DUE)
 
 
 def has_due_work(session: Session, now: datetime) -> bool:
     return bool(session.connection().scalar(_HAS_WORK_QUERY, {"now": now}))
+
+
+def has_unstarted_work(session: Session, now: datetime) -> bool:
+    """Whether alerts are due, and no worker is in the middle of a pass and so will reach them."""
+    return bool(session.connection().scalar(_HAS_UNSTARTED_WORK_QUERY, {"now": now}))
 
 
 def try_lock_delivery(session: Session) -> bool:

@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import Row, text
 from sqlmodel import Session
 
+from app.core.database import encode_uuid_array
 from app.delivery.alerts.major_events import MAX_ALERT_LEAD, MAX_REPORT_AGE
 from app.delivery.alerts.models import Alert, AlertLevel
 from app.delivery.alerts.preferences import is_quiet_time
@@ -33,9 +34,9 @@ _USERS_QUERY = text("""
                 AND is_sent
         ) AS has_event_alert
     FROM account LEFT JOIN alert_preference AS preference ON preference.user_id = account.id
-    WHERE account.id = ANY (:user_ids) AND NOT EXISTS (
+    WHERE account.id = ANY (CAST(:user_ids AS uuid[])) AND NOT EXISTS (
         SELECT FROM alert_receipt WHERE alert_id = :alert_id AND user_id = account.id
-            AND user_id = ANY (:user_ids)
+            AND user_id = ANY (CAST(:user_ids AS uuid[]))
     )
     ORDER BY account.id FOR KEY SHARE OF account
 """)
@@ -52,7 +53,8 @@ _ENTRIES_QUERY = text("""
             AND expires_at > :raised_at AND direction <> 'NEUTRAL'
         LIMIT 1
     ) AS standing ON true
-    WHERE user_id = ANY (:user_ids) AND market_id = ANY (:market_ids) AND alerts_on
+    WHERE user_id = ANY (CAST(:user_ids AS uuid[])) AND market_id = ANY (:market_ids)
+        AND alerts_on
 """)
 _ADD_RECEIPTS_STATEMENT = text("""
     INSERT INTO alert_receipt (alert_id, user_id, is_sent)
@@ -97,7 +99,7 @@ def list_next_user_ids(
         "last_user_id": last_user_id or UUID(int=0),
         "limit": limit,
     }
-    return list(session.connection().scalars(_NEXT_USERS_QUERY, parameters))
+    return list(session.connection().scalars(_NEXT_USERS_QUERY, parameters).all())
 
 
 def load_recipients(
@@ -125,13 +127,14 @@ def load_recipients(
         "alert_id": alert.id,
         "event_alert_ids": list(connection.scalars(_EVENT_ALERTS_QUERY, alert_keys)),
         "raised_at": alert.raised_at,
-        "user_ids": user_ids,
+        "user_ids": encode_uuid_array(user_ids),
         "market_ids": list(market_ids),
     }
     recipients = {
-        row.id: _build_recipient(row, now) for row in connection.execute(_USERS_QUERY, parameters)
+        row.id: _build_recipient(row, now)
+        for row in connection.execute(_USERS_QUERY, parameters).all()
     }
-    for entry in connection.execute(_ENTRIES_QUERY, parameters):
+    for entry in connection.execute(_ENTRIES_QUERY, parameters).all():
         if (recipient := recipients.get(entry.user_id)) is None:
             continue
         limits = PLAN_LIMITS[recipient.plan]
@@ -155,7 +158,10 @@ def _build_recipient(row: Row[Any], now: datetime) -> Recipient:
 
 def add_receipts(session: Session, alert_id: UUID, sent_flags: dict[UUID, bool]) -> None:
     if sent_flags:
-        parameters = {"user_ids": list(sent_flags), "sent_flags": list(sent_flags.values())}
+        parameters = {
+            "user_ids": encode_uuid_array(sent_flags),
+            "sent_flags": list(sent_flags.values()),
+        }
         session.connection().execute(_ADD_RECEIPTS_STATEMENT, parameters | {"alert_id": alert_id})
 
 
@@ -168,7 +174,7 @@ def store_last_direction(
     expires_at: datetime,
 ) -> None:
     parameters = {
-        "user_ids": list(user_ids),
+        "user_ids": encode_uuid_array(user_ids),
         "market_id": market_id,
         "direction": direction.name,
         "expires_at": expires_at,

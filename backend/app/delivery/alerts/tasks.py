@@ -4,7 +4,7 @@ from sqlmodel import col, delete
 
 from app.delivery.alerts.delivery import deliver_batch
 from app.delivery.alerts.models import Alert
-from app.delivery.alerts.queue import has_due_work
+from app.delivery.alerts.queue import has_unstarted_work
 from app.delivery.bot.tasks import enqueue_bot_messages
 from app.domain.outbox.service import commit_and_publish
 from app.domain.reads.rules import READ_LIFETIME
@@ -15,7 +15,7 @@ from app.services.tasks import Schedule
 
 def enqueue_due_alerts(services: Services) -> None:
     with services.open_transaction() as session:
-        is_due = has_due_work(session, services.clock.now())
+        is_due = has_unstarted_work(session, services.clock.now())
     if is_due:
         services.task_queue.enqueue(deliver_alerts.__name__, queue=DELIVERY_QUEUE)
 

@@ -10,6 +10,11 @@ class OutboxMessage(SQLModel, table=True):
     __tablename__ = "outbox_message"
     __table_args__ = (
         Index("ix_outbox_message_ready", "topic", postgresql_where=text("payload IS NOT NULL")),
+        Index(
+            "ix_outbox_message_locked",
+            "locked_read_id",
+            postgresql_where=text("locked_read_id IS NOT NULL"),
+        ),
     )
 
     id: int | None = Field(default=None, sa_column=Column(BigInteger, Identity(), primary_key=True))

@@ -9,7 +9,7 @@ from app.services.tasks import Schedule
 def post_briefs(services: Services) -> None:
     """Commit each brief on its own, so that an interrupted catch-up keeps its progress."""
     now = services.clock.now()
-    with services.open_session() as session:
+    with services.open_transaction() as session:
         for period in list_due_periods(session, now):
             post_brief(session, period, now)
             session.commit()

@@ -22,14 +22,13 @@ def revoke_refresh_tokens(services: Services) -> None:
     statement = select(PendingRevocation).limit(1).with_for_update(skip_locked=True)
     # One transaction per token, so that none is idle for longer than one request.
     for _ in range(REVOCATION_BATCH_SIZE):
-        with services.open_session() as session:
+        with services.open_transaction() as session:
             revocation = session.exec(statement).first()
             if revocation is None:
                 return
             if revocation.created_at > oldest_time and not _send_revocation(services, revocation):
                 return
             session.delete(revocation)
-            session.commit()
 
 
 def delete_expired_sessions(services: Services) -> None:

@@ -29,7 +29,7 @@ def verify_due_subscriptions(services: Services) -> None:
         .order_by(col(Subscription.next_check_at))
         .limit(BATCH_SIZE)
     )
-    with services.open_session() as session:
+    with services.open_transaction() as session:
         due_subscriptions = session.exec(statement).all()
     for subscription in due_subscriptions:
         with services.open_session() as session:

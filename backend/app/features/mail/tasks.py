@@ -34,7 +34,7 @@ def _send_next_mail(services: Services) -> bool:
         .limit(1)
         .with_for_update(skip_locked=True)
     )
-    with services.open_session() as session:
+    with services.open_transaction() as session:
         mail = session.exec(statement).first()
         if mail is None:
             return False
@@ -43,7 +43,6 @@ def _send_next_mail(services: Services) -> bool:
             session.delete(mail)
         else:
             mail.next_attempt_at = now + RETRY_INTERVAL
-        session.commit()
     return is_finished
 
 

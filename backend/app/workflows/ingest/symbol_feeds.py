@@ -63,7 +63,7 @@ def choose_symbol(
 
 def _claim_symbol(services: Services, feed: FeedSource, health: SourceHealth) -> str:
     """Choose the next stock, and record its request time in `health`."""
-    with services.open_session() as session:
+    with services.open_transaction() as session:
         pinned_symbols = set(session.exec(_PINNED_SYMBOLS_QUERY))
     now = services.clock.now()
     initial_time = (now - max(INITIAL_AGE, feed.interval)).isoformat()

@@ -6,7 +6,7 @@ The locks make a market's events enter the outbox in the order of its changes.
 from collections.abc import Collection, Iterable, Sequence
 from datetime import datetime
 
-from sqlalchemy import insert
+from sqlalchemy import any_, func, insert
 from sqlmodel import Session, col, delete, select, tuple_
 
 from app.delivery.realtime.schemas import PriceEvent, ReadEvent, StateEvent
@@ -27,6 +27,15 @@ from app.domain.reads.visibility import (
 from app.markets.types import Desk
 from app.services.publisher import Message, build_message
 from app.workflows.pipeline.evaluation import EvaluationResult
+
+# An array makes this a key lookup, where a join could scan every read.
+_IS_AWAITING_UNLOCK = col(Read.id) == any_(
+    func.array(
+        select(OutboxMessage.locked_read_id)
+        .where(col(OutboxMessage.locked_read_id).is_not(None))
+        .scalar_subquery()
+    )
+)
 
 
 def build_row_messages(
@@ -109,8 +118,11 @@ def add_unlock_events(session: Session, desk: Desk, now: datetime) -> None:
     """Lock the markets of the desk's newly unlocked reads, and add the free plan's events."""
     unlocked_reads = (
         select(Read)
-        .join(OutboxMessage)
-        .where(Read.desk == desk, Read.posted_at <= get_visibility_cutoff(Plan.FREE, now))
+        .where(
+            _IS_AWAITING_UNLOCK,
+            Read.desk == desk,
+            Read.posted_at <= get_visibility_cutoff(Plan.FREE, now),
+        )
         .order_by(col(Read.posted_at), col(Read.id))
     )
     market_ids = {read.market_id for read in session.exec(unlocked_reads)}

@@ -57,7 +57,7 @@ def poll_prices(services: Services, source: PriceSource) -> PollResult:
         raise next(iter(errors.values()))
     served_market_ids = source.spellings.keys() - errors.keys()
     errors |= _fill_gaps(services, client)
-    with services.open_session() as session:
+    with services.open_transaction() as session:
         stalled_ids = list_stalled_markets(session, source, served_market_ids, services.clock.now())
         problems = _describe_suspected_splits(session, source)
     problems |= dict.fromkeys(sorted(stalled_ids), "stalled: the quote no longer changes")
@@ -156,7 +156,7 @@ def _store_latest(
 def _fill_gaps(services: Services, client: PriceClient) -> dict[str, FetchError]:
     """Fill the due gaps for at most BACKFILL_SECONDS, and return the errors by market."""
     deadline = time.monotonic() + BACKFILL_SECONDS
-    with services.open_session() as session:
+    with services.open_transaction() as session:
         gaps = list_due_gaps(session, client.source.spellings, services.clock.now())
     errors: dict[str, FetchError] = {}
     filled_market_ids = []
