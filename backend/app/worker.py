@@ -1,6 +1,5 @@
 """Builds the Celery application that workers and beat run."""
 
-import gc
 import os
 from functools import partial
 from threading import Timer
@@ -10,10 +9,8 @@ from celery import Celery, signals
 
 from app.core.database import prefer_index_scans
 from app.core.processes import run_processes
-from app.core.runtime import tune_interpreter
-from app.domain.events.pair_model import load_pair_model
+from app.core.runtime import raise_gc_threshold, tune_interpreter
 from app.markets.types import Desk
-from app.scoring.scorer import score_headline
 from app.services.container import Services
 from app.services.task_queue import (
     DELIVERY_QUEUE,
@@ -24,6 +21,7 @@ from app.services.task_queue import (
 )
 from app.services.tasks import TaskFunction
 from app.wiring.task_registry import SCHEDULES, TASKS_BY_NAME
+from app.workflows.ingest.analysis import load_models
 
 # A periodic task that waited this long is dropped, so that a stopped queue builds no backlog.
 MIN_SCHEDULE_EXPIRY_SECONDS = 60
@@ -34,8 +32,6 @@ MAX_DESK_CONCURRENCY = 3
 BACKGROUND_QUEUES = [DELIVERY_QUEUE, MAINTENANCE_QUEUE]
 # When every core is busy, these queues get less CPU time than intake and the evaluations.
 BACKGROUND_NICENESS = 5
-# With the default of 700, a full collection of about 30 ms interrupts every tenth large intake.
-GC_ALLOCATION_THRESHOLD = 10_000
 
 
 class QueueGroup(NamedTuple):
@@ -95,14 +91,12 @@ def create_worker(services: Services) -> Celery:
 def run_worker(services: Services, queues: list[str], concurrency: int) -> None:
     """Consume `queues` in this process."""
     if INGEST_QUEUE in queues:
-        # The models load on first use, which would delay the first headline.
-        score_headline("Gold rises")
-        load_pair_model()
+        load_models()
     if set(queues) <= set(BACKGROUND_QUEUES):
         os.nice(BACKGROUND_NICENESS)
     prefer_index_scans(services.engine)
     tune_interpreter()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    raise_gc_threshold()
     # Threads share one scorer and one connection pool, and tasks mostly wait on the network.
     create_worker(services).Worker(
         queues=queues,

@@ -1,6 +1,5 @@
 """The `replay` command."""
 
-import gc
 import os
 from collections.abc import Iterator
 from concurrent.futures import ProcessPoolExecutor
@@ -16,9 +15,10 @@ from sqlalchemy import Engine, inspect
 from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from app.core.database import create_database_engine, create_temporary_database
+from app.core.runtime import raise_gc_threshold, tune_interpreter
 from app.core.settings import DatabaseSettings
 from app.wiring.schema_setup import prepare_database
-from app.workflows.ingest.analysis import analyze_item
+from app.workflows.ingest.analysis import analyze_item, load_models
 from app.workflows.replay.alerts import open_push_recorder
 from app.workflows.replay.events_file import write_events_file
 from app.workflows.replay.inputs import InputReader
@@ -78,6 +78,9 @@ def replay_files(
         raise typer.BadParameter(f"unknown time zone {time_zone!r}; expected an IANA name")
     if (board is None) != (alerts_file is None):
         raise typer.BadParameter("--board and --alerts-file are used together")
+    load_models()
+    tune_interpreter()
+    raise_gc_threshold()
     reader = InputReader(TimeFormat(time_format, ZoneInfo(time_zone)))
     try:
         items = reader.read_headlines(headlines)
@@ -87,8 +90,6 @@ def replay_files(
             listings = reader.read_calendar(calendar) if calendar else []
             analyzed_items = list(analysis_results)
         _report_skipped_cells(reader.skipped_cells)
-        # The modules and inputs live to the end, so the garbage collector need not scan them.
-        gc.freeze()
         with (
             open_push_recorder(board, alerts_file) as push_recorder,
             _open_database(keep) as engine,

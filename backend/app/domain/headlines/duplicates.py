@@ -79,6 +79,7 @@ class ScoredItem(NamedTuple):
     item: NewsItem
     scores: list[MarketScore]
     item_key: UUID
+    wording_key: UUID
     article_keys: list[UUID]
     story_keys: list[UUID]
     market_keys: list[UUID]
@@ -95,6 +96,7 @@ def score_item(item: NewsItem) -> ScoredItem:
         item=item,
         scores=scores,
         item_key=keys.build_item_key(item),
+        wording_key=keys.build_wording_key(item),
         article_keys=keys.build_article_keys(item),
         story_keys=keys.build_story_keys(item, scores),
         market_keys=keys.build_market_keys(scores),
@@ -113,7 +115,7 @@ class StoryIndex:
             for key in (*scored.article_keys, *scored.story_keys, *market_keys):
                 start = ranges[key][0] if key in ranges else time - MATCH_WINDOW
                 ranges[key] = (start, time + MATCH_WINDOW)
-            for key in (*scored.article_keys, keys.build_wording_key(scored.item)):
+            for key in (*scored.article_keys, scored.wording_key):
                 ranges[key] = (EARLIEST_TIME, time + MATCH_WINDOW)
             ranges[scored.item_key] = (EARLIEST_TIME, LATEST_TIME)
         self._stories_by_key = _load_stories(session, ranges)
@@ -131,7 +133,7 @@ class StoryIndex:
             or self._match_copy(scored)
             or self._match_labelled_correction(scored)
             or self._match_relisted_item(scored)
-            or self._match_reposted_title(scored.item)
+            or self._match_reposted_title(scored)
         )
 
     def _match_article(self, scored: ScoredItem) -> Match | None:
@@ -157,9 +159,8 @@ class StoryIndex:
 
     def _match_copy(self, scored: ScoredItem) -> Match | None:
         item = scored.item
-        wording = analyze_wording(item.title)
         for story in self._list_stories(scored.story_keys, item):
-            if not is_rewording(analyze_wording(story.title), wording):
+            if not is_rewording(analyze_wording(story.title), analyze_wording(item.title)):
                 continue
             is_recurring = (
                 story.has_source(item.source)
@@ -195,9 +196,9 @@ class StoryIndex:
                     return Match(story, is_correction=False)
         return None
 
-    def _match_reposted_title(self, item: NewsItem) -> Match | None:
+    def _match_reposted_title(self, scored: ScoredItem) -> Match | None:
         """Match a publisher's old title under a new link, as an aggregator lists it days later."""
-        stories = self._list_newest_stories(keys.build_wording_key(item))
+        item, stories = scored.item, self._list_newest_stories(scored.wording_key)
         if (
             not stories
             or item.is_retraction
@@ -230,7 +231,7 @@ class StoryIndex:
 
 def _list_permanent_keys(scored: ScoredItem) -> list[UUID]:
     """Return the keys that apply beyond MATCH_WINDOW. An undated title is new only once."""
-    wording_keys = [keys.build_wording_key(scored.item)] if scored.item.is_undated else []
+    wording_keys = [scored.wording_key] if scored.item.is_undated else []
     return [*scored.article_keys, *wording_keys]
 
 

@@ -4,11 +4,13 @@ from dataclasses import replace
 from datetime import datetime
 from typing import NamedTuple
 
+from app.domain.events.pair_model import load_pair_model
 from app.domain.events.profiles import Profile, build_profile
 from app.domain.headlines.duplicates import ScoredItem, score_item
 from app.domain.headlines.items import NewsItem
 from app.scoring.announcements.reader import read_announcement
 from app.scoring.announcements.types import Announcement
+from app.scoring.scorer import score_headline
 
 
 class AnalyzedItem(NamedTuple):
@@ -24,6 +26,13 @@ class AnalyzedItem(NamedTuple):
         """Return a copy that was published at `now` at the latest."""
         item = replace(self.item, published_at=min(self.item.published_at, now))
         return self._replace(scored=self.scored._replace(item=item))
+
+
+def load_models() -> None:
+    """They otherwise load on first use: during the first headline, and in each forked process."""
+    title = "Gold rises"
+    build_profile(title, score_headline(title))
+    load_pair_model()
 
 
 def analyze_item(item: NewsItem) -> AnalyzedItem:

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import timedelta
+from typing import NamedTuple
 
 import httpx
 
@@ -80,14 +81,22 @@ def _check_calendar(check: SourceCheck, http_client: httpx.Client, source: Calen
     ]
 
 
+class _PriceRequest(NamedTuple):
+    label: str
+    endpoint: PriceEndpoint
+    symbols: list[str]
+    time_range: timedelta
+
+
 def _check_prices(check: SourceCheck, client: PriceClient, clock: Clock) -> None:
     """Request every market's latest price, and the first market's history."""
     source = client.source
-    requests: list[tuple[str, PriceEndpoint, list[str], timedelta]] = [
-        ("latest", source.latest, symbols, LATEST_RANGE) for symbols in list_batches(source)
+    requests = [
+        _PriceRequest("latest", source.latest, symbols, LATEST_RANGE)
+        for symbols in list_batches(source)
     ]
     requests += [
-        (label, endpoint, list(source.spellings)[:1], HISTORY_RANGE)
+        _PriceRequest(label, endpoint, list(source.spellings)[:1], HISTORY_RANGE)
         for label, endpoint in (("history", source.history), ("daily", source.daily))
         if endpoint
     ]

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Mapping
 from datetime import datetime
 from decimal import Decimal
+from functools import lru_cache
 
 from app.markets.catalog import CatalogMarket
 
@@ -11,6 +12,7 @@ from app.markets.catalog import CatalogMarket
 CONTRACT_PATTERN = r"\b(?:{roots})([FGHJKMNQUVXZ])(?:20)?\d?(\d)\b"
 
 
+@lru_cache
 def find_contract(market: CatalogMarket, spelling: str) -> str:
     """Return the contract month that `spelling` names, or an empty text."""
     if not market.futures_roots:

@@ -24,8 +24,8 @@ from app.workflows.ingest.analysis import AnalyzedItem
 from app.workflows.ingest.intake import store_news_items
 from app.workflows.pipeline.evaluation import apply_stored_prices, evaluate_states
 
-# Prices and grades do not depend on when they are computed, so they are computed in bulk.
-SETTLEMENT_INTERVAL = timedelta(days=1)
+# Grades do not depend on when they are computed, so they are computed in bulk.
+GRADING_INTERVAL = timedelta(days=1)
 # PostgreSQL prunes a row's old versions only after a commit.
 STEPS_PER_COMMIT = 20
 # The tables start empty and grow faster than their statistics, so each statement is planned once,
@@ -91,23 +91,27 @@ class Simulation:
 
     def run_steps(self, end: datetime | None = None) -> Iterator[datetime]:
         """Run the steps up to `end`, or until none is left, and yield the time of each."""
+        apply_stored_prices(self._session, get_catalog())
         step_count = 0
-        settled_at = None
+        graded_at = None
         while self._has_step(end):
             now = heappop(self._step_times)
             self._run_step(self._steps.pop(now), now, is_last=not self._has_step(end))
             step_count += 1
             if step_count % STEPS_PER_COMMIT == 0:
                 self._session.commit()
-            if settled_at is None or now - settled_at >= SETTLEMENT_INTERVAL:
-                self.settle_reads(now)
-                settled_at = now
+            if graded_at is None or now - graded_at >= GRADING_INTERVAL:
+                self._grade_reads(now)
+                graded_at = now
             yield now
         self._session.commit()
 
     def settle_reads(self, now: datetime) -> None:
         """Price any read that waits for a quote, grade those that are due at `now`, and commit."""
         apply_stored_prices(self._session, get_catalog())
+        self._grade_reads(now)
+
+    def _grade_reads(self, now: datetime) -> None:
         for desk in Desk:
             for _ in grade_in_batches(self._session, desk, now):
                 self._session.commit()

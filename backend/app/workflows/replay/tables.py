@@ -135,6 +135,8 @@ def _match_number(text: str, decimal_separator: str) -> re.Match[str] | None:
     return NUMBER_PATTERNS[decimal_separator].fullmatch(" ".join(words))
 
 
+# A price file repeats each time for every market.
+@lru_cache(maxsize=16_384)
 def _parse_time(text: str, time_format: TimeFormat) -> datetime:
     if match := YEAR_FIRST_PATTERN.fullmatch(text):
         year, month, day, hour, rest = match.groups()
