@@ -89,6 +89,18 @@ def test_the_strong_reads_of_two_desks_share_one_push(scenario, list_pushes, add
     assert "DAX: strong bearish read" in push.body
 
 
+def test_only_every_strong_read_adds_a_thin_read_to_the_events_push(
+    scenario, list_pushes, add_report, save_settings
+):
+    default_user, eager_user = (scenario.create_user("pro", ["EURUSD"]) for _ in range(2))
+    save_settings(eager_user, "every_strong_read")
+
+    add_report({"EURUSD": "bull"}, strength=20)
+
+    assert [push.body for push in list_pushes(default_user)] == [f"{TITLE}\nTouches EURUSD"]
+    assert "rests on little news" in list_pushes(eager_user)[0].body
+
+
 def test_a_later_strong_read_silently_replaces_the_events_push(scenario, list_pushes, add_report):
     user = scenario.create_user("pro", ["EURUSD"])
     add_report({"EURUSD": "neutral"}, strength=20)

@@ -79,6 +79,17 @@ def test_a_report_before_the_scheduled_time_leaves_the_push_to_the_release(
     assert [push.title for push in list_pushes(user)] == ["Bank of Canada rate decision"]
 
 
+def test_a_lone_report_days_after_the_scheduled_time_does_not_push(
+    scenario, list_pushes, publish_title, schedule_decision
+):
+    user = scenario.create_user("pro", ["USDCAD"])
+    schedule_decision(timedelta(days=-2))
+
+    publish_title(DECISION_TITLE)
+
+    assert list_pushes(user) == []
+
+
 def test_a_second_publisher_overrules_the_scheduled_time(
     scenario, list_pushes, publish_title, schedule_decision
 ):
@@ -123,6 +134,7 @@ def test_an_earnings_report_that_adds_the_share_price_pushes(scenario, list_push
         (None, Effect("BTCUSD", 60, "crypto_operations"), ["BTCUSD"]),
         (None, Effect("XAUUSD", 20, "us_politics"), []),
         (None, Effect("XAUUSD", 60, "us_rates"), []),
+        (None, Effect("WTI", 70, "oil_inventories"), []),
         (None, Effect("SPX", 60, "price_move"), []),
     ],
 )

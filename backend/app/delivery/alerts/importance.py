@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from sqlmodel import Session, col, select
 
-from app.delivery.alerts.schedule import is_before_release
+from app.delivery.alerts.schedule import is_off_schedule
 from app.domain.events.models import EventMarket
 from app.domain.events.profiles import TERM_SEPARATOR, Facet, Profile, Style, parse_profile
 from app.domain.events.summary import SECOND_HAND_STYLES
@@ -64,7 +64,7 @@ def is_important_read(session: Session, read: Read) -> bool:
     else:
         is_important = lead.is_news and read.strength >= STRONG_READ_THRESHOLD
     subject = lead.profile.subject
-    return is_important and not (subject and is_before_release(session, subject, read.posted_at))
+    return is_important and not (subject and is_off_schedule(session, subject, read.posted_at))
 
 
 def is_caused_by_news(session: Session, read: Read) -> bool:

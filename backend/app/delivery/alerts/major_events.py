@@ -8,7 +8,7 @@ from sqlalchemy import Row, text
 from sqlmodel import Session
 
 from app.delivery.alerts.major_markets import Effect, list_major_markets
-from app.delivery.alerts.schedule import is_before_release
+from app.delivery.alerts.schedule import is_off_schedule
 from app.domain.events.models import EventKind
 from app.domain.events.profiles import Facet, Style
 from app.domain.market_state.window import WINDOW_DURATION
@@ -92,13 +92,13 @@ def _list_due_markets(session: Session, event: Row[Any], now: datetime) -> list[
 
 
 def _is_current(session: Session, event: Row[Any], now: datetime) -> bool:
-    """Whether the event is recent, and its outcome does not precede its scheduled time."""
+    """Whether the event is recent, and its outcome is on schedule or confirmed."""
     if not event.is_first_tier:
         is_release = EventKind[event.kind] == EventKind.DATA_RELEASE
         max_age = MAX_RELEASE_AGE if is_release else MAX_REPORT_AGE
         return bool(now - event.first_published_at < max_age)
     if event.outcome_fetched_at is None:
         return False
-    return event.recent_publisher_count > 1 or not is_before_release(
+    return event.recent_publisher_count > 1 or not is_off_schedule(
         session, event.subject, event.outcome_fetched_at
     )

@@ -22,8 +22,8 @@ RELEASE_TIERS = {
 MINOR_TIER = 3
 # News that is major only by its coverage must weigh this much on a market.
 MIN_EFFECT_WEIGHT = 55
-# Every wire carries central bankers' remarks and bond yields, so coverage does not rank them.
-ROUTINE_DRIVER_SUFFIXES = (f"_{Topic.RATES}", f"_{Topic.YIELDS}")
+# Every wire carries central bankers' remarks, bond yields and weekly inventories.
+ROUTINE_DRIVER_SUFFIXES = (f"_{Topic.RATES}", f"_{Topic.YIELDS}", f"_{Topic.INVENTORIES}")
 
 
 class Effect(NamedTuple):

@@ -23,6 +23,8 @@ class Variant(NamedTuple):
     plan: Plan
     # Most affected first.
     symbols: tuple[str, ...]
+    # Those of `symbols` whose read the alert states.
+    read_symbols: tuple[str, ...]
     # Those of `symbols` whose read reverses the user's last alert.
     reversed_symbols: frozenset[str]
     is_silent: bool
@@ -46,14 +48,22 @@ def choose_variant(content: AlertContent, recipient: Recipient) -> Variant | Non
         if not (has_news or _has_urgent_reversal(content, reversed_alerts)):
             retracted_id = next(iter(reversed_alerts.values())).collapse_id
             symbols = tuple(reversed_alerts)
-            return Variant(recipient.plan, symbols, reversed_symbols, True, retracted_id)
+            return Variant(recipient.plan, symbols, symbols, reversed_symbols, True, retracted_id)
         is_silent = recipient.is_quiet
     elif has_news and not recipient.is_quiet:
         is_silent = recipient.has_event_alert
     else:
         return None
-    symbols = tuple(symbol for symbol in content.market_ids if symbol in standing_alerts)
-    return Variant(recipient.plan, symbols, reversed_symbols, is_silent)
+    read_symbols = tuple(
+        read.symbol
+        for read in reads
+        if not read.is_thin
+        or read.symbol in reversed_symbols
+        or recipient.level == AlertLevel.EVERY_STRONG_READ
+    )
+    event_symbols = (symbol for symbol in content.event_market_ids if symbol in standing_alerts)
+    symbols = tuple(dict.fromkeys([*read_symbols, *event_symbols]))
+    return Variant(recipient.plan, symbols, read_symbols, reversed_symbols, is_silent)
 
 
 def get_standing_duration(content: AlertContent) -> timedelta:

@@ -10,22 +10,23 @@ from app.domain.calendar.models import CalendarEntry
 MAX_CLOCK_SKEW = timedelta(minutes=2)
 # A report belongs to a release that was scheduled at most this long before it.
 MAX_REPORT_DELAY = timedelta(hours=12)
+# A release does not recur this soon before or after a listed one.
 MAX_LOOKAHEAD = timedelta(hours=24)
+MAX_LOOKBACK = timedelta(days=5)
 
 
-def is_before_release(session: Session, subject: str, reported_at: datetime) -> bool:
-    """Whether `subject` is scheduled only after `reported_at`.
+def is_off_schedule(session: Session, subject: str, reported_at: datetime) -> bool:
+    """Whether the calendar lists `subject` near `reported_at`, but not just before it.
 
-    Such a report is misdated or is a misread preview. An unlisted subject gives False.
+    Such a report is misdated, a misread preview or a recap.
     """
     scheduled_at = col(CalendarEntry.scheduled_at)
-    release_time = session.exec(
-        select(scheduled_at)
-        .where(
-            scheduled_at.between(reported_at - MAX_REPORT_DELAY, reported_at + MAX_LOOKAHEAD),
+    release_times = session.exec(
+        select(scheduled_at).where(
+            scheduled_at.between(reported_at - MAX_LOOKBACK, reported_at + MAX_LOOKAHEAD),
             CalendarEntry.subject == subject,
         )
-        .order_by(scheduled_at)
-        .limit(1)
-    ).first()
-    return release_time is not None and release_time > reported_at + MAX_CLOCK_SKEW
+    ).all()
+    return bool(release_times) and not any(
+        -MAX_CLOCK_SKEW <= reported_at - time <= MAX_REPORT_DELAY for time in release_times
+    )

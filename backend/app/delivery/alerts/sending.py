@@ -80,10 +80,10 @@ class AlertSender:
 
     def _build_event(self, variant: Variant) -> AlertEvent:
         text = self._build_text(variant, is_late=self._now - self._alert.raised_at > MAX_LIVE_AGE)
-        read = self._contents[variant.plan].reads.get(variant.symbols[0])
+        reads = self._contents[variant.plan].reads
         return AlertEvent(
             alert_id=self._alert.id,
-            read_id=read.id if read else None,
+            read_id=reads[variant.read_symbols[0]].id if variant.read_symbols else None,
             symbol=variant.symbols[0],
             symbols=list(variant.symbols),
             title=text.title,
@@ -110,7 +110,7 @@ class AlertSender:
         user_ids: dict[tuple[str, Direction], list[UUID]] = defaultdict(list)
         for user_id, variant in sent.items():
             reads = self._contents[variant.plan].reads
-            for symbol in reads.keys() & variant.symbols:
+            for symbol in variant.read_symbols:
                 direction = Direction.NEUTRAL if variant.retracted_id else reads[symbol].direction
                 user_ids[symbol, direction].append(user_id)
         expires_at = self._alert.raised_at + get_standing_duration(self._contents[Plan.PRO])

@@ -38,8 +38,10 @@ def build_alert_text(
     content: AlertContent, variant: Variant, raised_at: datetime | None
 ) -> AlertText:
     """Name the user's markets and the cause. A late alert passes `raised_at`, to state it."""
-    reads = [content.reads[symbol] for symbol in variant.symbols if symbol in content.reads]
-    other_symbols = ", ".join(symbol for symbol in variant.symbols if symbol not in content.reads)
+    reads = [content.reads[symbol] for symbol in variant.read_symbols]
+    other_symbols = ", ".join(
+        symbol for symbol in variant.symbols if symbol not in variant.read_symbols
+    )
     lines = [[_name_read(read, read.symbol), *_list_facts(read, variant)] for read in reads]
     if variant.retracted_id:
         title, cause = _name_retraction(reads), _describe_cause(reads[0], RETRACTION_PREFIXES)
