@@ -121,6 +121,31 @@ test('a row gains its STRETCHED and NO-CHASE badges as the price moves', async (
   await expect(row).toContainText(/\+1.10% since 10:14 read.*NO-CHASE/);
 });
 
+test("a row's name follows its move again once a second badge goes", async ({
+  page,
+  backend,
+  signIn,
+}) => {
+  await signIn('pro');
+  await backend.pin('XAUUSD');
+  await backend.setPrice('XAUUSD', 2000);
+  await backend.addHeadline({
+    symbol: 'XAUUSD',
+    title: 'Bullion gains',
+    direction: 'bull',
+    strength: 40,
+  });
+  await page.goto('/');
+  const name = getBoardRow(page, 'XAUUSD').getByText('Gold', { exact: true });
+  const expectedBox = await name.boundingBox();
+
+  await backend.setPrice('XAUUSD', 2012);
+  await expect(name).toBeHidden();
+  await backend.setPrice('XAUUSD', 2000);
+
+  await expect.poll(() => name.boundingBox()).toEqual(expectedBox);
+});
+
 test('acceptance check 9: macro rows show Paused over the weekend, with no reload', async ({
   page,
   backend,

@@ -10,6 +10,8 @@ type CardProps = ViewProps & {
 };
 
 export function Card({ accentTone, isPadded = true, className, style, ...props }: CardProps) {
+  // Not memoized, for the same reason as `Text`.
+  'use no memo';
   return (
     <View
       className={clsx(
