@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { getErrorMessage } from '@/api/error-messages';
 import { openPaywall } from '@/lib/navigation';
 import { useIsLargeText } from '@/lib/use-is-large-text';
 import { colors, getTranslucentColor, type Tone } from '@/theme/tokens';
@@ -36,6 +37,20 @@ export function Banner({ title, message, icon, tone = 'accent', action, classNam
       </View>
       {action && !isLargeText && <TextButton {...action} tone={tone} className="-my-3" />}
     </Card>
+  );
+}
+
+type ErrorBannerProps = { error: unknown; title?: string; onRetry: () => void };
+
+export function ErrorBanner({ error, title = "This didn't load", onRetry }: ErrorBannerProps) {
+  return (
+    <Banner
+      icon="warning"
+      tone="warning"
+      title={title}
+      message={getErrorMessage(error)}
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 export { Badge } from './badge';
-export { Banner, LockCard } from './banner';
+export { Banner, ErrorBanner, LockCard } from './banner';
 export { Button, DismissButton, IconButton, TextButton } from './button';
 export { Card } from './card';
 export { CHASE_BADGES, ChaseBadge } from './chase-badge';

@@ -1,6 +1,4 @@
-import { getErrorMessage } from '@/api/error-messages';
-
-import { Banner } from './banner';
+import { Banner, ErrorBanner } from './banner';
 import type { QueryViewProps } from './query-view';
 import { SkeletonGroup } from './skeleton';
 
@@ -21,16 +19,6 @@ export function SectionQueryView<Data>({
       />
     );
   }
-  if (query.isError) {
-    return (
-      <Banner
-        icon="warning"
-        tone="warning"
-        title="This didn't load"
-        message={getErrorMessage(query.error)}
-        action={{ label: 'Retry', onPress: () => query.refetch() }}
-      />
-    );
-  }
+  if (query.isError) return <ErrorBanner error={query.error} onRetry={() => query.refetch()} />;
   return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 }

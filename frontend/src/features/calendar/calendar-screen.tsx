@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
@@ -17,7 +17,7 @@ import {
   SkeletonRows,
   StackHeader,
 } from '@/components/ui';
-import { useBoard } from '@/features/board';
+import { EmptyBoardState, useBoard } from '@/features/board';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import { useServerNow } from '@/lib/server-clock';
 import { useRefresh } from '@/lib/use-refresh';
@@ -115,15 +115,7 @@ function EmptyCalendar({ hasSource, symbol, onShowAll }: EmptyCalendarProps) {
     );
   }
   if (isBoardEmpty && !symbol) {
-    return (
-      <EmptyState
-        icon="pin"
-        title="No markets to follow yet"
-        message="Pin a market to see the releases that move it."
-      >
-        <Button icon="add" label="Add market" onPress={() => router.push('/search')} />
-      </EmptyState>
-    );
+    return <EmptyBoardState message="Pin a market to see the releases that move it." />;
   }
   return (
     <EmptyState

@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { Focus } from '@/generated';
 import {
   Banner,
-  Button,
   Card,
   DeskStatusBanners,
   Disclaimer,
@@ -16,6 +14,7 @@ import {
   Text,
   TextButton,
 } from '@/components/ui';
+import { EmptyBoardState } from '@/features/board';
 import { openMarket } from '@/lib/navigation';
 
 import { formatPoints } from './chart-text';
@@ -61,13 +60,11 @@ function FocusCards({ focus: { items, sharedDriver } }: { focus: Focus }) {
 function EmptyFocus({ focus: { marketCount, nearest, thresholdPoints } }: { focus: Focus }) {
   if (marketCount === 0) {
     return (
-      <EmptyState
+      <EmptyBoardState
         icon="focus"
         title="Nothing to watch yet"
         message="Pin a market, and it appears here whenever its news shifts."
-      >
-        <Button label="Add market" icon="add" onPress={() => router.push('/search')} />
-      </EmptyState>
+      />
     );
   }
   return (

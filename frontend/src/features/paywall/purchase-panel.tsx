@@ -2,9 +2,16 @@ import { useNavigation } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/error-messages';
 import type { Entitlement } from '@/generated';
-import { Banner, Button, Skeleton, SkeletonGroup, Text, TextButton } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  TextButton,
+} from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 import { useServerNow } from '@/lib/server-clock';
 import { useTimeFormat } from '@/hooks/use-time-format';
@@ -116,12 +123,10 @@ export function PurchasePanel() {
     const failedQuery = [entitlementQuery, offersQuery].find((query) => query.isError);
     if (!failedQuery) return <OfferSkeleton />;
     return (
-      <Banner
-        icon="warning"
-        tone="warning"
+      <ErrorBanner
         title="The price didn't load"
-        message={getErrorMessage(failedQuery.error)}
-        action={{ label: 'Retry', onPress: () => failedQuery.refetch() }}
+        error={failedQuery.error}
+        onRetry={() => failedQuery.refetch()}
       />
     );
   }

@@ -11,7 +11,7 @@ import {
   Screen,
   TabHeader,
 } from '@/components/ui';
-import { listActiveEntries, useBoard } from '@/features/board';
+import { EmptyBoardState, listActiveEntries, useBoard } from '@/features/board';
 import { EventSkeleton } from '@/features/events';
 
 import type { TimelineFilter } from './live-reads';
@@ -84,15 +84,7 @@ function TimelineContent({ markets, ...props }: EmptyTimelineProps & { markets: 
 
 function EmptyTimeline({ filter, isBoardEmpty, onClearFilter }: EmptyTimelineProps) {
   if (isBoardEmpty && !filter.symbol) {
-    return (
-      <EmptyState
-        icon="pin"
-        title="No markets to follow yet"
-        message="Pin a market, and its reads will appear here as they post."
-      >
-        <Button icon="add" label="Add market" onPress={() => router.push('/search')} />
-      </EmptyState>
-    );
+    return <EmptyBoardState message="Pin a market, and its reads will appear here as they post." />;
   }
   if (filter.kind ?? filter.symbol) {
     return (
