@@ -42,6 +42,15 @@ def test_popular_markets_get_news_on_both_sides():
         assert counts[symbol, "bear"], symbol
 
 
+@pytest.mark.parametrize("symbol", ["EURUSD", "USDJPY", "GBPUSD"])
+def test_a_major_pair_averages_40_to_60_headlines_a_weekday(symbol):
+    monday = START_TIME - timedelta(days=START_TIME.weekday(), hours=START_TIME.hour)
+    items = list_sample_items(monday, monday + timedelta(days=5))
+    stories = {(item.published_at.date(), item.title) for item in items}
+    symbols = [score.symbol for _, title in stories for score in score_headline(title)]
+    assert 40 <= symbols.count(symbol) / 5 <= 60
+
+
 def test_history_is_seeded_and_extended(client, session, scenario, monkeypatch):
     monkeypatch.setattr(history, "HISTORY_DURATION", timedelta(hours=28))
     monkeypatch.setattr(history, "RECENT_DURATION", timedelta(hours=1))
