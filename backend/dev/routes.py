@@ -84,6 +84,7 @@ def reset_database(request: TimeRequest, services: ServicesDep, settings: DevSet
 
 @router.put("/clock")
 def move_clock(request: TimeRequest, services: ServicesDep, settings: DevSettingsDep) -> None:
+    """Fix the clock until a restart, and run the periodic tasks once."""
     with pause_tasks(settings):
         create_dev_clock(settings).fix_time(request.now)
         run_scheduled_tasks(use_inline_tasks(services))
@@ -114,6 +115,7 @@ def set_plan(request: PlanRequest, viewer: ViewerDep, services: ServicesDep) -> 
 
 @router.post("/headlines")
 def add_headline(request: HeadlineRequest, services: ServicesDep) -> CreatedHeadline:
+    """Store a headline with the given score, and evaluate its market."""
     market = require_market(request.symbol)
     headline_id = scenario.add_headline(
         use_inline_tasks(services),
