@@ -5,7 +5,7 @@ import sys
 
 # After each query a thread waits this long for the GIL while another computes; the default is 5 ms.
 THREAD_SWITCH_INTERVAL_SECONDS = 0.001
-GC_ALLOCATION_THRESHOLD = 10_000
+GC_ALLOCATION_THRESHOLD = 100_000
 
 
 def tune_interpreter() -> None:

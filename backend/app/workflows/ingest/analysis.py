@@ -1,5 +1,7 @@
 """The part of intake that needs no database, and so runs outside its lock or in another process."""
 
+from collections import Counter
+from collections.abc import Sequence
 from dataclasses import replace
 from datetime import datetime
 from typing import NamedTuple
@@ -39,3 +41,22 @@ def analyze_item(item: NewsItem) -> AnalyzedItem:
     scored = score_item(item)
     profile = build_profile(item.title, scored.scores)
     return AnalyzedItem(scored, read_announcement(item.title), profile)
+
+
+def partition_by_urgency(
+    items: Sequence[AnalyzedItem],
+) -> tuple[list[AnalyzedItem], list[AnalyzedItem]]:
+    """Return the items that an evaluation must see, and the rest, each in the order of `items`."""
+    version_counts = Counter(key for analyzed in items for key in analyzed.scored.article_keys)
+    urgent_items: list[AnalyzedItem] = []
+    other_items: list[AnalyzedItem] = []
+    for analyzed in items:
+        is_urgent = (
+            analyzed.scored.scores
+            or analyzed.announcement
+            or analyzed.item.is_correction
+            # The versions of one article stay in order, since the later one corrects the earlier.
+            or any(version_counts[key] > 1 for key in analyzed.scored.article_keys)
+        )
+        (urgent_items if is_urgent else other_items).append(analyzed)
+    return urgent_items, other_items

@@ -3,14 +3,12 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlmodel import Session
-
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.keys import build_item_key, find_known_keys
 from app.domain.source_health.models import SourceHealth
 from app.services.container import Services
 from app.services.sources.feeds import FeedSource
-from app.workflows.ingest.analysis import analyze_item
+from app.workflows.ingest.analysis import AnalyzedItem, analyze_item, partition_by_urgency
 from app.workflows.ingest.feeds import parse_feed
 from app.workflows.ingest.http import FetchError, fetch_document
 from app.workflows.ingest.intake import lock_intake, store_news_items
@@ -22,14 +20,19 @@ BATCH_SIZE = 200
 
 def ingest_items(services: Services, items: Sequence[NewsItem]) -> None:
     """Score and store the new stories among `items`, and have their markets evaluated."""
+    new_items = sorted(_drop_known_items(services, items), key=lambda item: item.published_at)
+    # Two items in three link no market, and need not delay the evaluation of the others.
+    for analyzed_items in partition_by_urgency([analyze_item(item) for item in new_items]):
+        _store_items(services, analyzed_items)
+
+
+def _store_items(services: Services, items: Sequence[AnalyzedItem]) -> None:
     market_ids: set[str] = set()
-    with services.open_transaction() as session:
-        new_items = sorted(_drop_known_items(session, items), key=lambda item: item.published_at)
-        for offset in range(0, len(new_items), BATCH_SIZE):
-            batch = [analyze_item(item) for item in new_items[offset : offset + BATCH_SIZE]]
+    for offset in range(0, len(items), BATCH_SIZE):
+        with services.open_transaction() as session:
             lock_intake(session)
+            batch = items[offset : offset + BATCH_SIZE]
             market_ids |= store_news_items(session, batch, services.clock.now()).market_ids
-            session.commit()
     enqueue_by_desk(services, evaluate_markets, market_ids)
 
 
@@ -56,13 +59,13 @@ def _drop_known_undated_items(services: Services, items: list[NewsItem]) -> list
     """Every fetch stamps an undated item anew, so a frozen feed would otherwise look current."""
     if not any(item.is_undated for item in items):
         return items
-    with services.open_transaction() as session:
-        return _drop_known_items(session, items)
+    return _drop_known_items(services, items)
 
 
-def _drop_known_items(session: Session, items: Sequence[NewsItem]) -> list[NewsItem]:
+def _drop_known_items(services: Services, items: Sequence[NewsItem]) -> list[NewsItem]:
     items_by_key = {build_item_key(item): item for item in items}
-    known_keys = find_known_keys(session, items_by_key)
+    with services.open_transaction() as session:
+        known_keys = find_known_keys(session, items_by_key)
     return [item for key, item in items_by_key.items() if key not in known_keys]
 
 
