@@ -1,20 +1,17 @@
 """Trains and measures event grouping: `python -m dev.grouping --help`."""
 
-import gzip
 import json
 from collections import defaultdict
 from pathlib import Path
 from typing import Annotated
 
 import typer
-from sklearn.linear_model import LogisticRegression
 
-from app.domain.events.features import calculate_features
-from app.domain.events.pair_model import MODEL_PATH
+from app.domain.events.pair_model import save_pair_model
 from dev.grouping.corpus import read_corpus, read_pairs
+from dev.grouping.labels import read_training_labels
 from dev.grouping.statistics import count_words
-
-REGULARIZATION = 10
+from dev.grouping.training import fit_pair_model, list_examples
 
 HeadlineFiles = Annotated[
     list[Path], typer.Argument(exists=True, help="CSV: id,published_at,source,title")
@@ -25,27 +22,17 @@ commands = typer.Typer(add_completion=False, no_args_is_help=True)
 
 @commands.command("train")
 def train_pair_model(headlines: HeadlineFiles) -> None:
-    """Fit the pair model to training_pairs.csv, counting words up to its last headline."""
-    corpus = read_corpus(headlines)
-    pairs = read_pairs("training_pairs.csv", corpus)
-    end = max(pair.second.published_at for pair in pairs)
-    statistics = count_words([row.title for row in corpus.values() if row.published_at <= end])
-    rows = [
-        calculate_features(
-            first.profile, second.profile, second.published_at - first.published_at, statistics
-        )
-        for first, second, _ in pairs
-    ]
-    regression = LogisticRegression(C=REGULARIZATION, max_iter=1000).fit(
-        [list(row.values()) for row in rows], [pair.is_same_event for pair in pairs]
+    """Fit the pair model to the training labels, counting words up to their last headline."""
+    corpus, labels = read_corpus(headlines), read_training_labels()
+    times = [corpus[headline_id].published_at for headline_id in labels.events]
+    start, end = min(times), max(times)
+    known_headlines = [row for row in corpus.values() if row.published_at <= end]
+    statistics = count_words([row.stored_title for row in known_headlines])
+    examples = list_examples(
+        [row for row in known_headlines if row.published_at >= start], labels, statistics
     )
-    model = {
-        "intercept": round(regression.intercept_[0], 3),
-        "coefficients": dict(zip(rows[0], regression.coef_[0].round(3), strict=True)),
-        "statistics": {"rarities": statistics.rarities, "names": sorted(statistics.names)},
-    }
-    MODEL_PATH.write_bytes(gzip.compress(json.dumps(model).encode(), mtime=0))
-    typer.echo(f"Trained on {len(pairs)} pairs and {len(statistics.rarities)} words.")
+    save_pair_model(fit_pair_model(examples, statistics))
+    typer.echo(f"Trained on {len(examples)} pairs and {len(statistics.rarities)} words.")
 
 
 @commands.command("evaluate")

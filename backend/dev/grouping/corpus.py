@@ -37,14 +37,14 @@ class LabelledPair(NamedTuple):
     is_same_event: bool
 
 
-def _read_rows(path: Path) -> list[dict[str, str]]:
+def read_rows(path: Path) -> list[dict[str, str]]:
     with path.open(encoding="utf-8", newline="") as file:
         return list(csv.DictReader(file))
 
 
 def read_corpus(paths: Sequence[Path]) -> dict[str, RecordedHeadline]:
     """Return the first occurrence of each title by its id, oldest first."""
-    rows = [RecordedHeadline.model_validate(row) for path in paths for row in _read_rows(path)]
+    rows = [RecordedHeadline.model_validate(row) for path in paths for row in read_rows(path)]
     corpus: dict[str, RecordedHeadline] = {}
     for headline in sorted(rows, key=lambda row: row.published_at):
         corpus.setdefault(headline.id, headline)
@@ -54,5 +54,5 @@ def read_corpus(paths: Sequence[Path]) -> dict[str, RecordedHeadline]:
 def read_pairs(file_name: str, corpus: dict[str, RecordedHeadline]) -> list[LabelledPair]:
     return [
         LabelledPair(corpus[row["first_id"]], corpus[row["second_id"]], row["is_same_event"] == "1")
-        for row in _read_rows(DATA_DIRECTORY / file_name)
+        for row in read_rows(DATA_DIRECTORY / file_name)
     ]

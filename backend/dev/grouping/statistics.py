@@ -5,8 +5,8 @@ from collections import Counter
 from collections.abc import Sequence
 from math import log
 
-from app.domain.events.features import WordStatistics
 from app.domain.events.profiles import list_stems
+from app.domain.events.word_statistics import WordStatistics
 
 MIN_TITLE_COUNT = 3
 # A name is capitalised in at least this share of its uses inside a sentence.

@@ -124,3 +124,12 @@ def test_euro_area_inflation_is_major_only_as_a_flash(report, list_events, scena
     report("Euro zone inflation rises to 2.7%")
 
     assert [event.major_at is not None for event in list_events()] == [is_major]
+
+
+def test_follow_up_of_major_news_is_ordinary(report, list_events):
+    report("Oracle ordered to pay $9 billion penalty in Brightloom antitrust case", "A")
+    report("Oracle loses Brightloom antitrust case, fined record $9 billion", "B")
+    report("Moody's downgrades Oracle as debt and losses mount", "C", minutes=10 * 60)
+    report("Oracle downgraded by Moody's, which warns of debt and losses", "D")
+
+    assert [event.major_at is not None for event in list_events()] == [True, False]

@@ -8,8 +8,14 @@ from sqlmodel import Session, col, select
 
 from app.delivery.alerts.schedule import is_off_schedule
 from app.domain.events.models import EventMarket
-from app.domain.events.profiles import TERM_SEPARATOR, Facet, Profile, Style, parse_profile
-from app.domain.events.summary import SECOND_HAND_STYLES
+from app.domain.events.profiles import (
+    SECOND_HAND_STYLES,
+    TERM_SEPARATOR,
+    Facet,
+    Profile,
+    Style,
+    parse_profile,
+)
 from app.domain.headlines.models import HeadlineScore
 from app.domain.market_state.weights import is_thin_news
 from app.domain.reads.models import Read, TriggerType

@@ -11,14 +11,10 @@ from pydantic_core import to_json
 from sqlalchemy import exists, func, select, text
 from sqlmodel import Session, col
 
-from app.domain.events.grouping import (
-    MAX_EVENT_DURATION,
-    Group,
-    Report,
-    ReportIndex,
-    list_lookup_terms,
-)
+from app.domain.events.grouping import find_group, is_follow_up
+from app.domain.events.index import MAX_EVENT_DURATION, Group, Report, ReportIndex
 from app.domain.events.models import EventKind, NewsEvent
+from app.domain.events.pair_model import load_pair_model
 from app.domain.events.profiles import (
     TERM_SEPARATOR,
     Facet,
@@ -50,7 +46,7 @@ REVISION_DAYS = {"euro_area:inflation": range(12, 25)}
 # `terms` is a JSON object, whose keys `?|` finds by binary search. `&&` compares every pair.
 _CANDIDATES_QUERY = text("""
     SELECT recent.published_at, array_to_string(event_terms, :separator) AS joined_terms,
-        event_id, first_published_at, subject, report_count
+        event_id, first_published_at, subject, report_count, major_at IS NOT NULL AS is_major
     FROM (
         SELECT published_at, event_terms, event_id FROM headline
         WHERE published_at BETWEEN :start AND :end AND corrected_by_id IS NULL
@@ -86,12 +82,14 @@ def assign_events(session: Session, new_reports: Sequence[NewReport]) -> None:
             group = groups_by_headline_id.get(original_id) or _load_group(session, original_id)
         # A publisher may replace a preview with the outcome, which is another event.
         if group is None or profile.subject not in (None, group.subject):
-            group = index.find_group(profile, headline.published_at)
+            group = find_group(index, profile, headline.published_at)
         if group:
             stored_event_ids.add(group.id)
         group = group or Group(headline.event_id, headline.published_at)
         if _is_recap(session, profile, group, headline.published_at):
             profile = profile.remove_styles(Style.FIRST_TIER, Style.HEAVY)
+        elif is_follow_up(index, profile, group, headline.published_at):
+            profile = profile.remove_styles(Style.STRONG, Style.HEAVY)
         group.subject = group.subject or profile.subject
         group.report_count += 1
         groups_by_headline_id[headline.id] = group
@@ -103,7 +101,8 @@ def assign_events(session: Session, new_reports: Sequence[NewReport]) -> None:
 def _load_index(
     session: Session, new_reports: Sequence[NewReport], profiles: Sequence[Profile]
 ) -> ReportIndex:
-    terms = dict.fromkeys(term for profile in profiles for term in list_lookup_terms(profile))
+    index = ReportIndex(load_pair_model().statistics)
+    terms = dict.fromkeys(term for profile in profiles for term in index.list_lookup_terms(profile))
     parameters = {
         "start": new_reports[0].headline.published_at - MAX_EVENT_DURATION,
         "end": new_reports[-1].headline.published_at + MAX_EVENT_DURATION,
@@ -112,11 +111,12 @@ def _load_index(
         "scan_limit": MAX_SCANNED_REPORT_COUNT,
         "limit": MAX_CANDIDATE_COUNT,
     }
-    index = ReportIndex()
     groups: dict[UUID, Group] = {}
     for row in session.connection().execute(_CANDIDATES_QUERY, parameters).all():
         if (group := groups.get(row.event_id)) is None:
-            group = Group(row.event_id, row.first_published_at, row.subject, row.report_count)
+            group = Group(
+                row.event_id, row.first_published_at, row.subject, row.report_count, row.is_major
+            )
             groups[group.id] = group
         index.add_report(Report(row.published_at, parse_profile(row.joined_terms), group))
     return index
@@ -126,7 +126,8 @@ def _load_group(session: Session, headline_id: UUID) -> Group | None:
     event = session.get(NewsEvent, session.get_one(Headline, headline_id).event_id)
     if event is None:
         return None
-    return Group(event.id, event.first_published_at, event.subject, event.report_count)
+    is_major = event.major_at is not None
+    return Group(event.id, event.first_published_at, event.subject, event.report_count, is_major)
 
 
 def _is_recap(session: Session, profile: Profile, group: Group, published_at: datetime) -> bool:

@@ -1,43 +1,78 @@
 """Describes a pair of reports as numbers, for the model that tells whether they are one event."""
 
-from collections.abc import Iterable
+from collections.abc import Set
 from dataclasses import dataclass
 from datetime import timedelta
-from math import fsum, log1p, sqrt
+from math import log1p, sqrt
 
 from app.domain.events.profiles import Facet, Profile, Style
+from app.domain.events.word_statistics import WordStatistics
+from app.scoring.announcements.types import RATE_DECISION
 
-# Rarity is a word's inverse document frequency divided by that of an unseen word.
-UNSEEN_RARITY = 1.0
-
-_FACET_NAMES = {facet: facet.name.lower() for facet in Facet}
+COMPARED_FACETS = (
+    Facet.FIGURE,
+    Facet.SUBJECT,
+    Facet.COMPANY,
+    Facet.ASSET,
+    Facet.LEAD_ASSET,
+    Facet.BANK,
+    Facet.SPEAKER,
+    Facet.EFFECT,
+)
+DESCRIBED_FACETS = (*COMPARED_FACETS, Facet.MENTION)
+DESCRIBED_STYLES = (
+    Style.COMMENTARY,
+    Style.PRICE_MOVE,
+    Style.OPINION,
+    Style.ANALYSIS,
+    Style.QUOTATION,
+    Style.EARNINGS_TOPIC,
+    Style.PREVIEW,
+    Style.ANTICIPATION,
+    Style.ROUNDUP,
+    Style.REACTION,
+)
+GAP_UNIT = timedelta(minutes=10)
 
 
 @dataclass(frozen=True)
-class WordStatistics:
-    rarities: dict[str, float]
-    # The common words that are names of people, places and companies.
+class Description:
+    """What the features need of one report. It is calculated once for all the report's pairs."""
+
+    profile: Profile
+    word_weight: float
     names: frozenset[str]
-
-    def get_rarity(self, word: str) -> float:
-        return self.rarities.get(word, UNSEEN_RARITY)
-
-    def sum_weights(self, words: Iterable[str]) -> float:
-        return fsum([self.rarities.get(word, UNSEEN_RARITY) ** 2 for word in words])
-
-    def sum_name_weights(self, words: Iterable[str]) -> float:
-        return self.sum_weights(
-            [word for word in words if word in self.names or word not in self.rarities]
-        )
+    name_weight: float
+    # Each holds at most one word.
+    first_word: frozenset[str]
+    first_name: frozenset[str]
+    features: list[float]
 
 
-def _compare_facet(first: Profile, second: Profile, facet: Facet) -> dict[str, float]:
-    is_shared = bool(first[facet] & second[facet])
-    name = _FACET_NAMES[facet]
-    return {
-        f"same_{name}": is_shared,
-        f"different_{name}": bool(first[facet] and second[facet]) and not is_shared,
-    }
+def describe_report(profile: Profile, statistics: WordStatistics) -> Description:
+    words = profile[Facet.WORD]
+    names = frozenset(statistics.list_names(words))
+    word_weight, name_weight = statistics.sum_weights(words) or 1, statistics.sum_weights(names)
+    return Description(
+        profile=profile,
+        word_weight=word_weight,
+        names=names,
+        name_weight=name_weight,
+        first_word=frozenset(profile.lead_words[:1]),
+        first_name=frozenset(statistics.list_names(profile.lead_words)[:1]),
+        features=[
+            word_weight,
+            name_weight,
+            len(words),
+            *[bool(profile[facet]) for facet in DESCRIBED_FACETS],
+            *[style in profile[Facet.STYLE] for style in DESCRIBED_STYLES],
+        ],
+    )
+
+
+def list_bank_decisions(profile: Profile) -> list[str]:
+    """Return the subject of a rate decision by each central bank that `profile` names."""
+    return [f"{economy}:{RATE_DECISION}" for economy in profile[Facet.BANK]]
 
 
 def has_opposite_effect(first: Profile, second: Profile) -> bool:
@@ -46,46 +81,59 @@ def has_opposite_effect(first: Profile, second: Profile) -> bool:
 
 
 def calculate_features(
-    first: Profile, second: Profile, gap: timedelta, statistics: WordStatistics
-) -> dict[str, float]:
-    words = first[Facet.WORD], second[Facet.WORD]
-    shared_words = words[0] & words[1]
-    shared_names = statistics.sum_name_weights(shared_words)
-    shared_weight = statistics.sum_weights(shared_words)
-    totals = [statistics.sum_weights(side) or 1 for side in words]
-    other_names = [statistics.sum_name_weights(side - shared_words) for side in words]
-    lead_conflicts = [
-        statistics.sum_weights(side[Facet.LEAD] - shared_words) for side in (first, second)
-    ]
-    cosine = shared_weight / sqrt(totals[0] * totals[1])
-    commentary_count = sum(Style.COMMENTARY in side[Facet.STYLE] for side in (first, second))
-    differing_styles = first[Facet.STYLE] ^ second[Facet.STYLE]
-    topics = [side[Facet.SUBJECT] | side[Facet.MENTION] for side in (first, second)]
-    log_gap = log1p(abs(gap) / timedelta(minutes=10))
+    new: Description, earlier: Description, gap: timedelta, statistics: WordStatistics
+) -> list[float]:
+    """Return the model's inputs. A change to them or to their order requires training again."""
+    first, second = new.profile, earlier.profile
+    log_gap = log1p(abs(gap) / GAP_UNIT)
     shared_figures = first[Facet.FIGURE] & second[Facet.FIGURE]
-    features = {
-        "cosine": sqrt(cosine),
-        "containment": shared_weight / min(totals),
-        "shared_weight": log1p(shared_weight),
-        "shared_word_count": log1p(len(shared_words)),
-        "shared_names": log1p(shared_names),
-        "shared_plain_words": log1p(shared_weight - shared_names),
-        "conflicting_names": log1p(min(other_names)),
-        "conflicting_leads": min(lead_conflicts),
-        "other_names": log1p(max(other_names)),
-        "shared_precise_figure": any(len(figure.strip("0.")) > 1 for figure in shared_figures),
-        "same_announcement": bool(
-            first[Facet.SUBJECT] & topics[1] or second[Facet.SUBJECT] & topics[0]
-        ),
-        "speaker_gap": log_gap if first[Facet.SPEAKER] & second[Facet.SPEAKER] else 0,
-        "different_announcement": all(topics) and not topics[0] & topics[1],
-        "gap": log_gap,
-        "opposite_effect": has_opposite_effect(first, second),
-        "one_commentary": commentary_count == 1,
-        "both_commentary": commentary_count == 2,
-        "one_preview": Style.PREVIEW in differing_styles,
-        "one_speaker": bool(first[Facet.SPEAKER]) != bool(second[Facet.SPEAKER]),
-    }
-    for facet in (Facet.FIGURE, Facet.COMPANY, Facet.BANK, Facet.SPEAKER, Facet.EFFECT):
-        features |= _compare_facet(first, second, facet)
-    return features
+    return [
+        *new.features,
+        *earlier.features,
+        *_compare_words(new, earlier, statistics),
+        *[_compare_sets(first[facet], second[facet]) for facet in COMPARED_FACETS],
+        _compare_sets(first.topics, second.topics),
+        len(first[Facet.ASSET] ^ second[Facet.ASSET]),
+        any(len(figure.strip("0.")) > 1 for figure in shared_figures),
+        second.subject in list_bank_decisions(first),
+        has_opposite_effect(first, second),
+        log_gap,
+        log_gap if first[Facet.SPEAKER] & second[Facet.SPEAKER] else 0,
+    ]
+
+
+def _compare_words(
+    first: Description, second: Description, statistics: WordStatistics
+) -> list[float]:
+    first_words, second_words = first.profile[Facet.WORD], second.profile[Facet.WORD]
+    shared_words = first_words & second_words
+    shared_weight = statistics.sum_weights(shared_words)
+    shared_name_weight = statistics.sum_weights(first.names & shared_words)
+    name_weights = sorted([first.name_weight, second.name_weight])
+    missing_name_weights = sorted(
+        statistics.sum_weights(side.first_name - shared_words) for side in (first, second)
+    )
+    return [
+        sqrt(shared_weight / sqrt(first.word_weight * second.word_weight)),
+        shared_weight / min(first.word_weight, second.word_weight),
+        len(shared_words) / (len(first_words | second_words) or 1),
+        log1p(len(shared_words)),
+        log1p(shared_weight),
+        log1p(shared_name_weight),
+        log1p(shared_weight - shared_name_weight),
+        max(map(statistics.get_rarity, shared_words), default=0),
+        *[log1p(weight - shared_name_weight) for weight in name_weights],
+        *missing_name_weights,
+        len(first.first_word & shared_words) + len(second.first_word & shared_words),
+        len(first.first_name & shared_words) + len(second.first_name & shared_words),
+        _compare_sets(first.first_word, second.first_word),
+        _compare_sets(first.first_name, second.first_name),
+        _compare_sets(first.names, second.names),
+    ]
+
+
+def _compare_sets(first: Set[str], second: Set[str]) -> int:
+    """Return 1 if the sets overlap, 0 if either is empty, and otherwise -1."""
+    if not first or not second:
+        return 0
+    return -1 if first.isdisjoint(second) else 1

@@ -1,133 +1,137 @@
 """Decides which event a report belongs to. It needs no database."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable
-from dataclasses import dataclass, field
+from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
-from itertools import islice
 from statistics import fmean
-from uuid import UUID
 
-from app.domain.events.features import has_opposite_effect
+from app.domain.events.features import (
+    calculate_features,
+    describe_report,
+    has_opposite_effect,
+    list_bank_decisions,
+)
+from app.domain.events.index import Group, Report, ReportIndex
 from app.domain.events.models import EventKind
 from app.domain.events.pair_model import load_pair_model
 from app.domain.events.profiles import Facet, Profile, Style, find_event_kind
-from app.scoring.announcements.types import RATE_DECISION
 
-# A report later than this after an event's first one starts another event.
-MAX_EVENT_DURATION = timedelta(hours=24)
 # A lone report of an announcement may be a misread preview, which must not absorb the real one.
 MAX_UNCONFIRMED_DURATION = timedelta(hours=6)
 # How long the lines of a decision's statement follow it.
 STATEMENT_DURATION = timedelta(minutes=30)
-# How long an announcement's first reports may leave out what it is: "Prices rose 3.1% in May".
-MAX_UNNAMED_DURATION = timedelta(minutes=75)
-MIN_SAME_EVENT_PROBABILITY = 0.55
-# A report is compared with earlier ones that share one of this many of its rarest words.
-LOOKUP_WORD_COUNT = 6
-MAX_COMPARISON_COUNT = 10
+# The longest gap between two reports of one speech.
+MAX_SPEECH_GAP = timedelta(minutes=90)
+# An event's score is its nearest report's probability, and by this share the mean of its reports'.
+MEAN_PROBABILITY_SHARE = 0.2
+MIN_EVENT_SCORE = 0.62
 
 
-@dataclass(eq=False)
-class Group:
-    """The fields of an event that grouping reads and changes."""
+def find_group(index: ReportIndex, profile: Profile, published_at: datetime) -> Group | None:
+    """Return the event that a new report belongs to; None if it starts one."""
+    candidates = index.list_candidates(profile, published_at)
+    matches = _list_speech_reports(profile, published_at, candidates) or [
+        report
+        for report in candidates
+        if report.profile.subject and _is_same_announcement(profile, published_at, report)
+    ]
+    if matches:
+        return max(matches, key=lambda report: report.published_at).group
+    nearest_reports = index.select_nearest(profile, published_at, candidates)
+    other_groups = _find_other_company_groups(profile, nearest_reports)
+    joinable_reports = [
+        report
+        for report in nearest_reports
+        if report.group not in other_groups and _can_join(profile, published_at, report)
+    ]
+    return _match_wording(profile, published_at, joinable_reports) if joinable_reports else None
 
-    id: UUID
-    first_published_at: datetime
-    subject: str | None = None
-    report_count: int = 0
+
+def is_follow_up(
+    index: ReportIndex, profile: Profile, group: Group, published_at: datetime
+) -> bool:
+    """Whether a strong or heavy report in `group` resembles another, unscheduled major event."""
+    if not profile[Facet.STYLE] & {Style.STRONG, Style.HEAVY}:
+        return False
+    candidates = index.list_candidates(profile, published_at)
+    return any(
+        report.group is not group and report.group.is_major and report.group.subject is None
+        for report in index.select_nearest(profile, published_at, candidates)
+    )
 
 
-@dataclass(frozen=True, eq=False)
-class Report:
-    published_at: datetime
-    profile: Profile
-    group: Group
-
-
-def list_lookup_terms(profile: Profile) -> list[str]:
-    """Return the terms of which an earlier report of the same event probably has one."""
-    get_rarity = load_pair_model().statistics.get_rarity
-    words = sorted(profile[Facet.WORD], key=lambda word: (-get_rarity(word), word))
-    subjects = sorted(profile[Facet.SUBJECT] | profile[Facet.MENTION])
-    decisions = [f"{economy}:{RATE_DECISION}" for economy in profile[Facet.BANK]]
+def _list_speech_reports(
+    profile: Profile, published_at: datetime, reports: Iterable[Report]
+) -> list[Report]:
+    """Return the recent reports that quote the same speaker, unless `profile` states an outcome."""
+    if profile.subject or not profile[Facet.SPEAKER]:
+        return []
     return [
-        *(f"{Facet.WORD}{word}" for word in words[:LOOKUP_WORD_COUNT]),
-        *(f"{Facet.SUBJECT}{subject}" for subject in (*subjects, *decisions)),
-        *profile.list_terms([Facet.COMPANY, Facet.SPEAKER, Facet.FIGURE]),
+        report
+        for report in reports
+        if profile[Facet.SPEAKER] & report.profile[Facet.SPEAKER]
+        and abs(published_at - report.published_at) < MAX_SPEECH_GAP
     ]
 
 
-@dataclass
-class ReportIndex:
-    _reports_by_term: dict[str, list[Report]] = field(default_factory=lambda: defaultdict(list))
-
-    def add_report(self, report: Report) -> None:
-        for term in report.profile.indexed_terms:
-            self._reports_by_term[term].append(report)
-
-    def find_group(self, profile: Profile, published_at: datetime) -> Group | None:
-        """Return the event that a new report belongs to; None if it starts one."""
-        reports = dict.fromkeys(
-            report
-            for term in list_lookup_terms(profile)
-            for report in self._reports_by_term.get(term, [])
-            if abs(published_at - report.group.first_published_at) < MAX_EVENT_DURATION
-        )
-        return _match_announcement(profile, published_at, reports) or _match_wording(
-            profile, published_at, reports
-        )
+def _is_same_announcement(profile: Profile, published_at: datetime, report: Report) -> bool:
+    subject, group = report.profile.subject, report.group
+    gap = abs(published_at - report.published_at)
+    is_confirmed = group.report_count > 1
+    if subject == profile.subject:
+        return is_confirmed or gap < MAX_UNCONFIRMED_DURATION
+    styles = profile[Facet.STYLE]
+    is_mention = (
+        is_confirmed and subject in profile[Facet.MENTION] and Style.ANTICIPATION not in styles
+    )
+    is_statement_line = (
+        gap < STATEMENT_DURATION
+        and subject in list_bank_decisions(profile)
+        and not (profile.subject or Style.PREVIEW in styles)
+    )
+    return (is_mention or is_statement_line) and not _is_other_company_news(profile, group)
 
 
-def _match_announcement(
-    profile: Profile, published_at: datetime, reports: Iterable[Report]
-) -> Group | None:
-    if not (profile.subject or profile[Facet.MENTION] or profile[Facet.BANK]):
-        return None
-    is_statement_line = not (profile.subject or Style.PREVIEW in profile[Facet.STYLE])
-    decisions = {f"{economy}:{RATE_DECISION}" for economy in profile[Facet.BANK]}
-    matches = []
-    for report in reports:
-        subject, gap = report.profile.subject, abs(published_at - report.published_at)
-        if subject and subject == profile.subject:
-            is_match = report.group.report_count > 1 or gap < MAX_UNCONFIRMED_DURATION
-        else:
-            is_mentioned = subject in profile[Facet.MENTION] and report.group.report_count > 1
-            is_stated = is_statement_line and subject in decisions and gap < STATEMENT_DURATION
-            is_match = (is_mentioned or is_stated) and not _is_separate_news(profile, report.group)
-        if is_match:
-            matches.append(report)
-    return max(matches, key=lambda report: report.published_at).group if matches else None
+def _is_other_company_news(profile: Profile, group: Group) -> bool:
+    """Whether `group` is an announcement, and only it or only `profile` is about a company.
 
-
-def _is_separate_news(profile: Profile, group: Group) -> bool:
-    """Whether a report that states no outcome has news of its own, next to an announcement's.
-
-    In the announcement's event it would lose its weight, and add markets that are not touched.
+    In that event the report would add markets that the announcement does not touch.
     """
     if group.subject is None:
         return False
+    is_about_company = (
+        profile[Facet.COMPANY] or find_event_kind(group.subject) == EventKind.EARNINGS
+    )
     owner = group.subject.partition(":")[0]
-    if profile[Facet.COMPANY] or find_event_kind(group.subject) == EventKind.EARNINGS:
-        return owner not in profile[Facet.COMPANY]
-    is_about_prices = Style.COMMENTARY in profile[Facet.STYLE]
-    return is_about_prices or Style.ROUNDUP in profile[Facet.STYLE] or bool(profile[Facet.SPEAKER])
+    return bool(is_about_company) and owner not in profile[Facet.COMPANY]
 
 
 def _can_join(profile: Profile, published_at: datetime, report: Report) -> bool:
-    """Two announcements are never one event, nor is opposite news, except within one speech."""
-    is_one_speech = profile[Facet.SPEAKER] & report.profile[Facet.SPEAKER]
-    if has_opposite_effect(profile, report.profile) and not is_one_speech:
+    """Two announcements are never one event, nor is opposite news, except from one speaker."""
+    is_one_speaker = profile[Facet.SPEAKER] & report.profile[Facet.SPEAKER]
+    if has_opposite_effect(profile, report.profile) and not is_one_speaker:
+        return False
+    if _is_weakly_linked(profile, report.profile):
         return False
     group = report.group
-    if Style.ROUNDUP in report.profile[Facet.STYLE] and group.report_count > 1:
-        return False
     if profile.subject is None:
-        return not _is_separate_news(profile, group)
+        return not _is_other_company_news(profile, group)
+    # An announcement's first reports may leave out what it is: "Prices rose 3.1% in May".
     return (
         group.subject is None
         and Style.PREVIEW not in report.profile[Facet.STYLE]
-        and published_at - group.first_published_at < MAX_UNNAMED_DURATION
+        and published_at - group.first_published_at < MAX_UNCONFIRMED_DURATION
+    )
+
+
+def _is_weakly_linked(first: Profile, second: Profile) -> bool:
+    """Whether at most one word, such as a company's name, links two reports of unscheduled news."""
+    return len(first[Facet.WORD] & second[Facet.WORD]) <= 1 and not (
+        first.topics
+        or second.topics
+        or first[Facet.FIGURE] & second[Facet.FIGURE]
+        or first[Facet.SPEAKER] & second[Facet.SPEAKER]
+        or Style.EARNINGS_TOPIC in first[Facet.STYLE] & second[Facet.STYLE]
     )
 
 
@@ -142,26 +146,25 @@ def _find_other_company_groups(profile: Profile, reports: Iterable[Report]) -> s
 
 
 def _match_wording(
-    profile: Profile, published_at: datetime, reports: Collection[Report]
+    profile: Profile, published_at: datetime, reports: Sequence[Report]
 ) -> Group | None:
     model = load_pair_model()
-    other_groups = _find_other_company_groups(profile, reports)
-    words, sum_weights = profile[Facet.WORD], model.statistics.sum_weights
-    ranked_reports = sorted(
-        (report for report in reports if report.group not in other_groups),
-        key=lambda report: (sum_weights(words & report.profile[Facet.WORD]), report.published_at),
-    )
-    # `_can_join` costs more than the ranking, so it runs only until enough reports have passed.
-    joinable_reports = (
-        report for report in reversed(ranked_reports) if _can_join(profile, published_at, report)
-    )
-    probabilities: dict[Group, list[float]] = defaultdict(list)
-    for report in reversed(list(islice(joinable_reports, MAX_COMPARISON_COUNT))):
-        gap = published_at - report.published_at
-        probabilities[report.group].append(
-            model.calculate_probability(profile, report.profile, gap)
+    new = describe_report(profile, model.statistics)
+    feature_rows = [
+        calculate_features(
+            new,
+            describe_report(report.profile, model.statistics),
+            published_at - report.published_at,
+            model.statistics,
         )
-    # The mean keeps one close pair from chaining two events together.
-    scores = {group: (max(values) + fmean(values)) / 2 for group, values in probabilities.items()}
-    best_group = max(scores, key=scores.__getitem__, default=None)
-    return best_group if best_group and scores[best_group] >= MIN_SAME_EVENT_PROBABILITY else None
+        for report in reports
+    ]
+    probabilities: dict[Group, list[float]] = defaultdict(list)
+    for report, value in zip(reports, model.calculate_probabilities(feature_rows), strict=True):
+        probabilities[report.group].append(value)
+    scores = {
+        group: (1 - MEAN_PROBABILITY_SHARE) * max(values) + MEAN_PROBABILITY_SHARE * fmean(values)
+        for group, values in probabilities.items()
+    }
+    best_group = max(scores, key=scores.__getitem__)
+    return best_group if scores[best_group] >= MIN_EVENT_SCORE else None

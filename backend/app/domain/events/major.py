@@ -1,11 +1,10 @@
 """Decides from its reports, oldest first, whether an event is major."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from datetime import timedelta
 
 from app.domain.events.profiles import Facet, Style
 from app.domain.events.reports import StoredReport, count_publishers, list_reports_within
-from app.domain.events.summary import is_first_hand
 
 # News is major when this many publishers report it, each in its own words, within the duration.
 MIN_MAJOR_PUBLISHER_COUNT = 3
@@ -19,25 +18,26 @@ HEAVY_NEWS_DURATION = timedelta(minutes=45)
 
 
 def is_major_event(reports: Sequence[StoredReport]) -> bool:
-    current_reports = [report for report in reports if not report.is_corrected]
-    if any(Style.FIRST_TIER in report.profile[Facet.STYLE] for report in current_reports):
-        return True
-    first_hand_reports = list(filter(is_first_hand, current_reports))
-    if not any(report.scores for report in first_hand_reports):
-        return False
-    return (
-        _has_burst(first_hand_reports)
-        or _has_confirmed_heavy_report(first_hand_reports)
-        or _has_confirmed_strong_report(current_reports)
-    )
-
-
-def _has_burst(reports: Sequence[StoredReport]) -> bool:
-    counts = [
-        count_publishers(list_reports_within(reports, report, MAJOR_BURST_DURATION))
+    is_first_tier = any(
+        Style.FIRST_TIER in report.profile[Facet.STYLE] and not report.is_corrected
         for report in reports
-    ]
-    return counts[0] >= MIN_MAJOR_PUBLISHER_COUNT or max(counts) >= MIN_LATER_PUBLISHER_COUNT
+    )
+    return is_first_tier or find_breaking_report(reports) is not None
+
+
+def find_breaking_report(reports: Sequence[StoredReport]) -> StoredReport | None:
+    """Return the earliest report that enough publishers confirm to make its event major."""
+    current_reports = [report for report in reports if not report.is_corrected]
+    first_hand_reports = [report for report in current_reports if report.is_first_hand]
+    if len(current_reports) <= 1 or not any(report.scores for report in first_hand_reports):
+        return None
+    if _has_confirmed_heavy_report(first_hand_reports):
+        return first_hand_reports[0]
+    return min(
+        [*_find_burst_starts(first_hand_reports), *_find_confirmed_strong_reports(current_reports)],
+        key=lambda report: report.published_at,
+        default=None,
+    )
 
 
 def _has_confirmed_heavy_report(reports: Sequence[StoredReport]) -> bool:
@@ -47,20 +47,28 @@ def _has_confirmed_heavy_report(reports: Sequence[StoredReport]) -> bool:
     )
 
 
-def _has_confirmed_strong_report(reports: Sequence[StoredReport]) -> bool:
-    """Whether enough publishers surround a strong report. Hedged and price reports count."""
+def _find_burst_starts(reports: Sequence[StoredReport]) -> Iterator[StoredReport]:
+    for index, report in enumerate(reports):
+        min_count = MIN_LATER_PUBLISHER_COUNT if index else MIN_MAJOR_PUBLISHER_COUNT
+        if (
+            count_publishers(list_reports_within(reports, report, MAJOR_BURST_DURATION))
+            >= min_count
+        ):
+            yield report
+
+
+def _find_confirmed_strong_reports(reports: Sequence[StoredReport]) -> Iterator[StoredReport]:
+    """Yield the strong reports that enough publishers surround. Hedged and price reports count."""
     if not any(map(_is_strong_report, reports)):
-        return False
+        return
     reports = [report for report in reports if Style.ROUNDUP not in report.profile[Facet.STYLE]]
-    windows = (list_reports_within(reports, report, STRONG_NEWS_DURATION) for report in reports)
-    return any(
-        count_publishers(window) >= MIN_MAJOR_PUBLISHER_COUNT
-        and any(map(_is_strong_report, window))
-        for window in windows
-    )
+    for report in reports:
+        window = list_reports_within(reports, report, STRONG_NEWS_DURATION)
+        if count_publishers(window) >= MIN_MAJOR_PUBLISHER_COUNT:
+            yield from filter(_is_strong_report, window)
 
 
 def _is_strong_report(report: StoredReport) -> bool:
     """Releases and central bankers' remarks are excluded: every publisher carries them."""
     is_routine = report.profile.subject or report.profile[Facet.BANK]
-    return Style.STRONG in report.profile[Facet.STYLE] and is_first_hand(report) and not is_routine
+    return Style.STRONG in report.profile[Facet.STYLE] and report.is_first_hand and not is_routine

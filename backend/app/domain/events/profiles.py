@@ -16,8 +16,10 @@ from app.scoring.announcements.reader import read_announcement
 from app.scoring.announcements.types import RATE_DECISION, Stage
 from app.scoring.announcements.vocabulary import SERIES
 from app.scoring.drivers import COMMENTARY_DRIVERS
+from app.scoring.drivers.table import PRICE_MOVE
 from app.scoring.lexicon.categories import Family
 from app.scoring.parsing.parser import parse_headline
+from app.scoring.parsing.subjects import Subject
 from app.scoring.types import Direction, MarketScore
 
 # Longer words are cut, so that "investigating" and "investigation" are one term.
@@ -26,7 +28,7 @@ MAX_STEM_LENGTH = 7
 MAX_COMPANY_WORD_COUNT = 5
 # As in "Chipmaker Acme" or "Shares of Acme".
 MAX_WORD_COUNT_BEFORE_COMPANY = 2
-LEAD_WORD_COUNT = 2
+LEAD_WORD_COUNT = 5
 MIN_STRONG_STRENGTH = 70
 MIN_HEAVY_WEIGHT = 48
 TERM_SEPARATOR = "|"
@@ -41,13 +43,16 @@ class Facet(StrEnum):
     """A kind of term. A stored term is the facet's value followed by the text."""
 
     WORD = "w"
-    # The first words, which usually name who or what the title is about.
+    # The first words in order, as one text. They usually name who or what the title is about.
     LEAD = "l"
     FIGURE = "f"
     # The announcement whose outcome the title states, and one that it only mentions.
     SUBJECT = "s"
     MENTION = "m"
     COMPANY = "c"
+    # The assets that the title names or implies, and the first of them.
+    ASSET = "a"
+    LEAD_ASSET = "o"
     BANK = "b"
     SPEAKER = "p"
     # The most relevant markets, each followed by its direction.
@@ -57,7 +62,14 @@ class Facet(StrEnum):
 
 class Style(StrEnum):
     COMMENTARY = "commentary"
+    PRICE_MOVE = "price_move"
+    OPINION = "opinion"
+    ANALYSIS = "analysis"
+    QUOTATION = "quotation"
+    EARNINGS_TOPIC = "earnings_topic"
+    # PREVIEW includes hedges such as "could". ANTICIPATION names something that is still to come.
     PREVIEW = "preview"
+    ANTICIPATION = "anticipation"
     ROUNDUP = "roundup"
     # The title gives an announcement as the cause of something else.
     REACTION = "reaction"
@@ -70,6 +82,9 @@ class Style(StrEnum):
     STRONG = "strong"
     # The same, with a weight of at least MIN_HEAVY_WEIGHT.
     HEAVY = "heavy"
+
+
+SECOND_HAND_STYLES = {Style.COMMENTARY, Style.PREVIEW, Style.ROUNDUP}
 
 
 class Profile(dict[Facet, frozenset[str]]):
@@ -91,6 +106,15 @@ class Profile(dict[Facet, frozenset[str]]):
     @cached_property
     def subject(self) -> str | None:
         return min(self[Facet.SUBJECT], default=None)
+
+    @cached_property
+    def topics(self) -> frozenset[str]:
+        """The announcements that the title states or mentions."""
+        return self[Facet.SUBJECT] | self[Facet.MENTION]
+
+    @cached_property
+    def lead_words(self) -> list[str]:
+        return " ".join(sorted(self[Facet.LEAD])).split()
 
     @cached_property
     def directions(self) -> dict[str, str]:
@@ -123,16 +147,20 @@ def list_stems(title: str) -> list[str]:
 def build_profile(title: str, scores: Sequence[MarketScore]) -> Profile:
     top_relevance = max((score.relevance for score in scores), default=0)
     top_scores = [score for score in scores if score.relevance == top_relevance]
-    company_starts = _find_companies(title, scores)
+    subjects = parse_headline(title).subjects
+    assets = [subject.asset.key for subject in subjects]
+    company_starts = _find_companies(subjects, scores)
     figures = analyze_wording(title).figures
     stems = list_stems(title)
     speaker = wording.SPEAKER_PATTERN.search(title)
     bank_economy = find_bank_economy(title)
     texts: dict[Facet, list[str]] = {
         Facet.WORD: stems,
-        Facet.LEAD: stems[:LEAD_WORD_COUNT],
+        Facet.LEAD: [" ".join(stems[:LEAD_WORD_COUNT])],
         Facet.FIGURE: [figure for figure in figures if not _YEAR_PATTERN.fullmatch(figure)],
         Facet.COMPANY: list(company_starts),
+        Facet.ASSET: assets,
+        Facet.LEAD_ASSET: assets[:1],
         Facet.BANK: [bank_economy] if bank_economy else [],
         Facet.SPEAKER: [speaker["name"].lower()] if speaker else [],
         Facet.EFFECT: [
@@ -147,14 +175,24 @@ def build_profile(title: str, scores: Sequence[MarketScore]) -> Profile:
         terms += _list_announcement_terms(title, scores) or _list_earnings_terms(
             title, company_starts
         )
-    return parse_profile(TERM_SEPARATOR.join(terms))
+    profile = parse_profile(TERM_SEPARATOR.join(terms))
+    # A hedge in the report of an outcome is about what follows: "... says more could be needed".
+    is_first_tier = Style.FIRST_TIER in profile[Facet.STYLE]
+    is_outcome = is_first_tier or Style.FIGURES in profile[Facet.STYLE]
+    return profile.remove_styles(Style.PREVIEW) if is_outcome else profile
 
 
 def _list_styles(title: str, scores: Sequence[MarketScore]) -> list[str]:
     directed_scores = [score for score in scores if score.direction != Direction.NEUTRAL]
     has_style = {
         Style.COMMENTARY: any(score.driver in COMMENTARY_DRIVERS for score in scores),
+        Style.PRICE_MOVE: any(score.driver == PRICE_MOVE for score in scores),
+        Style.OPINION: wording.OPINION_PATTERN.search(title),
+        Style.ANALYSIS: wording.ANALYSIS_PATTERN.search(title),
+        Style.QUOTATION: wording.QUOTATION_PATTERN.search(title),
+        Style.EARNINGS_TOPIC: wording.EARNINGS_TOPIC_PATTERN.search(title),
         Style.PREVIEW: wording.PREVIEW_PATTERN.search(title),
+        Style.ANTICIPATION: wording.ANTICIPATION_PATTERN.search(title),
         Style.UNSCHEDULED: wording.UNSCHEDULED_PATTERN.search(title),
         Style.ROUNDUP: wording.ROUNDUP_PATTERN.search(title),
         Style.STRONG: any(score.strength >= MIN_STRONG_STRENGTH for score in directed_scores),
@@ -191,12 +229,12 @@ def _list_announcement_terms(title: str, scores: Sequence[MarketScore]) -> list[
     return terms
 
 
-def _find_companies(title: str, scores: Sequence[MarketScore]) -> dict[str, int]:
+def _find_companies(subjects: Sequence[Subject], scores: Sequence[MarketScore]) -> dict[str, int]:
     """Return where each covered company is first named. A bank that only comments is left out."""
     scored_symbols = {score.symbol for score in scores}
     return {
         subject.asset.key: subject.terms[0].start
-        for subject in parse_headline(title).subjects
+        for subject in subjects
         if subject.asset.family is Family.COMPANY
         and (not subject.asset.is_broker or subject.asset.key in scored_symbols)
     }

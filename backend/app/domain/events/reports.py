@@ -11,7 +11,13 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import Session
 
-from app.domain.events.profiles import TERM_SEPARATOR, Profile, parse_profile
+from app.domain.events.profiles import (
+    SECOND_HAND_STYLES,
+    TERM_SEPARATOR,
+    Facet,
+    Profile,
+    parse_profile,
+)
 from app.scoring.types import Direction
 
 # One row for each report: a join would repeat its title and terms for each of its markets.
@@ -47,6 +53,10 @@ class StoredReport:
     is_corrected: bool
     profile: Profile
     scores: dict[str, ReportScore] = field(default_factory=dict)
+
+    @property
+    def is_first_hand(self) -> bool:
+        return not self.profile[Facet.STYLE] & SECOND_HAND_STYLES
 
 
 def load_reports(session: Session, event_ids: Collection[UUID]) -> dict[UUID, list[StoredReport]]:

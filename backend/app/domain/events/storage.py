@@ -11,10 +11,10 @@ from app.core.database import encode_json_parameters
 from app.domain.events.major import is_major_event
 from app.domain.events.profiles import find_event_kind
 from app.domain.events.reports import ReportScore, StoredReport, load_reports
+from app.domain.events.start_time import find_start_time
 from app.domain.events.summary import (
     calculate_effects,
     choose_lead_report,
-    find_start_time,
     find_subject,
 )
 

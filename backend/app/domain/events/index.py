@@ -1,0 +1,95 @@
+"""Finds the earlier reports with which a new one is compared."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from math import log1p
+from uuid import UUID
+
+from app.domain.events.features import list_bank_decisions
+from app.domain.events.profiles import Facet, Profile
+from app.domain.events.word_statistics import WordStatistics
+
+# A report later than this after an event's first one starts another event.
+MAX_EVENT_DURATION = timedelta(hours=24)
+# A report is compared with earlier ones that share one of this many of its rarest words.
+LOOKUP_WORD_COUNT = 6
+MAX_COMPARISON_COUNT = 8
+# A candidate's rank is the weight of the shared words, with these additions.
+SHARED_FACET_WEIGHTS = {Facet.SPEAKER: 1.0, Facet.COMPANY: 0.5}
+MENTIONED_SUBJECT_WEIGHT = 1.0
+LOG_GAP_WEIGHT = -0.15
+GAP_UNIT = timedelta(minutes=30)
+# Half of the comparisons rank lower, and under 1% of the matches.
+MIN_RANK = 0
+
+
+@dataclass(eq=False)
+class Group:
+    """The fields of an event that grouping reads and changes."""
+
+    id: UUID
+    first_published_at: datetime
+    subject: str | None = None
+    report_count: int = 0
+    is_major: bool = False
+
+
+@dataclass(frozen=True, eq=False)
+class Report:
+    published_at: datetime
+    profile: Profile
+    group: Group
+
+
+class ReportIndex:
+    def __init__(self, statistics: WordStatistics) -> None:
+        self._statistics = statistics
+        self._reports_by_term: dict[str, list[Report]] = defaultdict(list)
+
+    def list_lookup_terms(self, profile: Profile) -> list[str]:
+        """Return the terms of which an earlier report of the same event probably has one."""
+        get_rarity = self._statistics.get_rarity
+        words = sorted(profile[Facet.WORD], key=lambda word: (-get_rarity(word), word))
+        subjects = [*sorted(profile.topics), *list_bank_decisions(profile)]
+        return [
+            *(f"{Facet.WORD}{word}" for word in words[:LOOKUP_WORD_COUNT]),
+            *(f"{Facet.SUBJECT}{subject}" for subject in subjects),
+            *profile.list_terms([Facet.COMPANY, Facet.SPEAKER, Facet.FIGURE]),
+        ]
+
+    def add_report(self, report: Report) -> None:
+        for term in report.profile.indexed_terms:
+            self._reports_by_term[term].append(report)
+
+    def list_candidates(self, profile: Profile, published_at: datetime) -> list[Report]:
+        """Return the reports that have a lookup term of `profile`, and whose events are open."""
+        start, end = published_at - MAX_EVENT_DURATION, published_at + MAX_EVENT_DURATION
+        reports = dict.fromkeys(
+            report
+            for term in self.list_lookup_terms(profile)
+            for report in self._reports_by_term.get(term, [])
+        )
+        return [report for report in reports if start < report.group.first_published_at < end]
+
+    def select_nearest(
+        self, profile: Profile, published_at: datetime, candidates: Iterable[Report]
+    ) -> list[Report]:
+        """Return up to MAX_COMPARISON_COUNT `candidates`, by a measure cheaper than the model."""
+        words, sum_weights = profile[Facet.WORD], self._statistics.sum_weights
+        facets = [facet for facet in SHARED_FACET_WEIGHTS if profile[facet]]
+
+        def rank_report(report: Report) -> float:
+            other = report.profile
+            rank = sum_weights(words & other[Facet.WORD])
+            rank += LOG_GAP_WEIGHT * log1p(abs(published_at - report.published_at) / GAP_UNIT)
+            if other.subject in profile.topics:
+                rank += MENTIONED_SUBJECT_WEIGHT
+            for facet in facets:
+                if profile[facet] & other[facet]:
+                    rank += SHARED_FACET_WEIGHTS[facet]
+            return rank
+
+        ranks = {report: rank for report in candidates if (rank := rank_report(report)) >= MIN_RANK}
+        return sorted(ranks, key=ranks.__getitem__, reverse=True)[:MAX_COMPARISON_COUNT]
