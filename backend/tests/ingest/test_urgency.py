@@ -32,9 +32,7 @@ def test_markets_are_evaluated_before_an_unscored_item_is_stored(services, sessi
     assert stored_titles == [{SCORED_TITLE}, {SCORED_TITLE, UNSCORED_TITLE}]
 
 
-@pytest.mark.parametrize(
-    "title", [f"CORRECTED-{UNSCORED_TITLE}", "Brazil inflation rises to 4.2%"]
-)
+@pytest.mark.parametrize("title", [f"CORRECTED-{UNSCORED_TITLE}", "Brazil inflation rises to 4.2%"])
 def test_unscored_correction_or_announcement_is_urgent(title):
     analyzed = analyze_item(build_item(title))
 
