@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
+from math import log1p
 from statistics import fmean
 
 from app.domain.events.features import (
@@ -25,6 +26,8 @@ MAX_SPEECH_GAP = timedelta(minutes=90)
 # An event's score is its nearest report's probability, and by this share the mean of its reports'.
 MEAN_PROBABILITY_SHARE = 0.2
 MIN_EVENT_SCORE = 0.62
+# Of two matching events the larger is preferred, so that a story does not grow in both.
+LOG_SIZE_WEIGHT = 0.05
 
 
 def find_group(index: ReportIndex, profile: Profile, published_at: datetime) -> Group | None:
@@ -166,5 +169,8 @@ def _match_wording(
         group: (1 - MEAN_PROBABILITY_SHARE) * max(values) + MEAN_PROBABILITY_SHARE * fmean(values)
         for group, values in probabilities.items()
     }
-    best_group = max(scores, key=scores.__getitem__)
-    return best_group if scores[best_group] >= MIN_EVENT_SCORE else None
+    return max(
+        (group for group, score in scores.items() if score >= MIN_EVENT_SCORE),
+        key=lambda group: scores[group] + LOG_SIZE_WEIGHT * log1p(group.report_count),
+        default=None,
+    )
