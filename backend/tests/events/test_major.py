@@ -133,3 +133,10 @@ def test_follow_up_of_major_news_is_ordinary(report, list_events):
     report("Oracle downgraded by Moody's, which warns of debt and losses", "D")
 
     assert [event.major_at is not None for event in list_events()] == [True, False]
+
+
+def test_columns_do_not_make_news_major(report, list_events):
+    report("Why Oracle was ordered to pay a $9 billion penalty in Brightloom case", "A")
+    report("How Oracle lost the Brightloom case and was fined a record $9 billion", "B")
+
+    assert [event.major_at for event in list_events()] == [None]

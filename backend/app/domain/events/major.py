@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from datetime import timedelta
 
-from app.domain.events.profiles import Facet, Style
+from app.domain.events.profiles import COLUMN_STYLES, Facet, Style
 from app.domain.events.reports import StoredReport, count_publishers, list_reports_within
 
 # News is major when this many publishers report it, each in its own words, within the duration.
@@ -43,7 +43,7 @@ def find_breaking_report(reports: Sequence[StoredReport]) -> StoredReport | None
 def _has_confirmed_heavy_report(reports: Sequence[StoredReport]) -> bool:
     window = list_reports_within(reports, reports[0], HEAVY_NEWS_DURATION)
     return count_publishers(window) > 1 and any(
-        Style.HEAVY in report.profile[Facet.STYLE] for report in window
+        _is_news_report(report, Style.HEAVY) for report in window
     )
 
 
@@ -71,4 +71,9 @@ def _find_confirmed_strong_reports(reports: Sequence[StoredReport]) -> Iterator[
 def _is_strong_report(report: StoredReport) -> bool:
     """Releases and central bankers' remarks are excluded: every publisher carries them."""
     is_routine = report.profile.subject or report.profile[Facet.BANK]
-    return Style.STRONG in report.profile[Facet.STYLE] and report.is_first_hand and not is_routine
+    return _is_news_report(report, Style.STRONG) and not is_routine
+
+
+def _is_news_report(report: StoredReport, required_style: Style) -> bool:
+    styles = report.profile[Facet.STYLE]
+    return required_style in styles and report.is_first_hand and not styles & COLUMN_STYLES

@@ -85,6 +85,8 @@ class Style(StrEnum):
 
 
 SECOND_HAND_STYLES = {Style.COMMENTARY, Style.PREVIEW, Style.ROUNDUP}
+# A column or an explainer discusses news, and so neither breaks it nor titles it.
+COLUMN_STYLES = {Style.OPINION, Style.ANALYSIS}
 
 
 class Profile(dict[Facet, frozenset[str]]):

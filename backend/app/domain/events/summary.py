@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from datetime import timedelta
 from decimal import Decimal
 
-from app.domain.events.profiles import SECOND_HAND_STYLES, Facet, Style
+from app.domain.events.major import find_breaking_report
+from app.domain.events.profiles import COLUMN_STYLES, SECOND_HAND_STYLES, Facet, Style
 from app.domain.events.reports import ReportScore, StoredReport
 from app.domain.events.start_time import find_start_time
 from app.scoring.types import Direction
@@ -44,6 +45,7 @@ def choose_lead_report(
 ) -> StoredReport:
     """Return the clearest report: an early, first-hand one that agrees with the others."""
     start_time = find_start_time(reports)
+    breaking_report = None if find_subject(reports) else find_breaking_report(reports)
 
     def rank_report(report: StoredReport) -> tuple[bool, ...]:
         styles = report.profile[Facet.STYLE]
@@ -55,9 +57,10 @@ def choose_lead_report(
                 score.direction in (effects[market_id].direction, Direction.NEUTRAL)
                 for market_id, score in report.scores.items()
             ),
-            not styles & {*SECOND_HAND_STYLES, Style.REACTION},
+            not styles & {*SECOND_HAND_STYLES, *COLUMN_STYLES, Style.REACTION},
             abs(report.published_at - start_time) <= TITLE_DURATION,
             len(report.title) in READABLE_TITLE_LENGTHS and "?" not in report.title,
+            report is breaking_report,
             any(score.direction != Direction.NEUTRAL for score in report.scores.values()),
         )
 
