@@ -126,6 +126,21 @@ def test_an_event_that_turns_major_later_is_pushed_then(
     assert len(list_pushes(user)) == 1
 
 
+def test_a_read_long_after_an_announcement_does_not_replace_its_push(
+    scenario, list_pushes, publish_title
+):
+    user = scenario.create_user("pro", ["USDCAD"])
+    scenario.add_headline("USDCAD", "neutral", 100)
+    scenario.add_headline("USDCAD", "neutral", 60)
+    publish_title("Bank of Canada raises rates by half a point in a surprise")
+    scenario.advance_time(minutes=45)
+
+    scenario.add_headline("USDCAD", "bear", 40)
+
+    assert [read.posted_at for read in scenario.list_reads("USDCAD")] == [scenario.now]
+    assert len(list_pushes(user)) == 1
+
+
 def test_an_event_that_turns_major_after_its_reads_push_is_not_pushed_again(
     scenario, list_pushes, add_report
 ):

@@ -3,10 +3,12 @@
 from datetime import timedelta
 
 import pytest
+from sqlmodel import select
 
 from app.delivery.alerts.major_markets import Effect, list_major_markets
 from app.domain.calendar.listings import Listing
 from app.domain.calendar.storage import replace_entries
+from app.domain.events.models import NewsEvent
 from app.domain.events.profiles import find_event_kind
 
 DECISION_TITLE = "Bank of Canada raises rates by half a point in a surprise"
@@ -113,6 +115,28 @@ def test_a_misdated_report_that_arrives_at_the_scheduled_time_pushes(
     assert len(list_pushes(user)) == 1
 
 
+@pytest.mark.parametrize(
+    ("title", "push_count"),
+    [
+        ("OPEC slashes oil output", 1),
+        ("Opinion: OPEC slashes oil output", 0),
+    ],
+)
+def test_news_that_is_major_by_coverage_pushes_unless_its_title_is_an_opinion(
+    session, scenario, list_pushes, publish_title, title, push_count
+):
+    user = scenario.create_user("pro", ["WTI"])
+    for _ in range(2):
+        scenario.add_headline("WTI", "neutral", 100)
+    publish_title(title)
+    session.exec(select(NewsEvent).where(NewsEvent.title == title)).one().major_at = scenario.now
+    session.commit()
+
+    scenario.add_headline("WTI", "neutral", 10)
+
+    assert len(list_pushes(user)) == push_count
+
+
 def test_an_earnings_report_that_adds_the_share_price_pushes(scenario, list_pushes, publish_title):
     user = scenario.create_user("pro", ["SPX"])
 
@@ -130,6 +154,9 @@ def test_an_earnings_report_that_adds_the_share_price_pushes(scenario, list_push
         ("china:GDP", Effect("AUDUSD", 25, "cn_growth"), ["AUDUSD"]),
         ("us:producer prices", Effect("XAUUSD", 70, "us_inflation"), ["XAUUSD"]),
         ("us:producer prices", Effect("XAUUSD", 30, "us_inflation"), []),
+        ("canada:PMI", Effect("USDCAD", 70, "ca_growth"), []),
+        ("uk:retail sales", Effect("GBPUSD", 30, "uk_growth"), []),
+        ("italy:inflation", Effect("EURUSD", 70, "eu_inflation"), []),
         ("us:housing starts", Effect("XAUUSD", 70, "us_growth"), []),
         (None, Effect("BTCUSD", 60, "crypto_operations"), ["BTCUSD"]),
         (None, Effect("XAUUSD", 20, "us_politics"), []),

@@ -23,6 +23,7 @@ from app.domain.reads.rules import STRONG_READ_THRESHOLD
 
 # A read that an older event leads was only tipped over the threshold by a minor headline.
 MAX_LEAD_EVENT_AGE = timedelta(hours=1)
+MAX_LEAD_ANNOUNCEMENT_AGE = timedelta(minutes=20)
 MIN_LEAD_EVENT_WEIGHT = 40
 # Releases, central banks and covered companies make headlines every day.
 ROUTINE_FACETS = (Facet.SUBJECT, Facet.MENTION, Facet.BANK, Facet.SPEAKER, Facet.COMPANY)
@@ -50,8 +51,9 @@ class Lead(NamedTuple):
     @property
     def is_news(self) -> bool:
         """Whether it is fresh, weighty and first-hand."""
+        max_age = MAX_LEAD_ANNOUNCEMENT_AGE if self.profile.subject else MAX_LEAD_EVENT_AGE
         return (
-            self.event_age <= MAX_LEAD_EVENT_AGE
+            self.event_age <= max_age
             and self.event_weight >= MIN_LEAD_EVENT_WEIGHT
             and not self.profile[Facet.STYLE] & SECOND_HAND_STYLES
             and not self.is_routine

@@ -21,21 +21,26 @@ MAX_REPORT_AGE = timedelta(hours=3)
 MAX_RELEASE_AGE = timedelta(minutes=30)
 # For this long after an event's alert, further markets alert only users who have not had it.
 FOLLOW_UP_DURATION = timedelta(minutes=30)
-# An alert raised longer before its event's start came from a misdated or misread report. It does
-# not count, so the real release alerts again.
+# An alert raised longer before its announcement's start came from a misdated or misread report.
+# It does not count, so the real release alerts again.
 MAX_ALERT_LEAD = timedelta(minutes=5)
 # Two publishers this close together overrule the calendar, as for an early decision.
 CONFIRMATION_DURATION = timedelta(minutes=10)
+# A title with both reports a price move, and names the announcement only as its cause.
+RECAP_STYLES = (Style.COMMENTARY, Style.REACTION)
+# A title with any of these discusses news, and does not report it.
+OPINION_STYLES = (Style.OPINION, Style.ANALYSIS, Style.ROUNDUP)
 
 # Skips an event without a report since its last alert. A price recap does not count as a report of
 # the outcome, because it may name a release long before or after it.
 _MAJOR_EVENTS_QUERY = text("""
     WITH candidate AS MATERIALIZED (
-        SELECT id, kind, subject, first_published_at, announced.*
+        SELECT id, kind, subject, headline_id, first_published_at, announced.*
         FROM news_event AS event, LATERAL (
             SELECT array_agg(market_id) AS announced_market_ids, max(raised_at) AS announced_at
             FROM alert, unnest(major_market_ids) AS market_id
-            WHERE event_id = event.id AND raised_at >= first_published_at - :max_alert_lead
+            WHERE event_id = event.id
+                AND (subject IS NULL OR raised_at >= first_published_at - :max_alert_lead)
         ) AS announced
         WHERE major_at > :window_start AND NOT is_withdrawn AND EXISTS (
             SELECT FROM headline WHERE event_id = event.id AND published_at > :report_start
@@ -46,7 +51,9 @@ _MAJOR_EVENTS_QUERY = text("""
     SELECT candidate.*, outcome.*, (
         SELECT json_agg(json_build_array(market_id, weight, driver)) FROM event_market
         WHERE event_id = candidate.id AND direction <> 'NEUTRAL'
-    ) AS effects
+    ) AS effects, (
+        SELECT event_terms && CAST(:opinion_terms AS varchar[]) FROM headline WHERE id = headline_id
+    ) AS has_opinion_title
     FROM candidate, LATERAL (
         SELECT count(*) > 0 AS is_first_tier,
             max(fetched_at) FILTER (WHERE is_current) AS outcome_fetched_at,
@@ -69,7 +76,8 @@ def list_unannounced_markets(session: Session, now: datetime) -> list[tuple[UUID
         "max_alert_lead": MAX_ALERT_LEAD,
         "confirmation_start": now - CONFIRMATION_DURATION,
         "first_tier_term": f"{Facet.STYLE}{Style.FIRST_TIER}",
-        "recap_terms": [f"{Facet.STYLE}{Style.COMMENTARY}", f"{Facet.STYLE}{Style.REACTION}"],
+        "recap_terms": [f"{Facet.STYLE}{style}" for style in RECAP_STYLES],
+        "opinion_terms": [f"{Facet.STYLE}{style}" for style in OPINION_STYLES],
     }
     return [
         (event.id, symbol)
@@ -96,7 +104,7 @@ def _is_current(session: Session, event: Row[Any], now: datetime) -> bool:
     if not event.is_first_tier:
         is_release = EventKind[event.kind] == EventKind.DATA_RELEASE
         max_age = MAX_RELEASE_AGE if is_release else MAX_REPORT_AGE
-        return bool(now - event.first_published_at < max_age)
+        return now - event.first_published_at < max_age and not event.has_opinion_title
     if event.outcome_fetched_at is None:
         return False
     return event.recent_publisher_count > 1 or not is_off_schedule(

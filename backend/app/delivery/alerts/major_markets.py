@@ -15,11 +15,8 @@ from app.scoring.lexicon.categories import Topic
 # The earnings of the largest index members move these indices.
 HEAVYWEIGHT_STOCKS = frozenset({"AAPL", "AMZN", "GOOGL", "META", "MSFT", "NVDA"})
 HEAVYWEIGHT_INDICES = ("SPX", "NDX")
-# The tier of each release's most important series.
-RELEASE_TIERS = {
-    series.release: series.tier for series in sorted(SERIES.values(), key=lambda row: -row.tier)
-}
-MINOR_TIER = 3
+# Other releases alert only for these economies, and only if they are not minor.
+LARGE_ECONOMIES = frozenset({"us", "euro_area", "germany", "uk", "china"})
 # News that is major only by its coverage must weigh this much on a market.
 MIN_EFFECT_WEIGHT = 55
 # Every wire carries central bankers' remarks, bond yields and weekly inventories.
@@ -41,16 +38,31 @@ def list_major_markets(
     owner, _, release = (subject or "").partition(":")
     if kind == EventKind.EARNINGS:
         return [owner, *(HEAVYWEIGHT_INDICES if owner in HEAVYWEIGHT_STOCKS else ())]
-    tier = 1 if kind == EventKind.RATE_DECISION else RELEASE_TIERS.get(release)
-    if tier == MINOR_TIER:
-        return []
-    if tier == 1 and (currency := ECONOMIES[owner].currency):
+    if kind == EventKind.OTHER:
+        return _list_moved_markets(effects, MIN_EFFECT_WEIGHT)
+    economy = ECONOMIES[owner]
+    tier = 1 if kind == EventKind.RATE_DECISION else _find_release_tier(owner, release)
+    if tier == 1 and economy.is_principal and economy.currency:
         return [
             symbol
-            for symbol in list_currency_markets(currency, Impact.HIGH)
+            for symbol in list_currency_markets(economy.currency, Impact.HIGH)
             if get_catalog()[symbol].asset_class != AssetClass.STOCKS
         ]
-    min_weight = 0 if tier == 1 else MIN_EFFECT_WEIGHT
+    if tier > 2 or owner not in LARGE_ECONOMIES:
+        return []
+    return _list_moved_markets(effects, 0 if tier == 1 else MIN_EFFECT_WEIGHT)
+
+
+def _find_release_tier(economy: str, release: str) -> int:
+    """Return the tier of the release's most important series."""
+    return min(
+        series.tier if economy in (series.first_tier_in or ECONOMIES) else 2
+        for series in SERIES.values()
+        if series.release == release
+    )
+
+
+def _list_moved_markets(effects: Sequence[Effect], min_weight: float) -> list[str]:
     return [
         effect.market_id
         for effect in effects

@@ -14,6 +14,7 @@ from app.delivery.alerts.major_events import MAX_ALERT_LEAD, MAX_REPORT_AGE
 from app.delivery.alerts.models import Alert, AlertLevel
 from app.delivery.alerts.preferences import is_quiet_time
 from app.domain.accounts.plans import PLAN_LIMITS, Plan, get_current_plan
+from app.domain.market_state.window import WINDOW_DURATION
 from app.scoring.types import Direction
 
 _NEXT_USERS_QUERY = text("""
@@ -43,7 +44,8 @@ _USERS_QUERY = text("""
 _EVENT_ALERTS_QUERY = text("""
     SELECT alert.id FROM alert JOIN news_event AS event ON event.id = event_id
     WHERE event_id = :event_id AND alert.id <> :alert_id
-        AND raised_at >= greatest(:start, first_published_at - :max_alert_lead)
+        AND raised_at >= :start
+        AND (subject IS NULL OR raised_at >= first_published_at - :max_alert_lead)
 """)
 _ENTRIES_QUERY = text("""
     SELECT user_id, market_id, position, added_at, standing.*
@@ -117,10 +119,12 @@ def load_recipients(
     plan could see the alert. For a user who `has_upgraded`, that time is now.
     """
     connection = session.connection()
+    # An event is announced once, but a read that it leads hours later may alert again.
+    lookback = WINDOW_DURATION if alert.major_market_ids else MAX_REPORT_AGE
     alert_keys = {
         "alert_id": alert.id,
         "event_id": alert.event_id,
-        "start": alert.raised_at - MAX_REPORT_AGE,
+        "start": alert.raised_at - lookback,
         "max_alert_lead": MAX_ALERT_LEAD,
     }
     parameters = {
