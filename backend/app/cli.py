@@ -1,5 +1,6 @@
 """The command line entry point: `python -m app.cli --help`."""
 
+import gc
 import sys
 from importlib import import_module
 
@@ -36,7 +37,11 @@ def create_cli(command_name: str | None = None) -> typer.Typer:
 
 
 def main() -> None:
+    # Collections would take a fifth of the imports' time, and free almost nothing.
+    gc.disable()
     cli = create_cli(sys.argv[1] if len(sys.argv) > 1 else None)
+    gc.freeze()
+    gc.enable()
     cli()
 
 

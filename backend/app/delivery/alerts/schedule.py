@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from app.domain.calendar.models import CalendarEntry
@@ -14,19 +15,23 @@ MAX_REPORT_DELAY = timedelta(hours=12)
 MAX_LOOKAHEAD = timedelta(hours=24)
 MAX_LOOKBACK = timedelta(days=5)
 
+_RELEASE_TIMES_QUERY = select(CalendarEntry.scheduled_at).where(
+    col(CalendarEntry.scheduled_at).between(bindparam("start"), bindparam("end")),
+    col(CalendarEntry.subject) == bindparam("subject"),
+)
+
 
 def is_off_schedule(session: Session, subject: str, reported_at: datetime) -> bool:
     """Whether the calendar lists `subject` near `reported_at`, but not just before it.
 
     Such a report is misdated, a misread preview or a recap.
     """
-    scheduled_at = col(CalendarEntry.scheduled_at)
-    release_times = session.exec(
-        select(scheduled_at).where(
-            scheduled_at.between(reported_at - MAX_LOOKBACK, reported_at + MAX_LOOKAHEAD),
-            CalendarEntry.subject == subject,
-        )
-    ).all()
+    parameters = {
+        "subject": subject,
+        "start": reported_at - MAX_LOOKBACK,
+        "end": reported_at + MAX_LOOKAHEAD,
+    }
+    release_times = session.connection().scalars(_RELEASE_TIMES_QUERY, parameters).all()
     return bool(release_times) and not any(
         -MAX_CLOCK_SKEW <= reported_at - time <= MAX_REPORT_DELAY for time in release_times
     )

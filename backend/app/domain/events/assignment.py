@@ -44,6 +44,7 @@ FIGURES_RECAP_DURATION = timedelta(days=4)
 REVISION_DAYS = {"euro_area:inflation": range(12, 25)}
 
 # `terms` is a JSON object, whose keys `?|` finds by binary search. `&&` compares every pair.
+# The columns from `event_id` on are the fields of `Group`.
 _CANDIDATES_QUERY = text("""
     SELECT recent.published_at, array_to_string(event_terms, :separator) AS joined_terms,
         event_id, first_published_at, subject, report_count, major_at IS NOT NULL AS is_major
@@ -112,13 +113,12 @@ def _load_index(
         "limit": MAX_CANDIDATE_COUNT,
     }
     groups: dict[UUID, Group] = {}
-    for row in session.connection().execute(_CANDIDATES_QUERY, parameters).all():
-        if (group := groups.get(row.event_id)) is None:
-            group = Group(
-                row.event_id, row.first_published_at, row.subject, row.report_count, row.is_major
-            )
-            groups[group.id] = group
-        index.add_report(Report(row.published_at, parse_profile(row.joined_terms), group))
+    # Unpacking takes a fraction of the time of reading up to 1,000 rows by attribute.
+    rows = session.connection().execute(_CANDIDATES_QUERY, parameters).all()
+    for published_at, joined_terms, event_id, *group_fields in rows:
+        if (group := groups.get(event_id)) is None:
+            group = groups[event_id] = Group(event_id, *group_fields)
+        index.add_report(Report(published_at, parse_profile(joined_terms), group))
     return index
 
 

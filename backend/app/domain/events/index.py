@@ -25,7 +25,7 @@ GAP_UNIT = timedelta(minutes=30)
 MIN_RANK = 0
 
 
-@dataclass(eq=False)
+@dataclass(eq=False, slots=True)
 class Group:
     """The fields of an event that grouping reads and changes."""
 
@@ -36,7 +36,7 @@ class Group:
     is_major: bool = False
 
 
-@dataclass(frozen=True, eq=False)
+@dataclass(eq=False, slots=True)
 class Report:
     published_at: datetime
     profile: Profile

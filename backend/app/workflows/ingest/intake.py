@@ -23,7 +23,12 @@ from app.workflows.ingest.forecasts import find_forecast
 from app.workflows.ingest.story_updates import update_stories
 
 # Held until commit, so that two workers with the same story cannot both store it as new.
-_LOCK_STATEMENT = text("SELECT pg_advisory_xact_lock(hashtext('headline_intake'))")
+# The commit need not wait for the disk: the evaluation's commit and the poll's last one flush it
+# too, and before those a crash only makes the poll repeat.
+_LOCK_STATEMENT = text("""
+    SELECT pg_advisory_xact_lock(hashtext('headline_intake')),
+        set_config('synchronous_commit', 'off', true)
+""")
 
 
 @dataclass
