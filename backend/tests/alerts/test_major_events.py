@@ -156,6 +156,8 @@ def test_an_earnings_report_that_adds_the_share_price_pushes(scenario, list_push
         ("us:producer prices", Effect("XAUUSD", 30, "us_inflation"), []),
         ("canada:PMI", Effect("USDCAD", 70, "ca_growth"), []),
         ("uk:retail sales", Effect("GBPUSD", 30, "uk_growth"), []),
+        ("japan:jobs report", Effect("USDJPY", 70, "jp_jobs"), []),
+        ("us:removed release", Effect("EURUSD", 70, "us_growth"), []),
         ("italy:inflation", Effect("EURUSD", 70, "eu_inflation"), []),
         ("us:housing starts", Effect("XAUUSD", 70, "us_growth"), []),
         (None, Effect("BTCUSD", 60, "crypto_operations"), ["BTCUSD"]),

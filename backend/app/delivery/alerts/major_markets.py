@@ -38,9 +38,8 @@ def list_major_markets(
     owner, _, release = (subject or "").partition(":")
     if kind == EventKind.EARNINGS:
         return [owner, *(HEAVYWEIGHT_INDICES if owner in HEAVYWEIGHT_STOCKS else ())]
-    if kind == EventKind.OTHER:
+    if (economy := ECONOMIES.get(owner)) is None:
         return _list_moved_markets(effects, MIN_EFFECT_WEIGHT)
-    economy = ECONOMIES[owner]
     tier = 1 if kind == EventKind.RATE_DECISION else _find_release_tier(owner, release)
     if tier == 1 and economy.is_principal and economy.currency:
         return [
@@ -55,11 +54,13 @@ def list_major_markets(
 
 def _find_release_tier(economy: str, release: str) -> int:
     """Return the tier of the release's most important series."""
-    return min(
-        series.tier if economy in (series.first_tier_in or ECONOMIES) else 2
-        for series in SERIES.values()
-        if series.release == release
-    )
+    tiers = []
+    for series in SERIES.values():
+        if series.release == release:
+            economies = series.first_tier_in or ([series.home] if series.home else ECONOMIES)
+            tiers.append(series.tier if economy in economies else max(series.tier, 2))
+    # An event stored before an upgrade may name a release that no longer exists.
+    return min(tiers, default=3)
 
 
 def _list_moved_markets(effects: Sequence[Effect], min_weight: float) -> list[str]:
