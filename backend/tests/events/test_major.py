@@ -140,3 +140,10 @@ def test_columns_do_not_make_news_major(report, list_events):
     report("How Oracle lost the Brightloom case and was fined a record $9 billion", "B")
 
     assert [event.major_at for event in list_events()] == [None]
+
+
+def test_wire_label_does_not_make_a_title_a_column(report, list_events):
+    report("Alert: Oracle Ordered to Pay $9 Billion Penalty in Brightloom Antitrust Case", "A")
+    report("Flash: Oracle Loses Brightloom Antitrust Case, Fined Record $9 Billion", "B")
+
+    assert [event.major_at is not None for event in list_events()] == [True]
