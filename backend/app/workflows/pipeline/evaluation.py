@@ -31,7 +31,10 @@ def run_evaluation(session: Session, market_ids: Collection[str], clock: Clock) 
     """Update the states of the markets that are not paused, and post their reads and alerts."""
     locked_states = lock_states(session, market_ids)
     # Read after the lock is held, so that no read is stamped earlier than the one before it.
-    return evaluate_states(session, locked_states, clock.now())
+    now = clock.now()
+    result = evaluate_states(session, locked_states, now)
+    add_alerts(session, result.reads, now)
+    return result
 
 
 def evaluate_states(
@@ -45,7 +48,6 @@ def evaluate_states(
     changed_market_ids = {evaluation.market_id for evaluation in evaluations}
     changed_states = [state for state in running_states if state.market_id in changed_market_ids]
     reads = post_reads(session, evaluations, now)
-    add_alerts(session, reads, now)
     corrected_stories = supersede_corrected_stories(session, evaluations, now)
     return EvaluationResult(changed_states, reads, corrected_stories)
 

@@ -57,7 +57,7 @@ def replay_history(
             replace_entries(session, None, listings, listings[0].scheduled_at)
         if push_recorder:
             push_recorder.add_user(session)
-        simulation = Simulation(session)
+        simulation = Simulation(session, has_alerts=push_recorder is not None)
         simulation.store_prices(quotes)
         simulation.schedule_items(items)
         for now in simulation.run_steps():

@@ -4,13 +4,14 @@ from collections import defaultdict
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass, field
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from heapq import heappop, heappush
 
 from sqlalchemy import Engine, text
 from sqlmodel import Session
 
 from app.core.urls import normalize_url
+from app.delivery.alerts.outbox import add_alerts
 from app.domain.events.major import MAJOR_BURST_DURATION
 from app.domain.market_state.service import load_states
 from app.domain.market_state.window import WINDOW_DURATION
@@ -24,8 +25,6 @@ from app.workflows.ingest.analysis import AnalyzedItem
 from app.workflows.ingest.intake import store_news_items
 from app.workflows.pipeline.evaluation import apply_stored_prices, evaluate_states
 
-# Grades do not depend on when they are computed, so they are computed in bulk.
-GRADING_INTERVAL = timedelta(days=1)
 # PostgreSQL prunes a row's old versions only after a commit.
 STEPS_PER_COMMIT = 20
 # The tables start empty and grow faster than their statistics, so each statement is planned once,
@@ -61,11 +60,16 @@ class Simulation:
     """Must be the database's only writer."""
 
     def __init__(
-        self, session: Session, find_step_time: Callable[[datetime], datetime] = lambda time: time
+        self,
+        session: Session,
+        find_step_time: Callable[[datetime], datetime] = lambda time: time,
+        *,
+        has_alerts: bool = True,
     ) -> None:
         """`find_step_time` maps an event's time to a time at or after it, to batch events."""
         self._session = session
         self._find_step_time = find_step_time
+        self._has_alerts = has_alerts
         self._states = {state.market_id: state for state in load_states(session, get_catalog())}
         self._steps: dict[datetime, Step] = defaultdict(Step)
         self._step_times: list[datetime] = []
@@ -91,27 +95,22 @@ class Simulation:
 
     def run_steps(self, end: datetime | None = None) -> Iterator[datetime]:
         """Run the steps up to `end`, or until none is left, and yield the time of each."""
-        apply_stored_prices(self._session, get_catalog())
         step_count = 0
-        graded_at = None
         while self._has_step(end):
             now = heappop(self._step_times)
             self._run_step(self._steps.pop(now), now, is_last=not self._has_step(end))
             step_count += 1
             if step_count % STEPS_PER_COMMIT == 0:
                 self._session.commit()
-            if graded_at is None or now - graded_at >= GRADING_INTERVAL:
-                self._grade_reads(now)
-                graded_at = now
             yield now
         self._session.commit()
 
     def settle_reads(self, now: datetime) -> None:
-        """Price any read that waits for a quote, grade those that are due at `now`, and commit."""
-        apply_stored_prices(self._session, get_catalog())
-        self._grade_reads(now)
+        """Price any read that waits for a quote, grade those that are due at `now`, and commit.
 
-    def _grade_reads(self, now: datetime) -> None:
+        Prices and grades do not depend on when they are computed, so call it once, after the steps.
+        """
+        apply_stored_prices(self._session, get_catalog())
         for desk in Desk:
             for _ in grade_in_batches(self._session, desk, now):
                 self._session.commit()
@@ -139,19 +138,20 @@ class Simulation:
         self._waiting_items += step.items
         urgent_items = [item for item in step.items if self._can_change_market(item)]
         if urgent_items or (is_last and self._waiting_items):
-            result = store_news_items(self._session, self._waiting_items, now)
+            intake = store_news_items(self._session, self._waiting_items, now)
             self._waiting_items = []
-            step.evaluated_market_ids |= result.market_ids
-            self.schedule_expiries(result.score_times)
+            step.evaluated_market_ids |= intake.market_ids
+            self.schedule_expiries(intake.score_times)
         running_states = []
         for market_id in sorted(step.evaluated_market_ids):
             if pause := find_pause(get_catalog()[market_id].desk, now):
                 self._schedule_step(pause.ends_at).evaluated_market_ids.add(market_id)
             else:
                 running_states.append(self._states[market_id])
-        # An evaluation also raises the alert of a major event that links no market.
-        if running_states or urgent_items:
-            evaluate_states(self._session, running_states, now)
+        result = evaluate_states(self._session, running_states, now)
+        # A major event alerts even if it links no market.
+        if self._has_alerts and (running_states or urgent_items):
+            add_alerts(self._session, result.reads, now)
 
     def _schedule_step(self, time: datetime) -> Step:
         step_time = self._find_step_time(time)
