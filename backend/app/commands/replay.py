@@ -26,7 +26,8 @@ from app.workflows.replay.service import replay_history
 from app.workflows.replay.tables import InputError, TimeFormat
 
 MAX_REPORTED_CELL_COUNT = 10
-MAX_PROCESS_COUNT = 4
+# With the main process, which reads the prices meanwhile, these fill four cores.
+MAX_PROCESS_COUNT = 3
 ANALYSIS_CHUNK_SIZE = 100
 
 commands = typer.Typer()

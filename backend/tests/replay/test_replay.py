@@ -2,10 +2,13 @@ import json
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
+from sqlmodel import select
 from typer.testing import CliRunner
 
 from app.cli import create_cli
 from app.domain.headlines.items import build_news_item
+from app.domain.prices.gaps import INITIAL_HISTORY
+from app.domain.prices.models import PriceQuote
 from app.domain.prices.quotes import build_quote_series
 from app.workflows.ingest.analysis import analyze_item
 from app.workflows.replay.service import replay_history
@@ -89,6 +92,17 @@ def test_read_is_graded_on_the_last_quote_of_the_file(services):
     item = build_news_item("Bitcoin surges to a record", "Wire", "", start + timedelta(minutes=1))
 
     assert replay_history(services.engine, [analyze_item(item)], quotes).hit_count == 1
+
+
+def test_quotes_before_the_one_in_force_at_the_start_of_the_lookback_are_dropped(services, session):
+    start = datetime(2027, 1, 12, 10, tzinfo=UTC)
+    times = [start - INITIAL_HISTORY + timedelta(days=offset) for offset in (-9, -2, 1)]
+    quotes = build_quote_series("BTCUSD", dict.fromkeys(times, Decimal(100)), 3600, start)
+    item = build_news_item("Bitcoin surges to a record", "Wire", "", start)
+
+    replay_history(services.engine, [analyze_item(item)], quotes)
+
+    assert sorted(session.exec(select(PriceQuote.quoted_at))) == times[1:]
 
 
 def test_headlines_without_a_market_are_stored(services):

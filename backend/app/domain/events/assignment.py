@@ -68,14 +68,17 @@ class NewReport:
     corrected_headline_id: UUID | None = None
 
 
-def assign_events(session: Session, new_reports: Sequence[NewReport]) -> None:
-    """Set each headline's event and terms, and its scores' relevance. The order is by time."""
+def assign_events(session: Session, new_reports: Sequence[NewReport]) -> set[UUID]:
+    """Set each headline's event and terms, and its scores' relevance. The order is by time.
+
+    Return the ids of the events that a report joined, as opposed to started.
+    """
     if not new_reports:
-        return
+        return set()
     profiles = [report.profile for report in new_reports]
     index = _load_index(session, new_reports, profiles)
     groups_by_headline_id: dict[UUID, Group] = {}
-    stored_event_ids = set()
+    joined_event_ids = set()
     for report, profile in zip(new_reports, profiles, strict=True):
         headline = report.headline
         group = None
@@ -85,7 +88,7 @@ def assign_events(session: Session, new_reports: Sequence[NewReport]) -> None:
         if group is None or profile.subject not in (None, group.subject):
             group = find_group(index, profile, headline.published_at)
         if group:
-            stored_event_ids.add(group.id)
+            joined_event_ids.add(group.id)
         group = group or Group(headline.event_id, headline.published_at)
         if _is_recap(session, profile, group, headline.published_at):
             profile = profile.remove_styles(Style.FIRST_TIER, Style.HEAVY)
@@ -96,7 +99,8 @@ def assign_events(session: Session, new_reports: Sequence[NewReport]) -> None:
         groups_by_headline_id[headline.id] = group
         index.add_report(Report(headline.published_at, profile, group))
         headline.event_id, headline.event_terms = group.id, profile.list_terms()
-    _diminish_scores(session, new_reports, stored_event_ids)
+    _diminish_scores(session, new_reports, joined_event_ids)
+    return joined_event_ids
 
 
 def _load_index(

@@ -18,7 +18,9 @@ from app.domain.events.profiles import (
     Profile,
     parse_profile,
 )
-from app.scoring.types import Direction
+from app.domain.headlines.models import Headline
+from app.domain.headlines.weight import calculate_weight
+from app.scoring.types import Direction, MarketScore
 
 # One row for each report: a join would repeat its title and terms for each of its markets.
 _REPORTS_QUERY = text("""
@@ -78,6 +80,27 @@ def load_reports(session: Session, event_ids: Collection[UUID]) -> dict[UUID, li
             )
         )
     return reports
+
+
+def build_stored_report(headline: Headline, scores: Sequence[MarketScore]) -> StoredReport:
+    """Return what `load_reports` would for a headline that was just stored."""
+    return StoredReport(
+        id=headline.id,
+        title=headline.title,
+        sources=[headline.source],
+        published_at=headline.published_at,
+        is_corrected=False,
+        profile=parse_profile(TERM_SEPARATOR.join(headline.event_terms)),
+        scores={
+            score.symbol: ReportScore(
+                score.direction,
+                calculate_weight(score.strength, score.relevance),
+                score.relevance,
+                score.driver,
+            )
+            for score in scores
+        },
+    )
 
 
 def _build_score(row: dict[str, Any]) -> ReportScore:

@@ -1,6 +1,6 @@
 """Writes the event tables, which are derived from the stored reports."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -43,10 +43,17 @@ _SAVE_STATEMENT = text("""
 
 def refresh_events(session: Session, event_ids: Collection[UUID], now: datetime) -> set[str]:
     """Create or update the rows of `event_ids`, and return the markets of new major events."""
-    if not event_ids:
+    return save_events(session, load_reports(session, event_ids), now)
+
+
+def save_events(
+    session: Session, reports_by_event: Mapping[UUID, Sequence[StoredReport]], now: datetime
+) -> set[str]:
+    """As `refresh_events`, for a caller that has all reports of each event, oldest first."""
+    if not reports_by_event:
         return set()
     event_rows, effect_rows = [], []
-    for event_id, reports in load_reports(session, event_ids).items():
+    for event_id, reports in reports_by_event.items():
         effects = calculate_effects(reports)
         event_row = _build_event_row(reports, effects, now)
         event_rows.append({"id": event_id, **event_row})

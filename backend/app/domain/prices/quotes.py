@@ -76,8 +76,8 @@ def find_quotes_at(session: Session, lookups: Sequence[tuple[str, datetime]]) ->
         "market_ids": [market_id for market_id, _ in lookups],
         "times": [time for _, time in lookups],
     }
-    rows = session.connection().execute(_QUOTES_AT_QUERY, parameters)
-    return [Quote(**row) if row["market_id"] else None for row in rows.mappings()]
+    rows = session.connection().execute(_QUOTES_AT_QUERY, parameters).all()
+    return [Quote._make(row) if row.market_id else None for row in rows]
 
 
 def load_latest_quotes(

@@ -13,14 +13,15 @@ from app.domain.market_state.window import WINDOW_DURATION
 from app.domain.prices.brackets import find_start_quotes
 from app.domain.prices.moves import DEFAULT_DAILY_MOVE_PCT, calculate_mean_daily_moves
 from app.domain.reads.drafts import ReadDraft, draft_reads
-from app.domain.reads.models import Read, ReadEvidence, ReadKind
+from app.domain.reads.models import Read, ReadKind
 from app.domain.reads.queries import load_latest_reads
 from app.domain.reads.rules import READ_LIFETIME, calculate_target_move_pct
+from app.domain.reads.storage import NewRead, store_reads
 from app.markets.catalog import get_catalog
 from app.markets.hours import is_market_open
 
 _CORRECTED_STORIES_QUERY = (
-    select(Read, Headline.corrected_by_id)
+    select(Read.id, Headline.corrected_by_id)
     .join(Headline)
     .where(
         col(Read.market_id) == any_(bindparam("market_ids")),
@@ -41,25 +42,25 @@ def post_reads(session: Session, evaluations: Sequence[Evaluation], now: datetim
     start_quotes = find_start_quotes(session, [(market_id, now) for market_id in market_ids])
     quotes = dict(zip(market_ids, start_quotes, strict=True))
     daily_moves = calculate_mean_daily_moves(session, market_ids, now)
+    strong_market_ids = [
+        draft.evaluation.market_id for draft in drafts if draft.kind == ReadKind.STRONG
+    ]
+    previous_reads = load_latest_reads(session, strong_market_ids, ReadKind.STRONG)
 
-    reads = []
-    strong_reads = []
+    new_reads = []
     for draft in drafts:
         read = _build_read(draft, daily_moves, now)
         if quote := quotes[read.market_id]:
             read.price_at_read, read.price_quoted_at = quote.price, quote.quoted_at
-        reads.append(read)
-        if read.kind == ReadKind.STRONG:
-            strong_reads.append((read, draft.evidence))
-
-    _supersede_strong_reads(session, [read for read, _ in strong_reads])
-    session.add_all(reads)
-    session.flush()
-    session.add_all(
-        ReadEvidence(read_id=read.id, headline_ids=[headline.headline_id for headline in window])
-        for read, window in strong_reads
-    )
-    return reads
+        previous = previous_reads.get(read.market_id) if read.kind == ReadKind.STRONG else None
+        if previous:
+            read.is_repeat = (
+                previous.direction == read.direction and now - previous.posted_at <= READ_LIFETIME
+            )
+        evidence_ids = [headline.headline_id for headline in draft.evidence]
+        new_reads.append(NewRead(read, evidence_ids, previous))
+    store_reads(session, new_reads)
+    return [new.read for new in new_reads]
 
 
 def _build_read(draft: ReadDraft, daily_moves: dict[str, Decimal], now: datetime) -> Read:
@@ -82,21 +83,6 @@ def _build_read(draft: ReadDraft, daily_moves: dict[str, Decimal], now: datetime
     )
 
 
-def _supersede_strong_reads(session: Session, new_reads: list[Read]) -> None:
-    if not new_reads:
-        return
-    market_ids = [read.market_id for read in new_reads]
-    previous_reads = load_latest_reads(session, market_ids, ReadKind.STRONG)
-    for read in new_reads:
-        if previous := previous_reads.get(read.market_id):
-            previous.superseded_at = read.posted_at
-            previous.superseded_by_id = read.id
-            read.is_repeat = (
-                previous.direction == read.direction
-                and read.posted_at - previous.posted_at <= READ_LIFETIME
-            )
-
-
 def supersede_corrected_stories(
     session: Session, evaluations: Sequence[Evaluation], now: datetime
 ) -> list[Read]:
@@ -111,8 +97,11 @@ def supersede_corrected_stories(
         return []
     start = min(previous_ends.values()) - WINDOW_DURATION
     parameters = {"market_ids": list(previous_ends), "start": start}
-    corrected_stories = session.exec(_CORRECTED_STORIES_QUERY, params=parameters).all()
-    for story, correction_id in corrected_stories:
+    stories = []
+    for read_id, correction_id in session.connection().execute(
+        _CORRECTED_STORIES_QUERY, parameters
+    ):
+        story = session.get_one(Read, read_id)
         story.superseded_at = now
         story.superseded_by_id = session.exec(
             select(Read.id).where(
@@ -121,4 +110,6 @@ def supersede_corrected_stories(
                 Read.kind == ReadKind.STORY,
             )
         ).first()
-    return [story for story, _ in corrected_stories]
+        stories.append(story)
+    session.flush()
+    return stories

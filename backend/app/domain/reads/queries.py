@@ -47,6 +47,8 @@ def load_latest_reads(
     session: Session, market_ids: Collection[str], kind: ReadKind
 ) -> dict[str, Read]:
     """Return each market's newest read of `kind` that is not superseded, whatever its age."""
+    if not market_ids:
+        return {}
     reads = session.exec(_LATEST_READS_QUERY, params={"market_ids": list(market_ids), "kind": kind})
     return {read.market_id: read for read in reads}
 

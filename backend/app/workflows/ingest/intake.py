@@ -10,7 +10,8 @@ from sqlmodel import Session
 
 from app.domain.events.assignment import NewReport, assign_events
 from app.domain.events.profiles import build_profile
-from app.domain.events.storage import refresh_events
+from app.domain.events.reports import build_stored_report, load_reports
+from app.domain.events.storage import save_events
 from app.domain.headlines.duplicates import Match, Story, StoryIndex
 from app.domain.headlines.items import NewsItem
 from app.domain.headlines.keys import KeyRow
@@ -97,13 +98,17 @@ def _store_batch(
             KeyRow(key, item.published_at, story.id) for key in (scored.item_key, *lookup_keys)
         ]
 
-    assign_events(session, new_reports)
+    joined_event_ids = assign_events(session, new_reports)
     scored_headlines = [(report.headline, report.scores) for report in new_reports]
     scored_headlines += [(notice, []) for notice in retractions]
     store_scored_headlines(session, scored_headlines, key_rows)
     updated = update_stories(session, changed_stories.values(), now)
-    event_ids = updated.event_ids | {report.headline.event_id for report in new_reports}
-    major_market_ids = refresh_events(session, event_ids, now)
+    # Most reports are their event's only one, which then needs no query.
+    reports_by_event = {
+        report.headline.event_id: [build_stored_report(report.headline, report.scores)]
+        for report in new_reports
+    } | load_reports(session, joined_event_ids | updated.event_ids)
+    major_market_ids = save_events(session, reports_by_event, now)
     score_times = {
         (score.symbol, headline.published_at)
         for headline, scores in scored_headlines

@@ -2,7 +2,7 @@
 
 from bisect import bisect_right
 from collections.abc import Callable, Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import Engine, func
 from sqlmodel import Session, select
@@ -11,6 +11,7 @@ from app.core.schemas import ApiModel
 from app.domain.calendar.listings import Listing
 from app.domain.calendar.storage import replace_entries
 from app.domain.headlines.models import Headline
+from app.domain.prices.gaps import INITIAL_HISTORY
 from app.domain.prices.quotes import Quote
 from app.domain.reads.models import Read, ReadKind
 from app.domain.record.models import Grade
@@ -58,7 +59,7 @@ def replay_history(
         if push_recorder:
             push_recorder.add_user(session)
         simulation = Simulation(session, has_alerts=push_recorder is not None)
-        simulation.store_prices(quotes)
+        simulation.store_prices(_drop_early_quotes(quotes, times[0]) if times else quotes)
         simulation.schedule_items(items)
         for now in simulation.run_steps():
             # After the last headline the window only empties, which live news never does.
@@ -68,6 +69,18 @@ def replay_history(
         if times:
             simulation.settle_reads(times[-1] + SETTLEMENT_DELAY)
         return _count_results(session, len(items))
+
+
+def _drop_early_quotes(quotes: Sequence[Quote], start: datetime) -> list[Quote]:
+    """Keep the quotes in force from INITIAL_HISTORY before `start`; no read depends on others."""
+    cutoff = start - INITIAL_HISTORY
+    first_times: dict[str, datetime] = {}
+    for quote in quotes:
+        if first_times.get(quote.market_id, quote.quoted_at) <= quote.quoted_at <= cutoff:
+            first_times[quote.market_id] = quote.quoted_at
+    return [
+        quote for quote in quotes if quote.quoted_at >= first_times.get(quote.market_id, cutoff)
+    ]
 
 
 def _count_results(session: Session, headline_count: int) -> ReplayResult:
