@@ -4,12 +4,13 @@ import re
 from decimal import Decimal
 
 import pytest
-from sqlalchemy import event
 
 from app.delivery.realtime.topics import get_market_topic
 from app.domain.accounts.changes import get_user_topic
 from app.domain.accounts.plans import Plan
-from app.domain.reads.models import Read, ReadKind, TriggerType
+from app.domain.reads import posting
+from app.domain.reads.models import ReadKind, TriggerType
+from app.domain.reads.storage import store_reads
 from app.scoring.types import Direction
 from dev.database import clear_database
 from tests.support.scenario import START_TIME
@@ -18,7 +19,7 @@ from tests.support.scenario import START_TIME
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-?[0-9a-f]{4}){3}-?[0-9a-f]{12}")
 
 
-def alter_locked_payload(_mapper, _connection, read):
+def alter_locked_payload(read):
     if read.kind == ReadKind.STRONG and read.posted_at > START_TIME:
         read.direction = Direction.BULL
         read.strength = 7
@@ -30,6 +31,12 @@ def alter_locked_payload(_mapper, _connection, read):
         read.target_move_pct = Decimal(7)
         read.is_repeat = True
         read.was_market_closed = True
+
+
+def store_altered_reads(session, new_reads):
+    for new in new_reads:
+        alter_locked_payload(new.read)
+    store_reads(session, new_reads)
 
 
 def list_get_paths(client, read_id, headline_id):
@@ -77,13 +84,11 @@ def collect_output(client, scenario, services):
 
 
 @pytest.fixture
-def collect_altered_output(collect_output):
+def collect_altered_output(collect_output, monkeypatch):
     def collect_altered_output(plan):
-        event.listen(Read, "before_insert", alter_locked_payload)
-        try:
+        with monkeypatch.context() as patch:
+            patch.setattr(posting, "store_reads", store_altered_reads)
             return collect_output(plan)
-        finally:
-            event.remove(Read, "before_insert", alter_locked_payload)
 
     return collect_altered_output
 
