@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import text
 from sqlmodel import Session
+from uuid_utils.compat import uuid7
 
 from app.domain.events.assignment import NewReport, assign_events
 from app.domain.events.profiles import build_profile
@@ -73,7 +74,10 @@ def _store_batch(
             story = match.story
             _merge_copy(story, item)
         else:
+            # pydantic inspects a default factory at each call, which takes 20 µs for each id.
             headline = Headline(
+                id=uuid7(),
+                event_id=uuid7(),
                 title=item.title,
                 source=item.source,
                 url=item.url,
