@@ -28,8 +28,6 @@ MIN_LEAD_EVENT_WEIGHT = 40
 # Releases, central banks and covered companies make headlines every day.
 ROUTINE_FACETS = (Facet.SUBJECT, Facet.MENTION, Facet.BANK, Facet.SPEAKER, Facet.COMPANY)
 MIN_ROUTINE_REPORT_WEIGHT = 60
-# Outside a first-tier report, a headline with one of these drivers looks back at the results.
-RESULTS_DRIVERS = frozenset({"earnings", "guidance"})
 
 
 class Lead(NamedTuple):
@@ -43,9 +41,14 @@ class Lead(NamedTuple):
 
     @property
     def is_routine(self) -> bool:
-        if Style.FIRST_TIER in self.profile[Facet.STYLE]:
+        styles = self.profile[Facet.STYLE]
+        if Style.FIRST_TIER in styles:
             return False
-        is_minor = self.report_weight < MIN_ROUTINE_REPORT_WEIGHT or self.driver in RESULTS_DRIVERS
+        # Any other report on results looks back at them. The earnings driver also covers orders.
+        is_recap = self.driver == "guidance" or (
+            self.driver == "earnings" and Style.EARNINGS_TOPIC in styles
+        )
+        is_minor = is_recap or self.report_weight < MIN_ROUTINE_REPORT_WEIGHT
         return is_minor and bool(self.profile.list_terms(ROUTINE_FACETS))
 
     @property
