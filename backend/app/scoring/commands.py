@@ -7,7 +7,7 @@ from typing import Annotated, Any
 import typer
 from pydantic import BaseModel, ValidationError
 
-from app.scoring.model.network import load_network
+from app.scoring.model.ensemble import load_ensemble
 from app.scoring.scorer import Analysis, analyze_headline
 
 commands = typer.Typer()
@@ -35,7 +35,7 @@ def score_lines(
             reason = error.errors()[0]["msg"]
             typer.echo(f'Line {line_number}: expected {{"title": string}}: {reason}', err=True)
             continue
-        analysis = analyze_headline(title, load_network())
+        analysis = analyze_headline(title, load_ensemble())
         output: dict[str, Any] = {"title": title}
         output["scores"] = _format_scores(title, analysis, explain)
         if explain:

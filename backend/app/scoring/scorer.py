@@ -7,8 +7,8 @@ from operator import attrgetter
 from app.scoring.announcements.reader import read_announcement
 from app.scoring.announcements.types import Announcement, Forecast
 from app.scoring.assets import get_assets
+from app.scoring.model.ensemble import Ensemble, load_ensemble
 from app.scoring.model.features import extract_features
-from app.scoring.model.network import Network, load_network
 from app.scoring.model.prediction import Prediction
 from app.scoring.parsing.parser import MAX_TITLE_LENGTH, ParsedHeadline, parse_headline
 from app.scoring.types import Direction, MarketScore
@@ -20,7 +20,7 @@ from app.scoring.weighing.phrases import merge_spans
 from app.scoring.weighing.readings import read_subject
 
 # Increase when a change to the code, the data files or the weights changes scores.
-SCORER_VERSION = "8"
+SCORER_VERSION = "9"
 
 DIRECTIONS = {1: Direction.BULL, 0: Direction.NEUTRAL, -1: Direction.BEAR}
 
@@ -43,14 +43,14 @@ def score_headline(title: str, forecast: Forecast | None = None) -> list[MarketS
 
     `forecast` holds a calendar's figures for the release or decision that `title` reports.
     """
-    return analyze_headline(title, load_network(), forecast).scores
+    return analyze_headline(title, load_ensemble(), forecast).scores
 
 
-def analyze_headline(title: str, network: Network, forecast: Forecast | None = None) -> Analysis:
+def analyze_headline(title: str, ensemble: Ensemble, forecast: Forecast | None = None) -> Analysis:
     title = title[:MAX_TITLE_LENGTH]
     headline = parse_headline(title)
     rows = [extract_features(headline, subject) for subject in headline.subjects]
-    predictions = network.predict(rows) if rows else []
+    predictions = ensemble.predict(rows) if rows else []
     readings = (
         compare_subject_figures(headline, subject) or read_subject(headline, subject, prediction)
         for subject, prediction in zip(headline.subjects, predictions, strict=True)

@@ -23,6 +23,9 @@ from tests.scoring.lookup import get_directions, get_score, get_weight
         ("Canada Net Change in Employment came in at 9K, below forecasts (20K)", "USDCAD", "bull"),
         ("Australia March jobs -12,5K vs -30K expected", "AUDUSD", "bull"),
         ("US OCT. CONSUMER PRICES RISE 2.4% Y/Y; EST. 2.6%", "DXY", "bear"),
+        ("US March PCE core prices +0.1% m/m vs +0.3% expected", "DXY", "bear"),
+        ("U.S. added 95,000 jobs in March, short of the 140,000 estimate", "DXY", "bear"),
+        ("Canada sheds 22,000 jobs in March vs 40,000 expected", "USDCAD", "bull"),
         ("China GDP 4.1% vs 4.8% expected", "HSI", "bear"),
     ],
 )

@@ -45,12 +45,16 @@ def test_links_market_by_alias(title, symbol):
         "Rupee slides against the dollar",
         "Dollar climbs against the peso",
         "Indian stocks rally",
+        "Korean chip stocks rally",
+        "Indian defence stocks slump",
+        "Charter school enrolment climbs",
         "Crime rates fall",
         "Heart attack numbers rise",
         "Tesla rival posts record sales",
         "Kenyan lender raises USD 3.2 M in a seed round",
         "Payroll software maker hires a new chief",
         "Oman's non-oil exports climb",
+        "Russia's wheat exports slump",
         "Ontario's Ford attacks the federal budget",
         "Mexico delays its ban on GM corn",
         "Citi Trends lifts its sales forecast",
@@ -78,7 +82,13 @@ def test_issuing_bank_is_not_linked(title):
 
 
 @pytest.mark.parametrize(
-    "title", ["Citi's take on yen weakness", "Citi 2028 outlook: UK GDP to reach 1.4%"]
+    "title",
+    [
+        "Citi's take on yen weakness",
+        "Citi 2028 outlook: UK GDP to reach 1.4%",
+        "Citi on ECB Missed Chance to Cut",
+        "Acme Stock Climbs. Why Citi Sees More Upside.",
+    ],
 )
 def test_author_of_market_research_is_not_linked(title):
     assert "C" not in get_directions(title)
@@ -86,6 +96,14 @@ def test_author_of_market_research_is_not_linked(title):
 
 def test_bank_is_linked_to_its_own_news():
     assert get_directions("Goldman Sachs raises its dividend") == {"GS": "bull"}
+
+
+def test_bank_is_linked_to_a_view_of_itself():
+    assert get_directions("Citigroup: A Compelling Turnaround (Rating Upgrade)") == {"C": "bull"}
+
+
+def test_sector_move_links_its_covered_members():
+    assert get_directions("Defense stocks tumble") == {"LMT": "bear", "RTX": "bear", "GD": "bear"}
 
 
 def test_exchange_prefix_is_not_the_index():

@@ -2,8 +2,8 @@ import numpy as np
 import pytest
 
 from app.scoring.lexicon.files import calculate_lexicon_checksum
+from app.scoring.model.ensemble import load_ensemble
 from app.scoring.model.features import extract_features
-from app.scoring.model.network import load_network
 from app.scoring.model.weights import read_weights, write_weights
 from app.scoring.parsing.parser import parse_headline
 
@@ -14,9 +14,9 @@ def extract_rows(title):
 
 
 def test_weights_were_trained_on_the_current_lexicon():
-    checksum = load_network().weights.lexicon_checksum
+    checksums = {network.weights.lexicon_checksum for network in load_ensemble().networks}
 
-    assert checksum == calculate_lexicon_checksum(), "The lexicon changed: run `train`."
+    assert checksums == {calculate_lexicon_checksum()}, "The lexicon changed: run `train`."
 
 
 def test_companies_have_the_same_features():
@@ -34,18 +34,18 @@ def test_cue_carries_its_effect_on_the_subject():
 def test_prediction_does_not_depend_on_the_other_rows():
     rows = extract_rows("Pfizer jumps while Merck tumbles")
 
-    together = load_network().predict(rows)[1]
-    (alone,) = load_network().predict(rows[1:])
+    together = load_ensemble().predict(rows)[1]
+    (alone,) = load_ensemble().predict(rows[1:])
 
     assert together.marks == pytest.approx(alone.marks, abs=1e-4)
 
 
 def test_weights_survive_a_round_trip(tmp_path):
-    weights = load_network().weights
+    weights = load_ensemble().networks[0].weights
 
     write_weights(weights, tmp_path / "weights.npz")
     restored = read_weights(tmp_path / "weights.npz")
 
     assert restored.feature_indices == weights.feature_indices
     assert np.allclose(restored.embeddings, weights.embeddings, atol=1e-5)
-    assert np.array_equal(restored.output, weights.output)
+    assert np.array_equal(restored.layers.output, weights.layers.output)

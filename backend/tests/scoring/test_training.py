@@ -1,15 +1,17 @@
 import json
+from dataclasses import replace
 from importlib.util import find_spec
 
 import pytest
 from typer.testing import CliRunner
 
+from app.scoring.assets import get_assets
 from app.scoring.model.prediction import Mark
 from app.scoring.training.augmentation import invert_example
 from app.scoring.training.commands import commands
 from app.scoring.training.datasets import read_own_examples, read_wire_examples
 from app.scoring.training.examples import FactorExample, Split, parse_labels
-from app.scoring.training.samples import convert_example
+from app.scoring.training.samples import convert_example, create_samples
 
 runner = CliRunner()
 
@@ -81,6 +83,19 @@ def test_subject_takes_the_label_of_its_factor(title, labels, expected):
     assert sample.marks == (expected,)
 
 
+def test_example_gives_one_sample_per_repeat():
+    example = replace(create_example("Gold climbs", "XAU+"), repeat_count=2)
+
+    assert len(create_samples([example])) == 2
+
+
+def test_own_examples_label_only_known_factors():
+    known_factors = {factor for asset in get_assets().values() for factor in asset.factors}
+    examples = [example for example in read_own_examples() if isinstance(example, FactorExample)]
+
+    assert {factor for example in examples for factor in example.labels} <= known_factors
+
+
 def test_inversion_swaps_the_words_and_the_labels():
     inverted = invert_example(create_example("Gold Rises to a weekly high", "XAU+?"))
 
@@ -120,12 +135,12 @@ def test_evaluate_names_a_missing_file(tmp_path):
 
 @pytest.mark.skipif(find_spec("torch") is not None, reason="PyTorch is installed")
 def test_train_names_its_requirements_and_writes_nothing(dataset_directory):
-    output_path = dataset_directory / "weights.npz"
+    output_directory = dataset_directory / "weights"
 
     result = runner.invoke(
-        commands, ["train", str(dataset_directory), "--output", str(output_path)]
+        commands, ["train", str(dataset_directory), "--output", str(output_directory)]
     )
 
     assert "requirements-training.txt" in result.stderr
     assert result.exit_code == 1
-    assert not output_path.exists()
+    assert not output_directory.exists()

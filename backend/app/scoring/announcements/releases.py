@@ -20,6 +20,7 @@ _SERIES_NAMES = {key: series.names for key, series in SERIES.items()}
 _SERIES_PATTERN = compile_pattern(rf"\b{join_named_groups(_SERIES_NAMES)}(?!\w)")
 _TOPIC_PATTERN = compile_pattern(r"[- ]<topic_noun>\b")
 _MODIFIERS = r"(?:<modifier>\.?[ ,-]+)*"
+_ECONOMY_PATTERN = compile_pattern(_ECONOMY)
 _ECONOMY_BEFORE_PATTERN = compile_pattern(
     rf"(?<!south )(?<!latin )(?<!of )\b{_ECONOMY}(?:['’]s)?(?:[:,]| -)? {_MODIFIERS}$"
 )
@@ -116,6 +117,8 @@ def _read_release(
 def _find_economy(title: str, match: re.Match[str], series: Series) -> tuple[str | None, Span]:
     """Return the economy that is attached to the series, and the span of both."""
     start, end = match.span()
+    if own := _ECONOMY_PATTERN.fullmatch(match[0]):
+        return own.lastgroup, (start, end)  # "Canada sheds 20,000 jobs"
     if before := _ECONOMY_BEFORE_PATTERN.search(title, 0, start):
         return before.lastgroup, (before.start(), end)
     unqualified = _UNQUALIFIED_PATTERN.search(title, 0, start)

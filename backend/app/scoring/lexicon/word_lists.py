@@ -15,6 +15,8 @@ class WordLists:
     share_words: frozenset[str]
     company_nouns: frozenset[str]
     equity_words: frozenset[str]
+    loose_equity_words: frozenset[str]
+    fuel_names: frozenset[str]
     locatives: frozenset[str]
     agency_verbs: frozenset[str]
     agency_names: frozenset[str]

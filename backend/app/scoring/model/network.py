@@ -2,40 +2,36 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cache
-from pathlib import Path
 
 import numpy as np
-from threadpoolctl import threadpool_limits
 
-from app.scoring.model.features import WordFeatures
+from app.scoring.model.features import MAX_WORD_COUNT, WordFeatures
 from app.scoring.model.prediction import Prediction, create_prediction
-from app.scoring.model.weights import WEIGHTS_PATH, FloatArray, LayerWeights, Weights, read_weights
+from app.scoring.model.weights import FloatArray, LayerWeights, Weights
 
 HALF = np.float32(0.5)
+# For each pair of words, their signed distance as an index of `attention_distances`.
+DISTANCE_INDICES = np.subtract.outer(range(MAX_WORD_COUNT), range(MAX_WORD_COUNT)) + MAX_WORD_COUNT
 
 
 @dataclass(frozen=True, slots=True)
 class Network:
-    """Bidirectional LSTM layers over one row of words per subject, pooled into one prediction."""
+    """A bidirectional LSTM and self-attention over one row of words per subject, then pooling."""
 
     weights: Weights
 
     def predict(self, rows: Sequence[Sequence[WordFeatures]]) -> list[Prediction]:
         """Return one prediction for each of `rows`, which must be equally long."""
-        weights = self.weights
-        states = self._embed_words(rows)
-        for layer in weights.layers:
-            states = _run_layer(states, layer)
-        attention = _apply_softmax(states @ weights.attention)
-        pooled = np.concatenate(
-            [states.max(axis=0), (attention[..., None] * states).sum(axis=0)], 1
-        )
-        hidden = np.maximum(pooled @ weights.hidden + weights.hidden_bias, 0)
-        logits = hidden @ weights.output + weights.output_bias
+        layers = self.weights.layers
+        states = _run_both_directions(self._embed_words(rows), layers)
+        states += _attend_words(states, layers)
+        word_shares = _apply_softmax(states @ layers.pooling)
+        pooled = np.concatenate([states.max(axis=1), (word_shares[:, None] @ states)[:, 0]], axis=1)
+        hidden = np.maximum(pooled @ layers.hidden + layers.hidden_bias, 0)
+        logits = hidden @ layers.output + layers.output_bias
         return [
-            create_prediction(row_logits, row_attention)
-            for row_logits, row_attention in zip(logits.tolist(), attention.T.tolist(), strict=True)
+            create_prediction(row_logits, row_shares)
+            for row_logits, row_shares in zip(logits.tolist(), word_shares.tolist(), strict=True)
         ]
 
     def _embed_words(self, rows: Sequence[Sequence[WordFeatures]]) -> FloatArray:
@@ -47,20 +43,13 @@ class Network:
         return embeddings
 
 
-@cache
-def load_network(path: Path = WEIGHTS_PATH) -> Network:
-    # The matrices are too small to gain from threads, and one thread sums in a fixed order.
-    threadpool_limits(limits=1, user_api="blas")
-    return Network(read_weights(path))
-
-
-def _run_layer(states: FloatArray, layer: LayerWeights) -> FloatArray:
-    """Map `states` of shape (word, row, width) to shape (word, row, 2 × units)."""
-    word_count, row_count, width = states.shape
-    projected = states.reshape(-1, width) @ layer.input + layer.bias
+def _run_both_directions(embeddings: FloatArray, layers: LayerWeights) -> FloatArray:
+    """Map `embeddings` of shape (word, row, width) to shape (row, word, 2 × units)."""
+    word_count, row_count, width = embeddings.shape
+    projected = embeddings.reshape(-1, width) @ layers.lstm_input + layers.lstm_bias
     forward, backward = projected.reshape(2, word_count, row_count, -1)
-    outputs = _run_lstm(np.stack([forward, backward[::-1]], axis=1), layer.recurrent)
-    return np.concatenate([outputs[:, 0], outputs[::-1, 1]], axis=-1)
+    outputs = _run_lstm(np.stack([forward, backward[::-1]], axis=1), layers.lstm_recurrent)
+    return np.concatenate([outputs[:, 0], outputs[::-1, 1]], axis=-1).swapaxes(0, 1)
 
 
 def _run_lstm(inputs: FloatArray, recurrent: FloatArray) -> FloatArray:
@@ -90,7 +79,21 @@ def _run_lstm(inputs: FloatArray, recurrent: FloatArray) -> FloatArray:
     return outputs
 
 
+def _attend_words(states: FloatArray, layers: LayerWeights) -> FloatArray:
+    """Return the output of self-attention over `states` of shape (row, word, width)."""
+    row_count, word_count, _ = states.shape
+    head_count = len(layers.attention_distances)
+    projected = states @ layers.attention_input + layers.attention_input_bias
+    by_head = projected.reshape(row_count, word_count, 3, head_count, -1)
+    queries, keys, values = by_head.transpose(2, 0, 3, 1, 4)
+    logits = queries @ keys.swapaxes(-1, -2) / queries.shape[-1] ** 0.5
+    logits += layers.attention_distances[:, DISTANCE_INDICES[:word_count, :word_count]]
+    attended = (_apply_softmax(logits) @ values).swapaxes(1, 2).reshape(row_count, word_count, -1)
+    outputs: FloatArray = attended @ layers.attention_output + layers.attention_output_bias
+    return outputs
+
+
 def _apply_softmax(logits: FloatArray) -> FloatArray:
-    exponentials = np.exp(logits - logits.max(axis=0))
-    probabilities: FloatArray = exponentials / exponentials.sum(axis=0)
+    exponentials = np.exp(logits - logits.max(axis=-1, keepdims=True))
+    probabilities: FloatArray = exponentials / exponentials.sum(axis=-1, keepdims=True)
     return probabilities

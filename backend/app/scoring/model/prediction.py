@@ -3,6 +3,7 @@
 import math
 from dataclasses import dataclass
 from enum import IntEnum, StrEnum
+from statistics import fmean
 
 
 class Mark(IntEnum):
@@ -62,6 +63,15 @@ def create_prediction(logits: list[float], attention: list[float]) -> Prediction
         genres=dict(zip(Genre, _normalize_logits(logits[GENRE_OUTPUTS]), strict=True)),
         large_probability=_normalize_logits([logits[-1], 0.0])[0],
         attention=attention,
+    )
+
+
+def average_predictions(predictions: list[Prediction]) -> Prediction:
+    return Prediction(
+        marks={mark: fmean([item.marks[mark] for item in predictions]) for mark in Mark},
+        genres={genre: fmean([item.genres[genre] for item in predictions]) for genre in Genre},
+        large_probability=fmean([item.large_probability for item in predictions]),
+        attention=list(map(fmean, zip(*(item.attention for item in predictions), strict=True))),
     )
 
 

@@ -21,7 +21,8 @@ def is_issuer(terms: list[Term], index: int) -> bool:
         return False
     if following[0].role is Role.ANALYST or following[0].text in get_word_lists().rating_nouns:
         return True
-    starts_clause = index == 0 or terms[index - 1].kind is Kind.CONNECTOR
+    previous = terms[index - 1] if index else None
+    starts_clause = previous is None or previous.kind is Kind.CONNECTOR or previous.text == "why"
     return starts_clause and (
         _is_stating_view(following[0], following[1:]) or _is_market_research(following)
     )
@@ -29,6 +30,8 @@ def is_issuer(terms: list[Term], index: int) -> bool:
 
 def _is_market_research(following: list[Term]) -> bool:
     """Detect "Citi on the yen": the rest is about a market or the economy, not its business."""
+    if following[0].text == "on" and any(term.kind is Kind.BANK for term in following[1:2]):
+        return True
     topics = {term.entry.topic for term in following if term.kind is Kind.TOPIC}
     families = {term.entry.asset.family for term in following if term.entry.asset}
     is_about_markets = bool(topics & RESEARCH_TOPICS or families & RESEARCH_FAMILIES)
@@ -69,7 +72,12 @@ def _is_stating_view(verb: Term, remainder: list[Term]) -> bool:
             term.text in words.possessives for term in predicate
         )
         return has_other_subject or not is_own_business
-    if verb.role is Role.COLON or (verb.kind is Kind.WORD and Topic.RATING in topics):
+    if verb.role is Role.COLON:
+        # In title case, any rare word of "Citigroup: A Tangible Turnaround" reads as a name.
+        return any(term.kind in OTHER_SUBJECT_KINDS - {Kind.NAME} for term in predicate) or (
+            has_other_subject and Topic.RATING in topics and predicate[0].kind is Kind.NAME
+        )
+    if verb.kind is Kind.WORD and Topic.RATING in topics:
         return has_other_subject
     is_intransitive = bool(predicate) and predicate[0].text in words.intransitive_prepositions
     if verb.role not in RATING_VERB_ROLES or is_intransitive:

@@ -63,6 +63,12 @@ def _resolve_asset(title: str, terms: list[Term], index: int, asset: Asset) -> E
     is_ambiguous = term.entry.casing is not Casing.ANY or asset.family in EVERYDAY_FAMILIES
     if is_ambiguous and (_is_unrelated(terms) or not is_written_as_name(title, terms, index)):
         return WORD
+    if (
+        asset.family is Family.INDEX
+        and asset.scope is None
+        and _follows_foreign_region(terms, index)
+    ):
+        return UNCOVERED
     if asset.is_broker and is_issuer(terms, index):
         return ISSUER
     if asset.family is Family.CURRENCY and _is_unit(title, terms, index):
@@ -81,6 +87,16 @@ def _resolve_asset(title: str, terms: list[Term], index: int, asset: Asset) -> E
         if _starts_name(title, term, following):
             return NAME
     return term.entry
+
+
+def _follows_foreign_region(terms: list[Term], index: int) -> bool:
+    """Detect "Indian tech stocks": a sector's name otherwise means its US members."""
+    previous = terms[index - 1] if index else None
+    return (
+        previous is not None
+        and previous.kind is Kind.REGION
+        and previous.entry.scope is not Scope.US
+    )
 
 
 def _is_unit(title: str, terms: list[Term], index: int) -> bool:

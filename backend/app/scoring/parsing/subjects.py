@@ -19,6 +19,8 @@ from app.scoring.parsing.terms import Term
 # Bounds the model's work on a title that lists many names.
 MAX_SUBJECT_COUNT = 8
 ECONOMY_TOPICS = REGIONAL_TOPICS | {Topic.TRADE, Topic.CREDIT}
+# With one of these, a country's news may bear on its stock index as well as on its currency.
+INDEX_TOPICS = frozenset({Topic.TRADE, Topic.POLITICS, Topic.STIMULUS, Topic.CREDIT})
 ECONOMY_ROLES = frozenset({Role.SURPRISE, Role.VERSUS, Role.VERB, Role.TONE})
 
 
@@ -69,15 +71,24 @@ def _list_implied_assets(term: Term, terms: list[Term]) -> list[Asset]:
     if entry.scope is not None and entry.asset is None:
         own = scope_assets[entry.scope]
         assets.append(own.commodity)
-        if term.kind is not Kind.REGION or _has_economic_context(terms):
+        # The US is named in too much other news to imply the dollar by itself.
+        if (
+            term.kind is not Kind.REGION
+            or entry.scope is not Scope.US
+            or _has_economic_context(terms)
+        ):
             assets.append(own.currency or own.index)
-    if term.role is Role.PRODUCER:
+        if term.kind is Kind.REGION and any(other.entry.topic in INDEX_TOPICS for other in terms):
+            assets.append(own.index)
+    is_risk = _is_risk_topic(term, terms)
+    is_producer = term.role is Role.PRODUCER and not _is_about_other_goods(terms)
+    if is_producer or (is_risk and entry.topic is Topic.GEOPOLITICS):
         assets.append(scope_assets[Scope.OIL].commodity)
-    if _is_risk_topic(term, terms):
+    if is_producer or is_risk:
         assets.append(scope_assets[Scope.US].index)
     if term.kind is Kind.TOPIC and entry.topic in REGIONAL_TOPICS and _is_us_default(term, terms):
         assets.append(scope_assets[Scope.US].currency)
-    if term.text in get_word_lists().equity_words and _may_describe_stock_market(term, terms):
+    if _may_describe_stock_market(term, terms):
         scopes = [other.entry.scope for other in terms if other.kind is Kind.REGION]
         assets += [scope_assets[scope].index for scope in (*scopes, Scope.US) if scope]
     return [asset for asset in assets if asset is not None]
@@ -90,6 +101,16 @@ def _has_economic_context(terms: list[Term]) -> bool:
     )
 
 
+def _is_about_other_goods(terms: list[Term]) -> bool:
+    """Detect "Russia's wheat exports" and "Saudi non-oil output"."""
+    return any(
+        goods.kind is Kind.UNCOVERED
+        and topic.entry.topic is Topic.SUPPLY
+        and goods.text not in get_word_lists().fuel_names
+        for goods, topic in pairwise(terms)
+    )
+
+
 def _is_risk_topic(term: Term, terms: list[Term]) -> bool:
     """Tell "attack on Iran" from "heart attack"."""
     if term.kind is not Kind.TOPIC or term.entry.topic not in RISK_TOPICS:
@@ -99,9 +120,14 @@ def _is_risk_topic(term: Term, terms: list[Term]) -> bool:
 
 def _may_describe_stock_market(term: Term, terms: list[Term]) -> bool:
     """Tell "stock rout deepens" from "Acme stock falls"."""
+    words = get_word_lists()
+    if term.text not in words.equity_words and term.text not in words.loose_equity_words:
+        return False
     index = terms.index(term)
-    has_owner = index > 0 and terms[index - 1].kind in (Kind.NAME, Kind.ASSET, Kind.UNCOVERED)
-    return not has_owner and any(other.kind is Kind.CUE and other.entry.sign for other in terms)
+    if index > 0 and terms[index - 1].kind in (Kind.NAME, Kind.ASSET, Kind.UNCOVERED):
+        return False
+    has_direction = any(other.kind is Kind.CUE and other.entry.sign for other in terms)
+    return has_direction or term.text in words.equity_words
 
 
 def _is_us_default(topic: Term, terms: list[Term]) -> bool:

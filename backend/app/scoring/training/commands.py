@@ -2,6 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from concurrent.futures import ProcessPoolExecutor
+from functools import partial
 from importlib.util import find_spec
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -9,8 +11,8 @@ from typing import Annotated
 
 import typer
 
-from app.scoring.model.network import Network, load_network
-from app.scoring.model.weights import WEIGHTS_PATH, write_weights
+from app.scoring.model.ensemble import Ensemble, load_ensemble
+from app.scoring.model.weights import WEIGHTS_DIRECTORY, list_weights_paths, write_weights
 from app.scoring.training.datasets import (
     DatasetError,
     read_case_file,
@@ -31,9 +33,6 @@ from app.scoring.training.samples import create_samples
 from app.scoring.training.vocabulary import build_vocabulary, read_word_vectors
 
 commands = typer.Typer()
-
-# The project's own examples and the forex set are small, so each epoch reads them twice.
-REPEATED_DATASET = "forex"
 
 DatasetDirectory = Annotated[
     Path,
@@ -58,13 +57,13 @@ def train_model(
     directory: DatasetDirectory,
     wire_directory: WireDirectory = None,
     vectors_directory: VectorsDirectory = None,
-    output_path: Annotated[
-        Path, typer.Option("--output", dir_okay=False, help="Where to write the weights.")
-    ] = WEIGHTS_PATH,
+    output_directory: Annotated[
+        Path, typer.Option("--output", file_okay=False, help="Directory for the weights files.")
+    ] = WEIGHTS_DIRECTORY,
 ) -> None:
-    """Train the network on every split and write its weights."""
-    _train_weights(_read_examples(directory, wire_directory), vectors_directory, output_path)
-    typer.echo(f"Wrote {output_path}")
+    """Train the networks on every split and write their weights."""
+    _train_weights(_read_examples(directory, wire_directory), vectors_directory, output_directory)
+    typer.echo(f"Wrote {output_directory}")
 
 
 @commands.command("evaluate")
@@ -78,7 +77,7 @@ def evaluate_model(
     ] = None,
     split: Annotated[Split, typer.Option(help="The split to measure.")] = Split.TEST,
     retrain: Annotated[
-        bool, typer.Option("--retrain", help="First train a network on the earlier splits.")
+        bool, typer.Option("--retrain", help="First train on the earlier splits.")
     ] = False,
 ) -> None:
     """Measure the whole scorer on one split. Writes nothing."""
@@ -86,21 +85,20 @@ def evaluate_model(
     if retrain:
         earlier_splits = list(Split)[: list(Split).index(split)]
         with TemporaryDirectory() as output_directory:
-            weights_path = Path(output_directory) / WEIGHTS_PATH.name
             training = [example for example in examples if example.split in earlier_splits]
-            _train_weights(training, vectors_directory, weights_path)
-            network = load_network(weights_path)
+            _train_weights(training, vectors_directory, Path(output_directory))
+            ensemble = load_ensemble(Path(output_directory))
     else:
         typer.echo("The shipped weights were trained on every split; see --retrain.", err=True)
-        network = load_network()
+        ensemble = load_ensemble()
     measured = [example for example in examples if example.split is split]
     measured += [example for path in case_paths or [] for example in read_case_file(path, split)]
     if wire_directory:
         measured += read_release_examples(wire_directory / "calendar.csv")
-    _print_report(measured, network)
+    _print_report(measured, ensemble)
 
 
-def _print_report(examples: Sequence[Example], network: Network) -> None:
+def _print_report(examples: Sequence[Example], ensemble: Ensemble) -> None:
     factor_sets: dict[str, list[FactorExample]] = defaultdict(list)
     market_sets: dict[str, list[MarketExample]] = defaultdict(list)
     for example in examples:
@@ -109,17 +107,17 @@ def _print_report(examples: Sequence[Example], network: Network) -> None:
         else:
             market_sets[example.dataset].append(example)
     for dataset, factor_examples in factor_sets.items():
-        typer.echo(_format_tally(dataset, measure_factor_examples(factor_examples, network)))
+        typer.echo(_format_tally(dataset, measure_factor_examples(factor_examples, ensemble)))
     for dataset, market_examples in market_sets.items():
-        typer.echo(_format_tally(dataset, measure_market_examples(market_examples, network)))
+        typer.echo(_format_tally(dataset, measure_market_examples(market_examples, ensemble)))
     if wire_examples := factor_sets.get("wire"):
-        for row in measure_calibration(wire_examples, network):
+        for row in measure_calibration(wire_examples, ensemble):
             count = max(row.subject_count, 1)
             typer.echo(
                 f"probability from {row.lower_bound}: {row.subject_count} subjects, "
                 f"{row.probability_sum / count:.0%} stated, {row.right_count / count:.0%} correct"
             )
-        speed = measure_speed([example.title for example in wire_examples], network)
+        speed = measure_speed([example.title for example in wire_examples], ensemble)
         typer.echo(
             f"speed: {speed.titles_per_second:.0f} headlines per CPU second, "
             f"99th percentile {speed.slow_milliseconds:.1f} ms"
@@ -147,20 +145,25 @@ def _read_examples(directory: Path, wire_directory: Path | None) -> list[Example
         raise typer.BadParameter(str(error)) from error
 
 
-def _train_weights(examples: list[Example], vectors_directory: Path | None, path: Path) -> None:
+def _train_weights(
+    examples: list[Example], vectors_directory: Path | None, directory: Path
+) -> None:
     if not (find_spec("torch") and find_spec("spacy")):
         typer.echo("Training needs the packages in backend/requirements-training.txt.", err=True)
         raise typer.Exit(1)
     from app.scoring.training.fitting import Hyperparameters, fit_network
 
-    own_examples = read_own_examples()
-    repeated = [example for example in examples if example.dataset == REPEATED_DATASET]
-    samples = create_samples([*examples, *own_examples, *repeated, *own_examples])
+    samples = create_samples([*examples, *read_own_examples()])
     word_vectors = read_word_vectors(vectors_directory) if vectors_directory else {}
-    network = fit_network(
-        samples,
-        build_vocabulary(samples, word_vectors),
-        Hyperparameters(),
-        lambda epoch, loss: typer.echo(f"Epoch {epoch}: loss {loss:.3f}", err=True),
-    )
-    write_weights(network.export_weights(), path)
+    vocabulary = build_vocabulary(samples, word_vectors)
+    fit_seed = partial(fit_network, samples, vocabulary, Hyperparameters(), _print_epoch)
+    paths = list_weights_paths(directory)
+    with ProcessPoolExecutor(len(paths)) as executor:
+        results = list(executor.map(fit_seed, range(len(paths))))
+    directory.mkdir(parents=True, exist_ok=True)
+    for weights, path in zip(results, paths, strict=True):
+        write_weights(weights, path)
+
+
+def _print_epoch(epoch: int, loss: float) -> None:
+    typer.echo(f"Epoch {epoch}: loss {loss:.3f}", err=True)

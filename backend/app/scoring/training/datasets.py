@@ -4,6 +4,7 @@ import csv
 import re
 import zlib
 from collections.abc import Iterator
+from dataclasses import replace
 from pathlib import Path
 
 from pydantic import BaseModel, ValidationError
@@ -22,8 +23,10 @@ from app.scoring.types import Direction
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 ENTITY_DATASETS = ("sentfin", "finentity", "twitter")
-WIRE_DATASETS = ("wire", "wire_companies")
-WIRE_HEADLINE_FILES = ("macro_headlines.csv", "general_headlines.csv")
+WIRE_DATASETS = ("wire", "wire_companies", "wire_style")
+# For the sets that are small beside their share of real news.
+SMALL_SET_REPEAT_COUNT = 2
+WIRE_REPEAT_COUNTS = {"macro_headlines.csv": 1, "general_headlines.csv": SMALL_SET_REPEAT_COUNT}
 # The model never sees a subject's name, so any covered name can replace the original.
 COMPANY_NAME, COMPANY_SYMBOL = "Medtronic", "MDT"
 COMMODITY_NAME, COMMODITY_SYMBOL = "Bullion", "XAUUSD"
@@ -56,6 +59,7 @@ def read_public_examples(directory: Path) -> list[MarketExample]:
             row.title,
             row.target or "",
             row.direction,
+            SMALL_SET_REPEAT_COUNT,
         )
         for row in _read_json_lines(directory / "forex.jsonl")
     ]
@@ -67,20 +71,33 @@ def read_public_examples(directory: Path) -> list[MarketExample]:
 
 def read_wire_examples(directory: Path) -> list[FactorExample]:
     """Read the wire headlines in `directory`, and those about other companies renamed."""
-    rows = [row for name in WIRE_HEADLINE_FILES for row in read_csv(directory / name)]
+    rows = [
+        row | {"file": name} for name in WIRE_REPEAT_COUNTS for row in read_csv(directory / name)
+    ]
     rows.sort(key=lambda row: row["published_at"], reverse=True)
     # A repeated title keeps its earliest date.
     titles = {row["id"]: row["title"] for row in rows}
     splits = {row["id"]: _get_date_split(row["published_at"], WIRE_SPLIT_DATES) for row in rows}
+    repeat_counts = {row["id"]: WIRE_REPEAT_COUNTS[row["file"]] for row in rows}
     examples = [
-        _convert_factor_row("wire", splits[row["id"]], row | {"title": titles[row["id"]]})
+        _convert_factor_row(
+            "wire", splits[row["id"]], row | {"title": titles[row["id"]]}, repeat_counts[row["id"]]
+        )
         for row in read_csv(directory / "labels.csv")
     ]
     for row in read_csv(directory / "company_labels.csv"):
         title = _rename_target(titles[row["id"]], row["company"], COMPANY_NAME)
         labels = parse_labels(COMPANY_SYMBOL + row["mark"])
         examples.append(
-            FactorExample("wire_companies", splits[row["id"]], title, labels, None, False)
+            FactorExample(
+                "wire_companies",
+                splits[row["id"]],
+                title,
+                labels,
+                genre=None,
+                is_complete=False,
+                repeat_count=SMALL_SET_REPEAT_COUNT,
+            )
         )
     return examples
 
@@ -89,9 +106,17 @@ def read_own_examples() -> list[Example]:
     """Read the model-labelled training examples that ship with the scorer."""
     examples: list[Example] = []
     for path in sorted((DATA_DIRECTORY / "by_market").glob("*.csv")):
-        examples += read_case_file(path, Split.TRAIN)
+        examples += [
+            replace(example, repeat_count=SMALL_SET_REPEAT_COUNT)
+            for example in read_case_file(path, Split.TRAIN)
+        ]
     for path in sorted((DATA_DIRECTORY / "by_factor").glob("*.tsv")):
-        examples += [_convert_factor_row(path.stem, Split.TRAIN, row) for row in read_csv(path)]
+        examples += [
+            _convert_factor_row(path.stem, Split.TRAIN, row, SMALL_SET_REPEAT_COUNT)
+            for row in read_csv(path)
+        ]
+    for path in sorted((DATA_DIRECTORY / "wire_style").glob("*.tsv")):
+        examples += [_convert_factor_row("wire_style", Split.TRAIN, row) for row in read_csv(path)]
     return examples
 
 
@@ -128,9 +153,13 @@ def _read_json_lines(path: Path) -> Iterator[LabelledRow]:
             raise DatasetError(f"{path}, line {line_number}: {error.errors()[0]['msg']}") from error
 
 
-def _convert_factor_row(dataset: str, split: Split, row: dict[str, str]) -> FactorExample:
+def _convert_factor_row(
+    dataset: str, split: Split, row: dict[str, str], repeat_count: int = 1
+) -> FactorExample:
     genre = Genre(row["kind"]) if row["kind"] else None
-    return FactorExample(dataset, split, row["title"], parse_labels(row["labels"]), genre)
+    return FactorExample(
+        dataset, split, row["title"], parse_labels(row["labels"]), genre, repeat_count=repeat_count
+    )
 
 
 def _convert_entity_row(dataset: str, row: LabelledRow) -> Iterator[MarketExample]:

@@ -9,7 +9,7 @@ from typing import NamedTuple
 
 from app.scoring.assets import get_assets
 from app.scoring.lexicon.categories import Family
-from app.scoring.model.network import Network
+from app.scoring.model.ensemble import Ensemble
 from app.scoring.model.prediction import Mark
 from app.scoring.scorer import analyze_headline
 from app.scoring.training.examples import (
@@ -65,11 +65,11 @@ class Speed(NamedTuple):
     slow_milliseconds: float
 
 
-def measure_factor_examples(examples: Iterable[FactorExample], network: Network) -> Tally:
+def measure_factor_examples(examples: Iterable[FactorExample], ensemble: Ensemble) -> Tally:
     """Count the clear labels that are right, and the signals on titles with no label."""
     tally = Tally()
     for example in examples:
-        scores = analyze_headline(example.title, network).scores
+        scores = analyze_headline(example.title, ensemble).scores
         for factor, label in example.labels.items():
             if label.mark in (Mark.CLEAR_RISE, Mark.CLEAR_FALL):
                 sign = get_factor_sign(factor, scores)
@@ -84,11 +84,11 @@ def measure_factor_examples(examples: Iterable[FactorExample], network: Network)
     return tally
 
 
-def measure_market_examples(examples: Iterable[MarketExample], network: Network) -> Tally:
+def measure_market_examples(examples: Iterable[MarketExample], ensemble: Ensemble) -> Tally:
     """An unlinked market counts as neutral; a market expected to be unlinked must be unlinked."""
     tally = Tally()
     for example in examples:
-        scores = analyze_headline(example.title, network).scores
+        scores = analyze_headline(example.title, ensemble).scores
         direction = next((s.direction for s in scores if s.symbol == example.symbol), None)
         is_right = direction == example.direction or (
             direction is None and example.direction is Direction.NEUTRAL
@@ -98,12 +98,12 @@ def measure_market_examples(examples: Iterable[MarketExample], network: Network)
 
 
 def measure_calibration(
-    examples: Iterable[FactorExample], network: Network
+    examples: Iterable[FactorExample], ensemble: Ensemble
 ) -> list[CalibrationBin]:
-    """Compare the network's probabilities with the labels; a weak label counts as a direction."""
+    """Compare the ensemble's probabilities with the labels; a weak label counts as a direction."""
     bins = [CalibrationBin(bound) for bound in CALIBRATION_BOUNDS]
     for example in examples:
-        analysis = analyze_headline(example.title, network)
+        analysis = analyze_headline(example.title, ensemble)
         for subject, prediction in zip(
             analysis.headline.subjects, analysis.predictions, strict=True
         ):
@@ -116,7 +116,7 @@ def measure_calibration(
     return bins
 
 
-def measure_speed(titles: list[str], network: Network) -> Speed:
+def measure_speed(titles: list[str], ensemble: Ensemble) -> Speed:
     """Return the mean rate and the 99th percentile, in CPU time.
 
     `titles` must outnumber the entries of the parsers' caches, or earlier results are reused.
@@ -124,7 +124,7 @@ def measure_speed(titles: list[str], network: Network) -> Speed:
     durations = []
     for title in titles:
         start_time = time.process_time()
-        analyze_headline(title, network)
+        analyze_headline(title, ensemble)
         durations.append(time.process_time() - start_time)
     durations.sort()
     return Speed(1 / statistics.fmean(durations), 1000 * durations[len(durations) * 99 // 100])

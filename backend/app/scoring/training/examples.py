@@ -38,7 +38,8 @@ class Label:
 class FactorExample:
     """A title labelled by factor, as in "USD+ XAU-?".
 
-    If `is_complete`, a factor without a label has no direction; otherwise it is unknown.
+    If `is_complete`, a factor without a label has no direction; otherwise it is unknown. Each epoch
+    reads an example `repeat_count` times.
     """
 
     dataset: str
@@ -47,6 +48,7 @@ class FactorExample:
     labels: dict[str, Label]
     genre: Genre | None
     is_complete: bool = True
+    repeat_count: int = 1
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,6 +60,7 @@ class MarketExample:
     title: str
     symbol: str
     direction: Direction | None
+    repeat_count: int = 1
 
 
 Example = FactorExample | MarketExample

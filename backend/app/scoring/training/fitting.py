@@ -12,6 +12,7 @@ from torch.nn import functional
 
 from app.scoring.model.features import WordFeatures
 from app.scoring.model.prediction import GENRE_OUTPUTS, MARK_OUTPUTS, Genre, Mark
+from app.scoring.model.weights import Weights
 from app.scoring.training.network import TrainableNetwork
 from app.scoring.training.samples import Sample
 from app.scoring.training.vocabulary import Vocabulary
@@ -29,14 +30,14 @@ IDENTITY_DROPOUT = 0.3
 class Hyperparameters:
     width: int = 96
     unit_count: int = 96
-    layer_count: int = 1
     dropout: float = 0.2
     # The adversarial step, as a share of the length of a row's embeddings.
     perturbation: float = 0.04
+    # In the first half of training the LSTM also predicts each next word, with this loss weight.
+    language_weight: float = 0.3
     epoch_count: int = 8
     learning_rate: float = 4e-3
     weight_decay: float = 0.05
-    seed: int = 0
 
 
 class Batch(NamedTuple):
@@ -53,16 +54,15 @@ def fit_network(
     vocabulary: Vocabulary,
     settings: Hyperparameters,
     report_epoch: Callable[[int, float], None],
-) -> TrainableNetwork:
+    seed: int,
+) -> Weights:
     """Train a network on one core. `report_epoch` gets each epoch's mean loss."""
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
-    torch.manual_seed(settings.seed)
-    generator = random.Random(settings.seed)
+    torch.manual_seed(seed)
+    generator = random.Random(seed)
     groups = _encode_samples(samples, vocabulary)
-    network = TrainableNetwork(
-        vocabulary, settings.width, settings.unit_count, settings.layer_count, settings.dropout
-    )
+    network = TrainableNetwork(vocabulary, settings.width, settings.unit_count, settings.dropout)
     optimizer = torch.optim.AdamW(
         network.parameters(), weight_decay=settings.weight_decay, fused=True
     )
@@ -77,17 +77,19 @@ def fit_network(
     )
     for epoch in range(1, settings.epoch_count + 1):
         total_loss = 0.0
+        language_weight = settings.language_weight if epoch <= settings.epoch_count / 2 else 0
         batches = list(_split_batches(groups))
         generator.shuffle(batches)
         for batch in batches:
             optimizer.zero_grad()
-            total_loss += _accumulate_gradients(network, batch, settings.perturbation)
+            total_loss += _accumulate_gradients(
+                network, batch, settings.perturbation, language_weight
+            )
             torch.nn.utils.clip_grad_norm_(network.parameters(), MAX_GRADIENT_NORM)
             optimizer.step()
             schedule.step()
         report_epoch(epoch, total_loss / batch_count)
-    network.eval()
-    return network
+    return network.export_weights()
 
 
 def _encode_samples(samples: Sequence[Sample], vocabulary: Vocabulary) -> list[Batch]:
@@ -120,18 +122,22 @@ def _split_batches(groups: list[Batch]) -> Iterator[Batch]:
             yield Batch(*(tensor[rows] for tensor in group))
 
 
-def _accumulate_gradients(network: TrainableNetwork, batch: Batch, perturbation: float) -> float:
-    """Train on `batch` as it is and with its embeddings moved to raise the loss; return the loss.
-
-    The second, adversarial pass regularizes as well as averaging three networks does.
-    """
+def _accumulate_gradients(
+    network: TrainableNetwork, batch: Batch, perturbation: float, language_weight: float
+) -> float:
+    """Train on `batch` as it is and with adversarial embeddings, and return the first loss."""
     embeddings = network.embed_features(_hide_features(batch.features).transpose(0, 1))
     inputs = embeddings.detach().requires_grad_()
-    loss = _calculate_loss(network(inputs), batch)
-    loss.backward()
+    states = network.run_lstm(inputs)
+    loss = _calculate_loss(network.classify_states(states), batch)
+    language_loss = 0
+    if language_weight and len(states) > 1:
+        language_loss = network.calculate_language_loss(states, batch.features[..., 0].T)
+    (loss + language_weight * language_loss).backward()
     direction = inputs.grad / inputs.grad.norm(dim=(0, 2), keepdim=True).clamp(min=1e-12)
     distance = perturbation * inputs.detach().norm(dim=(0, 2), keepdim=True)
-    _calculate_loss(network(inputs + distance * direction), batch).backward()
+    perturbed_states = network.run_lstm(inputs + distance * direction)
+    _calculate_loss(network.classify_states(perturbed_states), batch).backward()
     embeddings.backward(inputs.grad)
     return float(loss.item())
 

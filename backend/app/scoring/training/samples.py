@@ -43,9 +43,9 @@ def create_samples(examples: Iterable[Example]) -> list[Sample]:
     """
     samples: list[Sample] = []
     for example in examples:
-        samples += convert_example(example)
+        samples += list(convert_example(example)) * example.repeat_count
         if example.dataset not in WIRE_DATASETS and (inverted := invert_example(example)):
-            samples += convert_example(inverted)
+            samples += list(convert_example(inverted)) * example.repeat_count
     return samples
 
 
