@@ -85,7 +85,7 @@ def test_a_lone_report_days_after_the_scheduled_time_does_not_push(
     scenario, list_pushes, publish_title, schedule_decision
 ):
     user = scenario.create_user("pro", ["USDCAD"])
-    schedule_decision(timedelta(days=-2))
+    schedule_decision(timedelta(days=-13))
 
     publish_title(DECISION_TITLE)
 

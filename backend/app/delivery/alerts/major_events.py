@@ -23,7 +23,7 @@ MAX_RELEASE_AGE = timedelta(minutes=30)
 FOLLOW_UP_DURATION = timedelta(minutes=30)
 # An alert raised longer before its announcement's start came from a misdated or misread report.
 # It does not count, so the real release alerts again.
-MAX_ALERT_LEAD = timedelta(minutes=5)
+MAX_ALERT_LEAD = timedelta(minutes=10)
 # Two publishers this close together overrule the calendar, as for an early decision.
 CONFIRMATION_DURATION = timedelta(minutes=10)
 # A title with both reports a price move, and names the announcement only as its cause.
