@@ -135,6 +135,15 @@ def test_follow_up_of_major_news_is_ordinary(report, list_events):
     assert [event.major_at is not None for event in list_events()] == [True, False]
 
 
+def test_major_news_of_another_market_has_no_follow_up(report, list_events):
+    report("Oracle ordered to pay $9 billion penalty in Brightloom antitrust case", "A")
+    report("Oracle loses Brightloom antitrust case, fined record $9 billion", "B")
+    report("Pfizer ordered to pay $7 billion penalty in Norvane patent case", "C", minutes=10 * 60)
+    report("Pfizer loses Norvane patent case, fined record $7 billion", "D")
+
+    assert [event.major_at is not None for event in list_events()] == [True, True]
+
+
 def test_columns_do_not_make_news_major(report, list_events):
     report("Why Oracle was ordered to pay a $9 billion penalty in Brightloom case", "A")
     report("How Oracle lost the Brightloom case and was fined a record $9 billion", "B")

@@ -53,12 +53,15 @@ def find_group(index: ReportIndex, profile: Profile, published_at: datetime) -> 
 def is_follow_up(
     index: ReportIndex, profile: Profile, group: Group, published_at: datetime
 ) -> bool:
-    """Whether a strong or heavy report in `group` resembles another, unscheduled major event."""
+    """Whether a strong or heavy report in `group` follows unscheduled major news of a market."""
     if not profile[Facet.STYLE] & {Style.STRONG, Style.HEAVY}:
         return False
     candidates = index.list_candidates(profile, published_at)
     return any(
-        report.group is not group and report.group.is_major and report.group.subject is None
+        report.group is not group
+        and report.group.is_major
+        and report.group.subject is None
+        and not profile.directions.keys().isdisjoint(report.profile.directions)
         for report in index.select_nearest(profile, published_at, candidates)
     )
 
