@@ -14,10 +14,10 @@ from tests.faults.live_board import LiveBoard
 from tests.support.processes import find_free_port, is_api_ready, run_dev_process, wait_until
 from tests.support.sources import build_feed_reply
 
-# Each title posts one story read, one strong read and one alert on its market. A price recap
-# would weigh too little for an alert.
+# Each title posts one story read, one strong read and one alert on its market. For the alert it
+# must weigh THIN_NEWS_WEIGHT or more.
 TITLES = {
-    "XAUUSD": "Central bank gold purchases surge to a record",
+    "XAUUSD": "Gold demand soars to a record",
     "WTI": "OPEC announces deep oil output cuts",
     "BTCUSD": "Bitcoin ETF outflows surge to a record",
 }
