@@ -6,10 +6,9 @@ import pytest
 from sqlmodel import select
 
 from app.delivery.alerts.major_markets import Effect, list_major_markets
-from app.domain.calendar.listings import Listing
-from app.domain.calendar.storage import replace_entries
 from app.domain.events.models import NewsEvent
 from app.domain.events.profiles import find_event_kind
+from tests.support.calendar import store_calendar_entry
 
 DECISION_TITLE = "Bank of Canada raises rates by half a point in a surprise"
 OTHER_DECISION_TITLE = "Bank of Canada lifts its policy rate to 3%"
@@ -18,14 +17,13 @@ OTHER_DECISION_TITLE = "Bank of Canada lifts its policy rate to 3%"
 @pytest.fixture
 def schedule_decision(session, scenario):
     def add_entry(delay):
-        listing = Listing(
+        store_calendar_entry(
+            session,
+            scenario.now,
             scheduled_at=scenario.now + delay,
             currency="CAD",
             title="BoC Interest Rate Decision",
-            impact="high",
         )
-        replace_entries(session, None, [listing], scenario.now)
-        session.commit()
 
     return add_entry
 

@@ -3,8 +3,7 @@ from contextlib import contextmanager
 import pytest
 from sqlalchemy import event
 
-from app.domain.calendar.listings import Listing
-from app.domain.calendar.storage import replace_entries
+from tests.support.calendar import store_calendar_entry
 
 
 @pytest.fixture
@@ -12,15 +11,14 @@ def add_release(scenario, session):
     """Return a function that lists a high-impact US release."""
 
     def store_listing(scheduled_at):
-        listing = Listing(
-            scheduled_at=scheduled_at.isoformat(),
+        store_calendar_entry(
+            session,
+            scenario.now,
+            scheduled_at=scheduled_at,
             currency="USD",
             title="CPI y/y",
-            impact="High",
             forecast="3.1%",
         )
-        replace_entries(session, None, [listing], scenario.now)
-        session.commit()
 
     return store_listing
 

@@ -1,13 +1,14 @@
-"""Checks the time of an announcement's report against the calendar."""
+"""Checks the time of an announcement's report against the calendar, or its usual time."""
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, text
 from sqlmodel import Session, col, select
 
+from app.delivery.alerts.usual_times import find_usual_time
 from app.domain.calendar.models import CalendarEntry
 from app.domain.events.models import EventKind
-from app.domain.events.profiles import find_event_kind
+from app.domain.events.profiles import Facet, Style, find_event_kind
 
 # Allows for a publisher's clock error.
 MAX_CLOCK_SKEW = timedelta(minutes=2)
@@ -17,15 +18,23 @@ MAX_REPORT_DELAY = timedelta(hours=12)
 MAX_LOOKAHEAD = timedelta(hours=24)
 MAX_RELEASE_LOOKBACK = timedelta(days=5)
 MAX_DECISION_LOOKBACK = timedelta(days=28)
+# Without a calendar entry, a report is early only within this duration before the usual time.
+MAX_USUAL_TIME_LEAD = timedelta(hours=6)
 
 _RELEASE_TIMES_QUERY = select(CalendarEntry.scheduled_at).where(
     col(CalendarEntry.scheduled_at).between(bindparam("start"), bindparam("end")),
     col(CalendarEntry.subject) == bindparam("subject"),
 )
+_PREVIEW_QUERY = text("""
+    SELECT EXISTS (
+        SELECT FROM headline
+        WHERE published_at BETWEEN :start AND :end AND event_terms @> CAST(:terms AS varchar[])
+    )
+""")
 
 
 def is_off_schedule(session: Session, subject: str, reported_at: datetime) -> bool:
-    """Whether the calendar lists `subject` near `reported_at`, but not just before it.
+    """Whether `subject` is expected near `reported_at`, but not just before it.
 
     Such a report is misdated, a misread preview or a recap.
     """
@@ -37,6 +46,28 @@ def is_off_schedule(session: Session, subject: str, reported_at: datetime) -> bo
         "end": reported_at + MAX_LOOKAHEAD,
     }
     release_times = session.connection().scalars(_RELEASE_TIMES_QUERY, parameters).all()
-    return bool(release_times) and not any(
+    if not release_times:
+        return _is_before_previewed_release(session, subject, reported_at)
+    return not any(
         -MAX_CLOCK_SKEW <= reported_at - time <= MAX_REPORT_DELAY for time in release_times
     )
+
+
+def _is_before_previewed_release(session: Session, subject: str, reported_at: datetime) -> bool:
+    """Whether a recent headline previews `subject`, and its usual time is still to come."""
+    usual_time = find_usual_time(subject, reported_at)
+    if usual_time is None or not MAX_CLOCK_SKEW < usual_time - reported_at <= MAX_USUAL_TIME_LEAD:
+        return False
+    parameters = {
+        "terms": _list_preview_terms(subject),
+        "start": reported_at - MAX_LOOKAHEAD,
+        "end": reported_at,
+    }
+    return bool(session.connection().scalar(_PREVIEW_QUERY, parameters))
+
+
+def _list_preview_terms(subject: str) -> list[str]:
+    """A decision's preview often names only the bank: "ECB set to hold"."""
+    if find_event_kind(subject) == EventKind.RATE_DECISION:
+        return [f"{Facet.BANK}{subject.partition(':')[0]}", f"{Facet.STYLE}{Style.PREVIEW}"]
+    return [f"{Facet.PREVIEWED}{subject}"]

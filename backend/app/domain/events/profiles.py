@@ -46,9 +46,10 @@ class Facet(StrEnum):
     # The first words in order, as one text. They usually name who or what the title is about.
     LEAD = "l"
     FIGURE = "f"
-    # The announcement whose outcome the title states, and one that it only mentions.
+    # The announcement whose outcome the title states, one that it mentions, and one still to come.
     SUBJECT = "s"
     MENTION = "m"
+    PREVIEWED = "v"
     COMPANY = "c"
     # The assets that the title names or implies, and the first of them.
     ASSET = "a"
@@ -211,7 +212,8 @@ def _list_announcement_terms(title: str, scores: Sequence[MarketScore]) -> list[
     if announcement is None:
         return []
     if announcement.stage == Stage.PREVIEW:
-        return [f"{Facet.STYLE}{Style.PREVIEW}"] if announcement.subject else []
+        terms = [f"{Facet.STYLE}{Style.PREVIEW}", f"{Facet.PREVIEWED}{announcement.subject}"]
+        return terms if announcement.subject else []
     if announcement.subject is None:
         # The scorer gives data that the title gives to no other economy a US driver.
         is_us_data = any((score.driver or "").startswith(f"{US}_") for score in scores)
