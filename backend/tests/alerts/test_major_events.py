@@ -53,6 +53,21 @@ def test_a_recap_that_names_a_decision_leaves_the_push_to_its_report(
     assert [push.title for push in list_pushes(user)] == ["Bank of Canada rate decision"]
 
 
+@pytest.mark.parametrize(
+    "title",
+    [
+        "The ECB Just Raised Rates. Here's What We Are Buying",
+        "ECB hikes rates: why savers should care",
+    ],
+)
+def test_a_column_on_a_decision_does_not_push(scenario, list_pushes, publish_title, title):
+    user = scenario.create_user("pro", ["EURUSD"])
+
+    publish_title(title)
+
+    assert list_pushes(user) == []
+
+
 def test_the_real_release_alerts_after_a_misdated_report(scenario, list_pushes, publish_title):
     user = scenario.create_user("pro", ["USDCAD"])
     publish_title("Bank of Canada holds rates despite firmer prices")

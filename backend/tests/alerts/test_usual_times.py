@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from app.delivery.alerts.usual_times import find_usual_time
+from app.domain.events.usual_times import find_usual_time
 
 # The scenario starts at 10:14 in New York, and the Fed decides at 14:00.
 PREVIEW_TITLE = "Fed expected to keep rates on hold this afternoon"

@@ -62,3 +62,12 @@ def test_news_after_a_rumour_starts_when_it_breaks(report, list_events, scenario
     report("Oracle loses Brightloom antitrust case, fined record $9 billion", "C")
 
     assert [event.first_published_at for event in list_events()] == [breaking_time]
+
+
+def test_report_at_the_usual_time_keeps_the_event_time(report, list_events, scenario):
+    report("Fed keeps its policy rate unchanged at 4%", "A", minutes=3 * 60 + 46)
+    usual_time = scenario.now
+    report("Federal Reserve holds rates, cites firm prices", "B", minutes=16)
+    report("Dollar climbs after Fed holds rates", "C")
+
+    assert [event.first_published_at for event in list_events()] == [usual_time]

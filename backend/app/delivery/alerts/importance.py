@@ -9,6 +9,7 @@ from sqlmodel import Session, col, select
 from app.delivery.alerts.schedule import is_off_schedule
 from app.domain.events.models import EventMarket
 from app.domain.events.profiles import (
+    COLUMN_STYLES,
     SECOND_HAND_STYLES,
     TERM_SEPARATOR,
     Facet,
@@ -43,7 +44,7 @@ class Lead(NamedTuple):
     def is_routine(self) -> bool:
         styles = self.profile[Facet.STYLE]
         if Style.FIRST_TIER in styles:
-            return False
+            return bool(styles & COLUMN_STYLES) and Style.FIGURES not in styles
         # Any other report on results looks back at them. The earnings driver also covers orders.
         is_recap = self.driver == "guidance" or (
             self.driver == "earnings" and Style.EARNINGS_TOPIC in styles
@@ -58,7 +59,7 @@ class Lead(NamedTuple):
         return (
             self.event_age <= max_age
             and self.event_weight >= MIN_LEAD_EVENT_WEIGHT
-            and not self.profile[Facet.STYLE] & SECOND_HAND_STYLES
+            and not self.profile[Facet.STYLE] & (SECOND_HAND_STYLES | COLUMN_STYLES)
             and not self.is_routine
         )
 

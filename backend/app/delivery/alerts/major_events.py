@@ -31,8 +31,8 @@ RECAP_STYLES = (Style.COMMENTARY, Style.REACTION)
 # A title with any of these discusses news, and does not report it.
 OPINION_STYLES = (Style.OPINION, Style.ANALYSIS, Style.ROUNDUP)
 
-# Skips an event without a report since its last alert. A price recap does not count as a report of
-# the outcome, because it may name a release long before or after it.
+# Skips an event without a report since its last alert. A price recap, or an opinion without the
+# figures, does not count as a report of the outcome: it may name a release long before or after it.
 _MAJOR_EVENTS_QUERY = text("""
     WITH candidate AS MATERIALIZED (
         SELECT id, kind, subject, headline_id, first_published_at, announced.*
@@ -61,7 +61,11 @@ _MAJOR_EVENTS_QUERY = text("""
                 AS recent_publisher_count
         FROM (
             SELECT published_at, fetched_at, source, published_at > :report_start
-                AND NOT event_terms @> CAST(:recap_terms AS varchar[]) AS is_current
+                AND NOT event_terms @> CAST(:recap_terms AS varchar[])
+                AND (
+                    :figures_term = ANY (event_terms)
+                    OR NOT event_terms && CAST(:opinion_terms AS varchar[])
+                ) AS is_current
             FROM headline WHERE event_id = candidate.id AND :first_tier_term = ANY (event_terms)
         ) AS report
     ) AS outcome
@@ -76,6 +80,7 @@ def list_unannounced_markets(session: Session, now: datetime) -> list[tuple[UUID
         "max_alert_lead": MAX_ALERT_LEAD,
         "confirmation_start": now - CONFIRMATION_DURATION,
         "first_tier_term": f"{Facet.STYLE}{Style.FIRST_TIER}",
+        "figures_term": f"{Facet.STYLE}{Style.FIGURES}",
         "recap_terms": [f"{Facet.STYLE}{style}" for style in RECAP_STYLES],
         "opinion_terms": [f"{Facet.STYLE}{style}" for style in OPINION_STYLES],
     }

@@ -5,10 +5,10 @@ from datetime import datetime, timedelta
 from sqlalchemy import bindparam, text
 from sqlmodel import Session, col, select
 
-from app.delivery.alerts.usual_times import find_usual_time
 from app.domain.calendar.models import CalendarEntry
 from app.domain.events.models import EventKind
 from app.domain.events.profiles import Facet, Style, find_event_kind
+from app.domain.events.usual_times import find_usual_time
 
 # Allows for a publisher's clock error.
 MAX_CLOCK_SKEW = timedelta(minutes=2)
@@ -18,8 +18,6 @@ MAX_REPORT_DELAY = timedelta(hours=12)
 MAX_LOOKAHEAD = timedelta(hours=24)
 MAX_RELEASE_LOOKBACK = timedelta(days=5)
 MAX_DECISION_LOOKBACK = timedelta(days=28)
-# Without a calendar entry, a report is early only within this duration before the usual time.
-MAX_USUAL_TIME_LEAD = timedelta(hours=6)
 
 _RELEASE_TIMES_QUERY = select(CalendarEntry.scheduled_at).where(
     col(CalendarEntry.scheduled_at).between(bindparam("start"), bindparam("end")),
@@ -54,9 +52,9 @@ def is_off_schedule(session: Session, subject: str, reported_at: datetime) -> bo
 
 
 def _is_before_previewed_release(session: Session, subject: str, reported_at: datetime) -> bool:
-    """Whether a recent headline previews `subject`, and its usual time is still to come."""
+    """Whether a recent headline previews `subject`, and today's usual time is still to come."""
     usual_time = find_usual_time(subject, reported_at)
-    if usual_time is None or not MAX_CLOCK_SKEW < usual_time - reported_at <= MAX_USUAL_TIME_LEAD:
+    if usual_time is None or usual_time - reported_at <= MAX_CLOCK_SKEW:
         return False
     parameters = {
         "terms": _list_preview_terms(subject),
