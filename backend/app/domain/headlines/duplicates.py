@@ -7,10 +7,10 @@ from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
 
+from app.core.database import encode_json_parameters
 from app.core.urls import are_different_articles
 from app.domain.headlines import keys
 from app.domain.headlines.items import NewsItem
@@ -242,7 +242,7 @@ def _load_stories(
     lookups = [
         {"key": key, "start_time": start, "end_time": end} for key, (start, end) in ranges.items()
     ]
-    parameters = {"lookups": to_json(lookups).decode(), "limit": MAX_HEADLINES_PER_KEY}
+    parameters = {**encode_json_parameters({"lookups": lookups}), "limit": MAX_HEADLINES_PER_KEY}
     stories: dict[UUID, Story] = {}
     stories_by_key: dict[UUID, list[Story]] = defaultdict(list)
     for key, *columns in session.connection().execute(_CANDIDATES_QUERY, parameters).all():

@@ -5,9 +5,10 @@ from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple
 
-from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
+
+from app.core.database import encode_json_parameters
 
 STALE_INTERVAL_COUNT = 3
 
@@ -64,8 +65,8 @@ def build_quote_series(
 def add_quotes(session: Session, quotes: Sequence[Quote]) -> None:
     """Insert screened quotes. A stored price never changes, since sources rewrite history."""
     if quotes:
-        rows = to_json([quote._asdict() for quote in quotes]).decode()
-        session.connection().execute(_ADD_QUOTES_STATEMENT, {"quotes": rows})
+        parameters = encode_json_parameters({"quotes": [quote._asdict() for quote in quotes]})
+        session.connection().execute(_ADD_QUOTES_STATEMENT, parameters)
 
 
 def find_quotes_at(session: Session, lookups: Sequence[tuple[str, datetime]]) -> list[Quote | None]:

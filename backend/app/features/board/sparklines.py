@@ -4,10 +4,10 @@ from collections.abc import Collection
 from datetime import UTC, datetime
 from functools import lru_cache
 
-from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
 
+from app.core.database import encode_json_parameters
 from app.domain.market_state.window import get_desk_time
 from app.domain.prices.daily import TradingDays, find_trading_days
 from app.domain.prices.models import StockSplit
@@ -51,7 +51,8 @@ def load_sparklines(
         )
     splits = load_splits(session, market_ids)
     sparklines: dict[str, list[float]] = {market_id: [] for market_id in market_ids}
-    for row in session.connection().execute(_SAMPLES_QUERY, {"lookups": to_json(lookups).decode()}):
+    parameters = encode_json_parameters({"lookups": lookups})
+    for row in session.connection().execute(_SAMPLES_QUERY, parameters):
         prices = _adjust_prices(
             row.prices, row.timestamps, splits[row.market_id], ends[row.market_id]
         )
