@@ -54,6 +54,23 @@ test('the Board shows the next release, which opens the calendar', async ({
   await captureScreen('calendar');
 });
 
+test('the calendar opens at the present on a busy day', async ({ page, backend, signIn }) => {
+  const earlierListings = Array.from({ length: 20 }, (_, index) =>
+    createListing(`12T09:${10 + index}`, 'EUR', `Survey ${index}`, 'medium'),
+  );
+  const laterListings = Array.from({ length: 20 }, (_, index) =>
+    createListing(`14T09:${10 + index}`, 'EUR', `Auction ${index}`, 'medium'),
+  );
+  await signIn('pro');
+  await backend.pin('EURUSD');
+  await backend.send('PUT', '/dev/calendar', [...LISTINGS, ...earlierListings, ...laterListings]);
+
+  await page.goto('/calendar');
+
+  await expect(page.getByText('CPI y/y')).toBeInViewport();
+  await expect(page.getByText('Today · Tue 12 Jan')).toBeInViewport();
+});
+
 test("Market Detail lists the market's next releases", async ({
   page,
   backend,

@@ -167,6 +167,26 @@ def test_major_event_without_a_direction_titles_the_brief(scenario, get_latest_b
     assert get_latest_brief(scenario.create_user("pro", ["XAUUSD"]))["title"] == "Fed holds rates"
 
 
+@pytest.mark.parametrize(
+    ("driver", "pins", "expected_symbols"),
+    [
+        ("market_news", ["EURUSD", "WTI"], {"EURUSD"}),
+        ("market_news", ["WTI"], {"WTI"}),
+        ("eu_rates", ["EURUSD", "WTI"], {"EURUSD", "WTI"}),
+    ],
+)
+def test_event_omits_a_market_that_is_only_mentioned(
+    scenario, get_latest_brief, driver, pins, expected_symbols
+):
+    first = add_report(scenario, ["EURUSD"], "bear", 40, "eu_rates")
+    add_report(scenario, ["WTI"], "neutral", 10, driver, event_id=first.event_id, is_major=True)
+    scenario.set_time(NOON)
+
+    (event,) = get_latest_brief(scenario.create_user("pro", pins))["events"]
+
+    assert {market["symbol"] for market in event["markets"]} == expected_symbols
+
+
 def test_event_withdrawn_later_no_longer_titles_the_brief(scenario, get_latest_brief):
     report = add_report(scenario, ["XAUUSD"], "bull", 90, title="A false report")
     add_report(scenario, ["XAUUSD"], "bull", 40, title="A true report")

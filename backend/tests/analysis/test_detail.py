@@ -141,7 +141,8 @@ def test_free_plan_gets_no_conflict_and_only_an_excerpt(scenario, get_detail):
 
     assert free_detail["conflict"] is None
     assert free_detail["note"]["paragraphs"] == [
-        "News on gold leans bullish, led by “US inflation cools more than expected” "
+        "News on gold leans bullish, as does the main story: "
+        "“US inflation cools more than expected” "
         "(Wire, 13:59 ET)."
     ]
     assert (free_detail["note"]["isExcerpt"], pro_note["isExcerpt"]) == (True, False)

@@ -156,6 +156,15 @@ def test_card_leads_with_its_event_the_price_and_what_is_due(scenario, add_relea
     assert item["nextRelease"]["forecast"] == "3.1%"
 
 
+def test_cause_comes_before_a_major_event_that_opposes_the_shift(scenario, get_focus):
+    add_report(scenario, ["XAUUSD"], "bull", 20, "us_jobs", "Hiring slows", is_major=True)
+    add_report(scenario, ["XAUUSD"], "bear", 90, "us_yields", "Yields climb")
+
+    (item,) = get_focus(scenario.create_user(pins=["XAUUSD"]))["items"]
+
+    assert [event["title"] for event in item["events"]] == ["Yields climb", "Hiring slows"]
+
+
 def test_cards_rank_major_events_then_news_then_commentary_then_expiry(scenario, get_focus):
     add_report(scenario, ["SPX"], "bull", 100)
     scenario.advance_time(hours=24)

@@ -28,8 +28,8 @@ def test_note_leads_with_the_event_and_the_price_then_what_is_due(
     add_release(datetime(2027, 1, 13, 13, 30, tzinfo=UTC))
 
     assert get_paragraphs() == [
-        "News on gold leans bullish, led by “Treasury yields slide” (Wire, 14:14 ET). "
-        "The price is up 0.50% since.",
+        "News on gold leans bullish, as does the main story: “Treasury yields slide” "
+        "(Wire, 14:14 ET). The price is up 0.50% since.",
         "On the bearish side: “Fed signals another rate hike” (Wire, 10:14 ET).",
         "Due next: US inflation at 08:30 ET on Wednesday (forecast 3.1%).",
         "The net is +60 on two headlines: 80% bullish and 20% bearish. Four hours ago the net "
@@ -68,7 +68,7 @@ def test_news_leads_ahead_of_heavier_price_commentary(scenario, get_paragraphs):
 
     add_report(scenario, ["XAUUSD"], "bull", 40, "us_yields", "Yields slide")
 
-    assert "led by “Yields slide”" in get_paragraphs()[0]
+    assert "as does the main story: “Yields slide”" in get_paragraphs()[0]
 
 
 def test_major_event_without_a_direction_leads(scenario, get_paragraphs):
@@ -81,13 +81,22 @@ def test_major_event_without_a_direction_leads(scenario, get_paragraphs):
     )
 
 
+def test_light_major_event_is_not_said_to_lead_the_lean(scenario, get_paragraphs):
+    add_report(scenario, ["XAUUSD"], "bear", 90, "us_yields")
+    add_report(scenario, ["XAUUSD"], "bear", 3, title="Fed holds rates", is_major=True)
+
+    assert get_paragraphs()[0] == (
+        "News on gold leans bearish, as does the main story: “Fed holds rates” (Wire, 10:14 ET)."
+    )
+
+
 def test_late_report_of_an_older_event_leads(scenario, get_paragraphs):
     first = add_report(scenario, ["XAUUSD"])
     scenario.advance_time(hours=12)
     add_report(scenario, ["XAUUSD"], title="A late report", event_id=first.event_id)
     scenario.advance_time(hours=13)
 
-    assert "led by “A late report” (Wire, 22:14 ET on Tuesday)" in get_paragraphs()[0]
+    assert "main story: “A late report” (Wire, 22:14 ET on Tuesday)" in get_paragraphs()[0]
 
 
 def test_note_drops_a_withdrawn_report_and_says_so(scenario, get_paragraphs):

@@ -101,6 +101,17 @@ def test_the_lines_of_one_release_are_one_next_release(calendar, get_items):
     assert [(item["label"], item["forecast"]) for item in items] == [("US inflation", "3.1%")]
 
 
+def test_next_inflation_release_quotes_a_rate_before_the_index_level(calendar, get_items):
+    calendar.poll(
+        [
+            calendar.build_entry("CPI", forecast="331.2"),
+            calendar.build_entry("CPI m/m", forecast="0.4%"),
+        ]
+    )
+
+    assert [item["forecast"] for item in get_items(["EURUSD"], "/calendar/next")] == ["0.4%"]
+
+
 @pytest.mark.parametrize(
     ("title", "currency", "expected"),
     [

@@ -170,6 +170,18 @@ def test_major_event_without_a_read_comes_with_the_price_move(client, scenario):
     assert get_page(client, user, kind="strong")["events"] == []
 
 
+def test_ordinary_event_has_a_price_move_once_the_market_has_traded(client, scenario):
+    user = scenario.create_user("pro", ["XAUUSD"])
+    scenario.add_price("XAUUSD", 2000)
+    add_report(scenario, ["XAUUSD"])
+    assert get_page(client, user)["events"][0]["markets"][0]["changePct"] is None
+
+    scenario.advance_time(minutes=1)
+    scenario.add_price("XAUUSD", 2010)
+
+    assert get_page(client, user)["events"][0]["markets"][0]["changePct"] == 0.5
+
+
 def test_locked_read_includes_no_event(client, scenario):
     user = scenario.create_user("free", ["XAUUSD"])
     scenario.add_headline("XAUUSD", "bull", 20)

@@ -135,11 +135,13 @@ def _rank_release_line(row: Row[Any]) -> tuple[object, ...]:
     """Order by time, then put first the line that the news quotes: a forecast headline figure."""
     key = row.release_key
     is_rate = "%" in (row.forecast or "")
+    is_index_level = "cpi" in key and not is_rate
     is_inflation_rate = "cpi" in key and is_rate and "yy" in key
     return (
         row.scheduled_at,
         row.subject is None,
         row.forecast is None,
+        is_index_level,
         "core" in key,
         not is_inflation_rate,
         len(key),

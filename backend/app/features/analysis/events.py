@@ -16,7 +16,7 @@ from app.features.analysis.schemas import EventDigest, MarketReaction
 from app.features.analysis.shifts.shift import ExplainedShift
 from app.features.price_moves import load_price_moves
 from app.markets.catalog import get_catalog
-from app.scoring.drivers import COMMENTARY_DRIVERS
+from app.scoring.drivers import COMMENTARY_DRIVERS, MARKET_NEWS
 from app.scoring.types import Direction
 
 CANDIDATE_COUNT = 5
@@ -78,7 +78,20 @@ def load_market_digests(
     return digests
 
 
+def _drop_passing_mentions(
+    summary: EventSummary, reactions: list[MarketReaction]
+) -> list[MarketReaction]:
+    """Drop the markets that reports name with no direction or driver, unless no other remains."""
+    mentioned_symbols = {
+        effect.symbol
+        for effect in summary.markets
+        if effect.direction == Direction.NEUTRAL and effect.driver == MARKET_NEWS
+    }
+    return [item for item in reactions if item.symbol not in mentioned_symbols] or reactions
+
+
 def build_digest(summary: EventSummary, reactions: list[MarketReaction]) -> EventDigest:
+    reactions = _drop_passing_mentions(summary, reactions)
     symbols = {reaction.symbol for reaction in reactions}
     drivers = {effect.driver for effect in summary.markets if effect.symbol in symbols}
     return EventDigest(

@@ -11,10 +11,12 @@ from app.core.pagination import PAGE_SIZE, Cursor
 from app.domain.events.models import EventMarket, NewsEvent
 from app.domain.events.queries import load_event_summaries
 from app.domain.events.schemas import EventEffect, EventSummary
+from app.domain.market_state.window import get_desk_time
 from app.domain.reads.rules import READ_LIFETIME
 from app.features.analysis.events import build_digest
 from app.features.analysis.schemas import EventDigest, MarketReaction
 from app.features.price_moves import load_price_moves
+from app.markets.catalog import get_catalog
 from app.scoring.types import Direction
 
 
@@ -42,10 +44,17 @@ def _is_shown(effect: EventEffect, event: EventSummary) -> bool:
     return event.is_major if effect.direction == Direction.NEUTRAL else effect.weight > 0
 
 
+def _is_move_tracked(digest: EventDigest, now: datetime) -> bool:
+    if not digest.markets:
+        return False
+    market = get_catalog()[digest.markets[0].symbol]
+    return digest.first_published_at > get_desk_time(market, now) - READ_LIFETIME
+
+
 def load_timeline_events(
     session: Session, event_ids: Collection[UUID], market_ids: Collection[str], now: datetime
 ) -> list[EventDigest]:
-    """Return the events newest first. A recent major one has its heaviest market's price move."""
+    """Return the events newest first. A recent one has its heaviest market's price move."""
     digests = [
         build_digest(
             summary,
@@ -57,11 +66,7 @@ def load_timeline_events(
         )
         for summary in load_event_summaries(session, event_ids, market_ids).values()
     ]
-    tracked_digests = [
-        digest
-        for digest in digests
-        if digest.is_major and digest.markets and digest.first_published_at > now - READ_LIFETIME
-    ]
+    tracked_digests = [digest for digest in digests if _is_move_tracked(digest, now)]
     starts = [(digest.markets[0].symbol, digest.first_published_at) for digest in tracked_digests]
     moves = load_price_moves(session, starts, now)
     for digest, change_pct in zip(tracked_digests, moves, strict=True):

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { millisecondsInHour } from 'date-fns/constants';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
@@ -47,7 +48,7 @@ export function CalendarScreen() {
       <QueryView query={query} skeleton={<CalendarSkeleton />}>
         {({ hasSource, items }) =>
           items.length > 0 ? (
-            // A new key opens another filter's list at today.
+            // A new key opens another filter's list at the present.
             <CalendarList key={impact} items={items} onRefresh={query.refetch} />
           ) : (
             <EmptyCalendar
@@ -64,18 +65,23 @@ export function CalendarScreen() {
 
 type CalendarListProps = { items: CalendarItem[]; onRefresh: () => Promise<unknown> };
 
-/** Oldest first, opened at today, so that earlier days are a scroll upward. */
+/** Oldest first, opened an hour before the present, so that earlier entries are a scroll upward. */
 function CalendarList({ items, onRefresh }: CalendarListProps) {
   const refreshProps = useRefresh(onRefresh);
-  const { formatDayLabel, formatPattern } = useTimeFormat();
+  const { formatDate, formatDayLabel } = useTimeFormat();
   const now = useServerNow();
-  const formatDay = (time: string | number) => formatPattern(time, 'yyyy-MM-dd');
+  const [startTime] = useState(now - millisecondsInHour);
+  const isEarlier = (item: CalendarItem) => Date.parse(item.scheduledAt) < startTime;
   const [initialIndex] = useState(() => {
-    const index = items.findIndex((item) => formatDay(item.scheduledAt) >= formatDay(now));
+    const index = items.findIndex((item) => !isEarlier(item));
     return index === -1 ? items.length - 1 : index;
   });
-  const isSameDay = (item: CalendarItem, other: CalendarItem | undefined) =>
-    other !== undefined && formatDay(item.scheduledAt) === formatDay(other.scheduledAt);
+  const formatSection = (item: CalendarItem) =>
+    isEarlier(item) && formatDate(item.scheduledAt) === formatDate(now)
+      ? 'Earlier today'
+      : formatDayLabel(item.scheduledAt);
+  const isSameSection = (item: CalendarItem, other: CalendarItem | undefined) =>
+    other !== undefined && formatSection(item) === formatSection(other);
   return (
     <FlashList
       CellRendererComponent={RecycledCell}
@@ -83,11 +89,11 @@ function CalendarList({ items, onRefresh }: CalendarListProps) {
       keyExtractor={({ id }) => id}
       initialScrollIndex={initialIndex}
       renderItem={({ item, index }) => {
-        const isFirst = !isSameDay(item, items[index - 1]);
+        const isFirst = !isSameSection(item, items[index - 1]);
         return (
           <>
-            {isFirst && <SectionLabel>{formatDayLabel(item.scheduledAt)}</SectionLabel>}
-            <ListCell isFirst={isFirst} isLast={!isSameDay(item, items[index + 1])}>
+            {isFirst && <SectionLabel>{formatSection(item)}</SectionLabel>}
+            <ListCell isFirst={isFirst} isLast={!isSameSection(item, items[index + 1])}>
               <CalendarRow item={item} />
             </ListCell>
           </>

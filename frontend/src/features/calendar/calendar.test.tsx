@@ -86,6 +86,13 @@ test('an entry that has happened shows its actual figure and opens its event', a
   expect(screen).toHavePathname('/headlines/headline-1');
 });
 
+test("today's entries of over an hour ago have their own section", async () => {
+  const earlier = { ...INFLATION, id: 'entry-0', scheduledAt: '2027-01-12T13:30:00Z' };
+  await renderWithCalendar(<CalendarScreen />, listItems(earlier));
+
+  expect(await screen.findByText('Earlier today')).toBeOnTheScreen();
+});
+
 test('a filter requests its impact', async () => {
   const { api } = await renderWithCalendar(<CalendarScreen />, listItems(INFLATION));
   await screen.findByText('CPI y/y');

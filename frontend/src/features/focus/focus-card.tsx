@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { CalendarItem, ChartPoint, EventDigest, FocusItem } from '@/generated';
-import { Badge, Card, getSignTone, Icon, LeanPill, Row, Text } from '@/components/ui';
+import { Badge, Card, getSignTone, Icon, LEAN_STYLES, LeanPill, Row, Text } from '@/components/ui';
 import { UpNextRow } from '@/features/calendar';
 import { buildReportDigest, describePublishers, EventContent } from '@/features/events';
 import { openHeadline, openMarket } from '@/lib/navigation';
@@ -81,7 +81,8 @@ function CardHeading({ item }: { item: FocusItem }) {
 
 function EventLink({ event, symbol }: { event: EventDigest; symbol: string }) {
   const { formatRecentTime } = useTimeFormat();
-  const changePct = event.markets.at(0)?.changePct ?? null;
+  const reaction = event.markets.at(0);
+  const changePct = reaction?.changePct ?? null;
   return (
     <Pressable
       role="button"
@@ -91,7 +92,11 @@ function EventLink({ event, symbol }: { event: EventDigest; symbol: string }) {
       <View className="flex-1">
         <EventContent
           event={event}
-          details={[formatRecentTime(event.firstPublishedAt), describePublishers(event.publishers)]}
+          details={[
+            reaction && LEAN_STYLES[reaction.direction].label,
+            formatRecentTime(event.firstPublishedAt),
+            describePublishers(event.publishers),
+          ]}
         >
           {changePct !== null && (
             <Text variant="secondary">

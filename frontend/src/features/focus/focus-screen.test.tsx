@@ -37,7 +37,7 @@ test('a card opens its market', async () => {
 test('a card shows its event, the price since, and what is due', async () => {
   const events = [createEvent({ isMajor: true, headlineId: 'headline-9' })];
   await renderFocus({ items: [createFocusItem({ events, nextRelease: RELEASE })] });
-  expect(await screen.findByText('08:30 ET · Wire and 2 more')).toBeOnTheScreen();
+  expect(await screen.findByText('Bullish · 08:30 ET · Wire and 2 more')).toBeOnTheScreen();
   expect(screen.getByText('Price +0.42% since')).toBeOnTheScreen();
   expect(screen.getByText('US retail sales')).toBeOnTheScreen();
 

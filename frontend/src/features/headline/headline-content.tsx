@@ -39,7 +39,11 @@ export function HeadlineContent({ headline }: { headline: HeadlineDetail }) {
         </Text>
       </View>
       {score ? (
-        <Weighing score={score} sharePct={headline.sharePct} />
+        <Weighing
+          score={score}
+          sharePct={headline.sharePct}
+          isLaterReport={hasEarlierReport(headline)}
+        />
       ) : (
         <View className="mx-1 gap-2">
           <Text
@@ -56,6 +60,10 @@ export function HeadlineContent({ headline }: { headline: HeadlineDetail }) {
       {headline.scores.length > 1 && <OtherMarkets scores={headline.scores.slice(1)} />}
     </>
   );
+}
+
+function hasEarlierReport({ otherReports, publishedAt }: HeadlineDetail): boolean {
+  return otherReports.some((report) => Date.parse(report.publishedAt) <= Date.parse(publishedAt));
 }
 
 function CorrectionBanner({ headline }: { headline: HeadlineDetail }) {
@@ -85,9 +93,9 @@ function CorrectionBanner({ headline }: { headline: HeadlineDetail }) {
   );
 }
 
-type WeighingProps = { score: MarketWeighing; sharePct: number | null };
+type WeighingProps = { score: MarketWeighing; sharePct: number | null; isLaterReport: boolean };
 
-function Weighing({ score, sharePct }: WeighingProps) {
+function Weighing({ score, sharePct, isLaterReport }: WeighingProps) {
   return (
     <>
       <HighlightedTitle score={score} />
@@ -107,7 +115,7 @@ function Weighing({ score, sharePct }: WeighingProps) {
         </Figure>
       </View>
       <SectionLabel>Why it weighs this way</SectionLabel>
-      <Reasoning score={score} sharePct={sharePct} />
+      <Reasoning score={score} sharePct={sharePct} isLaterReport={isLaterReport} />
     </>
   );
 }
@@ -138,11 +146,16 @@ function Figure({ label, children }: { label: string; children: ReactNode }) {
   );
 }
 
-function Reasoning({ score, sharePct }: WeighingProps) {
+function Reasoning({ score, sharePct, isLaterReport }: WeighingProps) {
   const weight = `Weight ${formatNumber(score.weight)}`;
   return (
     <Card>
       <Text>{score.explanation}</Text>
+      {isLaterReport && (
+        <Text variant="secondary" className="mt-1.5">
+          This event was already reported, and further reports usually get less relevance.
+        </Text>
+      )}
       {sharePct !== null && (
         <Meter percent={sharePct} tone={LEAN_STYLES[score.direction].tone} className="mt-3" />
       )}

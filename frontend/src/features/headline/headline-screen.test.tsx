@@ -110,3 +110,16 @@ test("the event's other reports are listed, and each opens", async () => {
 
   expect(await screen.findByText(/^Post · Today/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['2027-01-12T15:00:00Z', 1],
+  ['2027-01-12T15:20:00Z', 0],
+])(
+  'with another report at %s, %i notes explain the relevance',
+  async (publishedAt, expectedCount) => {
+    const report = { headlineId: 'b', title: 'Greenback jumps', source: 'Post', publishedAt };
+    await renderHeadline({ otherReports: [report], otherReportCount: 1 });
+
+    expect(screen.queryAllByText(/usually get less relevance/)).toHaveLength(expectedCount);
+  },
+);

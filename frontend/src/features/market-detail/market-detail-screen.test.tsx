@@ -76,6 +76,7 @@ test.each([
     { changePct: null, postedAt: '2027-01-11T15:00:00Z' },
     'Last strong read: Bullish 52 · Yesterday 10:00 ET',
   ],
+  [{ triggerType: 'headline' }, 'The heaviest event on this side:'],
   [{ triggerType: 'correction' }, /^Posted when an earlier headline was corrected/],
   [{ isLeadWithdrawn: true }, 'This headline was withdrawn after the read posted.'],
   [{ impliedMoveUsedPct: null, priceAtRead: null }, /No price at posting yet/],

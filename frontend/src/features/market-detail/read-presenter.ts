@@ -17,6 +17,9 @@ export const TRIGGER_EXPLANATIONS: Record<TriggerType, string | null> = {
   correction: 'Posted when an earlier headline was corrected or withdrawn.',
 };
 
+/** A strong read's title can be up to 24 hours older than the read. */
+export const LEAD_EVENT_CAPTION = 'The heaviest event on this side:';
+
 /** A read is current for 24 hours, and for as long as the weekend pause keeps its move. */
 export function isReadCurrent(read: VisibleRead, now: number): boolean {
   return read.changePct !== null || now - Date.parse(read.postedAt) <= millisecondsInDay;

@@ -26,6 +26,7 @@ import {
   describeImpliedMove,
   explainChaseStatus,
   isReadCurrent,
+  LEAD_EVENT_CAPTION,
   listReadCaveats,
   TRIGGER_EXPLANATIONS,
 } from './read-presenter';
@@ -107,6 +108,9 @@ function ReadCard({
   const { tone } = LEAN_STYLES[read.direction];
   const trigger = TRIGGER_EXPLANATIONS[read.triggerType];
   const isTitleShownAbove = read.headlineId === leadEvent?.headlineId && !read.isLeadWithdrawn;
+  const introduction = [trigger, !isTitleShownAbove && LEAD_EVENT_CAPTION]
+    .filter(Boolean)
+    .join(' ');
   const caveats = listReadCaveats(read, market);
   return (
     <Card isPadded={false} accentTone={isLatest && !leadEvent ? tone : undefined}>
@@ -126,11 +130,7 @@ function ReadCard({
             {formatRecentTime(read.postedAt)}
           </Text>
         </View>
-        {trigger && (
-          <Text variant="secondary">
-            {isTitleShownAbove ? trigger : `${trigger} The heaviest event on this side:`}
-          </Text>
-        )}
+        {introduction !== '' && <Text variant="secondary">{introduction}</Text>}
         {!isTitleShownAbove && (
           <Text className={read.isLeadWithdrawn ? 'line-through' : undefined}>{read.title}</Text>
         )}

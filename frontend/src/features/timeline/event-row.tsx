@@ -24,21 +24,17 @@ function listMarkets({ event, stories, strongReads }: EventEntry) {
   );
 }
 
-/** Returns one market's price reaction, by preference the one that the Board shows. */
+/** Returns the heaviest market's move since the event, or the move behind a story's Board badge. */
 function findReaction({ event, stories }: EventEntry, markets: Markets) {
+  for (const story of stories) {
+    const market = markets.get(story.symbol);
+    const figures = getLiveFigures(story, market);
+    if (figures.chaseStatus && isBoardRead(story, market)) {
+      return { ...figures, symbol: story.symbol, caption: 'since read' };
+    }
+  }
   const heaviestMarket = event.markets.at(0);
-  const story =
-    stories.find((read) => isBoardRead(read, markets.get(read.symbol))) ??
-    stories.find(({ symbol }) => symbol === heaviestMarket?.symbol) ??
-    stories.at(0);
-  if (!story) return heaviestMarket && { ...heaviestMarket, chaseStatus: null };
-  const market = markets.get(story.symbol);
-  const { changePct, chaseStatus } = getLiveFigures(story, market);
-  return {
-    symbol: story.symbol,
-    changePct,
-    chaseStatus: isBoardRead(story, market) ? chaseStatus : null,
-  };
+  return heaviestMarket && { ...heaviestMarket, chaseStatus: null, caption: 'since' };
 }
 
 type EventRowProps = {
@@ -60,7 +56,7 @@ export function EventRow({ entry, results, markets }: EventRowProps) {
   const candidate = findReaction(entry, markets);
   const reaction = candidate && !hasReadLine(candidate.symbol) ? candidate : undefined;
   const change =
-    reaction && describeChange(reaction.changePct, 'since', markets.get(reaction.symbol));
+    reaction && describeChange(reaction.changePct, reaction.caption, markets.get(reaction.symbol));
 
   return (
     <>

@@ -48,6 +48,7 @@ test('a graded read shows its grade and evidence', async () => {
 });
 
 test.each([
+  [{ kind: 'strong' }, 'The heaviest event on this side:'],
   [{ triggerType: 'correction' }, /Posted after a report was corrected or withdrawn/],
   [{ isLeadWithdrawn: true }, /Its lead report was corrected or withdrawn/],
 ])('a read with %j says so', async (fields, expected) => {

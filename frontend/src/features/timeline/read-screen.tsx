@@ -19,6 +19,7 @@ import {
   Text,
 } from '@/components/ui';
 import { STRUCK_STYLE } from '@/features/events';
+import { LEAD_EVENT_CAPTION } from '@/features/market-detail/read-presenter';
 import { ImpliedMove } from '@/features/market-detail/strong-read-card';
 import { Evidence } from '@/features/record/evidence-screen';
 import { useGradeEvidence } from '@/features/record/queries';
@@ -81,12 +82,15 @@ function ReadCard({ read }: { read: ReadDetail }) {
         {read.result && <GradeBadge result={read.result} />}
       </View>
       <LeanLabel lean={read.direction} strength={read.strength} size="title" tone={tone} />
-      <Text variant="callout" style={(isSuperseded || read.isLeadWithdrawn) && STRUCK_STYLE}>
-        {read.title}
-      </Text>
       <Text variant="secondary">
         {[formatDateTime(read.postedAt), ...listReadNotes(read)].join(' · ')}
       </Text>
+      <View className="gap-0.5">
+        {read.kind === 'strong' && <Text variant="secondary">{LEAD_EVENT_CAPTION}</Text>}
+        <Text variant="callout" style={(isSuperseded || read.isLeadWithdrawn) && STRUCK_STYLE}>
+          {read.title}
+        </Text>
+      </View>
       {!read.result && <ImpliedMove read={read} />}
       <SupersededLink read={read} />
     </Card>

@@ -89,11 +89,11 @@ function BandText({ band }: { band: Band }) {
 }
 
 function BandFooter({ band, headlineCount }: { band: Band; headlineCount: number }) {
-  const { formatTime } = useTimeFormat();
+  const { formatShortTime } = useTimeFormat();
   const lastTime = Math.max(...band.groups.map((group) => Date.parse(group.lastPublishedAt)));
   return (
     <Text variant="secondary" style={styles.footer} numberOfLines={1} selectable={false}>
-      {formatCount(headlineCount, 'headline')} · latest {formatTime(lastTime)}
+      {formatCount(headlineCount, 'headline')} · latest {formatShortTime(lastTime)}
     </Text>
   );
 }

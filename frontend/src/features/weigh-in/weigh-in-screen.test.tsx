@@ -95,6 +95,17 @@ test('a tap among 300 thin blocks opens the one under the finger', async () => {
   expect(screen).toHavePathname('/headlines/120');
 });
 
+test("a driver's latest headline names its day unless that is today", async () => {
+  const blocks = Array.from({ length: 300 }, (_, index) =>
+    createBlock(`${index}`, 'bear', 1 / 300),
+  );
+  const scale = createScale({ blocks });
+  scale.groups[0].lastPublishedAt = '2027-01-12T00:25:00Z';
+  await renderWeighIn({ routes: { [SCALE_ROUTE]: scale } });
+
+  expect(await screen.findByText('300 headlines · latest Mon 19:25')).toBeOnTheScreen();
+});
+
 test('a state event reloads the scale', async () => {
   const { api } = await renderWeighIn();
   await screen.findByText('+60');

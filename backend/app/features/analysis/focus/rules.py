@@ -21,12 +21,12 @@ def is_in_focus(shift: Shift) -> bool:
 
 
 def choose_events(shift: ExplainedShift, ranked_events: MarketEvents) -> list[MarketEvent]:
-    """Return the most prominent event behind `shift`, and its market's most prominent major one."""
+    """Return the most prominent event behind `shift`, then its market's leading major one."""
     events = [event for market_id, event in ranked_events if market_id == shift.market_id]
     causing_ids = shift.causing_event_ids
     cause = next((event for event in events if event.id in causing_ids), None)
     major = next((event for event in events if event.is_major), None)
-    return [event for event in events if event is cause or event is major]
+    return [event for event in (cause, None if major is cause else major) if event]
 
 
 def sort_shifts(

@@ -83,7 +83,8 @@ def compose_lead(
     elif direction == OPPOSING_DIRECTIONS[lean]:
         link = f", although the main story is {DIRECTION_LABELS[direction]}:"
     else:
-        link = ", led by price commentary:" if event.is_commentary else ", led by"
+        # The most prominent event can hold a small share of the weight, as an expected hold does.
+        link = ", led by price commentary:" if event.is_commentary else ", as does the main story:"
     return join_sentences(f"{opening}{link} {_quote_event(event, now)}.", _describe_reaction(event))
 
 
