@@ -72,6 +72,32 @@ def test_the_actual_figure_appears_only_once_the_time_has_come(calendar, scenari
     assert (early_item["actual"], late_item["actual"]) == (None, "3.4%")
 
 
+@pytest.mark.parametrize(
+    ("title", "currency", "hours", "expected_forecasts"),
+    [
+        ("Factory Output MoM Prel", "USD", 2, ["1.0%"]),
+        ("Factory Output m/m", "USD", 2.1, ["1.0%"]),
+        ("Factory Output m/m", "USD", 3, [None, "1.0%"]),
+        ("Factory Output y/y", "USD", 2.1, [None, "1.0%"]),
+        ("Factory Output m/m", "EUR", 2.1, [None, "1.0%"]),
+    ],
+)
+def test_release_listed_with_other_wording_or_minutes_is_one_item(
+    calendar, get_items, title, currency, hours, expected_forecasts
+):
+    calendar.poll(
+        [
+            calendar.build_entry("Factory Output m/m"),
+            calendar.build_entry(title, currency, "Medium", hours, forecast="1.0%"),
+        ]
+    )
+
+    items = get_items(["EURUSD"])
+
+    assert [item["forecast"] for item in items] == expected_forecasts
+    assert items[0]["impact"] == "high"
+
+
 def test_next_releases_are_future_and_high_impact(calendar, get_items):
     calendar.poll(
         [

@@ -8,6 +8,7 @@ from sqlalchemy import ARRAY, Row, String, bindparam, exists, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import Session, col
 
+from app.domain.calendar.duplicates import merge_duplicate_items
 from app.domain.calendar.labels import build_label
 from app.domain.calendar.models import CalendarEntry, Impact
 from app.domain.calendar.schemas import CalendarEvent, CalendarItem
@@ -75,7 +76,7 @@ def list_calendar_items(
 ) -> list[CalendarItem]:
     """Return the entries in `period` that touch `market_ids`, by time and then by impact."""
     rows = _load_rows(session, market_ids, period, min_impact)
-    return [_present_item(row, market_ids, now) for row in rows]
+    return merge_duplicate_items(_present_item(row, market_ids, now) for row in rows)
 
 
 def list_key_releases(

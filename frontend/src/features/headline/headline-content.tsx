@@ -63,7 +63,7 @@ export function HeadlineContent({ headline }: { headline: HeadlineDetail }) {
 }
 
 function hasEarlierReport({ otherReports, publishedAt }: HeadlineDetail): boolean {
-  return otherReports.some((report) => Date.parse(report.publishedAt) <= Date.parse(publishedAt));
+  return otherReports.some((report) => Date.parse(report.publishedAt) < Date.parse(publishedAt));
 }
 
 function CorrectionBanner({ headline }: { headline: HeadlineDetail }) {

@@ -1,0 +1,41 @@
+"""Merges, for display, the entries that list one release with different wording or times."""
+
+import re
+from collections.abc import Iterable
+from datetime import timedelta
+
+from app.domain.calendar.listings import normalize_title
+from app.domain.calendar.models import Impact
+from app.domain.calendar.schemas import CalendarItem
+
+MAX_TIME_DIFFERENCE = timedelta(minutes=15)
+QUALIFIER_PATTERN = re.compile(
+    r"\b(adv|advance|prel|prelim|preliminary|flash|final|indicator|growth rate)\b", re.IGNORECASE
+)
+
+
+def merge_duplicate_items(items: Iterable[CalendarItem]) -> list[CalendarItem]:
+    """`items` and the result are ordered by time."""
+    groups: list[list[CalendarItem]] = []
+    latest_groups: dict[tuple[str, str], list[CalendarItem]] = {}
+    for item in items:
+        scope = item.currency or item.symbols[0]
+        key = (scope, normalize_title(QUALIFIER_PATTERN.sub("", item.title)))
+        group = latest_groups.get(key)
+        if group and item.scheduled_at - group[0].scheduled_at <= MAX_TIME_DIFFERENCE:
+            group.append(item)
+        else:
+            latest_groups[key] = [item]
+            groups.append(latest_groups[key])
+    return sorted(map(_merge_group, groups), key=lambda item: item.scheduled_at)
+
+
+def _merge_group(group: list[CalendarItem]) -> CalendarItem:
+    """Keep the item with the highest impact, and fill its missing fields from the others."""
+    primary, *others = sorted(group, key=lambda item: -list(Impact).index(item.impact))
+    for other in others:
+        primary.forecast = primary.forecast or other.forecast
+        primary.previous = primary.previous or other.previous
+        primary.actual = primary.actual or other.actual
+        primary.event = primary.event or other.event
+    return primary
