@@ -98,6 +98,17 @@ def test_release_listed_with_other_wording_or_minutes_is_one_item(
     assert items[0]["impact"] == "high"
 
 
+def test_similar_entries_with_different_actual_figures_stay_apart(calendar, get_items):
+    calendar.poll(
+        [
+            calendar.build_entry("Factory Output m/m", hours=-1, actual="0.7%"),
+            calendar.build_entry("Factory Output m/m Prel", hours=-1, actual="0.9%"),
+        ]
+    )
+
+    assert [item["actual"] for item in get_items(["EURUSD"])] == ["0.7%", "0.9%"]
+
+
 def test_next_releases_are_future_and_high_impact(calendar, get_items):
     calendar.poll(
         [

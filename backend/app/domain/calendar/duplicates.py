@@ -22,12 +22,19 @@ def merge_duplicate_items(items: Iterable[CalendarItem]) -> list[CalendarItem]:
         scope = item.currency or item.symbols[0]
         key = (scope, normalize_title(QUALIFIER_PATTERN.sub("", item.title)))
         group = latest_groups.get(key)
-        if group and item.scheduled_at - group[0].scheduled_at <= MAX_TIME_DIFFERENCE:
+        if group and _is_same_release(group[0], item):
             group.append(item)
         else:
             latest_groups[key] = [item]
             groups.append(latest_groups[key])
     return sorted(map(_merge_group, groups), key=lambda item: item.scheduled_at)
+
+
+def _is_same_release(first: CalendarItem, later: CalendarItem) -> bool:
+    """One month's figure can come with the next month's preliminary one, which differs."""
+    if first.actual and later.actual and first.actual != later.actual:
+        return False
+    return later.scheduled_at - first.scheduled_at <= MAX_TIME_DIFFERENCE
 
 
 def _merge_group(group: list[CalendarItem]) -> CalendarItem:
