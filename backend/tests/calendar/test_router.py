@@ -72,6 +72,43 @@ def test_the_actual_figure_appears_only_once_the_time_has_come(calendar, scenari
     assert (early_item["actual"], late_item["actual"]) == (None, "3.4%")
 
 
+@pytest.mark.parametrize(
+    ("title", "currency", "hours", "expected_forecasts"),
+    [
+        ("Factory Output MoM Prel", "USD", 2, ["1.0%"]),
+        ("Factory Output m/m", "USD", 2.1, ["1.0%"]),
+        ("Factory Output m/m", "USD", 3, [None, "1.0%"]),
+        ("Factory Output y/y", "USD", 2.1, [None, "1.0%"]),
+        ("Factory Output m/m", "EUR", 2.1, [None, "1.0%"]),
+    ],
+)
+def test_release_listed_with_other_wording_or_minutes_is_one_item(
+    calendar, get_items, title, currency, hours, expected_forecasts
+):
+    calendar.poll(
+        [
+            calendar.build_entry("Factory Output m/m"),
+            calendar.build_entry(title, currency, "Medium", hours, forecast="1.0%"),
+        ]
+    )
+
+    items = get_items(["EURUSD"])
+
+    assert [item["forecast"] for item in items] == expected_forecasts
+    assert items[0]["impact"] == "high"
+
+
+def test_similar_entries_with_different_actual_figures_stay_apart(calendar, get_items):
+    calendar.poll(
+        [
+            calendar.build_entry("Factory Output m/m", hours=-1, actual="0.7%"),
+            calendar.build_entry("Factory Output m/m Prel", hours=-1, actual="0.9%"),
+        ]
+    )
+
+    assert [item["actual"] for item in get_items(["EURUSD"])] == ["0.7%", "0.9%"]
+
+
 def test_next_releases_are_future_and_high_impact(calendar, get_items):
     calendar.poll(
         [
@@ -99,6 +136,17 @@ def test_the_lines_of_one_release_are_one_next_release(calendar, get_items):
     items = get_items(["EURUSD"], "/calendar/next")
 
     assert [(item["label"], item["forecast"]) for item in items] == [("US inflation", "3.1%")]
+
+
+def test_next_inflation_release_quotes_a_rate_before_the_index_level(calendar, get_items):
+    calendar.poll(
+        [
+            calendar.build_entry("CPI", forecast="331.2"),
+            calendar.build_entry("CPI m/m", forecast="0.4%"),
+        ]
+    )
+
+    assert [item["forecast"] for item in get_items(["EURUSD"], "/calendar/next")] == ["0.4%"]
 
 
 @pytest.mark.parametrize(
