@@ -72,11 +72,16 @@ class DevSettings(Settings):
         return f"http://127.0.0.1:{self.port}"
 
 
+class IsolatedSettings(DevSettings):
+    """Defaults to a smaller pool, since several isolated servers share one PostgreSQL."""
+
+    database_pool_size: int = Field(default=5, ge=1, le=32)
+
+
 def build_isolated_settings(database_url: str, directory: Path, port: int = 0) -> DevSettings:
     """Return settings that share no Redis key or file with another server on this machine."""
-    return DevSettings(
+    return IsolatedSettings(
         database_url=database_url,
-        database_pool_size=5,
         redis_namespace=f"heft-test-{database_url.rsplit('_', 1)[-1][:32]}",
         state_directory=directory,
         upload_directory=directory / "uploads",
