@@ -50,6 +50,21 @@ def test_phrases_keep_their_positions_after_an_exchange_prefix():
             "GBPUSD",
             "The UK inflation figure was hotter than forecast, which tends to support GBP/USD.",
         ),
+        (
+            "US nonfarm payrolls 240K vs 90K expected",
+            "USDJPY",
+            "The US jobs report was better than forecast, which tends to support USD/JPY.",
+        ),
+        (
+            "German Ifo business climate 91.5 vs 87.0 expected",
+            "EURUSD",
+            "The German Ifo survey was better than forecast, which tends to support EUR/USD.",
+        ),
+        (
+            "Tokyo CPI 3.4% vs 2.9% expected",
+            "USDJPY",
+            "The Tokyo inflation figure was hotter than forecast, which tends to weigh on USD/JPY.",
+        ),
         ("Gold steady", "XAUUSD", "The headline gives no clear direction for gold."),
     ],
 )

@@ -32,14 +32,16 @@ DECISION_STATEMENTS = {
     0: "The {subject} brought no change of course",
 }
 RELEASE_STATEMENTS = {
-    1: "The {subject} figure was better than forecast",
-    -1: "The {subject} figure was worse than forecast",
-    0: "The {subject} figure matched the forecast",
+    1: "The {subject} was better than forecast",
+    -1: "The {subject} was worse than forecast",
+    0: "The {subject} matched the forecast",
 }
 INFLATION_STATEMENTS = RELEASE_STATEMENTS | {
-    1: "The {subject} figure was hotter than forecast",
-    -1: "The {subject} figure was cooler than forecast",
+    1: "The {subject} was hotter than forecast",
+    -1: "The {subject} was cooler than forecast",
 }
+# A release whose name ends in one of these is a publication. Any other name needs "figure".
+PUBLICATION_NOUNS = ("report", "survey")
 
 
 def merge_announcement(
@@ -158,4 +160,5 @@ def _write_statement(announcement: Announcement, subject: str) -> str | None:
         return None
     is_inflation = SERIES[announcement.series].topic is Topic.INFLATION
     statements = INFLATION_STATEMENTS if is_inflation else RELEASE_STATEMENTS
-    return statements[outcome.sign].format(subject=subject)
+    noun_phrase = subject if subject.endswith(PUBLICATION_NOUNS) else f"{subject} figure"
+    return statements[outcome.sign].format(subject=noun_phrase)
