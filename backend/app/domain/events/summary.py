@@ -49,16 +49,18 @@ def choose_lead_report(
 
     def rank_report(report: StoredReport) -> tuple[bool, ...]:
         styles = report.profile[Facet.STYLE]
+        is_early = abs(report.published_at - start_time) <= TITLE_DURATION
         return (
             not report.is_corrected,
-            Style.FIRST_TIER in styles,
+            # A late price recap can name the outcome too, but only as a cause.
+            Style.FIRST_TIER in styles and (is_early or report.is_first_hand),
             bool(report.scores),
             all(
                 score.direction in (effects[market_id].direction, Direction.NEUTRAL)
                 for market_id, score in report.scores.items()
             ),
             not styles & {*SECOND_HAND_STYLES, *COLUMN_STYLES, Style.REACTION},
-            abs(report.published_at - start_time) <= TITLE_DURATION,
+            is_early,
             len(report.title) in READABLE_TITLE_LENGTHS and "?" not in report.title,
             report is breaking_report,
             any(score.direction != Direction.NEUTRAL for score in report.scores.values()),
