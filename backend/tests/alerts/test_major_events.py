@@ -167,6 +167,7 @@ def test_an_earnings_report_that_adds_the_share_price_pushes(scenario, list_push
         ("china:GDP", Effect("AUDUSD", 25, "cn_growth"), ["AUDUSD"]),
         ("us:producer prices", Effect("XAUUSD", 70, "us_inflation"), ["XAUUSD"]),
         ("us:producer prices", Effect("XAUUSD", 30, "us_inflation"), []),
+        ("us:producer prices", Effect("WTI", 70, "oil_supply"), []),
         ("canada:PMI", Effect("USDCAD", 70, "ca_growth"), []),
         ("uk:retail sales", Effect("GBPUSD", 30, "uk_growth"), []),
         ("japan:jobs report", Effect("USDJPY", 70, "jp_jobs"), []),

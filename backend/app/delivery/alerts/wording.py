@@ -6,6 +6,7 @@ from typing import NamedTuple
 from app.delivery.alerts.content import AlertContent
 from app.delivery.alerts.rules import Variant
 from app.domain.events.models import EventKind, NewsEvent
+from app.domain.events.subject_markets import is_subject_market
 from app.domain.reads.models import TriggerType
 from app.domain.reads.schemas import VisibleRead
 from app.features.wording import (
@@ -46,7 +47,7 @@ def build_alert_text(
     if variant.retracted_id:
         title, cause = _name_retraction(reads), _describe_cause(reads[0], RETRACTION_PREFIXES)
         lines = [[_describe_successor(read)] for read in reads]
-    elif event := _find_announced_event(content):
+    elif event := _find_announced_event(content, variant.symbols):
         title = _name_event(event, variant.symbols)
         cause = shorten_headline(event.title)
     elif len(reads) == 1:
@@ -63,10 +64,16 @@ def build_alert_text(
     return AlertText(title, "\n".join([cause, *map(" · ".join, lines)]))
 
 
-def _find_announced_event(content: AlertContent) -> NewsEvent | None:
-    """An important read replaces the alert of a decision or release, and keeps its title."""
+def _find_announced_event(content: AlertContent, symbols: tuple[str, ...]) -> NewsEvent | None:
+    """An important read replaces the alert of a decision or release, and keeps its title.
+
+    A read on a market that the announcement is not about alerts under its own title.
+    """
     event = content.major_event
-    is_replacement = event and event.subject and content.important_read_ids
+    subject = event.subject if event else None
+    if subject and not any(is_subject_market(subject, symbol) for symbol in symbols):
+        return None
+    is_replacement = subject and content.important_read_ids
     return event if content.major_market_ids or is_replacement else None
 
 

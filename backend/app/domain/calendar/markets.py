@@ -4,17 +4,9 @@ import re
 
 from app.domain.calendar.models import Impact
 from app.markets.catalog import CatalogMarket, get_catalog
+from app.markets.currencies import is_currency_market
 from app.markets.types import AssetClass, Exchange
 
-# Every other exchange's markets are priced in dollars.
-HOME_CURRENCIES = {
-    Exchange.XETRA: {"EUR"},
-    Exchange.EURONEXT: {"EUR"},
-    Exchange.LSE: {"GBP"},
-    Exchange.JPX: {"JPY"},
-    Exchange.HKEX: {"CNY", "HKD"},
-    Exchange.ASX: {"AUD"},
-}
 OIL_PATTERN = re.compile(r"\b(crude|oil|opec|gasoline|distillates?)\b", re.IGNORECASE)
 
 
@@ -33,10 +25,10 @@ def list_currency_markets(currency: str, impact: Impact) -> list[str]:
 
 
 def _is_touched(market: CatalogMarket, currency: str, impact: Impact) -> bool:
-    if market.asset_class == AssetClass.FX:
-        return currency in (market.symbol[:3], market.symbol[3:])
-    if currency not in HOME_CURRENCIES.get(market.exchange, {"USD"}):
+    if not is_currency_market(market, currency):
         return False
+    if market.asset_class == AssetClass.FX:
+        return True
     if impact == Impact.HOLIDAY:
         return market.exchange != Exchange.CRYPTO
     return impact == Impact.HIGH or market.exchange == Exchange.ICE_US

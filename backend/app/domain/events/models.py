@@ -59,4 +59,5 @@ class EventMarket(SQLModel, table=True):
     # The weight on that side, and the driver and relevance of its heaviest report.
     weight: float
     driver: str | None = None
+    # 0 where reports mention a market that their announcement is not about. No screen shows it.
     relevance: float

@@ -55,13 +55,13 @@ _RANKING_QUERY = text("""
             ) AS prominence
         FROM (
             SELECT * FROM event_market
-            WHERE market_id = period.market_id
+            WHERE market_id = period.market_id AND relevance > 0
                 AND first_published_at > starts_at AND first_published_at <= ends_at
             ORDER BY first_published_at DESC LIMIT :candidate_count
         ) AS effect
         -- LIMIT keeps this a key lookup, where a join could scan the whole table.
         CROSS JOIN LATERAL (SELECT * FROM news_event WHERE id = effect.event_id LIMIT 1) AS event
-        WHERE NOT event.is_withdrawn
+        WHERE NOT event.is_withdrawn AND (event.major_at IS NOT NULL OR NOT :is_major_only)
         ORDER BY prominence DESC, event.id DESC LIMIT :event_count
     ) AS ranked
     ORDER BY ranked.prominence DESC, ranked.id DESC
@@ -69,7 +69,12 @@ _RANKING_QUERY = text("""
 
 
 def rank_events(
-    session: Session, periods: Sequence[Period], event_count: int, half_life: timedelta
+    session: Session,
+    periods: Sequence[Period],
+    event_count: int,
+    half_life: timedelta,
+    *,
+    is_major_only: bool = False,
 ) -> list[tuple[Period, MarketEvent]]:
     """Return up to `event_count` events of each period, most prominent first across periods.
 
@@ -87,6 +92,7 @@ def rank_events(
         "half_life_seconds": half_life.total_seconds(),
         "candidate_count": MAX_CANDIDATE_COUNT,
         "event_count": event_count,
+        "is_major_only": is_major_only,
     }
     rows = session.connection().execute(_RANKING_QUERY, parameters)
     return [(periods[row.number - 1], _build_event(row)) for row in rows]
@@ -96,6 +102,15 @@ def find_lead_events(session: Session, periods: Sequence[Period]) -> dict[str, M
     """Return the most prominent event by market id. `periods` holds one period per market."""
     ranked_events = rank_events(session, periods, 1, LEAD_HALF_LIFE)
     return {period.market_id: event for period, event in ranked_events}
+
+
+def list_major_events(session: Session, period: Period) -> list[MarketEvent]:
+    """Return the major events of `period`, newest first."""
+    ranked_events = rank_events(
+        session, [period], MAX_CANDIDATE_COUNT, LEAD_HALF_LIFE, is_major_only=True
+    )
+    events = (event for _, event in ranked_events)
+    return sorted(events, key=lambda event: (event.first_published_at, event.id), reverse=True)
 
 
 def _build_event(row: Row[Any]) -> MarketEvent:

@@ -17,6 +17,7 @@ _EFFECTS_QUERY = (
         col(EventMarket.event_id) == any_(bindparam("event_ids")),
         # The concatenation keeps the planner off the market index, which spans the whole history.
         col(EventMarket.market_id) + "" == any_(bindparam("market_ids")),
+        col(EventMarket.relevance) > 0,
     )
     .order_by(col(EventMarket.weight).desc(), col(EventMarket.market_id))
 )

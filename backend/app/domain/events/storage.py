@@ -10,9 +10,10 @@ from sqlmodel import Session
 from app.core.database import encode_json_parameters
 from app.domain.events.major import is_major_event
 from app.domain.events.profiles import find_event_kind
-from app.domain.events.reports import ReportScore, StoredReport, load_reports
+from app.domain.events.reports import StoredReport, load_reports
 from app.domain.events.start_time import find_start_time
 from app.domain.events.summary import (
+    align_effects,
     calculate_effects,
     choose_lead_report,
     find_subject,
@@ -55,7 +56,11 @@ def save_events(
     event_rows, effect_rows = [], []
     for event_id, reports in reports_by_event.items():
         effects = calculate_effects(reports)
-        event_row = _build_event_row(reports, effects, now)
+        lead_report = choose_lead_report(reports, effects)
+        is_major = is_major_event(reports)
+        if subject := find_subject(reports):
+            effects = align_effects(effects, subject, lead_report, is_major=is_major)
+        event_row = _build_event_row(reports, lead_report, now if is_major else None)
         event_rows.append({"id": event_id, **event_row})
         effect_rows += [
             effect._asdict()
@@ -72,11 +77,10 @@ def save_events(
 
 
 def _build_event_row(
-    reports: Sequence[StoredReport], effects: dict[str, ReportScore], now: datetime
+    reports: Sequence[StoredReport], lead_report: StoredReport, major_at: datetime | None
 ) -> dict[str, object]:
     current_reports = [report for report in reports if not report.is_corrected]
     counted_reports = current_reports or reports
-    lead_report = choose_lead_report(reports, effects)
     subject = find_subject(counted_reports)
     sources = [source for report in counted_reports for source in report.sources]
     return {
@@ -85,7 +89,7 @@ def _build_event_row(
         "headline_id": lead_report.id,
         "title": lead_report.title,
         "first_published_at": find_start_time(reports),
-        "major_at": now if is_major_event(reports) else None,
+        "major_at": major_at,
         "report_count": len(sources),
         "publishers": list(dict.fromkeys(sources)),
         "is_withdrawn": not current_reports,

@@ -8,11 +8,15 @@ from app.domain.events.major import find_breaking_report
 from app.domain.events.profiles import COLUMN_STYLES, SECOND_HAND_STYLES, Facet, Style
 from app.domain.events.reports import ReportScore, StoredReport
 from app.domain.events.start_time import find_start_time
+from app.domain.events.subject_markets import find_driven_markets, list_announced_markets
 from app.scoring.types import Direction
 
 # Later reports analyse the event more than they state it.
 TITLE_DURATION = timedelta(hours=1)
 READABLE_TITLE_LENGTHS = range(25, 111)
+# The effect of a major announcement on a market to which it gives no direction. The low relevance
+# ranks it below that market's own news.
+UNDIRECTED_EFFECT = ReportScore(Direction.NEUTRAL, Decimal(0), relevance=0.3, driver=None)
 
 
 def calculate_effects(reports: Sequence[StoredReport]) -> dict[str, ReportScore]:
@@ -30,6 +34,25 @@ def calculate_effects(reports: Sequence[StoredReport]) -> dict[str, ReportScore]
         # The corrected event no longer weighs here, though other markets may keep it current.
         effects[market_id] = effect if current_reports else effect._replace(weight=Decimal(0))
     return effects
+
+
+def align_effects(
+    effects: dict[str, ReportScore], subject: str, lead_report: StoredReport, *, is_major: bool
+) -> dict[str, ReportScore]:
+    """Return `effects` with relevance on exactly the markets that `subject` is about.
+
+    An ordinary event is also about the markets of its title. Every market keeps its weight.
+    """
+    driven_markets = find_driven_markets(subject).union(() if is_major else lead_report.scores)
+    aligned_effects = {
+        market_id: effect if market_id in driven_markets else effect._replace(relevance=0)
+        for market_id, effect in effects.items()
+    }
+    for market_id in list_announced_markets(subject) if is_major else ():
+        if market_id not in effects or market_id not in driven_markets:
+            weight = effects.get(market_id, UNDIRECTED_EFFECT).weight
+            aligned_effects[market_id] = UNDIRECTED_EFFECT._replace(weight=weight)
+    return aligned_effects
 
 
 def _sum_weights(scores: Sequence[ReportScore]) -> Decimal:

@@ -28,7 +28,9 @@ def list_major_event_keys(
     # A subquery keeps this a key lookup, where a join could scan every event.
     major_at = select(NewsEvent.major_at).where(NewsEvent.id == event_id).scalar_subquery()
     query = select(time, event_id).where(
-        col(EventMarket.market_id).in_(market_ids), major_at.is_not(None)
+        col(EventMarket.market_id).in_(market_ids),
+        col(EventMarket.relevance) > 0,
+        major_at.is_not(None),
     )
     if newest:
         query = query.where(tuple_(time, event_id) < tuple(newest))
@@ -54,7 +56,10 @@ def _is_move_tracked(digest: EventDigest, now: datetime) -> bool:
 def load_timeline_events(
     session: Session, event_ids: Collection[UUID], market_ids: Collection[str], now: datetime
 ) -> list[EventDigest]:
-    """Return the events newest first. A recent one has its heaviest market's price move."""
+    """Return the events that are about any of `market_ids`, newest first.
+
+    A recent one has its heaviest market's price move.
+    """
     digests = [
         build_digest(
             summary,
@@ -65,6 +70,7 @@ def load_timeline_events(
             ],
         )
         for summary in load_event_summaries(session, event_ids, market_ids).values()
+        if summary.markets
     ]
     tracked_digests = [digest for digest in digests if _is_move_tracked(digest, now)]
     starts = [(digest.markets[0].symbol, digest.first_published_at) for digest in tracked_digests]

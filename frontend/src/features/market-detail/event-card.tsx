@@ -9,13 +9,13 @@ import { formatCount, formatSignedPercent } from '@/lib/number-format';
 import { capitalizeLabel } from '@/lib/text-format';
 
 /** Only the leading event has a `sharePct`. */
-type EventCardProps = { event: PricedEvent & { sharePct?: number }; symbol: string };
+type EventCardProps = { event: PricedEvent & { sharePct?: number | null }; symbol: string };
 
 export function EventCard({ event, symbol }: EventCardProps) {
   const { formatRecentTime } = useTimeFormat();
   const facts = [
     event.changePct !== null && `Price ${formatSignedPercent(event.changePct)} since`,
-    event.sharePct !== undefined && `${formatSharePct(event.sharePct)} of the scale`,
+    typeof event.sharePct === 'number' && `${formatSharePct(event.sharePct)} of the scale`,
     event.driverLabel && capitalizeLabel(event.driverLabel),
     event.reportCount > 1 && formatCount(event.reportCount, 'report'),
   ].filter((fact) => typeof fact === 'string');

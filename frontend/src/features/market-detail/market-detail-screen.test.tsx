@@ -46,6 +46,7 @@ function createDetail(overrides = {}) {
   return {
     market: createBoardRow(),
     leadEvent: null,
+    otherMajorEvents: [],
     strongRead: createRead(),
     earlierStrongRead: null,
     stories: [],
@@ -194,6 +195,15 @@ test('a frame that fails to load leaves the screen, offers Retry and is not requ
   expect(screen.getByText('US inflation cools')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(api.requests.filter(({ query }) => query.frame)).toHaveLength(2);
+});
+
+test('a major event that does not lead has a row that opens it', async () => {
+  const otherMajorEvents = [createChartEvent('other', 1, { isMajor: true })];
+  await renderDetail(createDetail({ otherMajorEvents }));
+
+  fireEvent.press(await screen.findByText('Event other'));
+
+  expect(screen).toHavePathname('/headlines/headline-other');
 });
 
 describe('chart', () => {

@@ -21,6 +21,7 @@ import { AlertsButton, BoardStatusBanner } from './board-controls';
 import { ChartSection } from './chart-section';
 import { ConflictSection } from './conflict-section';
 import { FramesSection } from './frames-section';
+import { MajorEventsSection } from './major-events-section';
 import { MarketSummary } from './market-summary';
 import { NoteSection } from './note-section';
 import { useMarketDetail } from './queries';
@@ -64,6 +65,7 @@ export function MarketDetailScreen() {
             <ChartSection detail={detail} />
             <StrongReadSection detail={detail} />
             <BoardStatusBanner market={detail.market} />
+            <MajorEventsSection events={detail.otherMajorEvents} symbol={detail.market.symbol} />
             <UpNextSection symbol={detail.market.symbol} />
             <FramesSection detail={detail} />
             <ConflictSection conflict={detail.conflict} symbol={detail.market.symbol} />

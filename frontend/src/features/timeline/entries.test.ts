@@ -20,8 +20,25 @@ test('a strong read joins the event that caused it', () => {
 
 test('a later story joins its event without moving it', () => {
   const laterStory = { ...STORY, id: 'later', symbol: 'WTI', postedAt: LATER };
+  const markets = ['XAUUSD', 'WTI'].map((symbol) => ({ symbol, direction: 'bull' }));
 
-  expect(listRows([laterStory, STORY])).toMatchObject([{ time: Date.parse(STORY.postedAt) }]);
+  expect(listRows([laterStory, STORY], { events: [createEvent({ markets })] })).toMatchObject([
+    { time: Date.parse(STORY.postedAt) },
+  ]);
+});
+
+test.each([
+  ['is not about', []],
+  ['gives no direction', [{ symbol: 'WTI', direction: 'neutral' }]],
+])('a story on a market that its event %s has its own row', (_name, markets) => {
+  const strayStory = { ...STORY, symbol: 'WTI', title: 'Oil climbs', postedAt: LATER };
+
+  expect(
+    listRows([strayStory], { events: [createEvent({ isMajor: true, markets })] }),
+  ).toMatchObject([
+    { event: { title: 'Oil climbs', isMajor: false } },
+    { event: { isMajor: true }, stories: [] },
+  ]);
 });
 
 test.each([

@@ -41,15 +41,24 @@ function isRetracted(read: VisibleRead): boolean {
   return read.isLeadWithdrawn || (read.kind === 'story' && read.supersededAt !== null);
 }
 
-/** A corrected report stays apart from the rest of its event. A saved read may lack `eventId`. */
-function getGroupId(read: VisibleRead): string {
-  return isRetracted(read) || !read.eventId ? `headline-${read.headlineId}` : read.eventId;
+/** Whether the read's report only mentions its market, to which `event` gives no direction. */
+function isStray(read: VisibleRead, event: EventDigest | undefined): boolean {
+  if (!event) return false;
+  return !event.markets.some(
+    ({ symbol, direction }) => symbol === read.symbol && direction !== 'neutral',
+  );
 }
 
-/** Stands in for an event that is not loaded yet, and for a corrected report. */
-function buildEventFromRead(read: VisibleRead): EventDigest {
+/** A corrected or stray report stays apart from its event. A saved read may lack `eventId`. */
+function getGroupId(read: VisibleRead, eventsById: ReadonlyMap<string, EventDigest>): string {
+  const isApart = !read.eventId || isRetracted(read) || isStray(read, eventsById.get(read.eventId));
+  return isApart ? `headline-${read.headlineId}` : read.eventId;
+}
+
+/** Stands in for an event that is not loaded yet, and for a corrected or stray report. */
+function buildEventFromRead(read: VisibleRead, id: string): EventDigest {
   return buildReportDigest({
-    id: getGroupId(read),
+    id,
     headlineId: read.headlineId,
     title: read.title,
     firstPublishedAt: read.postedAt,
@@ -68,10 +77,10 @@ export function buildEntries({ reads, events, kind, strongReadDelayMs }: EntryIn
   const eventsById = new Map(events.map((event) => [event.id, event]));
   const eventEntries = new Map<string, EventEntry>();
   const readEntries: (ReadEntry | LockedEntry)[] = [];
-  const findEvent = (read: VisibleRead) =>
-    eventEntries.get(getGroupId(read))?.event ??
-    eventsById.get(getGroupId(read)) ??
-    buildEventFromRead(read);
+  const findEvent = (read: VisibleRead) => {
+    const id = getGroupId(read, eventsById);
+    return eventEntries.get(id)?.event ?? eventsById.get(id) ?? buildEventFromRead(read, id);
+  };
   const addEventEntry = (event: EventDigest, readTime = Infinity) => {
     const time = event.isMajor ? Date.parse(event.firstPublishedAt) : readTime;
     const entry: EventEntry = eventEntries.get(event.id) ?? {

@@ -1,6 +1,7 @@
 from enum import StrEnum
 
 from app.core.schemas import ApiModel
+from app.domain.events.schemas import MarketEvent
 from app.domain.market_state.weights import Lean
 from app.domain.reads.schemas import AnyRead, MarketRow, VisibleRead
 from app.features.analysis.notes.schemas import DeskNote
@@ -47,13 +48,15 @@ class Conflict(ApiModel):
 
 
 class LeadEventDetail(PricedEvent):
-    # The share of the scale that the event's reports hold on its side.
-    share_pct: int
+    # The share of the scale that the event's reports hold on its side; null if there is none.
+    share_pct: int | None
 
 
 class MarketDetail(ApiModel):
     market: MarketRow
     lead_event: LeadEventDetail | None
+    # The major events of the last 24 hours except `lead_event`, newest first.
+    other_major_events: list[MarketEvent]
     # The latest strong read, whatever its age.
     strong_read: AnyRead | None
     # While `strong_read` is locked, the latest one of the last 24 hours that the plan may see.

@@ -5,10 +5,17 @@ from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from app.domain.accounts.plans import Plan
+from app.domain.events.prominence import Period, list_major_events
+from app.domain.events.schemas import MarketEvent
 from app.domain.market_state.models import MarketState
 from app.domain.market_state.service import project_state
 from app.domain.market_state.shares import WindowShares, calculate_shares
-from app.domain.market_state.window import WeighedHeadline, get_desk_time, load_current_window
+from app.domain.market_state.window import (
+    WINDOW_DURATION,
+    WeighedHeadline,
+    get_desk_time,
+    load_current_window,
+)
 from app.domain.reads.models import Read, ReadKind
 from app.domain.reads.queries import NEWEST_FIRST, WITH_HEADLINE, load_latest_reads
 from app.domain.reads.schemas import LockedRead, VisibleRead
@@ -54,6 +61,7 @@ def build_market_detail(
     return MarketDetail(
         market=present_market_row(snapshot, plan),
         lead_event=_build_lead_event(session, snapshot, window, shares),
+        other_major_events=_list_other_major_events(session, snapshot),
         strong_read=strong_read,
         earlier_strong_read=next(iter(_list_visible_reads(earlier_reads, snapshot, plan)), None),
         stories=_list_visible_reads(_load_stories(session, snapshot), snapshot, plan),
@@ -72,12 +80,20 @@ def _build_lead_event(
     [priced_event] = price_events(
         session, market.symbol, [event], get_desk_time(market, snapshot.now)
     )
-    reports = (
+    reports = [
         headline
         for headline in window
         if (headline.event_id, headline.direction) == (event.id, event.direction)
-    )
-    return LeadEventDetail(**dict(priced_event), share_pct=shares.sum_percents(reports))
+    ]
+    share_pct = shares.sum_percents(reports) if reports else None
+    return LeadEventDetail(**dict(priced_event), share_pct=share_pct)
+
+
+def _list_other_major_events(session: Session, snapshot: MarketSnapshot) -> list[MarketEvent]:
+    """An alert opens the market's detail, where its event need not be the leading one."""
+    end = get_desk_time(snapshot.market, snapshot.now)
+    events = list_major_events(session, Period(snapshot.market.symbol, end - WINDOW_DURATION, end))
+    return [event for event in events if event != snapshot.lead_event]
 
 
 def _load_stories(session: Session, snapshot: MarketSnapshot) -> Sequence[Read]:
