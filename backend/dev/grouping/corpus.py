@@ -2,7 +2,7 @@
 
 import csv
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from functools import cached_property
 from pathlib import Path
 from typing import NamedTuple
@@ -12,8 +12,11 @@ from pydantic import BaseModel
 from app.domain.events.profiles import Profile, build_profile
 from app.domain.headlines.items import build_news_item
 from app.scoring.scorer import score_headline
+from app.scoring.types import MarketScore
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
+# A labelled day starts at this time in UTC, when there is least news.
+DAY_START = timedelta(hours=4)
 
 
 class RecordedHeadline(BaseModel):
@@ -27,8 +30,16 @@ class RecordedHeadline(BaseModel):
         return build_news_item(self.title, self.source, "", self.published_at).title
 
     @cached_property
+    def day(self) -> str:
+        return (self.published_at - DAY_START).date().isoformat()
+
+    @cached_property
+    def scores(self) -> list[MarketScore]:
+        return score_headline(self.stored_title)
+
+    @cached_property
     def profile(self) -> Profile:
-        return build_profile(self.stored_title, score_headline(self.stored_title))
+        return build_profile(self.stored_title, self.scores)
 
 
 class LabelledPair(NamedTuple):
@@ -51,8 +62,8 @@ def read_corpus(paths: Sequence[Path]) -> dict[str, RecordedHeadline]:
     return corpus
 
 
-def read_pairs(file_name: str, corpus: dict[str, RecordedHeadline]) -> list[LabelledPair]:
+def read_sampled_pairs(corpus: dict[str, RecordedHeadline]) -> list[LabelledPair]:
     return [
         LabelledPair(corpus[row["first_id"]], corpus[row["second_id"]], row["is_same_event"] == "1")
-        for row in read_rows(DATA_DIRECTORY / file_name)
+        for row in read_rows(DATA_DIRECTORY / "test_pairs.csv")
     ]

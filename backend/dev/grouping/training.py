@@ -1,102 +1,101 @@
-"""Fits the pair model to the comparisons that grouping makes among labelled headlines."""
+"""Trains the pair network, and then the event network on the choices that grouping meets."""
 
-import warnings
-from collections.abc import Sequence
-from datetime import datetime
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from itertools import groupby
+from math import sqrt
+from statistics import fmean
 from typing import NamedTuple
 from uuid import uuid4
 
-import numpy as np
-from numpy.typing import NDArray
-from sklearn.exceptions import ConvergenceWarning
-from sklearn.neural_network import MLPClassifier
-from sklearn.preprocessing import StandardScaler
-
-from app.domain.events.features import calculate_features, describe_report
-from app.domain.events.index import Group, Report, ReportIndex
-from app.domain.events.pair_model import PairModel
+from app.domain.events.event_features import calculate_event_features
+from app.domain.events.grouping import choose_group, list_options
+from app.domain.events.grouping_model import GroupingModel, Network
+from app.domain.events.grouping_rules import find_group_by_rule
+from app.domain.events.index import MAX_EVENT_DURATION, Group, Neighbors, Report, ReportIndex
+from app.domain.events.pair_features import list_pair_features
 from app.domain.events.word_statistics import WordStatistics
 from dev.grouping.corpus import RecordedHeadline
-from dev.grouping.labels import TrainingLabels
+from dev.grouping.fitting import Example, Hyperparameters, fit_network
+from dev.grouping.labels import EventLabels
+from dev.grouping.statistics import count_words
 
-# The networks differ in their seeds, and their logits are averaged.
-NETWORK_COUNT = 8
-HIDDEN_UNIT_COUNT = 32
-EPOCH_COUNT = 15
-BATCH_SIZE = 512
-LEARNING_RATE = 0.003
-L2_PENALTY = 1.0
-# A singly labelled pair stands for the unlabelled ones around it.
-SINGLE_PAIR_WEIGHT = 5
+PAIR_SETTINGS = Hyperparameters(epoch_count=16, l2_penalty=0.3)
+EVENT_SETTINGS = Hyperparameters(epoch_count=40, l2_penalty=1.5)
 
 
-class Example(NamedTuple):
-    published_at: datetime
-    features: list[float]
-    # The probability that the pair is one event: 0, 0.5 or 1.
-    target: float
-    weight: float
+class Arrival(NamedTuple):
+    """A headline, and what is known of it however the earlier ones are grouped."""
+
+    headline: RecordedHeadline
+    report: Report
+    neighbors: Neighbors
+    pair_features: list[list[float]]
 
 
-def list_examples(
-    headlines: Sequence[RecordedHeadline], labels: TrainingLabels, statistics: WordStatistics
-) -> list[Example]:
-    """Return the labelled pairs of a headline and its nearest reports. The order is by time."""
-    examples = []
-    ids_by_report: dict[Report, str] = {}
-    index = ReportIndex(statistics)
-    for headline in headlines:
-        profile, time = headline.profile, headline.published_at
-        new = describe_report(profile, statistics)
-        for report in index.select_nearest(profile, time, index.list_candidates(profile, time)):
-            pair = ids_by_report[report], headline.id
-            if (target := labels.get_probability(*pair)) is not None:
-                earlier = describe_report(report.profile, statistics)
-                features = calculate_features(new, earlier, time - report.published_at, statistics)
-                weight = SINGLE_PAIR_WEIGHT if pair in labels.pair_probabilities else 1
-                examples.append(Example(time, features, target, weight))
-        report = Report(time, profile, Group(uuid4(), time))
-        ids_by_report[report] = headline.id
-        index.add_report(report)
-    return examples
+def train_model(headlines: Sequence[RecordedHeadline], labels: EventLabels) -> GroupingModel:
+    """`headlines` are oldest first."""
+    statistics = count_words([headline.stored_title for headline in headlines])
+    arrivals = list(list_arrivals(headlines, statistics))
+    pair_network = fit_network(list_pair_examples(arrivals, labels), PAIR_SETTINGS)
+    event_examples = list_event_examples(arrivals, labels, statistics, pair_network)
+    return GroupingModel(statistics, pair_network, fit_network(event_examples, EVENT_SETTINGS))
 
 
-def fit_pair_model(examples: Sequence[Example], statistics: WordStatistics) -> PairModel:
-    features = np.array([example.features for example in examples], dtype=np.float64)
-    targets = np.array([example.target for example in examples])
-    scaler = StandardScaler().fit(features)
-    # A classifier takes no fractional target, so such an example is in both classes, weighted.
-    weights = np.concatenate([targets, 1 - targets]) * np.tile([row.weight for row in examples], 2)
-    is_used = weights > 0
-    inputs = np.tile(scaler.transform(features), (2, 1))[is_used]
-    classes = np.repeat([1, 0], len(examples))[is_used]
-    networks = [
-        _fit_network(inputs, classes, weights[is_used], seed) for seed in range(NETWORK_COUNT)
+def list_arrivals(
+    headlines: Sequence[RecordedHeadline], statistics: WordStatistics
+) -> Iterator[Arrival]:
+    reports: list[Report] = []
+    for _, day_headlines in groupby(headlines, key=lambda headline: headline.day):
+        # A new index each day keeps its lists short.
+        index = ReportIndex(statistics)
+        for report in reports:
+            if reports[-1].published_at - report.published_at < MAX_EVENT_DURATION:
+                index.add_report(report)
+        for headline in day_headlines:
+            time = headline.published_at
+            report = Report(time, headline.source, headline.profile, Group(uuid4(), time))
+            neighbors = index.find_neighbors(headline.profile, time)
+            features = list_pair_features(report, neighbors, statistics)
+            yield Arrival(headline, report, neighbors, features)
+            index.add_report(report)
+            reports.append(report)
+
+
+def list_pair_examples(arrivals: Sequence[Arrival], labels: EventLabels) -> list[Example]:
+    headlines = {arrival.report: arrival.headline for arrival in arrivals}
+    return [
+        Example(features, target, weight=1)
+        for arrival in arrivals
+        for other, features in zip(arrival.neighbors.nearest, arrival.pair_features, strict=True)
+        if (target := labels.get_probability(arrival.headline, headlines[other])) is not None
     ]
-    # The networks side by side are one wider network, whose first layer absorbs the scaler.
-    hidden_weights = np.hstack([network.coefs_[0] for network in networks]) / scaler.scale_[:, None]
-    hidden_biases = np.concatenate([network.intercepts_[0] for network in networks])
-    output_weights = np.concatenate([network.coefs_[1][:, 0] for network in networks])
-    return PairModel(
-        statistics=statistics,
-        hidden_weights=hidden_weights,
-        hidden_biases=hidden_biases - scaler.mean_ @ hidden_weights,
-        output_weights=output_weights / NETWORK_COUNT,
-        output_bias=float(np.mean([network.intercepts_[1] for network in networks])),
-    )
 
 
-def _fit_network(
-    inputs: NDArray[np.float64], classes: NDArray[np.int_], weights: NDArray[np.float64], seed: int
-) -> MLPClassifier:
-    network = MLPClassifier(
-        [HIDDEN_UNIT_COUNT],
-        alpha=L2_PENALTY,
-        batch_size=BATCH_SIZE,
-        learning_rate_init=LEARNING_RATE,
-        max_iter=EPOCH_COUNT,
-        random_state=seed,
-    )
-    # Training stops before convergence on purpose, to limit overfitting.
-    with warnings.catch_warnings(action="ignore", category=ConvergenceWarning):
-        return network.fit(inputs, classes, sample_weight=weights)
+def list_event_examples(
+    arrivals: Sequence[Arrival],
+    labels: EventLabels,
+    statistics: WordStatistics,
+    pair_network: Network,
+) -> list[Example]:
+    """Group `arrivals` by their mean pair probabilities, and label each option on the way.
+
+    The events then hold the kinds of wrong report that the event network meets in use.
+    """
+    examples = []
+    headlines_by_group: dict[Group, list[RecordedHeadline]] = defaultdict(list)
+    for headline, report, neighbors, pair_features in arrivals:
+        probabilities = pair_network.calculate_probabilities(pair_features)
+        options = list_options(report, neighbors, probabilities)
+        for option in options:
+            members = headlines_by_group[option.group]
+            pair_labels = (labels.get_probability(headline, member) for member in members)
+            if targets := [target for target in pair_labels if target is not None]:
+                features = calculate_event_features(report, option, statistics)
+                examples.append(Example(features, fmean(targets), sqrt(len(targets))))
+        scores = [fmean(option.probabilities.values()) for option in options]
+        group = find_group_by_rule(report, neighbors.candidates) or choose_group(options, scores)
+        report.group = group or report.group
+        report.group.add_report(report.profile)
+        headlines_by_group[report.group].append(headline)
+    return examples

@@ -7,14 +7,14 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import exists, func, select, text
 from sqlmodel import Session, col
 
+from app.core.database import encode_json_parameters
 from app.domain.events.grouping import find_group, is_follow_up
+from app.domain.events.grouping_model import load_grouping_model
 from app.domain.events.index import MAX_EVENT_DURATION, Group, Report, ReportIndex
 from app.domain.events.models import EventKind, NewsEvent
-from app.domain.events.pair_model import load_pair_model
 from app.domain.events.profiles import (
     TERM_SEPARATOR,
     Facet,
@@ -46,10 +46,10 @@ REVISION_DAYS = {"euro_area:inflation": range(12, 25)}
 # `terms` is a JSON object, whose keys `?|` finds by binary search. `&&` compares every pair.
 # The columns from `event_id` on are the fields of `Group`.
 _CANDIDATES_QUERY = text("""
-    SELECT recent.published_at, array_to_string(event_terms, :separator) AS joined_terms,
+    SELECT recent.published_at, source, array_to_string(event_terms, :separator) AS joined_terms,
         event_id, first_published_at, subject, report_count, major_at IS NOT NULL AS is_major
     FROM (
-        SELECT published_at, event_terms, event_id FROM headline
+        SELECT published_at, source, event_terms, event_id FROM headline
         WHERE published_at BETWEEN :start AND :end AND corrected_by_id IS NULL
         ORDER BY published_at DESC LIMIT :scan_limit
     ) AS recent
@@ -75,43 +75,48 @@ def assign_events(session: Session, new_reports: Sequence[NewReport]) -> set[UUI
     """
     if not new_reports:
         return set()
-    profiles = [report.profile for report in new_reports]
-    index = _load_index(session, new_reports, profiles)
+    model = load_grouping_model()
+    index = ReportIndex(model.statistics)
+    _load_candidates(session, index, new_reports)
     groups_by_headline_id: dict[UUID, Group] = {}
     joined_event_ids = set()
-    for report, profile in zip(new_reports, profiles, strict=True):
-        headline = report.headline
+    for new_report in new_reports:
+        headline, profile = new_report.headline, new_report.profile
+        own_group = Group(headline.event_id, headline.published_at)
+        report = Report(headline.published_at, headline.source, profile, own_group)
+        neighbors = index.find_neighbors(profile, headline.published_at)
         group = None
-        if original_id := report.corrected_headline_id:
+        if original_id := new_report.corrected_headline_id:
             group = groups_by_headline_id.get(original_id) or _load_group(session, original_id)
         # A publisher may replace a preview with the outcome, which is another event.
         if group is None or profile.subject not in (None, group.subject):
-            group = find_group(index, profile, headline.published_at)
+            group = find_group(report, neighbors, model)
         if group:
             joined_event_ids.add(group.id)
-        group = group or Group(headline.event_id, headline.published_at)
-        if _is_recap(session, profile, group, headline.published_at):
-            profile = profile.remove_styles(Style.FIRST_TIER, Style.HEAVY)
-        elif is_follow_up(index, profile, group, headline.published_at):
-            profile = profile.remove_styles(Style.STRONG, Style.HEAVY)
-        group.subject = group.subject or profile.subject
-        group.report_count += 1
-        groups_by_headline_id[headline.id] = group
-        index.add_report(Report(headline.published_at, profile, group))
-        headline.event_id, headline.event_terms = group.id, profile.list_terms()
+            report.group = group
+        if _is_recap(session, profile, report.group, headline.published_at):
+            report.profile = profile.remove_styles(Style.FIRST_TIER, Style.HEAVY)
+        elif is_follow_up(report, neighbors):
+            report.profile = profile.remove_styles(Style.STRONG, Style.HEAVY)
+        report.group.add_report(profile)
+        groups_by_headline_id[headline.id] = report.group
+        index.add_report(report)
+        headline.event_id, headline.event_terms = report.group.id, report.profile.list_terms()
     _diminish_scores(session, new_reports, joined_event_ids)
     return joined_event_ids
 
 
-def _load_index(
-    session: Session, new_reports: Sequence[NewReport], profiles: Sequence[Profile]
-) -> ReportIndex:
-    index = ReportIndex(load_pair_model().statistics)
-    terms = dict.fromkeys(term for profile in profiles for term in index.list_lookup_terms(profile))
+def _load_candidates(
+    session: Session, index: ReportIndex, new_reports: Sequence[NewReport]
+) -> None:
+    """Add the stored reports that have a lookup term of `new_reports` to `index`."""
+    terms = dict.fromkeys(
+        term for report in new_reports for term in index.list_lookup_terms(report.profile)
+    )
     parameters = {
         "start": new_reports[0].headline.published_at - MAX_EVENT_DURATION,
         "end": new_reports[-1].headline.published_at + MAX_EVENT_DURATION,
-        "terms": to_json(terms).decode(),
+        **encode_json_parameters({"terms": terms}),
         "separator": TERM_SEPARATOR,
         "scan_limit": MAX_SCANNED_REPORT_COUNT,
         "limit": MAX_CANDIDATE_COUNT,
@@ -119,11 +124,10 @@ def _load_index(
     groups: dict[UUID, Group] = {}
     # Unpacking takes a fraction of the time of reading up to 1,000 rows by attribute.
     rows = session.connection().execute(_CANDIDATES_QUERY, parameters).all()
-    for published_at, joined_terms, event_id, *group_fields in rows:
+    for published_at, source, joined_terms, event_id, *group_fields in rows:
         if (group := groups.get(event_id)) is None:
             group = groups[event_id] = Group(event_id, *group_fields)
-        index.add_report(Report(published_at, parse_profile(joined_terms), group))
-    return index
+        index.add_report(Report(published_at, source, parse_profile(joined_terms), group))
 
 
 def _load_group(session: Session, headline_id: UUID) -> Group | None:

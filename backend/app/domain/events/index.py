@@ -5,9 +5,9 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from math import log1p
+from typing import NamedTuple
 from uuid import UUID
 
-from app.domain.events.features import list_bank_decisions
 from app.domain.events.profiles import Facet, Profile
 from app.domain.events.word_statistics import WordStatistics
 
@@ -15,14 +15,14 @@ from app.domain.events.word_statistics import WordStatistics
 MAX_EVENT_DURATION = timedelta(hours=24)
 # A report is compared with earlier ones that share one of this many of its rarest words.
 LOOKUP_WORD_COUNT = 6
-MAX_COMPARISON_COUNT = 8
+MAX_COMPARISON_COUNT = 12
 # A candidate's rank is the weight of the shared words, with these additions.
 SHARED_FACET_WEIGHTS = {Facet.SPEAKER: 1.0, Facet.COMPANY: 0.5}
 MENTIONED_SUBJECT_WEIGHT = 1.0
+BANK_DECISION_WEIGHT = 0.5
 LOG_GAP_WEIGHT = -0.15
 GAP_UNIT = timedelta(minutes=30)
-# Half of the comparisons rank lower, and under 1% of the matches.
-MIN_RANK = 0
+MIN_RANK = -0.1
 
 
 @dataclass(eq=False, slots=True)
@@ -35,12 +35,28 @@ class Group:
     report_count: int = 0
     is_major: bool = False
 
+    def add_report(self, profile: Profile) -> None:
+        self.subject = self.subject or profile.subject
+        self.report_count += 1
+
+    def is_open(self, published_at: datetime) -> bool:
+        return abs(published_at - self.first_published_at) < MAX_EVENT_DURATION
+
 
 @dataclass(eq=False, slots=True)
 class Report:
     published_at: datetime
+    source: str
     profile: Profile
     group: Group
+
+
+class Neighbors(NamedTuple):
+    """The reports within MAX_EVENT_DURATION of a new one that have one of its lookup terms."""
+
+    candidates: list[Report]
+    # The up to MAX_COMPARISON_COUNT candidates that rank highest, by a measure that is cheap.
+    nearest: list[Report]
 
 
 class ReportIndex:
@@ -52,7 +68,7 @@ class ReportIndex:
         """Return the terms of which an earlier report of the same event probably has one."""
         get_rarity = self._statistics.get_rarity
         words = sorted(profile[Facet.WORD], key=lambda word: (-get_rarity(word), word))
-        subjects = [*sorted(profile.topics), *list_bank_decisions(profile)]
+        subjects = [*sorted(profile.topics), *profile.bank_decisions]
         return [
             *(f"{Facet.WORD}{word}" for word in words[:LOOKUP_WORD_COUNT]),
             *(f"{Facet.SUBJECT}{subject}" for subject in subjects),
@@ -63,20 +79,19 @@ class ReportIndex:
         for term in report.profile.indexed_terms:
             self._reports_by_term[term].append(report)
 
-    def list_candidates(self, profile: Profile, published_at: datetime) -> list[Report]:
-        """Return the reports that have a lookup term of `profile`, and whose events are open."""
+    def find_neighbors(self, profile: Profile, published_at: datetime) -> Neighbors:
         start, end = published_at - MAX_EVENT_DURATION, published_at + MAX_EVENT_DURATION
         reports = dict.fromkeys(
             report
             for term in self.list_lookup_terms(profile)
             for report in self._reports_by_term.get(term, [])
         )
-        return [report for report in reports if start < report.group.first_published_at < end]
+        candidates = [report for report in reports if start < report.published_at < end]
+        return Neighbors(candidates, self._select_nearest(profile, published_at, candidates))
 
-    def select_nearest(
+    def _select_nearest(
         self, profile: Profile, published_at: datetime, candidates: Iterable[Report]
     ) -> list[Report]:
-        """Return up to MAX_COMPARISON_COUNT `candidates`, by a measure cheaper than the model."""
         words, sum_weights = profile[Facet.WORD], self._statistics.sum_weights
         facets = [facet for facet in SHARED_FACET_WEIGHTS if profile[facet]]
 
@@ -86,6 +101,8 @@ class ReportIndex:
             rank += LOG_GAP_WEIGHT * log1p(abs(published_at - report.published_at) / GAP_UNIT)
             if other.subject in profile.topics:
                 rank += MENTIONED_SUBJECT_WEIGHT
+            if other.subject in profile.bank_decisions:
+                rank += BANK_DECISION_WEIGHT
             for facet in facets:
                 if profile[facet] & other[facet]:
                     rank += SHARED_FACET_WEIGHTS[facet]

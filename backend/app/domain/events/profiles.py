@@ -116,6 +116,11 @@ class Profile(dict[Facet, frozenset[str]]):
         return self[Facet.SUBJECT] | self[Facet.MENTION]
 
     @cached_property
+    def bank_decisions(self) -> list[str]:
+        """The subject of a rate decision by each central bank that the title names."""
+        return [f"{economy}:{RATE_DECISION}" for economy in self[Facet.BANK]]
+
+    @cached_property
     def lead_words(self) -> list[str]:
         return " ".join(sorted(self[Facet.LEAD])).split()
 

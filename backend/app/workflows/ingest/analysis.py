@@ -6,7 +6,7 @@ from dataclasses import replace
 from datetime import datetime
 from typing import NamedTuple
 
-from app.domain.events.pair_model import load_pair_model
+from app.domain.events.grouping_model import load_grouping_model
 from app.domain.events.profiles import Profile, build_profile
 from app.domain.headlines.duplicates import ScoredItem, score_item
 from app.domain.headlines.items import NewsItem
@@ -34,7 +34,7 @@ def load_models() -> None:
     """They otherwise load on first use: during the first headline, and in each forked process."""
     title = "Gold rises"
     build_profile(title, score_headline(title))
-    load_pair_model()
+    load_grouping_model()
 
 
 def analyze_item(item: NewsItem) -> AnalyzedItem:

@@ -5,9 +5,10 @@ from dataclasses import dataclass
 from datetime import timedelta
 from math import log1p, sqrt
 
+from app.domain.events.index import Neighbors, Report
 from app.domain.events.profiles import Facet, Profile, Style
+from app.domain.events.word_context import WordContext
 from app.domain.events.word_statistics import WordStatistics
-from app.scoring.announcements.types import RATE_DECISION
 
 COMPARED_FACETS = (
     Facet.FIGURE,
@@ -33,6 +34,9 @@ DESCRIBED_STYLES = (
     Style.REACTION,
 )
 GAP_UNIT = timedelta(minutes=10)
+# A wire sends the lines of one statement this close together.
+SIMULTANEOUS_GAP = timedelta(minutes=2)
+SESSION_DURATION = timedelta(hours=6)
 
 
 @dataclass(frozen=True)
@@ -49,7 +53,27 @@ class Description:
     features: list[float]
 
 
-def describe_report(profile: Profile, statistics: WordStatistics) -> Description:
+def list_pair_features(
+    report: Report, neighbors: Neighbors, statistics: WordStatistics
+) -> list[list[float]]:
+    """Return one row for each of `neighbors.nearest`. A change to them requires training again."""
+    new = _describe_report(report.profile, statistics)
+    context = WordContext(report, neighbors, statistics)
+    return [
+        [
+            *_compare_descriptions(new, _describe_report(other.profile, statistics), statistics),
+            *_compare_publication(report, other),
+            *context.compare_report(other),
+        ]
+        for other in neighbors.nearest
+    ]
+
+
+def scale_duration(duration: timedelta) -> float:
+    return log1p(abs(duration) / GAP_UNIT)
+
+
+def _describe_report(profile: Profile, statistics: WordStatistics) -> Description:
     words = profile[Facet.WORD]
     names = frozenset(statistics.list_names(words))
     word_weight, name_weight = statistics.sum_weights(words) or 1, statistics.sum_weights(names)
@@ -70,22 +94,27 @@ def describe_report(profile: Profile, statistics: WordStatistics) -> Description
     )
 
 
-def list_bank_decisions(profile: Profile) -> list[str]:
-    """Return the subject of a rate decision by each central bank that `profile` names."""
-    return [f"{economy}:{RATE_DECISION}" for economy in profile[Facet.BANK]]
-
-
 def has_opposite_effect(first: Profile, second: Profile) -> bool:
     shared_symbols = first.directions.keys() & second.directions.keys()
     return any(first.directions[symbol] != second.directions[symbol] for symbol in shared_symbols)
 
 
-def calculate_features(
-    new: Description, earlier: Description, gap: timedelta, statistics: WordStatistics
+def _compare_publication(first: Report, second: Report) -> list[float]:
+    gap = abs(first.published_at - second.published_at)
+    return [
+        first.source == second.source,
+        scale_duration(gap),
+        scale_duration(gap) if first.profile[Facet.SPEAKER] & second.profile[Facet.SPEAKER] else 0,
+        gap / SESSION_DURATION,
+        gap < SIMULTANEOUS_GAP,
+        gap > SESSION_DURATION,
+    ]
+
+
+def _compare_descriptions(
+    new: Description, earlier: Description, statistics: WordStatistics
 ) -> list[float]:
-    """Return the model's inputs. A change to them or to their order requires training again."""
     first, second = new.profile, earlier.profile
-    log_gap = log1p(abs(gap) / GAP_UNIT)
     shared_figures = first[Facet.FIGURE] & second[Facet.FIGURE]
     return [
         *new.features,
@@ -95,10 +124,8 @@ def calculate_features(
         _compare_sets(first.topics, second.topics),
         len(first[Facet.ASSET] ^ second[Facet.ASSET]),
         any(len(figure.strip("0.")) > 1 for figure in shared_figures),
-        second.subject in list_bank_decisions(first),
+        second.subject in first.bank_decisions,
         has_opposite_effect(first, second),
-        log_gap,
-        log_gap if first[Facet.SPEAKER] & second[Facet.SPEAKER] else 0,
     ]
 
 
