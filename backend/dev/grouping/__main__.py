@@ -6,10 +6,10 @@ from typing import Annotated
 import typer
 
 from app.domain.events.grouping_model import save_grouping_model
+from app.scoring.training.vocabulary import read_word_vectors
 from dev.grouping.corpus import read_corpus, read_sampled_pairs
 from dev.grouping.evaluation import count_pairs, is_similar_pair, list_day_pairs, read_event_indexes
 from dev.grouping.labels import EventLabels
-from dev.grouping.training import train_model
 
 FIRST_TEST_DAY = "2026-11-09"
 
@@ -21,12 +21,20 @@ commands = typer.Typer(add_completion=False, no_args_is_help=True)
 
 
 @commands.command("train")
-def train_grouping_model(headlines: HeadlineFiles) -> None:
+def train_grouping_model(
+    vectors: Annotated[
+        Path, typer.Option(exists=True, help="Directory of spaCy's en_core_web_lg model.")
+    ],
+    headlines: HeadlineFiles,
+) -> None:
     """Fit the model to the headlines before the test week."""
+    # Only this command needs PyTorch.
+    from dev.grouping.training import train_model
+
     training_headlines = [
         headline for headline in read_corpus(headlines).values() if headline.day < FIRST_TEST_DAY
     ]
-    save_grouping_model(train_model(training_headlines, EventLabels()))
+    save_grouping_model(train_model(training_headlines, read_word_vectors(vectors)))
     typer.echo(f"Trained on {len(training_headlines)} headlines.")
 
 

@@ -48,6 +48,7 @@ def test_a_read_that_routine_news_leads_does_not_push(
     ("symbol", "title"),
     [
         ("WTI", "Drone attack shuts a major Gulf oil export terminal"),
+        ("WTI", "Drone attack shuts a major Gulf oil export terminal - State Media"),
         ("AAPL", "Apple fined $12 billion in antitrust case"),
     ],
 )

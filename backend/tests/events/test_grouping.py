@@ -9,6 +9,7 @@ DECISION = "ECB raises its deposit rate to 3.25%"
         (DECISION, "Euro firms as European Central Bank hikes rates", "ECB: more hikes may follow"),
         ("US June CPI 2.9% vs 2.6% expected", "U.S. inflation accelerates on costlier fuel"),
         ("Nike beats quarterly revenue estimates", "Nike shares jump after earnings"),
+        ("Nike beats quarterly revenue estimates", "Nike growth slows in China"),
         ("Oracle to buy Brightloom for $4.2 billion", "Brightloom agrees $4.2 billion Oracle deal"),
         ("US June CPI 2.9% vs 2.6% expected", "US inflation heats up", "Gold slides after US CPI"),
         ("Fed's Waller: hiring has cooled", "Fed's Waller: we can be patient on rates"),
@@ -89,3 +90,20 @@ def test_event_has_the_subject_that_its_title_announces(report, list_events, tit
     report(title)
 
     assert [event.subject for event in list_events()] == [subject]
+
+
+@pytest.mark.parametrize(
+    "later_title",
+    [
+        "Morgan Stanley cuts Nike to underweight after shoe recall",
+        "Nike design chief resigns after shoe recall",
+    ],
+)
+def test_next_stage_of_a_running_story_is_another_event(report, list_events, later_title):
+    report("Nike recalls 3 million running shoes over faulty soles", "A")
+    report("Nike Issues Recall of 3 Million Shoes as Soles Crack", "B")
+    report("Nike shoe recall covers 3 million pairs", "C")
+
+    report(later_title, "D", minutes=120)
+
+    assert [event.report_count for event in list_events()] == [3, 1]

@@ -46,10 +46,11 @@ REVISION_DAYS = {"euro_area:inflation": range(12, 25)}
 # `terms` is a JSON object, whose keys `?|` finds by binary search. `&&` compares every pair.
 # The columns from `event_id` on are the fields of `Group`.
 _CANDIDATES_QUERY = text("""
-    SELECT recent.published_at, source, array_to_string(event_terms, :separator) AS joined_terms,
+    SELECT recent.published_at, source, recent.title,
+        array_to_string(event_terms, :separator) AS joined_terms,
         event_id, first_published_at, subject, report_count, major_at IS NOT NULL AS is_major
     FROM (
-        SELECT published_at, source, event_terms, event_id FROM headline
+        SELECT published_at, source, title, event_terms, event_id FROM headline
         WHERE published_at BETWEEN :start AND :end AND corrected_by_id IS NULL
         ORDER BY published_at DESC LIMIT :scan_limit
     ) AS recent
@@ -83,7 +84,7 @@ def assign_events(session: Session, new_reports: Sequence[NewReport]) -> set[UUI
     for new_report in new_reports:
         headline, profile = new_report.headline, new_report.profile
         own_group = Group(headline.event_id, headline.published_at)
-        report = Report(headline.published_at, headline.source, profile, own_group)
+        report = Report(headline.published_at, headline.source, headline.title, profile, own_group)
         neighbors = index.find_neighbors(profile, headline.published_at)
         group = None
         if original_id := new_report.corrected_headline_id:
@@ -124,10 +125,10 @@ def _load_candidates(
     groups: dict[UUID, Group] = {}
     # Unpacking takes a fraction of the time of reading up to 1,000 rows by attribute.
     rows = session.connection().execute(_CANDIDATES_QUERY, parameters).all()
-    for published_at, source, joined_terms, event_id, *group_fields in rows:
+    for published_at, source, title, joined_terms, event_id, *group_fields in rows:
         if (group := groups.get(event_id)) is None:
             group = groups[event_id] = Group(event_id, *group_fields)
-        index.add_report(Report(published_at, source, parse_profile(joined_terms), group))
+        index.add_report(Report(published_at, source, title, parse_profile(joined_terms), group))
 
 
 def _load_group(session: Session, headline_id: UUID) -> Group | None:

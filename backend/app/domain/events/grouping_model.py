@@ -1,60 +1,63 @@
-"""The two small neural networks that group reports, and their weights file."""
+"""The model that tells whether two reports are one event, and its weights file."""
 
-from collections.abc import Sequence
 from functools import cache
 from typing import NamedTuple
 
 import numpy as np
-from numpy.typing import NDArray
 
+from app.domain.events.index import Neighbors, Report
+from app.domain.events.pair_inputs import build_pair_inputs
+from app.domain.events.pair_network import PairNetwork
 from app.domain.events.word_statistics import WordStatistics
 from app.domain.events.wording import DATA_DIRECTORY
+from app.scoring.model.weights import quantize_embeddings
 
 MODEL_PATH = DATA_DIRECTORY / "grouping_model.npz"
 
 
-class Network(NamedTuple):
-    """A binary classifier with one hidden layer."""
-
-    hidden_weights: NDArray[np.float64]
-    hidden_biases: NDArray[np.float64]
-    output_weights: NDArray[np.float64]
-    output_bias: NDArray[np.float64]
-
-    def calculate_probabilities(self, feature_rows: Sequence[Sequence[float]]) -> list[float]:
-        inputs = np.array(feature_rows, dtype=np.float64).reshape(-1, len(self.hidden_weights))
-        activations = np.maximum(inputs @ self.hidden_weights + self.hidden_biases, 0)
-        logits = activations @ self.output_weights + self.output_bias
-        # This form of the logistic function cannot overflow.
-        probabilities: list[float] = ((np.tanh(logits / 2) + 1) / 2).tolist()
-        return probabilities
-
-
 class GroupingModel(NamedTuple):
     statistics: WordStatistics
-    # Estimates whether two reports are one event, from `pair_features`.
-    pair_network: Network
-    # Estimates the share of an event's reports that a new one matches, from `event_features`.
-    event_network: Network
+    # Each word's row of the embeddings.
+    word_indexes: dict[str, int]
+    # They differ in their training seeds, and their logits are averaged.
+    networks: list[PairNetwork]
+
+    def compare_reports(self, report: Report, neighbors: Neighbors) -> dict[Report, float]:
+        """Return the probability that `report` is one event with each of `neighbors.nearest`."""
+        inputs = build_pair_inputs(report, neighbors, self.statistics, self.word_indexes)
+        logits = np.mean([network.calculate_logits(inputs) for network in self.networks], axis=0)
+        # This form of the logistic function cannot overflow.
+        probabilities = (np.tanh(logits / 2) + 1) / 2
+        return dict(zip(neighbors.nearest, probabilities.tolist(), strict=True))
 
 
 @cache
 def load_grouping_model() -> GroupingModel:
     with np.load(MODEL_PATH) as arrays:
-        rarities = dict(zip(arrays["words"].tolist(), arrays["rarities"].tolist(), strict=True))
+        rarities = dict(zip(arrays["stems"].tolist(), arrays["rarities"].tolist(), strict=True))
+        layers = {name: arrays[name].astype(np.float32) for name in PairNetwork._fields}
+        layers["embeddings"] *= arrays["embedding_scales"]
         return GroupingModel(
             statistics=WordStatistics(rarities, frozenset(arrays["names"].tolist())),
-            pair_network=Network(*(arrays[f"pair_{name}"] for name in Network._fields)),
-            event_network=Network(*(arrays[f"event_{name}"] for name in Network._fields)),
+            word_indexes={word: index for index, word in enumerate(arrays["words"].tolist())},
+            networks=[PairNetwork(*weights) for weights in zip(*layers.values(), strict=True)],
         )
 
 
 def save_grouping_model(model: GroupingModel) -> None:
+    """The first axis of each stored layer is the network."""
+    layers = {
+        name: np.stack([getattr(network, name) for network in model.networks])
+        for name in PairNetwork._fields
+    }
+    layers["embeddings"], embedding_scales = quantize_embeddings(layers["embeddings"])
     np.savez_compressed(
         MODEL_PATH,
-        words=list(model.statistics.rarities),
+        stems=list(model.statistics.rarities),
         rarities=list(model.statistics.rarities.values()),
         names=sorted(model.statistics.names),
-        **{f"pair_{name}": array for name, array in model.pair_network._asdict().items()},
-        **{f"event_{name}": array for name, array in model.event_network._asdict().items()},
+        words=list(model.word_indexes),
+        embedding_scales=embedding_scales,
+        allow_pickle=False,
+        **layers,
     )

@@ -13,16 +13,22 @@ from app.domain.events.word_statistics import WordStatistics
 
 # A report later than this after an event's first one starts another event.
 MAX_EVENT_DURATION = timedelta(hours=24)
-# A report is compared with earlier ones that share one of this many of its rarest words.
-LOOKUP_WORD_COUNT = 6
-MAX_COMPARISON_COUNT = 12
+MAX_COMPARISON_COUNT = 8
 # A candidate's rank is the weight of the shared words, with these additions.
 SHARED_FACET_WEIGHTS = {Facet.SPEAKER: 1.0, Facet.COMPANY: 0.5}
 MENTIONED_SUBJECT_WEIGHT = 1.0
 BANK_DECISION_WEIGHT = 0.5
 LOG_GAP_WEIGHT = -0.15
 GAP_UNIT = timedelta(minutes=30)
-MIN_RANK = -0.1
+
+
+class SearchLimits(NamedTuple):
+    # A report is compared with earlier ones that share one of this many of its rarest words.
+    lookup_word_count: int
+    min_rank: float
+
+
+DEFAULT_LIMITS = SearchLimits(lookup_word_count=6, min_rank=0)
 
 
 @dataclass(eq=False, slots=True)
@@ -47,6 +53,7 @@ class Group:
 class Report:
     published_at: datetime
     source: str
+    title: str
     profile: Profile
     group: Group
 
@@ -60,7 +67,8 @@ class Neighbors(NamedTuple):
 
 
 class ReportIndex:
-    def __init__(self, statistics: WordStatistics) -> None:
+    def __init__(self, statistics: WordStatistics, limits: SearchLimits = DEFAULT_LIMITS) -> None:
+        self._limits = limits
         self._statistics = statistics
         self._reports_by_term: dict[str, list[Report]] = defaultdict(list)
 
@@ -70,7 +78,7 @@ class ReportIndex:
         words = sorted(profile[Facet.WORD], key=lambda word: (-get_rarity(word), word))
         subjects = [*sorted(profile.topics), *profile.bank_decisions]
         return [
-            *(f"{Facet.WORD}{word}" for word in words[:LOOKUP_WORD_COUNT]),
+            *(f"{Facet.WORD}{word}" for word in words[: self._limits.lookup_word_count]),
             *(f"{Facet.SUBJECT}{subject}" for subject in subjects),
             *profile.list_terms([Facet.COMPANY, Facet.SPEAKER, Facet.FIGURE]),
         ]
@@ -108,5 +116,9 @@ class ReportIndex:
                     rank += SHARED_FACET_WEIGHTS[facet]
             return rank
 
-        ranks = {report: rank for report in candidates if (rank := rank_report(report)) >= MIN_RANK}
+        ranks = {
+            report: rank
+            for report in candidates
+            if (rank := rank_report(report)) >= self._limits.min_rank
+        }
         return sorted(ranks, key=ranks.__getitem__, reverse=True)[:MAX_COMPARISON_COUNT]

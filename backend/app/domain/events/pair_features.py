@@ -1,11 +1,11 @@
 """Describes a pair of reports as numbers, for the model that tells whether they are one event."""
 
-from collections.abc import Set
+from collections.abc import Iterable, Set
 from dataclasses import dataclass
 from datetime import timedelta
 from math import log1p, sqrt
 
-from app.domain.events.index import Neighbors, Report
+from app.domain.events.index import Report
 from app.domain.events.profiles import Facet, Profile, Style
 from app.domain.events.word_context import WordContext
 from app.domain.events.word_statistics import WordStatistics
@@ -54,23 +54,18 @@ class Description:
 
 
 def list_pair_features(
-    report: Report, neighbors: Neighbors, statistics: WordStatistics
+    report: Report, others: Iterable[Report], context: WordContext, statistics: WordStatistics
 ) -> list[list[float]]:
-    """Return one row for each of `neighbors.nearest`. A change to them requires training again."""
+    """Return one row for each of `others`. A change to the rows requires training again."""
     new = _describe_report(report.profile, statistics)
-    context = WordContext(report, neighbors, statistics)
     return [
         [
             *_compare_descriptions(new, _describe_report(other.profile, statistics), statistics),
             *_compare_publication(report, other),
             *context.compare_report(other),
         ]
-        for other in neighbors.nearest
+        for other in others
     ]
-
-
-def scale_duration(duration: timedelta) -> float:
-    return log1p(abs(duration) / GAP_UNIT)
 
 
 def _describe_report(profile: Profile, statistics: WordStatistics) -> Description:
@@ -101,10 +96,11 @@ def has_opposite_effect(first: Profile, second: Profile) -> bool:
 
 def _compare_publication(first: Report, second: Report) -> list[float]:
     gap = abs(first.published_at - second.published_at)
+    log_gap = log1p(gap / GAP_UNIT)
     return [
         first.source == second.source,
-        scale_duration(gap),
-        scale_duration(gap) if first.profile[Facet.SPEAKER] & second.profile[Facet.SPEAKER] else 0,
+        log_gap,
+        log_gap if first.profile[Facet.SPEAKER] & second.profile[Facet.SPEAKER] else 0,
         gap / SESSION_DURATION,
         gap < SIMULTANEOUS_GAP,
         gap > SESSION_DURATION,

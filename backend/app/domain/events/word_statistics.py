@@ -1,6 +1,5 @@
 """How rare each word is, and which words are names."""
 
-from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass
 from math import fsum
@@ -21,9 +20,9 @@ class WordStatistics:
     def sum_weights(self, words: Iterable[str]) -> float:
         return fsum([self.rarities.get(word, UNSEEN_RARITY) ** 2 for word in words])
 
-    def sum_counted_weights(self, words: Iterable[str], counts: Counter[str]) -> float:
-        return fsum([self.rarities.get(word, UNSEEN_RARITY) ** 2 * counts[word] for word in words])
+    def is_name(self, word: str) -> bool:
+        """An unseen word counts as a name."""
+        return word in self.names or word not in self.rarities
 
     def list_names(self, words: Iterable[str]) -> list[str]:
-        """Return the `words` that are names. An unseen word counts as one."""
-        return [word for word in words if word in self.names or word not in self.rarities]
+        return list(filter(self.is_name, words))

@@ -65,14 +65,20 @@ def read_weights(path: Path) -> Weights:
         )
 
 
+def quantize_embeddings(embeddings: FloatArray) -> tuple[NDArray[np.int8], FloatArray]:
+    """Return 8-bit values, and the scale by which each row is multiplied to restore it."""
+    scales = np.abs(embeddings).max(axis=-1, keepdims=True).clip(min=1e-6) / INT8_MAX
+    return np.round(embeddings / scales).astype(np.int8), scales
+
+
 def write_weights(weights: Weights, path: Path) -> None:
-    scales = np.abs(weights.embeddings).max(axis=1, keepdims=True).clip(min=1e-6) / INT8_MAX
+    embeddings, scales = quantize_embeddings(weights.embeddings)
     with path.open("wb") as file:
         np.savez_compressed(
             file,
             lexicon_checksum=weights.lexicon_checksum,
             features=np.frombuffer("\n".join(weights.feature_indices).encode(), dtype=np.uint8),
-            embeddings=np.round(weights.embeddings / scales).astype(np.int8),
+            embeddings=embeddings,
             embedding_scales=scales,
             **{name: array.astype(np.float16) for name, array in weights.layers._asdict().items()},
         )
