@@ -34,6 +34,24 @@ def test_a_previewed_decision_pushes_at_its_usual_time(scenario, list_pushes, pu
     assert [push.title for push in list_pushes(user)] == ["Fed rate decision"]
 
 
+def test_an_emergency_decision_pushes_despite_a_preview(scenario, list_pushes, publish_title):
+    user = scenario.create_user("pro", ["EURUSD"])
+    publish_title(PREVIEW_TITLE)
+
+    publish_title("Fed cuts rates by half a point in emergency move")
+
+    assert [push.title for push in list_pushes(user)] == ["Fed rate decision"]
+
+
+def test_a_column_at_the_usual_time_pushes(scenario, list_pushes, publish_title):
+    user = scenario.create_user("pro", ["EURUSD"])
+    scenario.advance_time(hours=3, minutes=48)
+
+    publish_title("Fed holds rates: what it means for borrowers")
+
+    assert [push.title for push in list_pushes(user)] == ["Fed rate decision"]
+
+
 def test_a_second_publisher_overrules_the_usual_time(scenario, list_pushes, publish_title):
     user = scenario.create_user("pro", ["EURUSD"])
     publish_title(PREVIEW_TITLE)
@@ -71,6 +89,7 @@ def test_an_early_decision_without_a_preview_pushes(scenario, list_pushes, publi
         ("us:jobs report", "2027-01-08T09:00Z", datetime(2027, 1, 8, 13, 30, tzinfo=UTC)),
         ("us:jobs report", "2027-07-02T09:00Z", datetime(2027, 7, 2, 12, 30, tzinfo=UTC)),
         ("australia:rate decision", "2027-02-01T23:00Z", datetime(2027, 2, 2, 3, 30, tzinfo=UTC)),
+        ("euro_area:PMI", "2027-01-22T07:00Z", None),
         ("AAPL:earnings", "2027-01-28T20:00Z", None),
     ],
 )

@@ -109,6 +109,13 @@ def test_similar_entries_with_different_actual_figures_stay_apart(calendar, get_
     assert [item["actual"] for item in get_items(["EURUSD"])] == ["0.7%", "0.9%"]
 
 
+def test_final_and_preliminary_entries_stay_apart(calendar, get_items):
+    titles = ["Factory Output m/m Final", "Factory Output m/m Prel"]
+    calendar.poll([calendar.build_entry(title) for title in titles])
+
+    assert sorted(item["title"] for item in get_items(["EURUSD"])) == titles
+
+
 def test_next_releases_are_future_and_high_impact(calendar, get_items):
     calendar.poll(
         [

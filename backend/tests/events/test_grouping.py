@@ -107,3 +107,13 @@ def test_next_stage_of_a_running_story_is_another_event(report, list_events, lat
     report(later_title, "D", minutes=120)
 
     assert [event.report_count for event in list_events()] == [3, 1]
+
+
+def test_late_recap_does_not_draw_other_news_into_earnings(report, list_events):
+    report("Nike beats quarterly revenue estimates", "A")
+    report("Nike profit jumps on sneaker demand", "B")
+    report("Nike shares jump after earnings", "C", minutes=10 * 60)
+
+    report("Nike fined $9 billion in antitrust case", "D", minutes=10)
+
+    assert [event.report_count for event in list_events()] == [3, 1]

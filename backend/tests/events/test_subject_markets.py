@@ -28,12 +28,12 @@ def list_detail_titles(get_json):
 
 
 @pytest.fixture
-def add_stray_report(scenario, list_events):
+def add_unrelated_report(scenario, list_events):
     """Add a report on `symbol` to the only event."""
 
     def add_to_event(symbol, direction="bull"):
         (event,) = list_events()
-        add_report(scenario, [symbol], direction, 70, "oil_supply", "Stray", event_id=event.id)
+        add_report(scenario, [symbol], direction, 70, "oil_supply", "Unrelated", event_id=event.id)
 
     return add_to_event
 
@@ -79,42 +79,44 @@ def test_detail_lists_a_major_event_that_heavier_news_outranks(
         ("UK retail sales 1.2% vs 0.2% expected", "WTI", "bull"),
     ],
 )
-def test_stray_report_does_not_attach_its_market(
-    report, add_stray_report, get_json, list_detail_titles, title, symbol, direction
+def test_unrelated_report_does_not_attach_its_market(
+    report, add_unrelated_report, get_json, list_detail_titles, title, symbol, direction
 ):
     report(title)
 
-    add_stray_report(symbol, direction)
+    add_unrelated_report(symbol, direction)
 
     assert list_detail_titles(symbol) == []
     assert get_json("/timeline", symbol=symbol)["events"] == []
 
 
-def test_stray_report_gives_no_direction_to_a_pushed_market(report, add_stray_report, get_json):
+def test_unrelated_report_gives_no_direction_to_a_pushed_market(
+    report, add_unrelated_report, get_json
+):
     report(FED_TITLE)
 
-    add_stray_report("WTI")
+    add_unrelated_report("WTI")
 
     (event,) = get_json("/timeline", symbol="WTI")["events"]
     assert [market["direction"] for market in event["markets"]] == ["neutral"]
 
 
 @pytest.mark.parametrize("title", [FED_TITLE, BANK_OF_ENGLAND_TITLE])
-def test_stray_report_keeps_its_weight(report, add_stray_report, session, title):
+def test_unrelated_report_keeps_its_weight(report, add_unrelated_report, session, title):
     report(title)
 
-    add_stray_report("WTI")
+    add_unrelated_report("WTI")
 
     assert session.exec(select(EventMarket.weight).filter_by(market_id="WTI")).one() == 70
 
 
-def test_read_from_a_stray_report_is_not_pushed_as_the_announcement(
-    scenario, report, add_stray_report
+def test_read_from_an_unrelated_report_is_not_pushed_as_the_announcement(
+    scenario, report, add_unrelated_report
 ):
     user = scenario.create_user("pro", ["WTI"])
     report(BANK_OF_ENGLAND_TITLE)
 
-    add_stray_report("WTI")
+    add_unrelated_report("WTI")
 
     (push,) = scenario.services.push.list_pushes(user.id)
     assert push.title.endswith("strong bullish read")
@@ -126,3 +128,12 @@ def test_ordinary_event_shows_on_the_markets_of_its_title(report, list_detail_ti
     report(title)
 
     assert list_detail_titles("NDX") == [title]
+
+
+def test_corrected_announcement_leaves_the_markets_that_it_added(report, list_detail_titles):
+    url = "https://news.example/microsoft"
+    report(EARNINGS_TITLE, url=url)
+
+    report("CORRECTED-Microsoft quarterly revenue report due next week (not today)", url=url)
+
+    assert list_detail_titles("SPX") == []

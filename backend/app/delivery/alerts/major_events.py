@@ -11,6 +11,7 @@ from app.delivery.alerts.major_markets import Effect, list_major_markets
 from app.delivery.alerts.schedule import is_off_schedule
 from app.domain.events.models import EventKind
 from app.domain.events.profiles import Facet, Style
+from app.domain.events.usual_times import is_usual_time
 from app.domain.market_state.window import WINDOW_DURATION
 from app.markets.catalog import get_catalog
 from app.markets.pause import find_pause
@@ -31,8 +32,8 @@ RECAP_STYLES = (Style.COMMENTARY, Style.REACTION)
 # A title with any of these discusses news, and does not report it.
 OPINION_STYLES = (Style.OPINION, Style.ANALYSIS, Style.ROUNDUP)
 
-# Skips an event without a report since its last alert. A price recap, or an opinion without the
-# figures, does not count as a report of the outcome: it may name a release long before or after it.
+# Skips an event without a report since its last alert. A price recap does not count as a report of
+# the outcome, because it may name a release long before or after it.
 _MAJOR_EVENTS_QUERY = text("""
     WITH candidate AS MATERIALIZED (
         SELECT id, kind, subject, headline_id, first_published_at, announced.*
@@ -58,14 +59,16 @@ _MAJOR_EVENTS_QUERY = text("""
         SELECT count(*) > 0 AS is_first_tier,
             max(fetched_at) FILTER (WHERE is_current) AS outcome_fetched_at,
             count(DISTINCT source) FILTER (WHERE is_current AND published_at > :confirmation_start)
-                AS recent_publisher_count
+                AS recent_publisher_count,
+            bool_or(:unscheduled_term = ANY (event_terms)) AS is_unscheduled,
+            bool_and(
+                event_terms && CAST(:opinion_terms AS varchar[])
+                AND :figures_term <> ALL (event_terms)
+            ) FILTER (WHERE is_current) AS has_only_columns
         FROM (
             SELECT published_at, fetched_at, source, published_at > :report_start
-                AND NOT event_terms @> CAST(:recap_terms AS varchar[])
-                AND (
-                    :figures_term = ANY (event_terms)
-                    OR NOT event_terms && CAST(:opinion_terms AS varchar[])
-                ) AS is_current
+                AND NOT event_terms @> CAST(:recap_terms AS varchar[]) AS is_current,
+                event_terms
             FROM headline WHERE event_id = candidate.id AND :first_tier_term = ANY (event_terms)
         ) AS report
     ) AS outcome
@@ -80,6 +83,7 @@ def list_unannounced_markets(session: Session, now: datetime) -> list[tuple[UUID
         "max_alert_lead": MAX_ALERT_LEAD,
         "confirmation_start": now - CONFIRMATION_DURATION,
         "first_tier_term": f"{Facet.STYLE}{Style.FIRST_TIER}",
+        "unscheduled_term": f"{Facet.STYLE}{Style.UNSCHEDULED}",
         "figures_term": f"{Facet.STYLE}{Style.FIGURES}",
         "recap_terms": [f"{Facet.STYLE}{style}" for style in RECAP_STYLES],
         "opinion_terms": [f"{Facet.STYLE}{style}" for style in OPINION_STYLES],
@@ -112,6 +116,11 @@ def _is_current(session: Session, event: Row[Any], now: datetime) -> bool:
         return now - event.first_published_at < max_age and not event.has_opinion_title
     if event.outcome_fetched_at is None:
         return False
-    return event.recent_publisher_count > 1 or not is_off_schedule(
-        session, event.subject, event.outcome_fetched_at
+    # A column may look back on an outcome for days.
+    if event.has_only_columns and not is_usual_time(event.subject, event.outcome_fetched_at):
+        return False
+    return (
+        event.recent_publisher_count > 1
+        or event.is_unscheduled
+        or not is_off_schedule(session, event.subject, event.outcome_fetched_at)
     )

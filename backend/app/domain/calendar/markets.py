@@ -15,10 +15,10 @@ def list_touched_markets(currency: str, title: str, impact: Impact) -> list[str]
     if OIL_PATTERN.search(title):
         markets = get_catalog().values()
         return [market.symbol for market in markets if market.asset_class == AssetClass.ENERGY]
-    return list_currency_markets(currency, impact)
+    return _list_currency_markets(currency, impact)
 
 
-def list_currency_markets(currency: str, impact: Impact) -> list[str]:
+def _list_currency_markets(currency: str, impact: Impact) -> list[str]:
     """A minor release touches only the currency's pairs and its index."""
     markets = get_catalog().values()
     return [market.symbol for market in markets if _is_touched(market, currency, impact)]

@@ -71,7 +71,7 @@ def _is_statement_line(report: Report, other: Report) -> bool:
     profile, subject = report.profile, other.profile.subject
     if subject is None or Style.PREVIEW in profile[Facet.STYLE]:
         return False
-    if abs(report.published_at - other.published_at) >= STATEMENT_DURATION:
+    if abs(report.published_at - other.group.first_published_at) >= STATEMENT_DURATION:
         return False
     if profile[Facet.COMPANY]:
         return profile[Facet.COMPANY] == {subject.partition(":")[0]}

@@ -7,7 +7,7 @@ from app.domain.events.major import STRONG_NEWS_DURATION, find_breaking_report
 from app.domain.events.models import EventKind
 from app.domain.events.profiles import find_event_kind
 from app.domain.events.reports import StoredReport, count_publishers, list_reports_within
-from app.domain.events.usual_times import find_usual_time
+from app.domain.events.usual_times import is_usual_time
 
 MAX_MISDATED_REPORT_COUNT = 2
 RELEASE_BURST_DURATION = timedelta(minutes=30)
@@ -54,7 +54,7 @@ def _find_release_start(
         for index, report in enumerate(candidates[: MAX_MISDATED_REPORT_COUNT + 1])
         if count_publishers(candidates[:index]) <= 1
         and (
-            _is_usual_time(report)
+            is_usual_time(report.profile.subject or "", report.published_at)
             or _starts_burst(outcome_reports, report)
             or _is_release_time(reports, report)
         )
@@ -71,13 +71,6 @@ def _find_news_start(reports: Sequence[StoredReport]) -> StoredReport:
 def _starts_burst(reports: Sequence[StoredReport], first: StoredReport) -> bool:
     burst = list_reports_within(reports, first, RELEASE_BURST_DURATION)
     return len(burst) > MAX_MISDATED_REPORT_COUNT
-
-
-def _is_usual_time(report: StoredReport) -> bool:
-    usual_time = find_usual_time(report.profile.subject or "", report.published_at)
-    if usual_time is None:
-        return False
-    return usual_time <= report.published_at <= usual_time + WIRE_BURST_DURATION
 
 
 def _is_release_time(reports: Sequence[StoredReport], first: StoredReport) -> bool:

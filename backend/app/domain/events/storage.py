@@ -37,6 +37,11 @@ _SAVE_STATEMENT = text("""
             first_published_at = excluded.first_published_at, direction = excluded.direction,
             weight = excluded.weight, driver = excluded.driver, relevance = excluded.relevance
         RETURNING event_id, market_id
+    ), hidden_effect AS (
+        -- A correction may take away the subject for which a market was added.
+        UPDATE event_market SET relevance = 0
+        WHERE event_id = ANY (ARRAY(SELECT id FROM saved_event))
+            AND (event_id, market_id) NOT IN (SELECT event_id, market_id FROM saved_effect)
     )
     SELECT market_id FROM saved_effect JOIN saved_event ON id = event_id WHERE major_at = :now
 """)
@@ -81,7 +86,7 @@ def _build_event_row(
 ) -> dict[str, object]:
     current_reports = [report for report in reports if not report.is_corrected]
     counted_reports = current_reports or reports
-    subject = find_subject(counted_reports)
+    subject = find_subject(reports)
     sources = [source for report in counted_reports for source in report.sources]
     return {
         "kind": find_event_kind(subject).name,

@@ -93,4 +93,6 @@ def choose_lead_report(
 
 
 def find_subject(reports: Sequence[StoredReport]) -> str | None:
-    return next((report.profile.subject for report in reports if report.profile.subject), None)
+    """A corrected report counts only when every report is corrected."""
+    counted_reports = [report for report in reports if not report.is_corrected] or reports
+    return next(filter(None, (report.profile.subject for report in counted_reports)), None)

@@ -1,10 +1,14 @@
 """The local time of day at which each first-tier announcement is customarily published."""
 
-from datetime import datetime, time
+from datetime import datetime, time, timedelta
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
+from app.domain.events.subject_markets import find_tier
 from app.scoring.announcements.types import RATE_DECISION
+
+# The wires carry an announcement within this duration.
+MAX_WIRE_DELAY = timedelta(minutes=10)
 
 
 class UsualTimes(NamedTuple):
@@ -29,8 +33,13 @@ USUAL_TIMES = {
 def find_usual_time(subject: str, now: datetime) -> datetime | None:
     """Return when `subject` would be published on its economy's current date."""
     economy, _, release = subject.partition(":")
-    if (times := USUAL_TIMES.get(economy)) is None:
+    if (times := USUAL_TIMES.get(economy)) is None or find_tier(subject) > 1:
         return None
     zone = ZoneInfo(times.zone_name)
     local_time = times.decision if release == RATE_DECISION else times.release
     return datetime.combine(now.astimezone(zone).date(), local_time, zone)
+
+
+def is_usual_time(subject: str, reported_at: datetime) -> bool:
+    usual_time = find_usual_time(subject, reported_at)
+    return usual_time is not None and usual_time <= reported_at <= usual_time + MAX_WIRE_DELAY

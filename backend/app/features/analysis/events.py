@@ -78,7 +78,7 @@ def load_market_digests(
     return digests
 
 
-def _drop_passing_mentions(
+def _drop_undirected_markets(
     summary: EventSummary, reactions: list[MarketReaction]
 ) -> list[MarketReaction]:
     """Drop the markets that reports name with no direction or driver, unless no other remains."""
@@ -91,7 +91,7 @@ def _drop_passing_mentions(
 
 
 def build_digest(summary: EventSummary, reactions: list[MarketReaction]) -> EventDigest:
-    reactions = _drop_passing_mentions(summary, reactions)
+    reactions = _drop_undirected_markets(summary, reactions)
     symbols = {reaction.symbol for reaction in reactions}
     drivers = {effect.driver for effect in summary.markets if effect.symbol in symbols}
     return EventDigest(

@@ -7,7 +7,7 @@ from app.scoring.announcements.vocabulary import ECONOMIES, SERIES
 _ECONOMY_LABELS = {
     economy.currency: economy.label for economy in ECONOMIES.values() if economy.is_principal
 }
-_PLACE_NAMED_RELEASES = {series.release for series in SERIES.values() if series.is_place_named}
+_REGIONAL_RELEASES = {series.release for series in SERIES.values() if series.is_regional}
 
 
 def read_calendar_title(currency: str, title: str) -> Announcement | None:
@@ -21,7 +21,7 @@ def read_calendar_title(currency: str, title: str) -> Announcement | None:
 def describe_subject(subject: str) -> str:
     """Return "US inflation" or "ECB rate decision" for an `Announcement.subject`."""
     economy_key, release = subject.split(":")
-    if release in _PLACE_NAMED_RELEASES:
+    if release in _REGIONAL_RELEASES:
         return release
     economy = ECONOMIES[economy_key]
     return f"{economy.bank_label if release == RATE_DECISION else economy.label} {release}"

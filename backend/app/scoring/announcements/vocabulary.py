@@ -36,7 +36,7 @@ class Series(BaseModel):
 
     names: Alternatives
     release: str
-    is_place_named: bool = False
+    is_regional: bool = False
     topic: Topic = Topic.GROWTH
     tier: Literal[1, 2, 3]
     first_tier_in: list[str] | None = None

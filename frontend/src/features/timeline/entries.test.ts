@@ -31,10 +31,10 @@ test.each([
   ['is not about', []],
   ['gives no direction', [{ symbol: 'WTI', direction: 'neutral' }]],
 ])('a story on a market that its event %s has its own row', (_name, markets) => {
-  const strayStory = { ...STORY, symbol: 'WTI', title: 'Oil climbs', postedAt: LATER };
+  const unrelatedStory = { ...STORY, symbol: 'WTI', title: 'Oil climbs', postedAt: LATER };
 
   expect(
-    listRows([strayStory], { events: [createEvent({ isMajor: true, markets })] }),
+    listRows([unrelatedStory], { events: [createEvent({ isMajor: true, markets })] }),
   ).toMatchObject([
     { event: { title: 'Oil climbs', isMajor: false } },
     { event: { isMajor: true }, stories: [] },

@@ -42,20 +42,21 @@ function isRetracted(read: VisibleRead): boolean {
 }
 
 /** Whether the read's report only mentions its market, to which `event` gives no direction. */
-function isStray(read: VisibleRead, event: EventDigest | undefined): boolean {
+function isUnrelatedMarket(read: VisibleRead, event: EventDigest | undefined): boolean {
   if (!event) return false;
   return !event.markets.some(
     ({ symbol, direction }) => symbol === read.symbol && direction !== 'neutral',
   );
 }
 
-/** A corrected or stray report stays apart from its event. A saved read may lack `eventId`. */
+/** A corrected or unrelated report stays apart from its event. A saved read may lack `eventId`. */
 function getGroupId(read: VisibleRead, eventsById: ReadonlyMap<string, EventDigest>): string {
-  const isApart = !read.eventId || isRetracted(read) || isStray(read, eventsById.get(read.eventId));
+  const isApart =
+    !read.eventId || isRetracted(read) || isUnrelatedMarket(read, eventsById.get(read.eventId));
   return isApart ? `headline-${read.headlineId}` : read.eventId;
 }
 
-/** Stands in for an event that is not loaded yet, and for a corrected or stray report. */
+/** Stands in for an event that is not loaded yet, and for a corrected or unrelated report. */
 function buildEventFromRead(read: VisibleRead, id: string): EventDigest {
   return buildReportDigest({
     id,
