@@ -151,7 +151,7 @@ function Reasoning({ score, sharePct, isLaterReport }: WeighingProps) {
   return (
     <Card>
       <Text>{score.explanation}</Text>
-      {isLaterReport && (
+      {isLaterReport && score.relevance < 1 && (
         <Text variant="secondary" className="mt-1.5">
           This event was already reported, and further reports usually get less relevance.
         </Text>

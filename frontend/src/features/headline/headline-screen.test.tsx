@@ -123,3 +123,12 @@ test.each([
     expect(screen.queryAllByText(/usually get less relevance/)).toHaveLength(expectedCount);
   },
 );
+
+test('a later report that keeps its full relevance has no such note', async () => {
+  const publishedAt = '2027-01-12T15:00:00Z';
+  const report = { headlineId: 'b', title: 'Greenback jumps', source: 'Post', publishedAt };
+  const score = { ...createScore('XAUUSD', 'Gold', 'bear'), relevance: 1 };
+  await renderHeadline({ otherReports: [report], otherReportCount: 1, scores: [score] });
+
+  expect(screen.queryByText(/usually get less relevance/)).not.toBeOnTheScreen();
+});
