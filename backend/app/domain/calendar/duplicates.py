@@ -1,11 +1,11 @@
-"""Merges, for display, the entries that list one release with different wording or times."""
+"""Merges the entries that list one release. Differing ones merge only for display."""
 
 import re
 from collections.abc import Iterable
 from datetime import timedelta
 
 from app.domain.calendar.listings import normalize_title
-from app.domain.calendar.models import Impact
+from app.domain.calendar.models import CalendarEntry, Impact
 from app.domain.calendar.schemas import CalendarItem
 
 MAX_TIME_DIFFERENCE = timedelta(minutes=15)
@@ -31,7 +31,7 @@ def merge_duplicate_items(items: Iterable[CalendarItem]) -> list[CalendarItem]:
             latest_groups[key] = [item]
             groups.append(latest_groups[key])
     return sorted(
-        map(_merge_group, groups), key=lambda item: (item.scheduled_at, _rank_impact(item))
+        map(_merge_group, groups), key=lambda item: (item.scheduled_at, rank_impact(item))
     )
 
 
@@ -47,15 +47,21 @@ def _is_same_release(first: CalendarItem, later: CalendarItem) -> bool:
 
 def _merge_group(group: list[CalendarItem]) -> CalendarItem:
     """Keep the item with the highest impact, and fill its missing fields from the others."""
-    primary, *others = sorted(group, key=_rank_impact)
+    primary, *others = sorted(group, key=rank_impact)
     for other in others:
-        primary.forecast = primary.forecast or other.forecast
-        primary.previous = primary.previous or other.previous
-        primary.actual = primary.actual or other.actual
+        fill_missing_figures(primary, other)
         primary.event = primary.event or other.event
     return primary
 
 
-def _rank_impact(item: CalendarItem) -> int:
+def fill_missing_figures(
+    primary: CalendarEntry | CalendarItem, other: CalendarEntry | CalendarItem
+) -> None:
+    primary.forecast = primary.forecast or other.forecast
+    primary.previous = primary.previous or other.previous
+    primary.actual = primary.actual or other.actual
+
+
+def rank_impact(item: CalendarEntry | CalendarItem) -> int:
     """The highest impact sorts first."""
     return -list(Impact).index(item.impact)

@@ -7,8 +7,9 @@ from uuid import UUID
 from sqlalchemy import delete, insert
 from sqlmodel import Session, col
 
+from app.domain.calendar.duplicates import fill_missing_figures, rank_impact
 from app.domain.calendar.listings import Listing, build_entry
-from app.domain.calendar.models import CalendarEntry, Impact
+from app.domain.calendar.models import CalendarEntry
 
 RETENTION_DURATION = timedelta(days=45)
 
@@ -37,9 +38,6 @@ def replace_entries(
 def _merge_duplicates(entries: Iterable[CalendarEntry]) -> list[CalendarEntry]:
     """Keep the duplicate with the highest impact, and fill its missing figures from the others."""
     merged: dict[UUID, CalendarEntry] = {}
-    for entry in sorted(entries, key=lambda entry: list(Impact).index(entry.impact), reverse=True):
-        primary = merged.setdefault(entry.id, entry)
-        primary.forecast = primary.forecast or entry.forecast
-        primary.previous = primary.previous or entry.previous
-        primary.actual = primary.actual or entry.actual
+    for entry in sorted(entries, key=rank_impact):
+        fill_missing_figures(merged.setdefault(entry.id, entry), entry)
     return list(merged.values())

@@ -109,6 +109,11 @@ def _build_score(row: dict[str, Any]) -> ReportScore:
     return ReportScore(Direction[row["direction"]], weight, relevance, row["driver"])
 
 
+def list_counted_reports(reports: Sequence[StoredReport]) -> Sequence[StoredReport]:
+    """A corrected report counts only when every report is corrected."""
+    return [report for report in reports if not report.is_corrected] or reports
+
+
 def list_reports_within(
     reports: Sequence[StoredReport], first: StoredReport, duration: timedelta
 ) -> list[StoredReport]:

@@ -10,7 +10,7 @@ from sqlmodel import Session
 from app.core.database import encode_json_parameters
 from app.domain.events.major import is_major_event
 from app.domain.events.profiles import find_event_kind
-from app.domain.events.reports import StoredReport, load_reports
+from app.domain.events.reports import StoredReport, list_counted_reports, load_reports
 from app.domain.events.start_time import find_start_time
 from app.domain.events.summary import (
     align_effects,
@@ -65,7 +65,7 @@ def save_events(
         is_major = is_major_event(reports)
         if subject := find_subject(reports):
             effects = align_effects(effects, subject, lead_report, is_major=is_major)
-        event_row = _build_event_row(reports, lead_report, now if is_major else None)
+        event_row = _build_event_row(reports, subject, lead_report, now if is_major else None)
         event_rows.append({"id": event_id, **event_row})
         effect_rows += [
             effect._asdict()
@@ -82,12 +82,12 @@ def save_events(
 
 
 def _build_event_row(
-    reports: Sequence[StoredReport], lead_report: StoredReport, major_at: datetime | None
+    reports: Sequence[StoredReport],
+    subject: str | None,
+    lead_report: StoredReport,
+    major_at: datetime | None,
 ) -> dict[str, object]:
-    current_reports = [report for report in reports if not report.is_corrected]
-    counted_reports = current_reports or reports
-    subject = find_subject(reports)
-    sources = [source for report in counted_reports for source in report.sources]
+    sources = [source for report in list_counted_reports(reports) for source in report.sources]
     return {
         "kind": find_event_kind(subject).name,
         "subject": subject,
@@ -97,5 +97,5 @@ def _build_event_row(
         "major_at": major_at,
         "report_count": len(sources),
         "publishers": list(dict.fromkeys(sources)),
-        "is_withdrawn": not current_reports,
+        "is_withdrawn": all(report.is_corrected for report in reports),
     }

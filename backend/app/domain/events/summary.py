@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from app.domain.events.major import find_breaking_report
 from app.domain.events.profiles import COLUMN_STYLES, SECOND_HAND_STYLES, Facet, Style
-from app.domain.events.reports import ReportScore, StoredReport
+from app.domain.events.reports import ReportScore, StoredReport, list_counted_reports
 from app.domain.events.start_time import find_start_time
 from app.domain.events.subject_markets import find_driven_markets, list_announced_markets
 from app.scoring.types import Direction
@@ -93,6 +93,5 @@ def choose_lead_report(
 
 
 def find_subject(reports: Sequence[StoredReport]) -> str | None:
-    """A corrected report counts only when every report is corrected."""
-    counted_reports = [report for report in reports if not report.is_corrected] or reports
-    return next(filter(None, (report.profile.subject for report in counted_reports)), None)
+    subjects = (report.profile.subject for report in list_counted_reports(reports))
+    return next(filter(None, subjects), None)
